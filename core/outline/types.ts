@@ -1,0 +1,54 @@
+/** One bookmark, as stored. */
+export interface OutlineItem {
+  id: string;
+  draftId: string;
+  parentId: string | null;
+  /** 0-based order among siblings. */
+  position: number;
+  title: string;
+  /** 1-based physical page, or null for an item without a page in this document. */
+  pageNumber: number | null;
+  collapsed: boolean;
+  /** See `OutlineEntry.destinationTop`. Cleared when `pageNumber` changes. */
+  destinationTop?: number;
+  /** The item's parent was missing in its source. Cleared by a move or a hierarchy repair. */
+  hasLevelJump?: boolean;
+}
+
+/** An item with its 1-based depth. */
+export interface OutlineNode extends OutlineItem {
+  level: number;
+}
+
+/**
+ * The tree in depth-first order, so a subtree is a contiguous range. `parentId` and `position`
+ * always agree with the order and the levels.
+ */
+export type Outline = readonly OutlineNode[];
+
+/** A bookmark without identity, in a depth-first list: the common output of every outline source. */
+export interface OutlineEntry {
+  level: number;
+  title: string;
+  pageNumber: number | null;
+  collapsed?: boolean;
+  /** The heading's upper edge: a y coordinate in the page's default user space, as in `/XYZ`. */
+  destinationTop?: number;
+}
+
+export type IssueKind =
+  'missingTitle' | 'pageOutOfRange' | 'brokenHierarchy' | 'duplicateTitle' | 'backwardOrder';
+
+export type IssueSeverity = 'error' | 'warning';
+
+export interface ValidationIssue {
+  kind: IssueKind;
+  severity: IssueSeverity;
+  itemId: string;
+  message: string;
+}
+
+export type ValidationState = 'ok' | 'warnings' | 'errors' | 'unchecked';
+
+/** `fitPage` writes `/Fit`; `keepZoom` writes `/XYZ` with a null zoom. */
+export type DestinationMode = 'fitPage' | 'keepZoom';

@@ -1,0 +1,48 @@
+// Coordinates are in points from the top left corner of the page as displayed, after /Rotate.
+
+/** A part of a line in one font and size, without a wide gap. */
+export interface TextSpan {
+  text: string;
+  left: number;
+  right: number;
+  fontSize: number;
+  /** `/BaseFont` without its subset prefix. */
+  fontName: string;
+  isBold: boolean;
+  isItalic: boolean;
+  isMonospace: boolean;
+}
+
+/** Consecutive text on one baseline. The font members are those of most of its characters. */
+export interface TextLine extends TextSpan {
+  baseline: number;
+  /** See `OutlineEntry.destinationTop`. Absent on a page rotated by 90 or 270 degrees. */
+  destinationTop?: number;
+  spans: TextSpan[];
+}
+
+export interface PageText {
+  pageNumber: number;
+  width: number;
+  height: number;
+  /** In content stream order. */
+  lines: TextLine[];
+}
+
+/** A link annotation whose destination is a page of the same document. */
+export interface PageLink {
+  left: number;
+  top: number;
+  right: number;
+  bottom: number;
+  targetPageNumber: number;
+}
+
+/** The text of an open PDF, read one page at a time. Page numbers are 1-based. */
+export interface DocumentText {
+  pageCount: number;
+  readPageText: (pageNumber: number) => Promise<PageText>;
+  readPageLinks: (pageNumber: number) => Promise<PageLink[]>;
+  /** Returns one label per page, or null if the PDF has no `/PageLabels`. */
+  readPageLabels: () => string[] | null;
+}

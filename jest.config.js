@@ -1,0 +1,40 @@
+const expoPreset = require('jest-expo/jest-preset');
+
+const SOURCE_PATTERN = '\\.[jt]sx?$';
+const [, expoBabelOptions] = expoPreset.transform[SOURCE_PATTERN];
+const pathAlias = { '^@/(.*)$': '<rootDir>/$1' };
+
+module.exports = {
+  // A cold transform cache takes up to a minute in the first screen test.
+  testTimeout: 120000,
+  projects: [
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/test/**/*.test.ts'],
+      testPathIgnorePatterns: ['<rootDir>/test/services/device/'],
+      moduleNameMapper: pathAlias,
+      transform: { [SOURCE_PATTERN]: ['babel-jest', expoBabelOptions] },
+    },
+    {
+      displayName: 'react-native',
+      preset: 'jest-expo',
+      testMatch: ['<rootDir>/test/**/*.test.tsx', '<rootDir>/test/services/device/*.test.ts'],
+      moduleNameMapper: pathAlias,
+      resolver: 'react-native-worklets/jest/resolver',
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/test/setup/mockNativeModules.js'],
+      transform: {
+        '/test/.+\\.[jt]sx?$': ['babel-jest', expoBabelOptions],
+        [SOURCE_PATTERN]: [
+          'babel-jest',
+          {
+            ...expoBabelOptions,
+            // Metro compiles the components with React Compiler, so the tests do too.
+            caller: { ...expoBabelOptions.caller, supportsReactCompiler: true },
+          },
+        ],
+      },
+    },
+  ],
+};
