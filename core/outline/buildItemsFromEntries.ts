@@ -1,0 +1,34 @@
+import { MAX_OUTLINE_LEVEL } from '../limits';
+import { normalizeTitle } from './normalizeTitle';
+import { relinkOutline } from './relinkOutline';
+import type { OutlineEntry, OutlineNode } from './types';
+
+/**
+ * Gives each entry an ID and a parent: the nearest preceding entry with a lower level. An entry
+ * that is more than one level below that parent gets `hasLevelJump`.
+ */
+export function buildItemsFromEntries(
+  entries: readonly OutlineEntry[],
+  draftId: string,
+  createId: () => string,
+): OutlineNode[] {
+  const ancestorLevels: number[] = [];
+  const nodes = entries.map((entry): OutlineNode => {
+    while ((ancestorLevels.at(-1) ?? -Infinity) >= entry.level) ancestorLevels.pop();
+    const hasLevelJump = entry.level > (ancestorLevels.at(-1) ?? 0) + 1;
+    ancestorLevels.push(entry.level);
+    return {
+      id: createId(),
+      draftId,
+      parentId: null,
+      position: 0,
+      level: Math.min(ancestorLevels.length, MAX_OUTLINE_LEVEL),
+      title: normalizeTitle(entry.title),
+      pageNumber: entry.pageNumber,
+      collapsed: entry.collapsed ?? false,
+      destinationTop: entry.destinationTop,
+      hasLevelJump: hasLevelJump ? true : undefined,
+    };
+  });
+  return relinkOutline(nodes);
+}

@@ -1,0 +1,81 @@
+import { UserFacingError } from '../errors';
+import { MAX_OUTLINE_ITEM_COUNT, MAX_OUTLINE_LEVEL } from '../limits';
+import { normalizeTitle } from './normalizeTitle';
+import { getItemIndex, getNodeAt, getSubtreeRange, getSubtreeRanges } from './outlineQueries';
+import { relinkOutline } from './relinkOutline';
+import type { Outline, OutlineNode } from './types';
+
+/** Inserts `node` as the next sibling of `itemId`. */
+export function insertItemAfter(outline: Outline, itemId: string, node: OutlineNode): Outline {
+  const index = getItemIndex(outline, itemId);
+  const { level } = getNodeAt(outline, index);
+  return insertNodes(outline, getSubtreeRange(outline, index).end, [{ ...node, level }]);
+}
+
+export function canAddChild(parent: OutlineNode): boolean {
+  return parent.level < MAX_OUTLINE_LEVEL;
+}
+
+/** Inserts `node` as the last child of `parentId`, unless the parent is at the deepest level. */
+export function insertChildItem(outline: Outline, parentId: string, node: OutlineNode): Outline {
+  const index = getItemIndex(outline, parentId);
+  const parent = getNodeAt(outline, index);
+  if (!canAddChild(parent)) return outline;
+  const child = { ...node, level: parent.level + 1 };
+  return insertNodes(outline, getSubtreeRange(outline, index).end, [child]);
+}
+
+/** Inserts `node` before the first item with a later page, as its sibling, or else at the end. */
+export function insertItemByPage(outline: Outline, node: OutlineNode): Outline {
+  const pageNumber = node.pageNumber ?? Infinity;
+  const index = outline.findIndex((other) => (other.pageNumber ?? 0) > pageNumber);
+  if (index === -1) return appendItems(outline, [{ ...node, level: 1 }]);
+  return insertNodes(outline, index, [{ ...node, level: getNodeAt(outline, index).level }]);
+}
+
+export function appendItems(outline: Outline, nodes: Outline): Outline {
+  return insertNodes(outline, outline.length, nodes);
+}
+
+function insertNodes(outline: Outline, index: number, nodes: Outline): Outline {
+  if (outline.length + nodes.length > MAX_OUTLINE_ITEM_COUNT) {
+    throw new UserFacingError(
+      `An outline can have at most ${MAX_OUTLINE_ITEM_COUNT.toLocaleString('en-US')} items`,
+      'Remove some items and try again.',
+    );
+  }
+  return relinkOutline(outline.slice(0, index).concat(nodes, outline.slice(index)));
+}
+
+/** Deletes the items with their descendants. */
+export function deleteItems(outline: Outline, itemIds: ReadonlySet<string>): Outline {
+  const isDeleted = new Uint8Array(outline.length);
+  for (const { start, end } of getSubtreeRanges(outline, itemIds)) isDeleted.fill(1, start, end);
+  return relinkOutline(outline.filter((_, index) => isDeleted[index] === 0));
+}
+
+export function setItemTitle(outline: Outline, itemId: string, text: string): Outline {
+  const index = getItemIndex(outline, itemId);
+  const node = getNodeAt(outline, index);
+  const title = normalizeTitle(text);
+  return title === node.title ? outline : outline.with(index, { ...node, title });
+}
+
+/** Keeps a `pageNumber` outside the document, which validation then reports. */
+export function setItemPage(outline: Outline, itemId: string, pageNumber: number): Outline {
+  const index = getItemIndex(outline, itemId);
+  const node = getNodeAt(outline, index);
+  if (pageNumber === node.pageNumber) return outline;
+  return outline.with(index, { ...node, pageNumber, destinationTop: undefined });
+}
+
+/** Titles the item after a heading on its page, and points it at that heading. */
+export function setItemHeading(
+  outline: Outline,
+  itemId: string,
+  { title, destinationTop }: Pick<OutlineNode, 'title' | 'destinationTop'>,
+): Outline {
+  const index = getItemIndex(outline, itemId);
+  const node = getNodeAt(outline, index);
+  return outline.with(index, { ...node, title: normalizeTitle(title), destinationTop });
+}

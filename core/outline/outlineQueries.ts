@@ -1,0 +1,84 @@
+import { MAX_OUTLINE_LEVEL } from '../limits';
+import type { Outline, OutlineNode } from './types';
+
+/** The half-open index range of a subtree; `start` is its root. */
+export interface SubtreeRange {
+  start: number;
+  end: number;
+}
+
+export function getNodeAt(outline: Outline, index: number): OutlineNode {
+  const node = outline[index];
+  if (node === undefined) {
+    throw new RangeError(`index must be in 0..${outline.length - 1}, got ${index}`);
+  }
+  return node;
+}
+
+export function getItemIndex(outline: Outline, itemId: string): number {
+  const index = outline.findIndex((node) => node.id === itemId);
+  if (index === -1) throw new RangeError(`itemId "${itemId}" is not in the outline`);
+  return index;
+}
+
+export function findNode(outline: Outline, itemId: string | null): OutlineNode | undefined {
+  return itemId === null ? undefined : outline.find((node) => node.id === itemId);
+}
+
+/** Returns 0 outside the list, which is shallower than every item. */
+export function getLevelAt(entries: readonly { level: number }[], index: number): number {
+  return entries[index]?.level ?? 0;
+}
+
+export function hasChildren(entries: readonly { level: number }[], index: number): boolean {
+  return getLevelAt(entries, index + 1) > getLevelAt(entries, index);
+}
+
+export function getSubtreeRange(outline: Outline, start: number): SubtreeRange {
+  const { level } = getNodeAt(outline, start);
+  let end = start + 1;
+  while (getLevelAt(outline, end) > level) end += 1;
+  return { start, end };
+}
+
+/** Returns the item followed by its descendants. */
+export function getSubtree(outline: Outline, itemId: string): Outline {
+  const { start, end } = getSubtreeRange(outline, getItemIndex(outline, itemId));
+  return outline.slice(start, end);
+}
+
+/** Returns the disjoint subtrees of `itemIds` in order. An item inside another's adds no range. */
+export function getSubtreeRanges(outline: Outline, itemIds: ReadonlySet<string>): SubtreeRange[] {
+  const ranges: SubtreeRange[] = [];
+  let previousEnd = 0;
+  outline.forEach((node, index) => {
+    if (index < previousEnd || !itemIds.has(node.id)) return;
+    const range = getSubtreeRange(outline, index);
+    ranges.push(range);
+    previousEnd = range.end;
+  });
+  return ranges;
+}
+
+/** Returns the ancestors of the item at `index`, from the top level down. */
+export function getAncestors(outline: Outline, index: number): OutlineNode[] {
+  const ancestors: OutlineNode[] = [];
+  let { level } = getNodeAt(outline, index);
+  for (let candidateIndex = index - 1; level > 1; candidateIndex -= 1) {
+    const candidate = getNodeAt(outline, candidateIndex);
+    if (candidate.level < level) {
+      ancestors.unshift(candidate);
+      level = candidate.level;
+    }
+  }
+  return ancestors;
+}
+
+export function getMaxLevel(entries: readonly { level: number }[]): number {
+  return entries.reduce((maxLevel, { level }) => (level > maxLevel ? level : maxLevel), 0);
+}
+
+/** Returns the deepest root level at which all of `subtree` stays within the level limit. */
+export function getMaxRootLevel(subtree: Outline): number {
+  return MAX_OUTLINE_LEVEL - (getMaxLevel(subtree) - getLevelAt(subtree, 0));
+}

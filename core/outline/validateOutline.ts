@@ -1,0 +1,65 @@
+import type {
+  IssueKind,
+  IssueSeverity,
+  Outline,
+  OutlineNode,
+  ValidationIssue,
+  ValidationState,
+} from './types';
+
+const SEVERITY_BY_KIND: Record<IssueKind, IssueSeverity> = {
+  missingTitle: 'error',
+  pageOutOfRange: 'error',
+  brokenHierarchy: 'error',
+  duplicateTitle: 'warning',
+  backwardOrder: 'warning',
+};
+
+export function isPageInRange(pageNumber: number, pageCount: number): boolean {
+  return Number.isInteger(pageNumber) && pageNumber >= 1 && pageNumber <= pageCount;
+}
+
+/** Returns the issues in outline order. An item's errors precede its warnings. */
+export function validateOutline(outline: Outline, pageCount: number): ValidationIssue[] {
+  const issues: ValidationIssue[] = [];
+  function reportIssue(node: OutlineNode, kind: IssueKind, message: string): void {
+    issues.push({ kind, severity: SEVERITY_BY_KIND[kind], itemId: node.id, message });
+  }
+
+  const siblingTitlesByLevel: Set<string>[] = [];
+  let previousPageNumber = -Infinity;
+  for (const node of outline) {
+    const { pageNumber, level } = node;
+    const titleKey = node.title.trim().toLowerCase();
+    if (node.position === 0) siblingTitlesByLevel[level] = new Set();
+    const siblingTitles = siblingTitlesByLevel[level];
+
+    if (titleKey === '') reportIssue(node, 'missingTitle', 'Needs a title');
+    if (pageNumber === null) {
+      reportIssue(node, 'pageOutOfRange', 'Has no page yet');
+    } else if (!isPageInRange(pageNumber, pageCount)) {
+      reportIssue(node, 'pageOutOfRange', `Page ${pageNumber} is outside 1–${pageCount}`);
+    }
+    if (node.hasLevelJump) reportIssue(node, 'brokenHierarchy', 'Its parent item is missing');
+    if (titleKey !== '' && siblingTitles?.has(titleKey)) {
+      reportIssue(node, 'duplicateTitle', 'Appears more than once');
+    }
+    if (pageNumber !== null && pageNumber < previousPageNumber) {
+      const message = `Page ${pageNumber} comes after page ${previousPageNumber}`;
+      reportIssue(node, 'backwardOrder', message);
+    }
+
+    siblingTitles?.add(titleKey);
+    previousPageNumber = pageNumber ?? previousPageNumber;
+  }
+  return issues;
+}
+
+export function countIssues(issues: readonly ValidationIssue[], severity: IssueSeverity): number {
+  return issues.filter((issue) => issue.severity === severity).length;
+}
+
+export function getValidationState(issues: readonly ValidationIssue[]): ValidationState {
+  if (issues.some((issue) => issue.severity === 'error')) return 'errors';
+  return issues.length > 0 ? 'warnings' : 'ok';
+}
