@@ -1,0 +1,29 @@
+import type { OutlineEntry } from '@/core/outline/types';
+import type { PrintedPage } from '@/core/outlineText/types';
+
+export interface DetectedEntry extends OutlineEntry {
+  printedPage: PrintedPage;
+  /** The title was not found on `pageNumber`, or the line may not be a heading. */
+  needsReview: boolean;
+  /** False for a plausible entry that is offered but left out unless the user selects it. */
+  isPreselected: boolean;
+}
+
+export interface DetectedOutline {
+  /** False for a document without a text layer, such as a plain scan. */
+  hasText: boolean;
+  entries: DetectedEntry[];
+}
+
+export interface TitleSuggestion {
+  title: string;
+  destinationTop?: number;
+}
+
+/** The physical page of a contents entry. */
+export interface EntryLocation {
+  pageNumber: number;
+  destinationTop?: number;
+  /** The entry's title is printed on the page. */
+  isConfirmed: boolean;
+}
