@@ -1,0 +1,40 @@
+import { z } from 'zod';
+
+import type { OutlineItem } from '@/core/outline/types';
+
+export const draftSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  sourceFileName: z.string(),
+  /** Relative to the storage root, because the iOS container path changes between app updates. */
+  storedPdfPath: z.string(),
+  pageCount: z.int().min(1),
+  fileSize: z.int(),
+  hadOriginalOutline: z.boolean(),
+  isSigned: z.boolean(),
+  createdAt: z.iso.datetime(),
+  updatedAt: z.iso.datetime(),
+  lastViewedPage: z.int(),
+  /** With `itemCount`, a summary of items.json, so that the Library reads no items. */
+  validationState: z.enum(['ok', 'warnings', 'errors', 'unchecked']),
+  itemCount: z.int(),
+});
+
+export type Draft = z.infer<typeof draftSchema>;
+
+/** Checks types only. A wrong value, such as page 0, is a validation issue that the user can fix. */
+const outlineItemSchema: z.ZodType<OutlineItem> = z.object({
+  id: z.string(),
+  draftId: z.string(),
+  parentId: z.string().nullable(),
+  position: z.number(),
+  title: z.string(),
+  pageNumber: z.number().nullable(),
+  collapsed: z.boolean(),
+  // JSON stores a non-finite coordinate as null, which must not make the outline unreadable.
+  destinationTop: z.number().optional().catch(undefined),
+  hasLevelJump: z.boolean().optional(),
+});
+
+/** Compiled, because a schema is otherwise several times slower than `JSON.parse` without a JIT. */
+export const itemsFileSchema = z.compile(z.object({ items: z.array(outlineItemSchema) }));

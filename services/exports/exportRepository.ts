@@ -1,0 +1,120 @@
+// A pair exists exactly when its exportRecords.json does. That file is written once, last, and is
+// never updated, so that deleting a draft or an export needs no free space.
+
+import { z } from 'zod';
+
+import { DRAFTS_DIRECTORY } from '@/services/drafts/draftPaths';
+import { readJsonFile, writeJsonFile } from '@/services/storage/jsonFile';
+import { recoverFiles } from '@/services/storage/saveProtocol';
+import type { FileStorage } from '@/services/types';
+
+const EXPORTS_DIRECTORY = 'exports';
+
+const exportRecordSchema = z.object({
+  id: z.string(),
+  /** Null once the draft has been deleted. */
+  draftId: z.string().nullable(),
+  /** Links the PDF and the CSV that were exported together. */
+  pairId: z.string(),
+  kind: z.enum(['pdf', 'csv']),
+  fileName: z.string(),
+  /** Relative to the storage root. */
+  path: z.string(),
+  size: z.int(),
+  itemCount: z.int(),
+  createdAt: z.iso.datetime(),
+});
+
+const recordsFileSchema = z.object({ records: z.array(exportRecordSchema) });
+
+export type ExportRecord = z.infer<typeof exportRecordSchema>;
+
+interface ExportListing {
+  records: ExportRecord[];
+  corruptPairIds: string[];
+}
+
+export function getExportDirectory(pairId: string): string {
+  return `${EXPORTS_DIRECTORY}/${pairId}`;
+}
+
+/** Also returns the IDs of exports that are in progress. */
+export function listPairIds(storage: FileStorage): string[] {
+  return storage.listDirectory(EXPORTS_DIRECTORY);
+}
+
+/** Completes an export. `records` describe the files of one pair, which are already written. */
+export function saveExportRecords(
+  storage: FileStorage,
+  records: readonly [ExportRecord, ...ExportRecord[]],
+): void {
+  writeJsonFile(storage, getRecordsPath(records[0].pairId), { records });
+}
+
+/** Returns the records whose file exists, newest first. */
+export function listExports(storage: FileStorage): ExportListing {
+  const draftIds = new Set<string | null>(storage.listDirectory(DRAFTS_DIRECTORY));
+  const stored = readStoredRecords(storage);
+  const records = stored.records
+    .filter((record) => hasFile(storage, record))
+    .map((record) => (draftIds.has(record.draftId) ? record : { ...record, draftId: null }))
+    .sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt));
+  return { records, corruptPairIds: stored.corruptPairIds };
+}
+
+/** Deletes one file, and its pair's directory if no other export remains in it. */
+export function deleteExport(storage: FileStorage, record: ExportRecord): void {
+  const hasSibling = readPairRecords(storage, record.pairId).some(
+    (other) => other.id !== record.id && hasFile(storage, other),
+  );
+  if (hasSibling) {
+    storage.deletePath(record.path);
+  } else {
+    deleteExportPair(storage, record.pairId);
+  }
+}
+
+/** Also deletes a corrupt or incomplete pair. */
+export function deleteExportPair(storage: FileStorage, pairId: string): void {
+  recoverFiles(storage, [getRecordsPath(pairId)]);
+  storage.deletePath(getRecordsPath(pairId));
+  storage.deletePath(getExportDirectory(pairId));
+}
+
+/** Keeps corrupt pairs, because their draft is unknown. */
+export function deleteExportsOfDraft(storage: FileStorage, draftId: string): void {
+  const records = readStoredRecords(storage).records.filter((record) => record.draftId === draftId);
+  for (const pairId of new Set(records.map((record) => record.pairId))) {
+    deleteExportPair(storage, pairId);
+  }
+}
+
+/** Discards an interrupted export, and finishes an interrupted deletion. */
+export function recoverExportPair(storage: FileStorage, pairId: string): void {
+  recoverFiles(storage, [getRecordsPath(pairId)]);
+  if (storage.getFileSize(getRecordsPath(pairId)) === null) deleteExportPair(storage, pairId);
+}
+
+function readStoredRecords(storage: FileStorage): ExportListing {
+  const listing: ExportListing = { records: [], corruptPairIds: [] };
+  for (const pairId of listPairIds(storage)) {
+    try {
+      listing.records.push(...readPairRecords(storage, pairId));
+    } catch {
+      listing.corruptPairIds.push(pairId);
+    }
+  }
+  return listing;
+}
+
+function readPairRecords(storage: FileStorage, pairId: string): ExportRecord[] {
+  return readJsonFile(storage, getRecordsPath(pairId), recordsFileSchema)?.records ?? [];
+}
+
+function getRecordsPath(pairId: string): string {
+  return `${getExportDirectory(pairId)}/exportRecords.json`;
+}
+
+function hasFile(storage: FileStorage, record: ExportRecord): boolean {
+  return storage.getFileSize(record.path) !== null;
+}

@@ -1,0 +1,86 @@
+import { z } from 'zod';
+
+import type { FileStorage } from '@/services/types';
+
+import { recoverFiles, replaceFiles } from './saveProtocol';
+
+const FORMAT_VERSION = 1;
+
+const versionSchema = z.object({ formatVersion: z.int().min(1) });
+
+/** The content of a stored file is invalid, or was written by a newer release. */
+export class CorruptFileError extends Error {
+  override name = 'CorruptFileError';
+  readonly reason: 'invalidContent' | 'newerVersion';
+
+  constructor(path: string, reason: CorruptFileError['reason'], cause?: unknown) {
+    super(`Cannot parse "${path}" as storage format ${FORMAT_VERSION}: ${reason}`, { cause });
+    this.reason = reason;
+  }
+}
+
+/** Returns null if the file is missing. Throws `CorruptFileError`, and keeps the file. */
+export function readJsonFile<T>(
+  storage: FileStorage,
+  path: string,
+  schema: z.ZodType<T>,
+): T | null {
+  recoverFiles(storage, [path]);
+  if (storage.getFileSize(path) === null) return null;
+
+  const text = storage.readText(path);
+  try {
+    const value: unknown = JSON.parse(text);
+    if (versionSchema.parse(value).formatVersion === FORMAT_VERSION) return schema.parse(value);
+  } catch (error) {
+    throw new CorruptFileError(path, 'invalidContent', error);
+  }
+  throw new CorruptFileError(path, 'newerVersion');
+}
+
+/**
+ * Reads a file that the app can work without. A corrupt one is renamed to `<path>.corrupt-<n>`,
+ * so that the next save does not overwrite it, and is then treated as missing.
+ */
+export function readOrQuarantineJsonFile<T>(
+  storage: FileStorage,
+  path: string,
+  schema: z.ZodType<T>,
+): T | null {
+  try {
+    return readJsonFile(storage, path, schema);
+  } catch (error) {
+    if (!(error instanceof CorruptFileError)) throw error;
+    const quarantinePath = findQuarantinePath(storage, path);
+    storage.moveFile(path, quarantinePath);
+    console.warn(`${error.message}. The file was moved to "${quarantinePath}".`);
+    return null;
+  }
+}
+
+export function writeJsonFile(storage: FileStorage, path: string, value: object): void {
+  writeJsonFiles(storage, [{ path, value }]);
+}
+
+/**
+ * Replaces all of the files or none. Pass the same paths, in the same order, to `recoverFiles`
+ * before reading or writing one of them alone.
+ */
+export function writeJsonFiles(
+  storage: FileStorage,
+  files: readonly { path: string; value: object }[],
+): void {
+  replaceFiles(
+    storage,
+    files.map(({ path, value }) => ({
+      path,
+      json: JSON.stringify({ formatVersion: FORMAT_VERSION, ...value }),
+    })),
+  );
+}
+
+function findQuarantinePath(storage: FileStorage, path: string): string {
+  let suffix = 1;
+  while (storage.getFileSize(`${path}.corrupt-${suffix}`) !== null) suffix += 1;
+  return `${path}.corrupt-${suffix}`;
+}
