@@ -1,0 +1,23 @@
+import type { PDFDict, PDFObject } from 'pdf-lib';
+
+import type { Task } from '../Task';
+import type { PdfReader } from './PdfReader';
+
+/** Returns each node of a name, number or field tree once, depth first, even if it has cycles. */
+export async function listTreeNodes(
+  reader: PdfReader,
+  roots: readonly (PDFObject | undefined)[],
+  task: Task,
+): Promise<PDFDict[]> {
+  const nodes = new Set<PDFDict>();
+  const pendingNodes = roots.toReversed();
+  while (pendingNodes.length > 0) {
+    const node = reader.resolveDict(pendingNodes.pop());
+    if (node !== undefined && !nodes.has(node)) {
+      nodes.add(node);
+      for (const kid of reader.getList(node, 'Kids').reverse()) pendingNodes.push(kid);
+    }
+    if (task.isYieldDue()) await task.yieldToEventLoop();
+  }
+  return [...nodes];
+}

@@ -1,0 +1,90 @@
+import type { PDFDict } from 'pdf-lib';
+
+import type { Task } from '../../Task';
+import { getUnresolved } from '../objects/ObjectResolver';
+import type { UsedXrefEntry, XrefEntry, XrefKind, XrefSection, XrefSubsection } from './types';
+
+/** The cross-reference information of a whole file: where each object is. */
+export class Xref {
+  readonly kind: XrefKind;
+  readonly trailer: PDFDict;
+  /** The offset of the newest section, or null if the xref was rebuilt by scanning the file. */
+  readonly offset: number | null;
+  private readonly sections: readonly XrefSection[];
+
+  /** `sections` are ordered from newest to oldest. */
+  constructor(sections: readonly [XrefSection, ...XrefSection[]], offset: number | null) {
+    this.sections = sections;
+    this.kind = sections[0].kind;
+    this.trailer = sections[0].trailer;
+    this.offset = offset;
+  }
+
+  /** Checks the trailers of all revisions. */
+  hasTrailerKey(key: string): boolean {
+    return this.sections.some((section) => getUnresolved(section.trailer, key) !== undefined);
+  }
+
+  /** Returns undefined for a free or unlisted object. */
+  getEntry(objectNumber: number): UsedXrefEntry | undefined {
+    if (!Number.isInteger(objectNumber) || objectNumber < 1) return undefined;
+    for (const section of this.sections) {
+      const entry = findEntry(section, objectNumber);
+      if (entry !== undefined) return entry.type === 'free' ? undefined : entry;
+    }
+    return undefined;
+  }
+
+  /** Returns the object's entry in each revision of the file that defines it, newest first. */
+  listRevisions(objectNumber: number): UsedXrefEntry[] {
+    return this.sections
+      .map((section) => findEntry(section, objectNumber))
+      .filter((entry) => entry !== undefined && entry.type !== 'free');
+  }
+
+  /** Returns one more than the highest listed object number, whatever /Size says. */
+  getSize(): number {
+    return this.listSubsections().reduce(
+      (size, { firstObjectNumber, entryCount }) => Math.max(size, firstObjectNumber + entryCount),
+      1,
+    );
+  }
+
+  /** Calls `visit` with the current entry of each object in use, in ascending order. */
+  async visitEntries(
+    task: Task,
+    visit: (objectNumber: number, entry: UsedXrefEntry) => void,
+  ): Promise<void> {
+    const total = this.getSize();
+    let objectNumber = 1;
+    for (const { firstObjectNumber, entryCount } of this.listSubsections()) {
+      objectNumber = Math.max(objectNumber, firstObjectNumber);
+      for (; objectNumber < firstObjectNumber + entryCount; objectNumber++) {
+        const entry = this.getEntry(objectNumber);
+        if (entry !== undefined) visit(objectNumber, entry);
+        if (task.isYieldDue()) await task.yieldToEventLoop({ completed: objectNumber, total });
+      }
+    }
+  }
+
+  private listSubsections(): XrefSubsection[] {
+    return this.sections
+      .flatMap((section) => section.subsections)
+      .sort((first, second) => first.firstObjectNumber - second.firstObjectNumber);
+  }
+}
+
+export function findEntry(section: XrefSection, objectNumber: number): XrefEntry | undefined {
+  let low = 0;
+  let high = section.subsections.length - 1;
+  while (low <= high) {
+    const middle = (low + high) >> 1;
+    const subsection = section.subsections[middle];
+    if (subsection === undefined) break;
+    const index = objectNumber - subsection.firstObjectNumber;
+    if (index < 0) high = middle - 1;
+    else if (index >= subsection.entryCount) low = middle + 1;
+    else return subsection.readEntry(index);
+  }
+  return undefined;
+}

@@ -1,0 +1,89 @@
+import { PDFName, PDFRef, type PDFDict } from 'pdf-lib';
+
+import type { Task } from '../../Task';
+import type { BufferedSource } from '../BufferedSource';
+import { getUnresolved } from '../objects/ObjectResolver';
+import { EMPTY_CONTEXT } from '../objects/objectSyntax';
+import { DamagedPdfError, EncryptedPdfError } from '../pdfErrors';
+import { PdfReader } from '../PdfReader';
+import { groupEntries } from './groupEntries';
+import { scanObjects, type ScanResult } from './scanObjects';
+import { MAX_OBJECT_NUMBER, type XrefEntry, type XrefKind } from './types';
+import { Xref } from './Xref';
+
+const TRAILER_KEYS = ['Root', 'Info', 'ID', 'Encrypt', 'Size'];
+
+/** Builds the xref from the objects in the file. A later definition replaces an earlier one. */
+export async function rebuildXref(source: BufferedSource, task: Task): Promise<Xref> {
+  const scan = await scanObjects(source, task);
+  const trailer = mergeTrailers(scan.trailers);
+  if (getUnresolved(trailer, 'Encrypt') !== undefined) throw new EncryptedPdfError();
+  const hasObjectStream = scan.objects.some((object) => object.isObjectStream);
+  const kind = scan.hasXrefStream || hasObjectStream ? 'stream' : 'table';
+
+  // An object stream's /Length can be a later object, so uncompressed objects are indexed first.
+  let xref = createXref(kind, trailer, await indexObjects(scan, null, task));
+  if (hasObjectStream) {
+    xref = createXref(kind, trailer, await indexObjects(scan, new PdfReader(source, xref), task));
+  }
+
+  const reader = new PdfReader(source, xref);
+  if (reader.getDict(reader.getDict(trailer, 'Root'), 'Pages') === undefined) {
+    trailer.set(PDFName.of('Root'), await findCatalog(reader, task));
+  }
+  return xref;
+}
+
+function mergeTrailers(trailers: readonly PDFDict[]): PDFDict {
+  const mergedTrailer = EMPTY_CONTEXT.obj({});
+  for (const trailer of trailers) {
+    for (const key of TRAILER_KEYS) {
+      const value = getUnresolved(trailer, key);
+      if (value !== undefined) mergedTrailer.set(PDFName.of(key), value);
+    }
+  }
+  return mergedTrailer;
+}
+
+/** Includes the compressed objects if there is a `reader` to decode their streams. */
+async function indexObjects(
+  scan: ScanResult,
+  reader: PdfReader | null,
+  task: Task,
+): Promise<Map<number, XrefEntry>> {
+  const entries = new Map<number, XrefEntry>();
+  for (const { objectNumber, generationNumber, offset, isObjectStream } of scan.objects) {
+    const objectStream = isObjectStream ? reader?.getObjectStream(objectNumber) : undefined;
+    [...(objectStream?.ranges.keys() ?? [])].forEach((memberNumber, index) => {
+      if (memberNumber === 0 || memberNumber >= MAX_OBJECT_NUMBER) return;
+      entries.set(memberNumber, { type: 'compressed', streamObjectNumber: objectNumber, index });
+    });
+    entries.set(objectNumber, { type: 'uncompressed', offset, generationNumber });
+    if (task.isYieldDue()) await task.yieldToEventLoop();
+  }
+  return entries;
+}
+
+function createXref(kind: XrefKind, trailer: PDFDict, entries: Map<number, XrefEntry>): Xref {
+  const subsections = groupEntries(entries).map((group) => ({
+    firstObjectNumber: group.firstObjectNumber,
+    entryCount: group.entries.length,
+    readEntry: (index: number): XrefEntry => group.entries[index] ?? { type: 'free' },
+  }));
+  return new Xref([{ kind, trailer, subsections }], null);
+}
+
+/** For a file that has lost its trailer, and with it any /Encrypt entry. */
+async function findCatalog(reader: PdfReader, task: Task): Promise<PDFRef> {
+  const catalogRefs: PDFRef[] = [];
+  await reader.xref.visitEntries(task, (objectNumber, entry) => {
+    if (!/\/(?:Catalog|Standard)\b/.test(reader.readObjectText(objectNumber) ?? '')) return;
+    const ref = PDFRef.of(objectNumber, entry.type === 'uncompressed' ? entry.generationNumber : 0);
+    const dict = reader.resolveDict(ref);
+    if (reader.getName(dict, 'Filter') === 'Standard') throw new EncryptedPdfError();
+    if (reader.getDict(dict, 'Pages') !== undefined) catalogRefs.push(ref);
+  });
+  const catalogRef = catalogRefs.at(-1);
+  if (catalogRef === undefined) throw new DamagedPdfError('No object is a catalog with /Pages');
+  return catalogRef;
+}
