@@ -1,0 +1,131 @@
+import type { Numbering } from './parseNumbering';
+import { resolveNumberings } from './resolveNumberings';
+import { isBookMatterTitle, isChapterMatterTitle, isInterludeWord } from './vocabulary';
+
+interface NumberedTitle {
+  index: number;
+  level: number;
+  /** The level of the chapter that the title is or is in; that of its part if it has none. */
+  chapterLevel: number;
+  isInAppendix: boolean;
+}
+
+const GROUP_NUMBERING: Numbering = { text: '', style: 'group', kind: 'part', counter: '' };
+
+/**
+ * Returns a 1-based level for each title, without level jumps. A numbering style nests under the
+ * styles that precede it. An unnumbered title stays inside its chapter, except for front and back
+ * matter. The unnumbered titles at `groupIndexes` act as parts.
+ */
+export function getLevelsFromNumbering(
+  titles: readonly string[],
+  groupIndexes: ReadonlySet<number> = new Set(),
+): number[] {
+  const numberedTitles = nestNumberings(
+    resolveNumberings(titles).map(
+      (numbering, index) => numbering ?? (groupIndexes.has(index) ? GROUP_NUMBERING : null),
+    ),
+  );
+  const lastBodyIndex = numberedTitles.findLast((title) => !title.isInAppendix)?.index ?? 0;
+  const levels = titles.map(() => 1);
+  const innerTitleCounts = new Map<string, number>();
+
+  numberedTitles.forEach((numbered, position) => {
+    const next = numberedTitles[position + 1];
+    const unnumberedTitles = titles.slice(numbered.index + 1, next?.index);
+    const mayEndBody = numbered.index >= lastBodyIndex && (next?.level ?? 1) === 1;
+    const innerTitles = mayEndBody
+      ? removeBackMatter(unnumberedTitles, innerTitleCounts)
+      : unnumberedTitles;
+
+    levels[numbered.index] = numbered.level;
+    innerTitles.forEach((title, offset) => {
+      const isInterlude = isInterludeWord(title.split(' ', 1)[0] ?? '');
+      const level = isInterlude ? numbered.chapterLevel : numbered.chapterLevel + 1;
+      levels[numbered.index + 1 + offset] = Math.max(level, next?.level ?? 1);
+      if (!isInterlude) innerTitleCounts.set(title, (innerTitleCounts.get(title) ?? 0) + 1);
+    });
+  });
+  return levels;
+}
+
+function nestNumberings(numberings: readonly (Numbering | null)[]): NumberedTitle[] {
+  const path: Numbering[] = [];
+  const numberedTitles: NumberedTitle[] = [];
+  numberings.forEach((numbering, index) => {
+    if (numbering === null) return;
+    path.length = countAncestors(path, numbering, numberings[index + 1]);
+    path.push(numbering);
+    numberedTitles.push({
+      index,
+      level: path.length,
+      chapterLevel: getChapterLevel(path),
+      isInAppendix: path[0] !== undefined && isAppendix(path[0]),
+    });
+  });
+  return numberedTitles;
+}
+
+/** Returns how many members of `path`, the previous title and its ancestors, contain `numbering`. */
+function countAncestors(path: Numbering[], numbering: Numbering, next?: Numbering | null): number {
+  const siblingIndex = path.findIndex((open) => open.style === numbering.style);
+  if (siblingIndex !== -1) return siblingIndex;
+  // An appendix is inside a part only if that part has no chapters.
+  if (isAppendix(numbering)) return path.at(-1)?.kind === 'part' ? path.length : 0;
+
+  // Parts may start after an introductory chapter. Consecutive parts divide that chapter instead.
+  const startsParts = isPart(numbering) && next?.style !== numbering.style;
+  const closedIndex = path.findIndex(
+    (open) => (startsParts && !isPart(open)) || closesSection(numbering, open),
+  );
+  return closedIndex === -1 ? path.length : closedIndex;
+}
+
+/** Handles a list that starts inside a chapter, or omits a level: "2.1.1", "2.2", "3". */
+function closesSection(numbering: Numbering, open: Numbering): boolean {
+  if (open.kind !== 'decimal') return false;
+  if (numbering.kind === 'decimal') return numbering.style < open.style;
+  return numbering.kind === 'chapter' || Number(numbering.counter) > Number(open.counter);
+}
+
+/** LaTeX prints parts as "I" and appendices as "A", without a word or punctuation. */
+function isPart({ kind, style }: Numbering): boolean {
+  return kind === 'part' || style === 'I';
+}
+
+function isAppendix({ kind, style }: Numbering): boolean {
+  return kind === 'appendix' || style === 'A';
+}
+
+function getChapterLevel(path: readonly Numbering[]): number {
+  const chapterIndex = path.findIndex((open) => open.kind === 'chapter');
+  if (chapterIndex !== -1) return chapterIndex + 1;
+  const sectionIndex = path.findIndex((open) => open.kind === 'decimal');
+  if (sectionIndex !== -1) return sectionIndex;
+  const divisionIndex = path.findIndex((open) => !isPart(open));
+  return divisionIndex === -1 ? path.length : divisionIndex + 1;
+}
+
+/** Returns those of `titles`, which follow the last chapter's numbering, that are inside it. */
+function removeBackMatter(
+  titles: readonly string[],
+  innerTitleCounts: ReadonlyMap<string, number>,
+): readonly string[] {
+  const seenTitles = new Set<string>();
+  const hasFreeTitles = titles.length > 0 && hasUnnumberedSections(innerTitleCounts);
+  const backMatterIndex = titles.findIndex((title) => {
+    const isRecurring = innerTitleCounts.has(title) && !seenTitles.has(title);
+    seenTitles.add(title);
+    if (isRecurring || isChapterMatterTitle(title)) return false;
+    return !hasFreeTitles || isBookMatterTitle(title);
+  });
+  return backMatterIndex === -1 ? titles : titles.slice(0, backMatterIndex);
+}
+
+/** Whether earlier chapters have unnumbered titles other than the likes of "Exercises". */
+function hasUnnumberedSections(innerTitleCounts: ReadonlyMap<string, number>): boolean {
+  for (const [title, count] of innerTitleCounts) {
+    if (count === 1 && !isChapterMatterTitle(title) && !isBookMatterTitle(title)) return true;
+  }
+  return false;
+}
