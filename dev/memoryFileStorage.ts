@@ -64,7 +64,7 @@ export function createMemoryFileStorage(options: MemoryFileStorageOptions): Memo
       [...directories, ...files.keys()]
         .filter((path) => (getAncestorPaths(path).at(-1) ?? '') === directory)
         .map((path) => path.slice(path.lastIndexOf('/') + 1)),
-    readText: (path) => new TextDecoder().decode(readFile(path)),
+    readText: (path) => new TextDecoder('utf-8', { fatal: true }).decode(readFile(path)),
     writeText: (path, text) => writeFile(path, new TextEncoder().encode(text)),
     openReader: (path) => ({
       size: readFile(path).length,

@@ -21,6 +21,7 @@ export interface FileStorage {
   getFileSize: (path: string) => number | null;
   /** Returns the names of the entries, or [] if the directory does not exist. */
   listDirectory: (path: string) => string[];
+  /** Decodes UTF-8. An invalid sequence throws on iOS and becomes U+FFFD on Android. */
   readText: (path: string) => string;
   /** Truncates the file and writes `text` as UTF-8. Not atomic. */
   writeText: (path: string, text: string) => void;

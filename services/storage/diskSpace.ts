@@ -1,6 +1,6 @@
 import type { FileStorage } from '@/services/types';
 
-/** Android's free byte count includes reserved blocks that an app cannot write to. */
+/** Covers file system overhead, and leaves room for autosave after a large copy. */
 const FREE_SPACE_MARGIN_BYTES = 20_000_000;
 
 /** Neither platform has an error code for a full disk, and iOS localizes its message. */

@@ -28,9 +28,8 @@ export function readJsonFile<T>(
   recoverFiles(storage, [path]);
   if (storage.getFileSize(path) === null) return null;
 
-  const text = storage.readText(path);
   try {
-    const value: unknown = JSON.parse(text);
+    const value: unknown = JSON.parse(storage.readText(path));
     if (versionSchema.parse(value).formatVersion === FORMAT_VERSION) return schema.parse(value);
   } catch (error) {
     throw new CorruptFileError(path, 'invalidContent', error);

@@ -27,7 +27,7 @@ export function replaceFiles(
 export function recoverFiles(storage: FileStorage, paths: readonly string[]): void {
   const pendingPaths = paths.filter((path) => storage.getFileSize(getTemporaryPath(path)) !== null);
   const completePaths = pendingPaths.filter((path) =>
-    isCompleteJson(storage.readText(getTemporaryPath(path))),
+    isCompleteJson(readTextLeniently(storage, getTemporaryPath(path))),
   );
   const isCommitted = completePaths.at(-1) === paths.at(-1);
 
@@ -51,6 +51,16 @@ function writeVerifiedText(storage: FileStorage, path: string, text: string): vo
   const actualSize = storage.getFileSize(path) ?? 0;
   if (actualSize !== expectedSize) {
     throw new Error(`"${path}" has ${actualSize} bytes after a write of ${expectedSize} bytes`);
+  }
+}
+
+/** Unlike `readText` on iOS, this accepts a file that ends inside a UTF-8 sequence. */
+function readTextLeniently(storage: FileStorage, path: string): string {
+  const reader = storage.openReader(path);
+  try {
+    return new TextDecoder().decode(reader.readBytes(0, reader.size));
+  } finally {
+    reader.close();
   }
 }
 

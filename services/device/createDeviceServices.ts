@@ -1,0 +1,35 @@
+import { Platform } from 'react-native';
+import ReactNativeBlobUtil from 'react-native-blob-util';
+
+import type { Services } from '@/services/types';
+
+import { createExpoServices } from './createExpoServices';
+import { createDeviceIncomingFiles } from './deviceIncomingFiles';
+import { DevicePageThumbnail } from './DevicePageThumbnail';
+import { DevicePageViewer } from './DevicePageViewer';
+import { getStorageRoot } from './storageRoot';
+
+/** Call it once per process: it also clears caches and starts listening for incoming files. */
+export function createDeviceServices(): Services {
+  // Android's backups are turned off in the manifest.
+  if (Platform.OS === 'ios') void excludeStorageFromIosBackups();
+  return {
+    ...createExpoServices(),
+    incomingFiles: createDeviceIncomingFiles(),
+    pageRenderer: { PageViewer: DevicePageViewer, PageThumbnail: DevicePageThumbnail },
+  };
+}
+
+async function excludeStorageFromIosBackups(): Promise<void> {
+  try {
+    const root = getStorageRoot();
+    root.create({ idempotent: true });
+    // The library prepends "file://" itself.
+    await ReactNativeBlobUtil.ios.excludeFromBackupKey(root.uri.replace('file://', ''));
+  } catch (error) {
+    console.warn(
+      'Cannot exclude the storage root from backups; the next launch will try again',
+      error,
+    );
+  }
+}
