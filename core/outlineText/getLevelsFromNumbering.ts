@@ -10,7 +10,8 @@ interface NumberedTitle {
   isInAppendix: boolean;
 }
 
-const GROUP_NUMBERING: Numbering = { text: '', style: 'group', kind: 'part', counter: '' };
+const UNNUMBERED_PART: Numbering = { text: '', style: 'part', kind: 'part', counter: '' };
+const UNNUMBERED_CHAPTER: Numbering = { text: '', style: 'chapter', kind: 'chapter', counter: '' };
 
 /**
  * Returns a 1-based level for each title, without level jumps. A numbering style nests under the
@@ -21,11 +22,11 @@ export function getLevelsFromNumbering(
   titles: readonly string[],
   groupIndexes: ReadonlySet<number> = new Set(),
 ): number[] {
-  const numberedTitles = nestNumberings(
-    resolveNumberings(titles).map(
-      (numbering, index) => numbering ?? (groupIndexes.has(index) ? GROUP_NUMBERING : null),
-    ),
-  );
+  const numberings = resolveNumberings(titles);
+  for (const index of findUnnumberedChapters(numberings)) numberings[index] = UNNUMBERED_CHAPTER;
+  for (const index of groupIndexes) numberings[index] ??= UNNUMBERED_PART;
+
+  const numberedTitles = nestNumberings(numberings);
   const lastBodyIndex = numberedTitles.findLast((title) => !title.isInAppendix)?.index ?? 0;
   const levels = titles.map(() => 1);
   const innerTitleCounts = new Map<string, number>();
@@ -47,6 +48,22 @@ export function getLevelsFromNumbering(
     });
   });
   return levels;
+}
+
+/** Finds the chapters of a list that numbers only its sections: "Aims", "1.1", "Methods", "2.1". */
+function findUnnumberedChapters(numberings: readonly (Numbering | null)[]): number[] {
+  const chapterIndexes: number[] = [];
+  let chapterCounter = '';
+  numberings.forEach((numbering, index) => {
+    if (numbering?.kind !== 'decimal' || numbering.counter === chapterCounter) return;
+    chapterCounter = numbering.counter;
+    chapterIndexes.push(index - 1);
+  });
+  const hasOnlySections = numberings.every(
+    (numbering) => !numbering || numbering.kind === 'decimal',
+  );
+  const areUnnumbered = chapterIndexes.every((index) => numberings[index] === null);
+  return hasOnlySections && areUnnumbered && chapterIndexes.length > 1 ? chapterIndexes : [];
 }
 
 function nestNumberings(numberings: readonly (Numbering | null)[]): NumberedTitle[] {

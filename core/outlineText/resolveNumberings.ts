@@ -6,13 +6,25 @@ const BARE_STYLES = new Set(['1', 'A', 'I']);
 
 /** Returns each title's numbering, or null, using its neighbours where one title is ambiguous. */
 export function resolveNumberings(titles: readonly string[]): (Numbering | null)[] {
-  const numberings = resolveRomanLetters(titles.map(parseNumbering));
+  const numberings = resolveRomanLetters(removeRepeatedChapters(titles.map(parseNumbering)));
   const sequenceMembers = findSequenceMembers(numberings.filter((item) => item !== null));
   return numberings.map((numbering) =>
     numbering && BARE_STYLES.has(numbering.style) && !sequenceMembers.has(numbering)
       ? null
       : numbering,
   );
+}
+
+/** "Chapter 1 Review" refers to the current chapter and does not start one. */
+function removeRepeatedChapters(numberings: (Numbering | null)[]): (Numbering | null)[] {
+  let chapterCounter: string | null = null;
+  return numberings.map((numbering) => {
+    if (numbering?.kind === 'part') chapterCounter = null;
+    if (numbering?.kind !== 'chapter') return numbering;
+    if (numbering.counter === chapterCounter) return null;
+    chapterCounter = numbering.counter;
+    return numbering;
+  });
 }
 
 /** "I." is a letter after "H.", and a roman numeral otherwise. */

@@ -1,0 +1,12 @@
+import Papa from 'papaparse';
+
+import { escapeFormula } from '../outline/formulaEscape';
+import type { OutlineEntry } from '../outline/types';
+
+const HEADER_ROW = ['level', 'title', 'page'];
+
+/** Formats `entries` as tab-separated values, for a spreadsheet or for `parseOutlineText`. */
+export function formatOutlineText(entries: readonly OutlineEntry[]): string {
+  const rows = entries.map((entry) => [entry.level, escapeFormula(entry.title), entry.pageNumber]);
+  return Papa.unparse([HEADER_ROW, ...rows], { delimiter: '\t', newline: '\n' });
+}

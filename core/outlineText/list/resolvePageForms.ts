@@ -1,0 +1,51 @@
+import { isMajority } from '../isMajority';
+import { splitTitleAndPage } from '../splitTitleAndPage';
+import { hasPage, type ListLine } from './listLine';
+
+const LINE_END_LENGTH = 20;
+const NUMBER_PAIR = /(?<![\d-])(\d{1,2})[-–](\d{1,3})$/;
+const SPACED_RANGE = /(?<= )(\d{1,6}) [-–—] (\d{1,6})$/;
+const DASH_BEFORE_PAGE = /\D [-–—] \d+$/;
+const JOINED_PAGE = /(?<=\p{L})\d{1,4}$/u;
+
+/** Reads the ends of lines that one line leaves ambiguous, but the whole list does not. */
+export function resolvePageForms(lines: readonly ListLine[]): readonly ListLine[] {
+  return readChapterPages(readSpacedRanges(readJoinedPages(lines)));
+}
+
+/** "Introduction12", from a source whose tabs were lost. */
+function readJoinedPages(lines: readonly ListLine[]): readonly ListLine[] {
+  const findPage = (line: ListLine): string | undefined =>
+    hasPage(line) ? undefined : matchLineEnd(line, JOINED_PAGE)?.[0];
+  if (lines.length < 3 || !isMajority(lines, (line) => findPage(line) !== undefined)) return lines;
+  return lines.map((line) => {
+    const page = findPage(line);
+    if (page === undefined) return line;
+    return { ...line, title: line.title.slice(0, -page.length), printedPage: Number(page) };
+  });
+}
+
+/** "Defence 13 - 20" ends in a range, unless other lines put a dash before their page. */
+function readSpacedRanges(lines: readonly ListLine[]): readonly ListLine[] {
+  if (lines.some((line) => matchLineEnd(line, DASH_BEFORE_PAGE))) return lines;
+  return lines.map((line) => {
+    const [range, first, last] = matchLineEnd(line, SPACED_RANGE) ?? [];
+    if (range === undefined || line.hasLeader || Number(first) > Number(last)) return line;
+    const split = splitTitleAndPage(`${line.text.slice(0, -range.length)}${Number(first)}`);
+    return split.printedPage === null ? line : { ...line, ...split };
+  });
+}
+
+/** Manuals number their pages by chapter. "2-1" is no range, so "2-14" beside it is none either. */
+function readChapterPages(lines: readonly ListLine[]): readonly ListLine[] {
+  const pairs = lines.map((line) => (hasPage(line) ? matchLineEnd(line, NUMBER_PAIR) : null));
+  if (!pairs.some((pair) => pair?.[2] === '1' && pair[1] !== '1')) return lines;
+  return lines.map((line, index) => {
+    const pair = pairs[index];
+    return pair ? { ...line, printedPage: pair[0] } : line;
+  });
+}
+
+function matchLineEnd(line: ListLine, pattern: RegExp): RegExpExecArray | null {
+  return pattern.exec(line.text.slice(-LINE_END_LENGTH));
+}

@@ -1,0 +1,84 @@
+import { isMajority } from '../isMajority';
+import { collapseWhitespace } from '../splitTitleAndPage';
+import { getPageOrder, hasPage, isPageLine, type ListLine } from './listLine';
+
+const MIN_SPARSE_PAGE_COUNT = 3;
+const MIN_YEAR = 1000;
+const MIN_MODERN_YEAR = 1700;
+const MAX_YEAR = 2100;
+const MAX_PAGE_STEP = 500;
+
+/**
+ * A number that follows a title without a leader may be part of that title, as in "Apollo 11".
+ * Moves it back into the title where the rest of the list shows that it is not a page.
+ */
+export function restoreTitleNumbers(lines: readonly ListLine[]): ListLine[] {
+  const titleLines = lines.filter((line) => !isPageLine(line));
+  const inlinePageLines = titleLines.filter(hasPage);
+  const pageLineCount = lines.length - titleLines.length;
+  const usesLeaders = isMajority(inlinePageLines, (line) => line.hasLeader);
+  const usesPageLines = pageLineCount > inlinePageLines.length;
+  const hasNoInlinePages =
+    pageLineCount === 0 ? isListWithoutPages(titleLines) : usesPageLines && hasPageColumn(lines);
+  const outliers = findOutliers(lines.filter(hasPage));
+  const yearLines = findYearLines(lines.filter(hasPage));
+
+  function endsWithTitleNumber(line: ListLine, nextLine: ListLine | undefined): boolean {
+    if (!hasPage(line) || line.hasLeader) return false;
+    if (yearLines.has(line)) return true;
+    if (isPageLine(line)) return false;
+    if (isPageLine(nextLine)) return usesPageLines || outliers.has(line);
+    return hasNoInlinePages || (usesLeaders && outliers.has(line));
+  }
+
+  return lines.map((line, index) =>
+    endsWithTitleNumber(line, lines[index + 1])
+      ? { ...line, title: collapseWhitespace(line.text), printedPage: null }
+      : line,
+  );
+}
+
+function isListWithoutPages(lines: readonly ListLine[]): boolean {
+  const numberLines = lines.filter(hasPage);
+  if (numberLines.some((line) => line.hasLeader)) return false;
+  if (numberLines.every((line) => isInRange(line, MIN_MODERN_YEAR, MAX_YEAR))) return true;
+  if (numberLines.length * 2 >= lines.length) return false;
+  return numberLines.length < MIN_SPARSE_PAGE_COUNT || findOutliers(numberLines).size > 0;
+}
+
+function hasPageColumn(lines: readonly ListLine[]): boolean {
+  const pageIndexes = lines.flatMap((line, index) => (isPageLine(line) ? [index] : []));
+  return isMajority(pageIndexes, (index) => isPageLine(lines[index + 1]));
+}
+
+/** Finds the lines whose page is out of order although their two neighbours are in order. */
+function findOutliers(lines: readonly ListLine[]): Set<ListLine> {
+  const orders = lines.map((line) => getPageOrder(line.printedPage) ?? 0);
+  return new Set(
+    lines.filter((_, index) => {
+      const previous = orders[index - 1] ?? -Infinity;
+      const current = orders[index] ?? 0;
+      const next = orders[index + 1] ?? Infinity;
+      return previous <= next && (current < previous || current > next);
+    }),
+  );
+}
+
+/** Finds the lines whose number looks like a year and is far above the neighbouring page. */
+function findYearLines(lines: readonly ListLine[]): Set<ListLine> {
+  const yearLines = new Set<ListLine>();
+  let previousPage: number | undefined;
+  lines.forEach((line, index) => {
+    if (typeof line.printedPage !== 'number') return;
+    const nextPage = getPageOrder(lines[index + 1]?.printedPage ?? null);
+    const step = line.printedPage - (previousPage ?? nextPage ?? line.printedPage);
+    if (step > MAX_PAGE_STEP && isInRange(line, MIN_YEAR, MAX_YEAR)) yearLines.add(line);
+    else previousPage = line.printedPage;
+  });
+  // A list that really continues at such a page has many of them.
+  return yearLines.size * 2 < lines.length ? yearLines : new Set();
+}
+
+function isInRange({ printedPage }: ListLine, minimum: number, maximum: number): boolean {
+  return typeof printedPage === 'number' && printedPage >= minimum && printedPage <= maximum;
+}

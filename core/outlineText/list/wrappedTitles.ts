@@ -1,0 +1,117 @@
+import { isMajority } from '../isMajority';
+import { parseNumbering } from '../parseNumbering';
+import { resolveNumberings } from '../resolveNumberings';
+import { isBookMatterTitle, isChapterMatterTitle } from '../vocabulary';
+import { hasPage, type ListLine } from './listLine';
+
+/** A line wraps only near the right margin, which the widest title approximates. */
+const MIN_WRAPPED_WIDTH_RATIO = 0.75;
+const MIN_WRAPPED_COLUMN_COUNT = 32;
+const MAX_MEASURED_LENGTH = 100;
+const LAST_WORD_LENGTH = 8;
+
+const LOWER_CASE_START = /^\p{Ll}(?!\p{Lu})/u;
+const WIDE_CHARACTERS = /[\u2E80-\uD7A3\uFF01-\uFF60]/g;
+const HYPHENATED_END = /\p{L}-$/u;
+/** Punctuation, articles, conjunctions and prepositions that cannot end a title. */
+const OPEN_END = new RegExp(
+  '(?:[,，、&]|\\p{L}-| (?:and|or|of|the|an|its|their|und|oder|der|des|von|für|zur|zum|et|de|du|la|' +
+    'le|les|y|del|el|los|las|di|della|da|het|van|и|в|для))$',
+  'u',
+);
+
+/** Joins each title that continues on the next line. A heading without a page stays apart. */
+export function joinWrappedTitles(lines: readonly ListLine[]): readonly ListLine[] {
+  if (lines.every(hasPage)) return lines;
+  const numberings = resolveNumberings(lines.map((line) => line.title));
+  const stylesWithPages = new Set(
+    lines.map((line, index) => (hasPage(line) ? numberings[index]?.style : undefined)),
+  );
+  const listHasPages = lines.some(hasPage);
+  const usesCapitals = !isMajority(lines, (line) => LOWER_CASE_START.test(line.title));
+  const minWrappedWidth = getMinWrappedWidth(lines);
+
+  return joinLines(lines, (previous, line, index) => {
+    if (hasPage(previous) || previous.hasLeader || previous.headingLevel > 0) return false;
+    if (line.hasMarker || numberings[index]) return false;
+
+    const nextLine = lines[index + 1];
+    const isLastOfEntry = nextLine === undefined || Boolean(numberings[index + 1]);
+    const numbering = numberings[index - 1];
+    if (numbering && isOnlyNumbering(previous)) {
+      if (numbering.kind === 'part') return isLastOfEntry || (listHasPages && !hasPage(line));
+      return listHasPages || !isOnlyNumbering(lines[index - 2]);
+    }
+    if (hasOpenEnd(previous)) return true;
+    if (!listHasPages) return false;
+    if (usesCapitals && LOWER_CASE_START.test(line.title)) return true;
+
+    if (startsEntry(previous, line, nextLine)) return false;
+    if (numbering && stylesWithPages.has(numbering.style) && isLastOfEntry) return true;
+    if (numbering?.kind === 'part' && !isLastOfEntry) return false;
+    return measureWidth(previous) >= minWrappedWidth;
+  });
+}
+
+/** Merges each line for which `isContinuation` holds into the entry above it. */
+export function joinLines(
+  lines: readonly ListLine[],
+  isContinuation: (previous: ListLine, line: ListLine, index: number) => boolean,
+): ListLine[] {
+  const entries: ListLine[] = [];
+  lines.forEach((line, index) => {
+    const previous = lines[index - 1];
+    const entry = entries.at(-1);
+    if (entry && previous && isContinuation(previous, line, index)) {
+      const separator =
+        previous.title === '' || HYPHENATED_END.test(previous.title.slice(-2)) ? '' : ' ';
+      entries[entries.length - 1] = {
+        ...entry,
+        title: entry.title + separator + line.title,
+        printedPage: entry.printedPage ?? line.printedPage,
+      };
+    } else {
+      entries.push(line);
+    }
+  });
+  return entries;
+}
+
+/** Whether the wording shows that the break between the two lines is inside a title. */
+export function isSentenceBreak(previous: ListLine, line: ListLine): boolean {
+  return hasOpenEnd(previous) || LOWER_CASE_START.test(line.title);
+}
+
+export function isOnlyNumbering(line: ListLine | undefined): boolean {
+  return line !== undefined && parseNumbering(line.title)?.text === line.title;
+}
+
+function hasOpenEnd(line: ListLine): boolean {
+  return OPEN_END.test(line.title.slice(-LAST_WORD_LENGTH));
+}
+
+function startsEntry(previous: ListLine, line: ListLine, nextLine: ListLine | undefined): boolean {
+  const isFirstChild =
+    line.indent > previous.indent &&
+    hasPage(line) &&
+    nextLine?.indent === line.indent &&
+    !parseNumbering(nextLine.title);
+  return (
+    isFirstChild ||
+    line.indent < previous.indent ||
+    line.followsBlankLine ||
+    isBookMatterTitle(line.title) ||
+    isChapterMatterTitle(line.title)
+  );
+}
+
+function getMinWrappedWidth(lines: readonly ListLine[]): number {
+  const maxWidth = lines.reduce((width, line) => Math.max(width, measureWidth(line)), 0);
+  return Math.max(MIN_WRAPPED_COLUMN_COUNT, maxWidth * MIN_WRAPPED_WIDTH_RATIO);
+}
+
+/** Returns the column at which the title ends. A CJK character takes two columns. */
+function measureWidth(line: ListLine): number {
+  const title = line.title.slice(0, MAX_MEASURED_LENGTH);
+  return line.indent + title.length + (title.match(WIDE_CHARACTERS)?.length ?? 0);
+}

@@ -1,0 +1,43 @@
+import { UserFacingError } from '../errors';
+import { parseList } from './list/parseList';
+import { checkEntryCount, checkTextSize } from './outlineTextLimits';
+import { parseTable } from './table/parseTable';
+import type { ParsedOutline, SourceLine } from './types';
+
+const LINE_BREAKS = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
+const LEADING_BYTE_ORDER_MARKS = /^\uFEFF+/gm;
+
+/** A number, a title that wraps once and a page. More lines cannot be within the entry limit. */
+const MAX_LINES_PER_ENTRY = 4;
+
+/**
+ * Reads a contents list in any supported form. Throws a `UserFacingError` if the text has no
+ * entries, is ambiguous or exceeds a limit.
+ */
+export function parseOutlineText(text: string): ParsedOutline {
+  checkTextSize(text);
+  const lines = splitLines(text);
+  checkEntryCount(lines.length / MAX_LINES_PER_ENTRY);
+
+  const outline = parseTable(lines) ?? parseList(lines);
+  checkEntryCount(outline.entries.length);
+  if (outline.entries.length === 0) {
+    throw new UserFacingError(
+      'No items found in this text',
+      'Put each title on its own line, followed by its page number.',
+    );
+  }
+  return outline;
+}
+
+function splitLines(text: string): SourceLine[] {
+  const lineTexts = text
+    .replace(LINE_BREAKS, '\n')
+    .replace(LEADING_BYTE_ORDER_MARKS, '')
+    .split('\n');
+  const lines: SourceLine[] = [];
+  lineTexts.forEach((lineText, index) => {
+    if (lineText.trim() !== '') lines.push({ lineNumber: index + 1, text: lineText });
+  });
+  return lines;
+}

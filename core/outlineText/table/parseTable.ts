@@ -1,0 +1,102 @@
+import { UserFacingError } from '../../errors';
+import { unescapeFormula } from '../../outline/formulaEscape';
+import { getLevelsFromIndentation, measureIndent } from '../getLevelsFromIndentation';
+import { getLevelsFromNumbering } from '../getLevelsFromNumbering';
+import { isMajority } from '../isMajority';
+import { checkEntryCount } from '../outlineTextLimits';
+import { parseNumbering } from '../parseNumbering';
+import type { ParsedOutline, SourceLine } from '../types';
+import { findTableLayout, isCommentRow, isTitleRow, type TableLayout } from './findTableLayout';
+import { getCell, readRows, type TableRow } from './readRows';
+import { readLevelCell, readPageCell } from './tableCells';
+
+const OWN_COLUMN_NAMES = ['level', 'title', 'page'];
+const MARKDOWN_RULE_CELL = /^(?::?-{2,}:?)?$/;
+
+/** Reads CSV, tab-separated values or a Markdown table. Returns null if `lines` are no table. */
+export function parseTable(lines: readonly SourceLine[]): ParsedOutline | null {
+  const layout = findTableLayout(lines);
+  if (layout === null) return null;
+
+  const headerIndex = lines.findIndex((line) => line.lineNumber === layout.header?.lineNumber);
+  const titleLines = lines.slice(0, Math.max(headerIndex, 0));
+  const bodyRows = readRows(lines.slice(headerIndex + 1), layout.delimiter).filter(
+    (row) => !isRepeatedHeader(row, layout) && !isMarkdownRule(row),
+  );
+  const noteRows = findNoteRows(bodyRows, layout);
+  const rows = bodyRows.filter((row) => !noteRows.has(row));
+  checkEntryCount(rows.length);
+  bodyRows.forEach((row) => checkRow(row, layout));
+
+  const levels = readLevels(rows, layout);
+  return {
+    entries: rows.map((row, index) => ({
+      level: levels[index] ?? 1,
+      title: readTitle(row, layout),
+      printedPage: readPageCell(getCell(row, layout.pageIndex), row.lineNumber),
+    })),
+    hasPhysicalPages: hasOwnColumns(layout),
+    skippedLines: [...readRows(titleLines, layout.delimiter), ...noteRows].map((row) =>
+      row.cells.join(' ').trim(),
+    ),
+  };
+}
+
+function isRepeatedHeader(row: TableRow, { header }: TableLayout): boolean {
+  return header?.cells.every((name, index) => name.trim() === getCell(row, index)) ?? false;
+}
+
+function isMarkdownRule(row: TableRow): boolean {
+  return row.cells.every((cell) => MARKDOWN_RULE_CELL.test(cell.trim()));
+}
+
+/** Finds the comments, and the title row of a table without a header. */
+function findNoteRows(rows: readonly TableRow[], layout: TableLayout): Set<TableRow> {
+  // Under a header, a title in the first column may start with "#".
+  if (layout.header) return new Set(layout.titleIndex > 0 ? rows.filter(isCommentRow) : []);
+  return new Set(
+    rows.filter((row, index) => isCommentRow(row) || (index === 0 && isTitleRow(row))),
+  );
+}
+
+function checkRow(row: TableRow, { header }: TableLayout): void {
+  if (row.hasQuoteError) {
+    throw new UserFacingError(
+      `Line ${row.lineNumber} has an unmatched quotation mark`,
+      'Put quotation marks around the whole title, and double any that are inside it.',
+    );
+  }
+  if (header && row.cells.slice(header.cells.length).some((cell) => cell.trim() !== '')) {
+    throw new UserFacingError(
+      `Line ${row.lineNumber} has more columns than the header`,
+      'If its title contains the separator, put the title in quotation marks.',
+    );
+  }
+}
+
+function readTitle(row: TableRow, layout: TableLayout): string {
+  const cellLines = getCell(row, layout.titleIndex).split('\n');
+  return unescapeFormula(cellLines.map((line) => line.trim()).join(' '));
+}
+
+function readLevels(rows: readonly TableRow[], layout: TableLayout): number[] {
+  if (layout.levelIndex !== null) {
+    const levels = rows.map((row) =>
+      readLevelCell(getCell(row, layout.levelIndex), row.lineNumber),
+    );
+    return levels.includes(0) ? levels.map((level) => level + 1) : levels;
+  }
+  // A few titles in a song index start with a number without being numbered.
+  const titles = rows.map((row) => readTitle(row, layout));
+  if (isMajority(titles, (title) => parseNumbering(title) !== null)) {
+    return getLevelsFromNumbering(titles);
+  }
+  // One leading space in a cell is a typing error and not an indent.
+  const indents = rows.map((row) => measureIndent(row.cells[layout.titleIndex] ?? ''));
+  return getLevelsFromIndentation(indents.map((indent) => (indent === 1 ? 0 : indent)));
+}
+
+function hasOwnColumns({ header }: TableLayout): boolean {
+  const columnNames = header?.cells.map((cell) => cell.trim().toLowerCase()) ?? [];
+  return OWN_COLUMN_NAMES.every((name) => columnNames.includes(name));
+}
