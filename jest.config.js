@@ -3,6 +3,10 @@ const expoPreset = require('jest-expo/jest-preset');
 const SOURCE_PATTERN = '\\.[jt]sx?$';
 const [, expoBabelOptions] = expoPreset.transform[SOURCE_PATTERN];
 const pathAlias = { '^@/(.*)$': '<rootDir>/$1' };
+// @exodus/bytes is published only as ES modules, so Babel must transform it too.
+const transformIgnorePatterns = expoPreset.transformIgnorePatterns.map((pattern) =>
+  pattern.replace('(?!(', '(?!(@exodus/bytes|'),
+);
 
 module.exports = {
   // A cold transform cache takes up to a minute in the first screen test.
@@ -14,6 +18,7 @@ module.exports = {
       testMatch: ['<rootDir>/test/**/*.test.ts'],
       testPathIgnorePatterns: ['<rootDir>/test/services/device/'],
       moduleNameMapper: pathAlias,
+      transformIgnorePatterns,
       transform: { [SOURCE_PATTERN]: ['babel-jest', expoBabelOptions] },
     },
     {
@@ -21,6 +26,7 @@ module.exports = {
       preset: 'jest-expo',
       testMatch: ['<rootDir>/test/**/*.test.tsx', '<rootDir>/test/services/device/*.test.ts'],
       moduleNameMapper: pathAlias,
+      transformIgnorePatterns,
       resolver: 'react-native-worklets/jest/resolver',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/test/setup/mockNativeModules.js'],

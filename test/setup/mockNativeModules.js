@@ -1,4 +1,5 @@
 require('react-native-reanimated').setUpTests();
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 10000 });
 
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
@@ -16,3 +17,19 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 52, height: 48 }),
 }));
+
+// The preset's Modal emits no events. This one emits onShow and onDismiss, as iOS does.
+jest.mock('react-native/Libraries/Modal/Modal', () => {
+  const { createElement, useEffect, useEffectEvent } = require('react');
+  function Modal({ visible, onShow, onDismiss, ...props }) {
+    const emitShow = useEffectEvent(() => onShow?.());
+    const emitDismiss = useEffectEvent(() => onDismiss?.());
+    useEffect(() => {
+      if (!visible) return;
+      emitShow();
+      return () => emitDismiss();
+    }, [visible]);
+    return visible ? createElement('Modal', { testID: 'modal', ...props }) : null;
+  }
+  return { __esModule: true, default: Modal };
+});

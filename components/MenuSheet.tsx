@@ -1,0 +1,82 @@
+import { useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/constants/theme';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Sheet } from './Sheet';
+import { SpringPressable } from './SpringPressable';
+
+export interface MenuAction {
+  icon: IconName;
+  label: string;
+  description?: string;
+  isDestructive?: boolean;
+  disabled?: boolean;
+  /** Called after the sheet has closed, so it may open a share sheet or a picker. */
+  onPress: () => void;
+}
+
+interface MenuSheetProps {
+  isVisible: boolean;
+  title: string;
+  actions: readonly MenuAction[];
+  onClose: () => void;
+}
+
+export function MenuSheet({ isVisible, title, actions, onClose }: MenuSheetProps): ReactElement {
+  const chosenActionRef = useRef<MenuAction | null>(null);
+
+  function handleChoose(action: MenuAction): void {
+    chosenActionRef.current = action;
+    onClose();
+  }
+
+  function handleClosed(): void {
+    const chosenAction = chosenActionRef.current;
+    chosenActionRef.current = null;
+    chosenAction?.onPress();
+  }
+
+  return (
+    <Sheet isVisible={isVisible} title={title} onClose={onClose} onClosed={handleClosed}>
+      <View>
+        {actions.map((action) => (
+          <SpringPressable
+            key={action.label}
+            isRow
+            aria-label={action.label}
+            accessibilityHint={action.description}
+            disabled={action.disabled}
+            onPress={() => handleChoose(action)}
+            style={styles.row}
+          >
+            <Icon name={action.icon} color={action.isDestructive ? 'error' : 'primary'} />
+            <View style={styles.texts}>
+              <AppText variant="bodyLarge" color={action.isDestructive ? 'error' : 'text'}>
+                {action.label}
+              </AppText>
+              {action.description !== undefined && (
+                <AppText variant="label" color="textSecondary">
+                  {action.description}
+                </AppText>
+              )}
+            </View>
+          </SpringPressable>
+        ))}
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.lg,
+    minHeight: 48,
+    paddingVertical: SPACING.sm,
+  },
+  texts: { flex: 1, gap: 2 },
+});

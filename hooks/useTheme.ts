@@ -1,0 +1,9 @@
+import { createContext, use } from 'react';
+
+import { LIGHT_THEME, type Theme } from '@/constants/theme';
+
+export const ThemeContext = createContext(LIGHT_THEME);
+
+export function useTheme(): Theme {
+  return use(ThemeContext);
+}

@@ -1,0 +1,19 @@
+const NUMBER_FORMAT = new Intl.NumberFormat('en-US');
+
+export function formatNumber(value: number): string {
+  return NUMBER_FORMAT.format(value);
+}
+
+/** Returns "1 page" or "1,208 pages". `noun` must have a regular plural. */
+export function formatCount(count: number, noun: string): string {
+  return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+export function formatTitle(title: string): string {
+  return title.trim() === '' ? 'Untitled' : title;
+}
+
+/** Returns "page 12" or "no page", for use inside a sentence. */
+export function formatPageReference(pageNumber: number | null): string {
+  return pageNumber === null ? 'no page' : `page ${pageNumber}`;
+}
