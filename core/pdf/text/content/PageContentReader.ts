@@ -1,0 +1,141 @@
+import { mergeUint8Arrays, type PDFDict } from 'pdf-lib';
+
+import { MAX_DECODED_STREAM_BYTES } from '@/core/limits';
+import type { Task } from '@/core/Task';
+
+import { getPageResources } from '../../pageAttributes';
+import type { PdfReader } from '../../PdfReader';
+import type { TextFont } from '../fonts/types';
+import { RunCollector } from '../layout/RunCollector';
+import type { TextRun } from '../layout/types';
+import { type Matrix, multiplyMatrices, toMatrix } from '../matrix';
+import { readStreamOrEmpty } from '../readStreamOrEmpty';
+import { ContentLexer, type Operand } from './ContentLexer';
+import { createGraphicsState, type GraphicsState } from './graphicsState';
+import type { ResourceCache } from './ResourceCache';
+import { findInlineImageEnd, findPathEnd } from './skipGraphics';
+import { TextInterpreter } from './TextInterpreter';
+
+// Forms that each paint several others multiply, so their depth and their count are limited.
+const MAX_FORM_DEPTH = 16;
+const MAX_FORM_COUNT = 5000;
+
+/** Reading the clock after each operator would cost more than most operators. */
+const YIELD_CHECK_INTERVAL_BYTES = 8192;
+const INLINE_IMAGE_SCAN_BYTES = 65_536;
+
+const LINE_FEED = Uint8Array.of(0x0a);
+
+/** Collects the text runs of one page from its content streams and the forms that they paint. */
+export class PageContentReader {
+  private readonly reader: PdfReader;
+  private readonly cache: ResourceCache;
+  private readonly task: Task;
+  private readonly collector = new RunCollector();
+  /** The data offsets of the forms being painted, outermost first. */
+  private readonly openForms: number[] = [];
+  private formCount = 0;
+  private byteCount = 0;
+
+  constructor(reader: PdfReader, cache: ResourceCache, task: Task) {
+    this.reader = reader;
+    this.cache = cache;
+    this.task = task;
+  }
+
+  async readRuns(page: PDFDict | undefined, pageMatrix: Matrix): Promise<TextRun[]> {
+    const resources = getPageResources(this.reader, page);
+    const content = await this.readPageContent(page);
+    await this.interpretContent(content, resources, createGraphicsState(pageMatrix));
+    return this.collector.runs;
+  }
+
+  /** The streams are joined because an operator and its operands can be in different ones. */
+  private async readPageContent(page: PDFDict | undefined): Promise<Uint8Array> {
+    const parts: Uint8Array[] = [];
+    for (const stream of this.reader.getList(page, 'Contents')) {
+      const part = await readStreamOrEmpty(this.reader, stream, this.task);
+      this.byteCount += part.length;
+      if (this.byteCount > MAX_DECODED_STREAM_BYTES) break;
+      parts.push(part);
+      if (this.task.isYieldDue()) await this.task.yieldToEventLoop();
+    }
+    if (parts[0] !== undefined && parts.length === 1) return parts[0];
+    return mergeUint8Arrays(parts.flatMap((part) => [part, LINE_FEED]));
+  }
+
+  /** Returns whether the content has a text object or paints a form that can have one. */
+  private async interpretContent(
+    content: Uint8Array,
+    resources: PDFDict | undefined,
+    initialState: GraphicsState,
+  ): Promise<boolean> {
+    const lexer = new ContentLexer(content);
+    const interpreter = new TextInterpreter(initialState, this.collector);
+    const fontsByName = new Map<Operand | undefined, TextFont | null>();
+    let canShowText = false;
+    let nextCheckOffset = 0;
+
+    for (let operator = lexer.readOperator(); operator !== null; operator = lexer.readOperator()) {
+      const { operands } = lexer;
+      if (operator === 'm' || operator === 'l' || operator === 'c' || operator === 're') {
+        lexer.offset = findPathEnd(content, lexer.offset);
+      } else if (operator === 'Tf') {
+        const name = operands[0];
+        if (!fontsByName.has(name))
+          fontsByName.set(name, await this.cache.getFont(resources, name));
+        interpreter.setFont(fontsByName.get(name) ?? null, operands[1]);
+      } else if (operator === 'Do') {
+        if (await this.paintForm(resources, operands[0], interpreter.state)) canShowText = true;
+      } else if (operator === 'ID') {
+        lexer.offset = await this.skipInlineImage(content, lexer.offset);
+      } else {
+        if (operator === 'BT') canShowText = true;
+        interpreter.executeOperator(operator, operands);
+      }
+
+      if (lexer.offset >= nextCheckOffset) {
+        if (this.collector.isFull()) return true;
+        if (this.task.isYieldDue()) await this.task.yieldToEventLoop();
+        nextCheckOffset = lexer.offset + YIELD_CHECK_INTERVAL_BYTES;
+      }
+    }
+    return canShowText;
+  }
+
+  /** Returns whether the XObject is a form that can have text. */
+  private async paintForm(
+    resources: PDFDict | undefined,
+    name: Operand | undefined,
+    state: GraphicsState,
+  ): Promise<boolean> {
+    const { reader, openForms } = this;
+    const form = this.cache.getTextForm(resources, name);
+    if (form === undefined) return false;
+    const isWithinLimits =
+      openForms.length < MAX_FORM_DEPTH &&
+      this.formCount < MAX_FORM_COUNT &&
+      this.byteCount < MAX_DECODED_STREAM_BYTES;
+    if (!isWithinLimits || openForms.includes(form.dataOffset)) return true;
+
+    const content = await readStreamOrEmpty(reader, form, this.task);
+    this.formCount++;
+    this.byteCount += content.length;
+    const matrix = multiplyMatrices(toMatrix(reader.getNumbers(form.dict, 'Matrix')), state.matrix);
+    const formResources = reader.getDict(form.dict, 'Resources') ?? resources;
+    openForms.push(form.dataOffset);
+    const canShowText = await this.interpretContent(content, formResources, { ...state, matrix });
+    openForms.pop();
+    if (!canShowText) this.cache.addTextlessForm(form);
+    return canShowText;
+  }
+
+  private async skipInlineImage(content: Uint8Array, dataOffset: number): Promise<number> {
+    for (let offset = dataOffset; offset < content.length; offset += INLINE_IMAGE_SCAN_BYTES) {
+      const endOffset = findInlineImageEnd(content, offset, offset + INLINE_IMAGE_SCAN_BYTES);
+      if (endOffset !== null) return endOffset;
+      if (this.task.isYieldDue()) await this.task.yieldToEventLoop();
+    }
+    return content.length;
+  }
+}

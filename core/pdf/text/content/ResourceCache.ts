@@ -1,0 +1,80 @@
+import { type PDFDict, PDFName, type PDFObject, PDFRef } from 'pdf-lib';
+
+import type { Task } from '@/core/Task';
+
+import { LazyStream } from '../../objects/LazyStream';
+import type { PdfReader } from '../../PdfReader';
+import { loadCompositeFont } from '../fonts/loadCompositeFont';
+import { loadSimpleFont } from '../fonts/loadSimpleFont';
+import type { TextFont } from '../fonts/types';
+import type { Operand } from './ContentLexer';
+
+/** A book uses a few dozen fonts, but a PDF merged from single pages has new ones on each page. */
+const MAX_CACHED_FONT_COUNT = 100;
+
+/** ISO 32000-1, C.2. pdf-lib keeps every name that it is given. */
+const MAX_NAME_LENGTH = 127;
+
+/** Finds fonts and forms by resource name, and keeps what later pages can reuse. */
+export class ResourceCache {
+  private readonly reader: PdfReader;
+  private readonly task: Task;
+  /** In order of last use. */
+  private readonly fonts = new Map<PDFObject, TextFont | null>();
+  /** Data offsets of forms, such as a logo on every page, that need not be read again. */
+  private readonly textlessForms = new Set<number>();
+
+  constructor(reader: PdfReader, task: Task) {
+    this.reader = reader;
+    this.task = task;
+  }
+
+  /** Returns null if the font is missing or none of its text can be read. */
+  async getFont(resources: PDFDict | undefined, name?: Operand): Promise<TextFont | null> {
+    const fontObject = this.findResource(resources, 'Font', name);
+    if (fontObject === undefined) return null;
+    let font = this.fonts.get(fontObject);
+    if (font === undefined) font = await this.loadFont(fontObject, String(name));
+
+    this.fonts.delete(fontObject);
+    this.fonts.set(fontObject, font);
+    for (const leastRecentObject of this.fonts.keys()) {
+      if (this.fonts.size <= MAX_CACHED_FONT_COUNT) break;
+      this.fonts.delete(leastRecentObject);
+    }
+    return font;
+  }
+
+  /** Returns undefined for an image, whose data is never read, and for a form without text. */
+  getTextForm(resources: PDFDict | undefined, name?: Operand): LazyStream | undefined {
+    const xObject = this.reader.resolve(this.findResource(resources, 'XObject', name));
+    const isTextForm =
+      xObject instanceof LazyStream &&
+      this.reader.getName(xObject.dict, 'Subtype') === 'Form' &&
+      !this.textlessForms.has(xObject.dataOffset);
+    return isTextForm ? xObject : undefined;
+  }
+
+  addTextlessForm(form: LazyStream): void {
+    this.textlessForms.add(form.dataOffset);
+  }
+
+  private findResource(
+    resources: PDFDict | undefined,
+    category: string,
+    name?: Operand,
+  ): PDFObject | undefined {
+    if (typeof name !== 'string' || name.length > MAX_NAME_LENGTH) return undefined;
+    return this.reader.getDict(resources, category)?.get(PDFName.of(name.slice(1)));
+  }
+
+  private async loadFont(fontObject: PDFObject, name: string): Promise<TextFont | null> {
+    const font = this.reader.resolveDict(fontObject);
+    if (font === undefined) return null;
+    if (this.reader.getName(font, 'Subtype') === 'Type0') {
+      return loadCompositeFont(this.reader, font, this.task);
+    }
+    const fallbackName = `Unnamed-${fontObject instanceof PDFRef ? fontObject.objectNumber : name}`;
+    return loadSimpleFont(this.reader, font, fallbackName, this.task);
+  }
+}

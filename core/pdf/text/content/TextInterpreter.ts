@@ -1,0 +1,161 @@
+import type { Glyph } from '../fonts/glyph';
+import type { TextFont } from '../fonts/types';
+import type { RunCollector } from '../layout/RunCollector';
+import {
+  IDENTITY_MATRIX,
+  type Matrix,
+  multiplyMatrices,
+  toMatrix,
+  translateMatrix,
+} from '../matrix';
+import { getActualText, replaceGlyphTexts } from './actualText';
+import type { Operand } from './ContentLexer';
+import type { GraphicsState } from './graphicsState';
+
+/** About 5 degrees: a skewed scan is level enough, and a diagonal watermark is not. */
+const MAX_BASELINE_SLOPE = 0.09;
+const MAX_FONT_SIZE = 10_000;
+/** Bounds the memory of a stream that saves states without restoring them. */
+const MAX_SAVED_STATE_COUNT = 10_000;
+
+/** Executes the operators that position and show text (ISO 32000-1, 9.3 and 9.4). */
+export class TextInterpreter {
+  state: GraphicsState;
+  private readonly collector: RunCollector;
+  private readonly savedStates: GraphicsState[] = [];
+  private lineMatrix = IDENTITY_MATRIX;
+  /** The distance in text space from the start of the line to the next glyph. */
+  private lineOffset = 0;
+  /** What the glyphs stand for until the marked content ends. */
+  private actualText: string | null = null;
+
+  constructor(state: GraphicsState, collector: RunCollector) {
+    this.state = state;
+    this.collector = collector;
+  }
+
+  /** Ignores other operators. An operand of the wrong type counts as 0. */
+  executeOperator(operator: string, operands: Operand[]): void {
+    const { state } = this;
+    switch (operator) {
+      case 'TJ':
+      case 'Tj':
+        this.showText(operands);
+        break;
+      case 'Td':
+        this.moveLine(toNumber(operands[0]), toNumber(operands[1]));
+        break;
+      case 'Tm':
+        this.startLine(toMatrix(operands));
+        break;
+      case 'BT':
+        this.startLine(IDENTITY_MATRIX);
+        break;
+      case 'q':
+        if (this.savedStates.length < MAX_SAVED_STATE_COUNT) this.savedStates.push({ ...state });
+        break;
+      case 'Q':
+        this.state = this.savedStates.pop() ?? state;
+        break;
+      case 'cm':
+        state.matrix = multiplyMatrices(toMatrix(operands), state.matrix);
+        break;
+      case 'Tc':
+        state.characterSpacing = toNumber(operands[0]);
+        break;
+      case 'Tw':
+        state.wordSpacing = toNumber(operands[0]);
+        break;
+      case 'TD':
+        state.leading = -toNumber(operands[1]);
+        this.moveLine(toNumber(operands[0]), -state.leading);
+        break;
+      case 'T*':
+        this.moveLine(0, -state.leading);
+        break;
+      case 'BDC':
+        this.actualText ??= getActualText(operands);
+        break;
+      case 'EMC':
+        this.actualText = null;
+        break;
+      case 'TL':
+        state.leading = toNumber(operands[0]);
+        break;
+      case 'Tz':
+        state.horizontalScale = toNumber(operands[0]) / 100;
+        break;
+      case 'Ts':
+        state.rise = toNumber(operands[0]);
+        break;
+      case 'Tr':
+        state.isStroked = operands[0] === 2 || operands[0] === 6;
+        break;
+      case "'":
+        this.moveLine(0, -state.leading);
+        this.showText(operands);
+        break;
+      case '"':
+        state.wordSpacing = toNumber(operands[0]);
+        state.characterSpacing = toNumber(operands[1]);
+        this.executeOperator("'", operands.slice(2));
+        break;
+    }
+  }
+
+  setFont(font: TextFont | null, fontSize: Operand | undefined): void {
+    this.state.font = font;
+    this.state.fontSize = toNumber(fontSize);
+  }
+
+  private startLine(lineMatrix: Matrix): void {
+    this.lineMatrix = lineMatrix;
+    this.lineOffset = 0;
+  }
+
+  private moveLine(x: number, y: number): void {
+    this.startLine(translateMatrix(this.lineMatrix, x, y));
+  }
+
+  /** `elements` are strings, and adjustments in thousandths of the font size. */
+  private showText(elements: Operand[]): void {
+    const { collector, state } = this;
+    const { font, fontSize, characterSpacing, wordSpacing, horizontalScale } = state;
+    if (font === null) return;
+    const lineMatrix = multiplyMatrices(this.lineMatrix, state.matrix);
+    const { a, b, d, e, f } = translateMatrix(lineMatrix, this.lineOffset, state.rise);
+    const scale = a * horizontalScale;
+    const size = Math.round(Math.abs(d * fontSize * font.emSize) * 100) / 100;
+    const isLevel = scale * fontSize > 0 && Math.abs(b / a) <= MAX_BASELINE_SLOPE;
+    if (!(isLevel && size > 0 && size <= MAX_FONT_SIZE)) return;
+
+    const isBold = font.style.isBold || state.isStroked;
+    collector.setFormat({ baseline: f, fontSize: size, style: font.style, isBold });
+    let advance = 0;
+    for (const element of elements) {
+      if (typeof element === 'number') {
+        advance -= (element / 1000) * fontSize;
+      } else if (typeof element === 'object') {
+        for (const glyph of this.decodeGlyphs(font, element)) {
+          const width = glyph.width * fontSize;
+          const left = e + advance * scale;
+          collector.addGlyph(glyph, left, left + width * scale);
+          advance += width + characterSpacing + (glyph.takesWordSpacing ? wordSpacing : 0);
+        }
+      }
+    }
+    this.lineOffset += advance * horizontalScale;
+  }
+
+  private decodeGlyphs(font: TextFont, bytes: number[]): Glyph[] {
+    const glyphs = font.decodeGlyphs(bytes);
+    if (this.actualText === null || glyphs.length === 0) return glyphs;
+    const text = this.actualText;
+    this.actualText = '';
+    return replaceGlyphTexts(glyphs, text);
+  }
+}
+
+function toNumber(operand: Operand | undefined): number {
+  return typeof operand === 'number' ? operand : 0;
+}

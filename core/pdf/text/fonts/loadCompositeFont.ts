@@ -1,0 +1,123 @@
+import { PDFArray, type PDFDict } from 'pdf-lib';
+
+import type { Task } from '@/core/Task';
+
+import type { PdfReader } from '../../PdfReader';
+import { readStreamOrEmpty } from '../readStreamOrEmpty';
+import { getBaseEncoding } from './baseEncodings';
+import {
+  type CompositeEncoding,
+  decodeUtf16Code,
+  getEmbeddedEncoding,
+  getPredefinedEncoding,
+} from './compositeEncodings';
+import { getFontName, getFontStyle } from './fontStyle';
+import { createGlyph, type Glyph, normalizeGlyphText } from './glyph';
+import { type CMap, getMappedText, parseCMap } from './parseCMap';
+import { RangeMap } from './RangeMap';
+import type { TextFont } from './types';
+
+/** A font has no more glyphs than this, although it can have 2^32 codes. */
+const MAX_GLYPH_COUNT = 65_536;
+
+/** Loads a Type 0 font. Returns null if it writes vertically or its encoding is unknown. */
+export async function loadCompositeFont(
+  reader: PdfReader,
+  font: PDFDict,
+  task: Task,
+): Promise<TextFont | null> {
+  const encoding = await readEncoding(reader, font, task);
+  if (encoding === null) return null;
+  const { getCodeLength, getCid, decodeCode } = encoding;
+  const toUnicode = await readCMap(reader, font, 'ToUnicode', task);
+  const cidFont = reader.resolveDict(reader.getList(font, 'DescendantFonts')[0]);
+  const fontName = getFontName(reader, cidFont) ?? getFontName(reader, font) ?? '';
+  const defaultWidth = (reader.getNumber(cidFont, 'DW') ?? 1000) / 1000;
+  const widths = await readWidths(reader, cidFont, task);
+  const glyphs = new Map<number, Glyph>();
+
+  function getWidth(code: number): number {
+    const cid = getCid(code);
+    if (cid !== undefined) return widths.findRange(cid)?.value ?? defaultWidth;
+    // The tables from a character set to CIDs are too large to bundle. One byte is half an em.
+    return code <= 0xff ? defaultWidth / 2 : defaultWidth;
+  }
+
+  function loadGlyph(code: number, codeBytes: number[]): Glyph {
+    const mappedText = getMappedText(toUnicode, code) ?? decodeCode?.(Uint8Array.from(codeBytes));
+    const text = normalizeGlyphText(mappedText) ?? getSymbolText(fontName, mappedText);
+    const glyph = createGlyph(text, getWidth(code), code === 0x20 && codeBytes.length === 1);
+    if (glyphs.size < MAX_GLYPH_COUNT) glyphs.set(code, glyph);
+    return glyph;
+  }
+
+  function decodeGlyphs(bytes: number[]): Glyph[] {
+    const decodedGlyphs: Glyph[] = [];
+    for (let start = 0; start < bytes.length;) {
+      const end = start + getCodeLength(bytes[start] ?? 0, bytes[start + 1] ?? 0);
+      if (end > bytes.length) break;
+      let code = 0;
+      for (let index = start; index < end; index++) code = code * 256 + (bytes[index] ?? 0);
+      decodedGlyphs.push(glyphs.get(code) ?? loadGlyph(code, bytes.slice(start, end)));
+      start = end;
+    }
+    return decodedGlyphs;
+  }
+
+  const descriptor = reader.getDict(cidFont, 'FontDescriptor');
+  const style = getFontStyle(reader, descriptor, fontName, widths.listValues());
+  return { style, emSize: 1, decodeGlyphs };
+}
+
+async function readEncoding(
+  reader: PdfReader,
+  font: PDFDict,
+  task: Task,
+): Promise<CompositeEncoding | null> {
+  const cmapStream = reader.getStream(font, 'Encoding');
+  if (cmapStream !== undefined) {
+    const isVertical = reader.getNumber(cmapStream.dict, 'WMode') === 1;
+    return isVertical ? null : getEmbeddedEncoding(await readCMap(reader, font, 'Encoding', task));
+  }
+  const cmapName = reader.getName(font, 'Encoding') ?? '';
+  const encoding = getPredefinedEncoding(cmapName);
+  // Some OCR programs use Unicode values as codes and name the identity CMap as /ToUnicode.
+  const hasUnicodeCodes =
+    cmapName === 'Identity-H' && reader.getName(font, 'ToUnicode') === cmapName;
+  return encoding && hasUnicodeCodes ? { ...encoding, decodeCode: decodeUtf16Code } : encoding;
+}
+
+async function readCMap(reader: PdfReader, font: PDFDict, key: string, task: Task): Promise<CMap> {
+  return parseCMap(await readStreamOrEmpty(reader, reader.getValue(font, key), task), task);
+}
+
+/** Returns the widths in em by CID. An entry of /W is `first [w1 w2 ...]` or `first last w`. */
+async function readWidths(
+  reader: PdfReader,
+  cidFont: PDFDict | undefined,
+  task: Task,
+): Promise<RangeMap<number>> {
+  const widths = new RangeMap<number>();
+  const elements = reader.getArray(cidFont, 'W') ?? [];
+  for (let index = 0; index < elements.length;) {
+    const firstCid = reader.resolveNumber(elements[index++]) ?? 0;
+    const element = reader.resolve(elements[index++]);
+    if (element instanceof PDFArray) {
+      let cid = firstCid;
+      for (const width of element.asArray().slice(0, MAX_GLYPH_COUNT)) {
+        widths.addRange(cid, cid++, (reader.resolveNumber(width) ?? 0) / 1000);
+      }
+    } else {
+      const width = reader.resolveNumber(elements[index++]) ?? 0;
+      widths.addRange(firstCid, reader.resolveNumber(element) ?? firstCid, width / 1000);
+    }
+    if (task.isYieldDue()) await task.yieldToEventLoop();
+  }
+  return widths;
+}
+
+/** Windows maps the Symbol font, and with it Word's bullet, to U+F000 plus the Symbol code. */
+function getSymbolText(fontName: string, mappedText: string | undefined): string | undefined {
+  if (mappedText === undefined || !fontName.startsWith('Symbol')) return undefined;
+  return normalizeGlyphText(getBaseEncoding('Symbol')[mappedText.charCodeAt(0) - 0xf000]);
+}

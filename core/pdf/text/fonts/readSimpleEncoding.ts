@@ -1,0 +1,80 @@
+import type { PDFDict, PDFObject } from 'pdf-lib';
+
+import type { Task } from '@/core/Task';
+
+import type { PdfReader } from '../../PdfReader';
+import { readStreamOrEmpty } from '../readStreamOrEmpty';
+import { type Encoding, getBaseEncoding, isEncodingName } from './baseEncodings';
+import { getGlyphNameText } from './glyphNames';
+import { parseType1Encoding } from './parseType1Encoding';
+
+const SYMBOLIC_FLAG = 1 << 2;
+
+/** The ligatures at the codes 11 to 15 in TeX's OT1 encoding, and at 27 to 31 in its T1. */
+const TEX_LIGATURES = ['ff', 'fi', 'fl', 'ffi', 'ffl'];
+
+/** Returns the text of each code of a simple font, from its encoding (ISO 32000-1, 9.6.6). */
+export async function readSimpleEncoding(
+  reader: PdfReader,
+  font: PDFDict,
+  fontName: string,
+  task: Task,
+): Promise<Encoding> {
+  const encoding = [...(await readBaseEncoding(reader, font, fontName, task))];
+  const differences = reader.getArray(reader.getDict(font, 'Encoding'), 'Differences') ?? [];
+  const isType3 = reader.getName(font, 'Subtype') === 'Type3';
+  for (const [code, glyphName] of listDifferences(reader, differences)) {
+    // pdfTeX names each glyph of a bitmap font after its code.
+    const isTexBitmap = isType3 && glyphName === `a${code}`;
+    encoding[code] = isTexBitmap ? getTexBitmapText(code) : getGlyphNameText(glyphName);
+  }
+  return encoding;
+}
+
+async function readBaseEncoding(
+  reader: PdfReader,
+  font: PDFDict,
+  fontName: string,
+  task: Task,
+): Promise<Encoding> {
+  // These fonts show symbols even if they declare a text encoding.
+  if (/^Symbol(MT)?\b/.test(fontName)) return getBaseEncoding('Symbol');
+  if (fontName.includes('Dingbats')) return getBaseEncoding('ZapfDingbats');
+  if (/Wingdings|Webdings/.test(fontName)) return [];
+
+  const encodingName =
+    reader.getName(font, 'Encoding') ??
+    reader.getName(reader.getDict(font, 'Encoding'), 'BaseEncoding');
+  if (encodingName !== undefined) {
+    return isEncodingName(encodingName) ? getBaseEncoding(encodingName) : [];
+  }
+
+  const descriptor = reader.getDict(font, 'FontDescriptor');
+  const type1Program = reader.getStream(descriptor, 'FontFile');
+  // Decoding a font program is slow, and needless if /ToUnicode has the text.
+  if (type1Program !== undefined && reader.getStream(font, 'ToUnicode') === undefined) {
+    const encoding = parseType1Encoding(await readStreamOrEmpty(reader, type1Program, task));
+    if (encoding !== null) return encoding;
+  }
+  // A symbolic TrueType subset numbers its glyphs in order of first use.
+  const isSymbolic = ((reader.getNumber(descriptor, 'Flags') ?? 0) & SYMBOLIC_FLAG) !== 0;
+  const hasArbitraryCodes = isSymbolic && reader.getName(font, 'Subtype') === 'TrueType';
+  return hasArbitraryCodes ? [] : getBaseEncoding('StandardEncoding');
+}
+
+function listDifferences(reader: PdfReader, differences: PDFObject[]): Map<number, string> {
+  const glyphNames = new Map<number, string>();
+  let code = 0;
+  for (const element of differences) {
+    const glyphName = reader.resolveName(element);
+    if (glyphName === undefined) code = Math.trunc(reader.resolveNumber(element) ?? code);
+    else if (code >= 0 && code <= 0xff) glyphNames.set(code++, glyphName);
+  }
+  return glyphNames;
+}
+
+/** The codes above 126 depend on an encoding that the PDF does not name. */
+function getTexBitmapText(code: number): string | undefined {
+  if (code < 0x20) return TEX_LIGATURES[(code % 16) - 11];
+  return code < 0x7f ? String.fromCharCode(code) : undefined;
+}

@@ -1,0 +1,99 @@
+import { UNDECODABLE_CHARACTER } from '../fonts/glyph';
+import type { TextLine, TextSpan } from '../types';
+import { hasRightToLeftText, isRightToLeftLine, toLogicalOrder } from './rightToLeft';
+import type { TextRun } from './types';
+import { isWordGap, measureLetterSpacing, MIN_SPAN_GAP_EM } from './wordGaps';
+
+/** OCR layers and scaled text vary the size slightly within a span. */
+const MAX_SIZE_DIFFERENCE_RATIO = 0.02;
+
+const UNDECODABLE_WORD_PATTERN = /[\p{L}\p{N}]\ufffd|\ufffd[\p{L}\p{N}]|\ufffd{3}/u;
+
+/** Joins the runs of one line, given from left to right. Returns null if none is readable. */
+export function buildLine(runs: TextRun[]): TextLine | null {
+  const spanRuns = joinRuns(runs)
+    .map(removeUndecodableText)
+    .filter((run) => run.text !== '');
+  const mainRun = findMainRun(spanRuns);
+  if (mainRun === undefined) return null;
+
+  const line = { ...toSpan(mainRun), baseline: mainRun.baseline, spans: spanRuns.map(toSpan) };
+  line.text = spanRuns
+    .map((run, index) => (index > 0 && run.hasLeadingSpace ? ` ${run.text}` : run.text))
+    .join('');
+  for (const { left, right } of spanRuns) {
+    if (left < line.left) line.left = left;
+    if (right > line.right) line.right = right;
+  }
+  return hasRightToLeftText(line.text) ? reorderLine(line) : line;
+}
+
+/** Returns one run per span. `hasLeadingSpace` then also stands for a word gap. */
+function joinRuns(runs: TextRun[]): TextRun[] {
+  const letterSpacingEm = measureLetterSpacing(runs);
+  const spanRuns: TextRun[] = [];
+  let spanRun: TextRun | undefined;
+  let previousRun: TextRun | undefined;
+  for (const run of runs) {
+    const gapEm = spanRun ? (run.left - spanRun.right) / spanRun.fontSize : 0;
+    const hasLeadingSpace =
+      previousRun !== undefined && isWordGap(previousRun, run, gapEm, letterSpacingEm);
+    if (spanRun !== undefined && gapEm < MIN_SPAN_GAP_EM && hasSameFormat(spanRun, run)) {
+      spanRun.text += hasLeadingSpace ? ` ${run.text}` : run.text;
+      if (run.right > spanRun.right) spanRun.right = run.right;
+    } else {
+      spanRun = { ...run, hasLeadingSpace };
+      spanRuns.push(spanRun);
+    }
+    previousRun = run;
+  }
+  return spanRuns;
+}
+
+function hasSameFormat(run: TextRun, otherRun: TextRun): boolean {
+  return (
+    run.style.fontName === otherRun.style.fontName &&
+    run.isBold === otherRun.isBold &&
+    Math.abs(run.fontSize - otherRun.fontSize) <= MAX_SIZE_DIFFERENCE_RATIO * run.fontSize
+  );
+}
+
+/** Removes an unknown bullet or icon, but the whole span if a word would lose a letter. */
+function removeUndecodableText(run: TextRun): TextRun {
+  if (!run.text.includes(UNDECODABLE_CHARACTER)) return run;
+  if (UNDECODABLE_WORD_PATTERN.test(run.text)) return { ...run, text: '' };
+  const text = run.text.replaceAll(UNDECODABLE_CHARACTER, '').replace(/ +/g, ' ').trim();
+  return { ...run, text };
+}
+
+/** Returns the first run in the font and size of the most characters. */
+function findMainRun(runs: TextRun[]): TextRun | undefined {
+  if (runs.length <= 1) return runs[0];
+  const formats: { run: TextRun; characterCount: number }[] = [];
+  for (const run of runs) {
+    const format = formats.find((candidate) => hasSameFormat(candidate.run, run));
+    if (format === undefined) formats.push({ run, characterCount: run.text.length });
+    else format.characterCount += run.text.length;
+  }
+  return formats.reduce((mainFormat, format) =>
+    format.characterCount > mainFormat.characterCount ? format : mainFormat,
+  ).run;
+}
+
+function toSpan({ text, left, right, fontSize, style, isBold }: TextRun): TextSpan {
+  const { fontName, isItalic, isMonospace } = style;
+  return { text, left, right, fontSize, fontName, isBold, isItalic, isMonospace };
+}
+
+function reorderLine(line: TextLine): TextLine {
+  const isRightToLeft = isRightToLeftLine(line.text);
+  const spans = line.spans.map((span) => ({
+    ...span,
+    text: toLogicalOrder(span.text, isRightToLeft),
+  }));
+  return {
+    ...line,
+    text: toLogicalOrder(line.text, isRightToLeft),
+    spans: isRightToLeft ? spans.reverse() : spans,
+  };
+}
