@@ -25,25 +25,37 @@ export function insertChildItem(outline: Outline, parentId: string, node: Outlin
   return insertNodes(outline, getSubtreeRange(outline, index).end, [child]);
 }
 
-/** Inserts `node` before the first item with a later page, as its sibling, or else at the end. */
-export function insertItemByPage(outline: Outline, node: OutlineNode): Outline {
+/**
+ * Inserts `node` after the last item whose page is not later. It becomes a sibling of `siblingId`
+ * if that item's subtree ends there, and otherwise a sibling of the item after it.
+ */
+export function insertItemByPage(
+  outline: Outline,
+  siblingId: string | null,
+  node: OutlineNode,
+): Outline {
   const pageNumber = node.pageNumber ?? Infinity;
-  const index = outline.findIndex((other) => (other.pageNumber ?? 0) > pageNumber);
-  if (index === -1) return appendItems(outline, [{ ...node, level: 1 }]);
-  return insertNodes(outline, index, [{ ...node, level: getNodeAt(outline, index).level }]);
+  const index = outline.findLastIndex((other) => (other.pageNumber ?? Infinity) <= pageNumber) + 1;
+  if (siblingId !== null) {
+    const { end } = getSubtreeRange(outline, getItemIndex(outline, siblingId));
+    if (end === index) return insertItemAfter(outline, siblingId, node);
+  }
+  return insertNodes(outline, index, [{ ...node, level: outline[index]?.level ?? 1 }]);
 }
 
 export function appendItems(outline: Outline, nodes: Outline): Outline {
   return insertNodes(outline, outline.length, nodes);
 }
 
+export function createItemLimitError(): UserFacingError {
+  return new UserFacingError(
+    `An outline can have at most ${MAX_OUTLINE_ITEM_COUNT.toLocaleString('en-US')} items`,
+    'Leave some items out and try again.',
+  );
+}
+
 function insertNodes(outline: Outline, index: number, nodes: Outline): Outline {
-  if (outline.length + nodes.length > MAX_OUTLINE_ITEM_COUNT) {
-    throw new UserFacingError(
-      `An outline can have at most ${MAX_OUTLINE_ITEM_COUNT.toLocaleString('en-US')} items`,
-      'Remove some items and try again.',
-    );
-  }
+  if (outline.length + nodes.length > MAX_OUTLINE_ITEM_COUNT) throw createItemLimitError();
   return relinkOutline(outline.slice(0, index).concat(nodes, outline.slice(index)));
 }
 

@@ -60,6 +60,10 @@ export function getSubtreeRanges(outline: Outline, itemIds: ReadonlySet<string>)
   return ranges;
 }
 
+export function countWithDescendants(outline: Outline, itemIds: ReadonlySet<string>): number {
+  return getSubtreeRanges(outline, itemIds).reduce((sum, { start, end }) => sum + end - start, 0);
+}
+
 /** Returns the ancestors of the item at `index`, from the top level down. */
 export function getAncestors(outline: Outline, index: number): OutlineNode[] {
   const ancestors: OutlineNode[] = [];

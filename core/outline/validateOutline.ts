@@ -55,6 +55,17 @@ export function validateOutline(outline: Outline, pageCount: number): Validation
   return issues;
 }
 
+/** Maps each item ID to its most severe issue. */
+export function mapFirstIssueByItem(
+  issues: readonly ValidationIssue[],
+): Map<string, ValidationIssue> {
+  const issueByItemId = new Map<string, ValidationIssue>();
+  for (const issue of issues) {
+    if (!issueByItemId.has(issue.itemId)) issueByItemId.set(issue.itemId, issue);
+  }
+  return issueByItemId;
+}
+
 export function countIssues(issues: readonly ValidationIssue[], severity: IssueSeverity): number {
   return issues.filter((issue) => issue.severity === severity).length;
 }

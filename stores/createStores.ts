@@ -1,0 +1,47 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import type { Services } from '@/services/types';
+
+import { startAutosave, type Autosave } from './editor/autosave';
+import { createCommandActions, type CommandActions } from './editor/commandActions';
+import { createDraftActions, type DraftActions } from './editor/draftActions';
+import { createEditActions, type EditActions } from './editor/editActions';
+import { INITIAL_EDITOR_STATE, type EditorStore } from './editor/editorState';
+import { createViewActions, type ViewActions } from './editor/viewActions';
+import { createLibraryStore, type LibraryState } from './libraryStore';
+import { createModalQueueStore, type ModalQueueState } from './modalQueueStore';
+import { createToastStore, type ToastState } from './toastStore';
+
+export type EditorActions = DraftActions & EditActions & ViewActions & CommandActions & Autosave;
+
+export interface Stores {
+  library: StoreApi<LibraryState>;
+  editor: EditorStore;
+  editorActions: EditorActions;
+  toast: StoreApi<ToastState>;
+  modalQueue: StoreApi<ModalQueueState>;
+}
+
+export function createStores({
+  storage,
+  createId,
+}: Pick<Services, 'storage' | 'createId'>): Stores {
+  const library = createLibraryStore(storage);
+  const toast = createToastStore();
+  const editor = createStore(() => INITIAL_EDITOR_STATE);
+  const autosave = startAutosave(storage, editor, library);
+  const editActions = createEditActions(editor, toast);
+  return {
+    library,
+    editor,
+    editorActions: {
+      ...autosave,
+      ...createDraftActions(storage, editor, autosave),
+      ...editActions,
+      ...createCommandActions(editor, editActions, toast, createId),
+      ...createViewActions(editor),
+    },
+    toast,
+    modalQueue: createModalQueueStore(),
+  };
+}

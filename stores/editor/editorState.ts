@@ -1,0 +1,68 @@
+import type { StoreApi } from 'zustand';
+
+import type { UserFacingError } from '@/core/errors';
+import type { Outline, ValidationIssue } from '@/core/outline/types';
+import type { Draft } from '@/services/drafts/draftSchema';
+
+export type EditorPane = 'outline' | 'pages';
+export type SaveStatus = 'saved' | 'pending' | 'failed';
+
+export interface UndoSnapshot {
+  outline: Outline;
+  selectedId: string | null;
+}
+
+/** A question that the Editor displays before it runs a command. */
+export type EditorPrompt =
+  { kind: 'confirmDelete'; itemIds: ReadonlySet<string> } | { kind: 'shiftPages'; offset: number };
+
+export interface EditorState {
+  draft: Draft | null;
+  openError: UserFacingError | null;
+  saveStatus: SaveStatus;
+
+  outline: Outline;
+  issues: readonly ValidationIssue[];
+  undoStack: readonly UndoSnapshot[];
+  redoStack: readonly UndoSnapshot[];
+  /** Further edits with this key join the last undo step. */
+  undoGroupKey: string | null;
+
+  selectedId: string | null;
+  /** Null outside multi-select mode. */
+  checkedIds: ReadonlySet<string> | null;
+  /** Null while the search field is closed. */
+  searchQuery: string | null;
+  pane: EditorPane;
+  /** `newItem` also focuses the title field. */
+  detailMode: 'closed' | 'existingItem' | 'newItem';
+  prompt: EditorPrompt | null;
+
+  currentPage: number;
+  /** Each new object makes the viewer jump, even to the same page. */
+  pageJump: { pageNumber: number };
+  /** Each new object makes the list scroll the item's row into view. */
+  rowReveal: { itemId: string } | null;
+}
+
+export type EditorStore = StoreApi<EditorState>;
+
+export const INITIAL_EDITOR_STATE: EditorState = {
+  draft: null,
+  openError: null,
+  saveStatus: 'saved',
+  outline: [],
+  issues: [],
+  undoStack: [],
+  redoStack: [],
+  undoGroupKey: null,
+  selectedId: null,
+  checkedIds: null,
+  searchQuery: null,
+  pane: 'outline',
+  detailMode: 'closed',
+  prompt: null,
+  currentPage: 1,
+  pageJump: { pageNumber: 1 },
+  rowReveal: null,
+};
