@@ -1,0 +1,28 @@
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { AppState } from 'react-native';
+
+import { useServices } from '@/hooks/useServices';
+import { StoresContext } from '@/hooks/useStores';
+import { recoverStorage } from '@/services/storage/recoverStorage';
+import { createStores } from '@/stores/createStores';
+
+export function StoresProvider({ children }: { children: ReactNode }): ReactElement {
+  const services = useServices();
+  const [stores] = useState(() => {
+    recoverStorage(services.storage);
+    return createStores(services);
+  });
+
+  useEffect(() => {
+    // Android stops timers in the background, and either system may then end the process.
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState !== 'active') stores.editorActions.flushChanges();
+    });
+    return () => {
+      subscription.remove();
+      stores.editorActions.cancelScheduledSave();
+    };
+  }, [stores]);
+
+  return <StoresContext value={stores}>{children}</StoresContext>;
+}

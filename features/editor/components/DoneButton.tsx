@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { useEditorActions } from '@/hooks/useEditorStore';
+
+export function DoneButton(): ReactElement {
+  const { closeItemDetail } = useEditorActions();
+
+  function handlePress(): void {
+    Keyboard.dismiss();
+    closeItemDetail();
+  }
+
+  return <Button label="Done" variant="plain" size="medium" onPress={handlePress} />;
+}

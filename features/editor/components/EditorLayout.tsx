@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Screen } from '@/components/Screen';
+import { useEditorStore } from '@/hooks/useEditorStore';
+import { useLayout } from '@/hooks/useLayout';
+import { useTheme } from '@/hooks/useTheme';
+
+import { useEditorBackButton } from '../hooks/useEditorBackButton';
+import { DeleteItemsDialog } from './DeleteItemsDialog';
+import { EditorHeader } from './EditorHeader';
+import { OutlinePane } from './OutlinePane';
+import { PagesPane } from './PagesPane';
+import { PaneSwitch } from './PaneSwitch';
+import { ShiftPagesSheet } from './ShiftPagesSheet';
+
+/** In a lower window, the header and the detail panel do not both fit above the keyboard. */
+const MIN_HEIGHT_FOR_HEADER_WHILE_TYPING = 740;
+
+/**
+ * Both panes stay mounted at the same tree position in every layout. On a phone the outline covers
+ * the pages, because hiding or moving the native viewer would reload the document.
+ */
+export function EditorLayout(): ReactElement {
+  const { colors } = useTheme();
+  const { height } = useWindowDimensions();
+  const { isSplit, isKeyboardOpen } = useLayout();
+  const pane = useEditorStore((state) => state.pane);
+  const showsOutline = isSplit || pane === 'outline';
+  const showsPages = isSplit || pane === 'pages';
+  const showsHeader =
+    !isKeyboardOpen || (showsOutline && height >= MIN_HEIGHT_FOR_HEADER_WHILE_TYPING);
+  useEditorBackButton();
+
+  return (
+    <Screen isFullWidth header={showsHeader && <EditorHeader />}>
+      {!isSplit && !isKeyboardOpen && <PaneSwitch />}
+      <View style={styles.panes}>
+        <View
+          collapsable={false}
+          aria-hidden={!showsOutline}
+          style={[
+            { backgroundColor: colors.background, borderColor: colors.border },
+            isSplit ? styles.sidePane : styles.coveringPane,
+            !showsOutline && styles.hiddenPane,
+          ]}
+        >
+          <OutlinePane isActive={showsOutline} />
+        </View>
+        <View collapsable={false} aria-hidden={!showsPages} style={styles.pagesPane}>
+          <PagesPane isActive={showsPages} />
+        </View>
+      </View>
+      <ShiftPagesSheet />
+      <DeleteItemsDialog />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row' },
+  sidePane: { width: 410, borderRightWidth: 1 },
+  coveringPane: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, zIndex: 1 },
+  hiddenPane: { opacity: 0, zIndex: -1, pointerEvents: 'none' },
+  pagesPane: { flex: 1 },
+});

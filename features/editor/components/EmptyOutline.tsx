@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { Icon } from '@/components/Icon';
+import { IconTile } from '@/components/IconTile';
+import { SpringPressable } from '@/components/SpringPressable';
+import { BRAND, SPACING } from '@/constants/theme';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useEditorActions } from '@/hooks/useEditorStore';
+
+export function EmptyOutline(): ReactElement {
+  const navigation = useAppNavigation();
+  const { addItem } = useEditorActions();
+  const options = [
+    {
+      icon: 'auto-awesome',
+      background: BRAND.indigo,
+      label: 'Find chapters for me',
+      description: 'From the contents page and headings',
+      onPress: () => navigation.navigate('Detect'),
+    },
+    {
+      icon: 'content-paste',
+      background: BRAND.violet,
+      label: 'Paste or import a list',
+      description: 'Copied text, a text file or a CSV',
+      onPress: () => navigation.navigate('PasteList'),
+    },
+    {
+      icon: 'add',
+      background: BRAND.cyan,
+      label: 'Add the first item',
+      description: 'Starts at the page you are viewing',
+      onPress: addItem,
+    },
+  ] as const;
+
+  return (
+    <EmptyState icon="toc" title="No bookmarks yet" message="Choose how to start.">
+      <Card style={styles.card}>
+        {options.map(({ icon, background, label, description, onPress }) => (
+          <SpringPressable
+            key={label}
+            isRow
+            aria-label={label}
+            accessibilityHint={description}
+            onPress={onPress}
+            style={styles.row}
+          >
+            <IconTile icon={icon} foreground={BRAND.paper} background={background} />
+            <View style={styles.texts}>
+              <AppText variant="bodyStrong">{label}</AppText>
+              <AppText variant="label" color="textSecondary">
+                {description}
+              </AppText>
+            </View>
+            <Icon name="chevron-right" color="textSecondary" />
+          </SpringPressable>
+        ))}
+      </Card>
+    </EmptyState>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignSelf: 'stretch' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: 14 },
+  texts: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,86 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+
+import { EmptyState } from '@/components/EmptyState';
+import { mapFirstIssueByItem } from '@/core/outline/validateOutline';
+import { listMatchingRows, listVisibleRows, type VisibleRow } from '@/core/outline/visibleRows';
+import { useEditorStore } from '@/hooks/useEditorStore';
+
+import { useOutlineDrag } from '../hooks/useOutlineDrag';
+import { useRowReveal } from '../hooks/useRowReveal';
+import { getRowHeight } from '../rowMetrics';
+import { DragOverlay } from './DragOverlay';
+import { OutlineRow } from './OutlineRow';
+
+export function OutlineList(): ReactElement {
+  const outline = useEditorStore((state) => state.outline);
+  const issues = useEditorStore((state) => state.issues);
+  const query = useEditorStore((state) => state.searchQuery?.trim() ?? '');
+  const isMultiSelect = useEditorStore((state) => state.checkedIds !== null);
+  const rowHeight = getRowHeight(useWindowDimensions().fontScale);
+  const listRef = useRef<FlashListRef<VisibleRow>>(null);
+  const [listHeight, setListHeight] = useState(0);
+
+  const isFiltered = query !== '';
+  const rows = isFiltered ? listMatchingRows(outline, query) : listVisibleRows(outline);
+  const issueByItemId = mapFirstIssueByItem(issues);
+  const { gesture, drag, pointerY, lineY } = useOutlineDrag({
+    isEnabled: !isFiltered && !isMultiSelect,
+    listRef,
+    listHeight,
+    rowHeight,
+  });
+  useRowReveal(listRef, rows, listHeight);
+
+  function renderRow({ item: row }: { item: VisibleRow }): ReactElement {
+    const issue = issueByItemId.get(row.node.id);
+    const isDragged =
+      drag !== null && row.outlineIndex >= drag.range.start && row.outlineIndex < drag.range.end;
+    return (
+      <OutlineRow
+        node={row.node}
+        height={rowHeight}
+        isCollapsible={row.hasChildren && !isFiltered}
+        isContext={row.isContext}
+        isDragged={isDragged}
+        issueSeverity={issue?.severity}
+        issueMessage={issue?.message}
+      />
+    );
+  }
+
+  if (rows.length === 0) {
+    return (
+      <EmptyState icon="search-off" title="No matching titles" message="Try a shorter search." />
+    );
+  }
+  return (
+    // The gesture is on the container, because recycling a row would cancel that row's gesture.
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View
+        collapsable={false}
+        style={styles.container}
+        onLayout={(event) => setListHeight(event.nativeEvent.layout.height)}
+      >
+        <FlashList
+          // A new search starts at the top of its results.
+          key={query}
+          ref={listRef}
+          data={rows}
+          renderItem={renderRow}
+          keyExtractor={(row) => row.node.id}
+          scrollEnabled={drag === null}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
+        />
+        {drag && <DragOverlay drag={drag} pointerY={pointerY} lineY={lineY} />}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, overflow: 'hidden' },
+});

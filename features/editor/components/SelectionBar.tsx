@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
+import { useEditorActions } from '@/hooks/useEditorStore';
+import { formatPageReference, formatTitle } from '@/utils/formatText';
+
+import { useSelectedNode } from '../hooks/useSelectedNode';
+import { ItemBar } from './ItemBar';
+import { StartsHereButton } from './StartsHereButton';
+
+const MIN_WIDTH_FOR_FULL_LABEL = 375;
+
+/** The phone's Pages controls, which stand in for the toolbar of the hidden Outline pane. */
+export function SelectionBar(): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const node = useSelectedNode();
+  const { addItemInPageOrder, openItemDetail } = useEditorActions();
+  return (
+    <ItemBar
+      caption={node ? `Selected · ${formatPageReference(node.pageNumber)}` : 'Nothing selected'}
+      title={node ? formatTitle(node.title) : 'Bookmark this page'}
+    >
+      {node && <StartsHereButton />}
+      {node && (
+        <IconButton
+          icon="edit"
+          iconSize={20}
+          label="Edit selected item"
+          color="primary"
+          onPress={() => openItemDetail(node.id)}
+        />
+      )}
+      <Button
+        icon="add"
+        label={width / fontScale >= MIN_WIDTH_FOR_FULL_LABEL ? 'Add item' : 'Add'}
+        aria-label="Add item"
+        size="medium"
+        onPress={addItemInPageOrder}
+      />
+    </ItemBar>
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useEditorActions, useEditorStore } from '@/hooks/useEditorStore';
+
+import { useSelectedNode } from '../hooks/useSelectedNode';
+import { ToolbarButton } from './ToolbarButton';
+
+/** Opens Shift pages with the offset that moves the selected item to the displayed page. */
+export function StartsHereButton(): ReactElement {
+  const { setPrompt } = useEditorActions();
+  const currentPage = useEditorStore((state) => state.currentPage);
+  const offset = currentPage - (useSelectedNode()?.pageNumber ?? currentPage);
+  return (
+    <ToolbarButton
+      icon="my-location"
+      label="Starts here"
+      aria-label="Selected item starts here"
+      color="primary"
+      disabled={offset === 0}
+      onPress={() => setPrompt({ kind: 'shiftPages', offset })}
+      style={styles.button}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 0, flexShrink: 0, width: 72 },
+});

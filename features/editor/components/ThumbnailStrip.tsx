@@ -1,0 +1,83 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { PageFrame } from '@/components/PageFrame';
+import { SpringPressable } from '@/components/SpringPressable';
+import { SPACING } from '@/constants/theme';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useEditorActions, useEditorStore, useOpenDraft } from '@/hooks/useEditorStore';
+
+const THUMBNAIL_WIDTH = 44;
+/** The strip follows the viewer only after a fast scroll has ended. */
+const FOLLOW_DELAY_MS = 150;
+
+export function ThumbnailStrip(): ReactElement {
+  const { pageCount } = useOpenDraft();
+  const currentPage = useEditorStore((state) => state.currentPage);
+  const centeredPage = useDebouncedValue(currentPage, FOLLOW_DELAY_MS);
+  const listRef = useRef<FlashListRef<number>>(null);
+  const [initialIndex] = useState(currentPage - 1);
+  const [isLoaded, setIsLoaded] = useState(false);
+  const pageNumbers = useMemo(
+    () => Array.from({ length: pageCount }, (_, index) => index + 1),
+    [pageCount],
+  );
+
+  useEffect(() => {
+    if (!isLoaded) return;
+    const index = centeredPage - 1;
+    void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
+  }, [isLoaded, centeredPage]);
+
+  return (
+    <View style={styles.strip}>
+      <FlashList
+        ref={listRef}
+        horizontal
+        data={pageNumbers}
+        renderItem={({ item }) => <StripThumbnail pageNumber={item} />}
+        keyExtractor={String}
+        initialScrollIndex={initialIndex}
+        onLoad={() => setIsLoaded(true)}
+        drawDistance={THUMBNAIL_WIDTH}
+        showsHorizontalScrollIndicator={false}
+      />
+    </View>
+  );
+}
+
+function StripThumbnail({ pageNumber }: { pageNumber: number }): ReactElement {
+  const { jumpToPage } = useEditorActions();
+  const isCurrent = useEditorStore((state) => state.currentPage === pageNumber);
+  return (
+    <SpringPressable
+      aria-label={`Show page ${pageNumber}`}
+      aria-selected={isCurrent}
+      onPress={() => jumpToPage(pageNumber)}
+      style={styles.cell}
+    >
+      <PageFrame pageNumber={pageNumber} width={THUMBNAIL_WIDTH} isHighlighted={isCurrent} />
+      <AppText
+        variant={isCurrent ? 'captionStrong' : 'caption'}
+        color={isCurrent ? 'primary' : 'textSecondary'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+      >
+        {pageNumber}
+      </AppText>
+    </SpringPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flex: 1, height: 88 },
+  cell: {
+    width: THUMBNAIL_WIDTH + SPACING.sm,
+    height: 88,
+    paddingTop: SPACING.sm,
+    alignItems: 'center',
+    gap: 1,
+  },
+});

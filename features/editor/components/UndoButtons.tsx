@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+
+import { IconButton } from '@/components/IconButton';
+import { useEditorActions, useEditorStore } from '@/hooks/useEditorStore';
+
+export function UndoButtons(): ReactElement {
+  const canUndo = useEditorStore((state) => state.undoStack.length > 0);
+  const canRedo = useEditorStore((state) => state.redoStack.length > 0);
+  const { undo, redo } = useEditorActions();
+  return (
+    <>
+      <IconButton icon="undo" label="Undo" color="text" disabled={!canUndo} onPress={undo} />
+      <IconButton icon="redo" label="Redo" color="text" disabled={!canRedo} onPress={redo} />
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import { useLayoutEffect, type ReactElement } from 'react';
+
+import { ErrorState } from '@/components/ErrorState';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { useEditorActions, useEditorStore } from '@/hooks/useEditorStore';
+import type { RouteProps } from '@/types/navigation';
+
+import { EditorLayout } from '../components/EditorLayout';
+
+export function EditorScreen({ route, navigation }: RouteProps<'Editor'>): ReactElement | null {
+  const { draftId } = route.params;
+  const { openDraft, flushChanges } = useEditorActions();
+  const isOpen = useEditorStore((state) => state.draft?.id === draftId);
+  const openError = useEditorStore((state) => state.openError);
+
+  useLayoutEffect(() => {
+    openDraft(draftId);
+    return () => {
+      flushChanges();
+    };
+  }, [draftId, openDraft, flushChanges]);
+
+  if (openError !== null) {
+    return (
+      <Screen header={<ScreenHeader title="Editor" onBack={() => navigation.goBack()} />}>
+        <ErrorState error={openError} onRetry={() => openDraft(draftId)} />
+      </Screen>
+    );
+  }
+  return isOpen ? <EditorLayout key={draftId} /> : null;
+}

@@ -1,0 +1,75 @@
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+
+import { App } from '@/app/App';
+import { updateAppState } from '@/services/appState';
+
+import { createFakeServices } from '../fakes/createFakeServices';
+import { seedDraft } from './seedDraft';
+
+const PHONE_WINDOW = { width: 390, height: 844 };
+export const TABLET_WINDOW = { width: 1180, height: 820 };
+
+export function setWindowSize(size) {
+  const dimensions = { scale: 2, fontScale: 1, ...size };
+  act(() => Dimensions.set({ window: dimensions, screen: dimensions }));
+}
+
+/** Launches the whole app, and returns its services. */
+export async function renderApp({ services = createFakeServices(), window = PHONE_WINDOW } = {}) {
+  setWindowSize(window);
+  render(<App services={services} />);
+  await act(async () => {});
+  return services;
+}
+
+/** Launches the app in the Editor of a new draft. The other options are those of `seedDraft`. */
+export async function renderEditor({ window = PHONE_WINDOW, ...draftOptions } = {}) {
+  const services = createFakeServices();
+  const draft = await seedDraft(services, draftOptions);
+  updateAppState(services.storage, { lastDraftId: draft.id });
+  await renderApp({ services, window });
+  await waitForViewer(services);
+  return { ...services, draft };
+}
+
+/** Ends the app as a force quit does, with no further storage call, then launches it again. */
+export function relaunchApp({ storage }) {
+  storage.injectFault('processKill');
+  screen.unmount();
+  storage.clearFault();
+  return renderApp({ services: createFakeServices(storage) });
+}
+
+export function waitForViewer({ pageRenderer }) {
+  return waitFor(() => expect(pageRenderer.getDisplayedPage()).not.toBeNull());
+}
+
+/** Waits for the control with this accessibility label, then presses it. */
+export async function pressControl(label) {
+  const control = await screen.findByLabelText(label);
+  await act(async () => fireEvent.press(control));
+}
+
+export async function typeText(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Returns the displayed outline rows in the notation of `buildEntries`. */
+export function getOutlineRows() {
+  return screen
+    .queryAllByTestId('outline-row')
+    .map(parseRow)
+    .sort((first, second) => first.index - second.index)
+    .map(({ line }) => line);
+}
+
+function parseRow(row) {
+  const [, title, level, page = 'none'] = /^(.*), level (\d), (?:page (-?\d+)|no page)/.exec(
+    row.props.accessibilityLabel,
+  );
+  // FlashList recycles rows, so their order in the tree is not their order on screen.
+  let cell = row;
+  while (cell.props.index === undefined) cell = cell.parent;
+  return { index: cell.props.index, line: `${'  '.repeat(level - 1)}${title} @${page}` };
+}
