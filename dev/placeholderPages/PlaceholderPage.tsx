@@ -1,0 +1,70 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+
+import { BRAND, LIGHT_THEME } from '@/constants/theme';
+import type { PageText } from '@/core/pdf/text/types';
+import type { PageThumbnailProps } from '@/services/types';
+
+import type { PageTextSource } from './pageTextSource';
+import { PlaceholderSpan } from './PlaceholderSpan';
+
+interface PlaceholderPageProps extends PageThumbnailProps {
+  textSource: PageTextSource;
+}
+
+export function PlaceholderPage({
+  textSource,
+  path,
+  pageNumber,
+  width,
+  height,
+}: PlaceholderPageProps): ReactElement {
+  const [pageText, setPageText] = useState<PageText | null>(null);
+
+  useEffect(
+    () => textSource.requestPageText(path, pageNumber, setPageText),
+    [textSource, path, pageNumber],
+  );
+
+  return (
+    <View aria-hidden style={[styles.page, { width, height }]}>
+      {pageText !== null && (
+        <PageContent
+          pageText={pageText}
+          scale={Math.min(width / pageText.width, height / pageText.height)}
+        />
+      )}
+    </View>
+  );
+}
+
+function PageContent({ pageText, scale }: { pageText: PageText; scale: number }): ReactElement {
+  const width = pageText.width * scale;
+  if (pageText.lines.length === 0) {
+    return <Text style={[styles.pageNumber, { fontSize: width / 5 }]}>{pageText.pageNumber}</Text>;
+  }
+  return (
+    <View style={{ width, height: pageText.height * scale }}>
+      {pageText.lines.map((line, lineIndex) =>
+        line.spans.map((span, spanIndex) => (
+          <PlaceholderSpan
+            key={`${lineIndex}:${spanIndex}`}
+            span={span}
+            baseline={line.baseline}
+            scale={scale}
+          />
+        )),
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    backgroundColor: BRAND.paper,
+  },
+  pageNumber: { color: LIGHT_THEME.colors.textSecondary },
+});

@@ -1,0 +1,71 @@
+import type { ByteSource } from '@/core/pdf/ByteSource';
+import { openPdf } from '@/core/pdf/openPdf';
+import { readPageRefs } from '@/core/pdf/pageTree';
+import { openDocumentText } from '@/core/pdf/text/openDocumentText';
+import type { DocumentText, PageText } from '@/core/pdf/text/types';
+import { Task } from '@/core/Task';
+import type { FileStorage } from '@/services/types';
+
+export interface PageTextSource {
+  readPageCount: (path: string) => Promise<number>;
+  /** Returns a function that cancels the request. */
+  requestPageText: (
+    path: string,
+    pageNumber: number,
+    onText: (text: PageText) => void,
+  ) => () => void;
+}
+
+/** Keeps the most recently used document open, and reads one page at a time. */
+export function createPageTextSource(storage: FileStorage): PageTextSource {
+  let cached: { path: string; document: Promise<DocumentText> } | null = null;
+  let queue = Promise.resolve();
+
+  function getDocument(path: string): Promise<DocumentText> {
+    if (cached?.path !== path) cached = { path, document: openDocument(storage, path) };
+    return cached.document;
+  }
+
+  return {
+    readPageCount: async (path) => (await getDocument(path)).pageCount,
+    requestPageText(path, pageNumber, onText) {
+      let pendingCallback: typeof onText | null = onText;
+
+      async function readPageText(): Promise<PageText | null> {
+        if (pendingCallback === null) return null;
+        return (await getDocument(path)).readPageText(pageNumber);
+      }
+
+      queue = queue.then(readPageText).then(
+        (pageText) => {
+          if (pageText !== null) pendingCallback?.(pageText);
+        },
+        (error: unknown) => console.warn(`Cannot read page ${pageNumber} of "${path}"`, error),
+      );
+      return () => {
+        pendingCallback = null;
+      };
+    },
+  };
+}
+
+async function openDocument(storage: FileStorage, path: string): Promise<DocumentText> {
+  const task = new Task();
+  const reader = await openPdf(createByteSource(storage, path), task);
+  return openDocumentText(reader, await readPageRefs(reader, task), task);
+}
+
+/** Opens the file for each read, so that the cached document holds no file handle. */
+function createByteSource(storage: FileStorage, path: string): ByteSource {
+  return {
+    size: storage.getFileSize(path) ?? 0,
+    readBytes(offset, length) {
+      const reader = storage.openReader(path);
+      try {
+        return reader.readBytes(offset, length);
+      } finally {
+        reader.close();
+      }
+    },
+  };
+}
