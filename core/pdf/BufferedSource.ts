@@ -44,16 +44,22 @@ export class BufferedSource {
     return decodeLatin1(this.readBytes(offset, length));
   }
 
-  /** Returns the first match that starts in `start..end`. `pattern` matches at most 48 bytes. */
+  /**
+   * Returns the first match that starts in `start..end`. `pattern` must be global, and must look
+   * at most `MAX_MATCH_BYTES` ahead of and behind the match's start.
+   */
   findPattern(pattern: RegExp, start: number, end = this.size): SourceMatch | undefined {
     const searchEnd = Math.min(end, this.size);
     let offset = start;
     let length = FIRST_SEARCH_BYTES;
     while (offset < searchEnd) {
       length = Math.min(length, MAX_SEARCH_BYTES, searchEnd - offset);
-      const groups = pattern.exec(this.readText(offset, length + MAX_MATCH_BYTES));
-      if (groups !== null && groups.index < length) {
-        const matchStart = offset + groups.index;
+      const textOffset = Math.max(start, offset - MAX_MATCH_BYTES);
+      const text = this.readText(textOffset, offset + length + MAX_MATCH_BYTES - textOffset);
+      pattern.lastIndex = offset - textOffset;
+      const groups = pattern.exec(text);
+      const matchStart = textOffset + (groups?.index ?? 0);
+      if (groups !== null && matchStart < offset + length) {
         return { start: matchStart, end: matchStart + groups[0].length, groups };
       }
       offset += length;

@@ -1,9 +1,9 @@
-import type { PDFDict, PDFObject } from 'pdf-lib';
+import { PDFRef, type PDFDict, type PDFObject } from 'pdf-lib';
 
 import type { BufferedSource } from './BufferedSource';
 import { decodeLatin1 } from './bytes';
 import { LazyStream } from './objects/LazyStream';
-import { ObjectResolver } from './objects/ObjectResolver';
+import { getUnresolved, ObjectResolver } from './objects/ObjectResolver';
 import { indexObjectStream, type ObjectStream } from './objects/ObjectStream';
 import {
   findObjectEnd,
@@ -30,8 +30,20 @@ export class PdfReader extends ObjectResolver {
     this.xref = xref;
   }
 
+  /** Tells whether /Root refers to a catalog that has /Pages. */
+  hasPageTree(): boolean {
+    const root = getUnresolved(this.xref.trailer, 'Root');
+    return root instanceof PDFRef && this.getDict(this.resolveDict(root), 'Pages') !== undefined;
+  }
+
+  getCatalogRef(): PDFRef {
+    const root = getUnresolved(this.xref.trailer, 'Root');
+    if (!(root instanceof PDFRef)) throw new DamagedPdfError('/Root is not a reference');
+    return root;
+  }
+
   getCatalog(): PDFDict {
-    const catalog = this.getDict(this.xref.trailer, 'Root');
+    const catalog = this.resolveDict(this.getCatalogRef());
     if (catalog === undefined) throw new DamagedPdfError('/Root is not a dictionary');
     return catalog;
   }
@@ -60,7 +72,7 @@ export class PdfReader extends ObjectResolver {
       return readObjectBody(this.source, header.bodyOffset);
     }
     const stream = this.getObjectStream(entry.streamObjectNumber);
-    const range = stream?.ranges.get(objectNumber);
+    const range = stream?.membersByNumber.get(objectNumber);
     if (stream === undefined || range === undefined) return undefined;
     const value = parseObject(stream.data.subarray(range.start, range.end));
     return value && { value, start: range.start, end: range.end };
@@ -76,7 +88,7 @@ export class PdfReader extends ObjectResolver {
       return keyword && this.source.readText(start, keyword.start - start);
     }
     const stream = this.getObjectStream(entry.streamObjectNumber);
-    const range = stream?.ranges.get(objectNumber);
+    const range = stream?.membersByNumber.get(objectNumber);
     return stream && range && decodeLatin1(stream.data.subarray(range.start, range.end));
   }
 
@@ -92,7 +104,8 @@ export class PdfReader extends ObjectResolver {
     }
     this.isReadingObjectStream = true;
     try {
-      const objectStream = ignoreDamage(() => this.readObjectStream(objectNumber));
+      const stream = this.readObject(objectNumber)?.value;
+      const objectStream = ignoreDamage(() => this.readObjectStream(stream));
       this.objectStreams.set(objectNumber, objectStream);
       this.cachedStreamByteCount += objectStream?.data.length ?? 0;
       return objectStream;
@@ -101,8 +114,8 @@ export class PdfReader extends ObjectResolver {
     }
   }
 
-  private readObjectStream(objectNumber: number): ObjectStream | undefined {
-    const stream = this.readObject(objectNumber)?.value;
+  /** Decodes without caching. Returns undefined if `stream` is not an object stream. */
+  readObjectStream(stream: PDFObject | undefined): ObjectStream | undefined {
     if (!(stream instanceof LazyStream)) return undefined;
     const objectCount = this.getNumber(stream.dict, 'N');
     const firstOffset = this.getNumber(stream.dict, 'First') ?? -1;

@@ -1,3 +1,5 @@
+import { typedArrayFor } from 'pdf-lib';
+
 /** Keeps the argument list of `String.fromCharCode` within every engine's stack limit. */
 const MAX_ARGUMENT_COUNT = 8192;
 
@@ -9,4 +11,10 @@ export function decodeLatin1(bytes: Uint8Array): string {
     text += Reflect.apply(String.fromCharCode, null, chunk) as string;
   }
   return text;
+}
+
+/** Reverses `decodeLatin1`. ASCII is its own UTF-8, for which the native encoder is much faster. */
+export function encodeLatin1(text: string): Uint8Array {
+  const bytes = new TextEncoder().encode(text);
+  return bytes.length === text.length ? bytes : typedArrayFor(text);
 }

@@ -4,11 +4,17 @@ import type { ByteRange } from './objectSyntax';
 /** Enough for 500,000 objects in one stream. */
 const MAX_HEADER_BYTES = 8_000_000;
 
+/** The range is in the stream's decoded data. */
+interface ObjectStreamMember extends ByteRange {
+  objectNumber: number;
+}
+
 /** The decoded content of an object stream (ISO 32000-1, 7.5.7). */
 export interface ObjectStream {
   data: Uint8Array;
-  /** Each object's range in `data`, by object number, in the stream's order. */
-  ranges: Map<number, ByteRange>;
+  /** In the order that the xref's indexes refer to. */
+  members: ObjectStreamMember[];
+  membersByNumber: Map<number, ObjectStreamMember>;
 }
 
 /** Reads only the header of number and offset pairs, which ends at `firstOffset`. */
@@ -19,16 +25,21 @@ export function indexObjectStream(
 ): ObjectStream {
   const header = decodeLatin1(data.subarray(0, Math.min(firstOffset, MAX_HEADER_BYTES)));
   const numbers = header.replace(/%.*/g, '').match(/\d+/g) ?? [];
-  const numberCount = Math.min(numbers.length, 2 * objectCount);
 
-  const ranges = new Map<number, ByteRange>();
-  for (let index = 0; index + 1 < numberCount; index += 2) {
+  const members: ObjectStreamMember[] = [];
+  const membersByNumber = new Map<number, ObjectStreamMember>();
+  for (let index = 0; index + 1 < numbers.length && members.length < objectCount; index += 2) {
     const start = firstOffset + Number(numbers[index + 1]);
-    const nextStart = index + 3 < numberCount ? firstOffset + Number(numbers[index + 3]) : -1;
-    ranges.set(Number(numbers[index]), {
-      start,
-      end: nextStart >= start ? nextStart : data.length,
-    });
+    const member = { objectNumber: Number(numbers[index]), start, end: data.length };
+    members.push(member);
+    membersByNumber.set(member.objectNumber, member);
   }
-  return { data, ranges };
+
+  // Each member ends where the next one starts. Some producers list the offsets out of order.
+  let previousMember: ObjectStreamMember | undefined;
+  for (const member of members.slice().sort((first, second) => first.start - second.start)) {
+    if (previousMember !== undefined) previousMember.end = member.start;
+    previousMember = member;
+  }
+  return { data, members, membersByNumber };
 }

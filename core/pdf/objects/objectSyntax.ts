@@ -13,18 +13,18 @@ const MAX_RETRY_BYTES = 65_536;
 
 const LEADING_HEADER_PATTERN = /^[\s\0]*(\d+)[\s\0]+(\d+)[\s\0]*obj/;
 const LEADING_ENDSTREAM_PATTERN = /^[\s\0]*endstream/;
-export const STREAM_END_PATTERN = /end(?:stream|obj)/;
+export const STREAM_END_PATTERN = /end(?:stream|obj)/g;
 
 /** `stream` with its line break, `endobj`, or the keyword that follows a missing `endobj`. */
 const OBJECT_END_PATTERN =
-  /(stream)(?<=(?:>>|[\r\n])\s*stream)(?:[ \t]*(?:\r\n|\r|\n))?|endobj|obj(?<=\d\s?obj)|startxref/;
+  /(stream)(?<=(?:>>|[\r\n])\s*stream)(?:[ \t]*(?:\r\n|\r|\n))?|endobj|obj(?<=\d\s?obj)|xref(?<=(?:start|\s)xref)/g;
 
 export interface ByteRange {
   start: number;
   end: number;
 }
 
-export interface ObjectHeader {
+interface ObjectHeader {
   objectNumber: number;
   generationNumber: number;
   /** The offset after the `obj` keyword. */
@@ -81,6 +81,12 @@ export function readObjectBody(source: BufferedSource, start: number): ObjectBod
     keyword = source.findPattern(OBJECT_END_PATTERN, keyword.end, retryEnd);
   }
   return undefined;
+}
+
+/** Reads the indirect object at `offset` without consulting the xref. */
+export function readObjectAt(source: BufferedSource, offset: number): PDFObject | undefined {
+  const header = readObjectHeader(source, offset);
+  return header && readObjectBody(source, header.bodyOffset)?.value;
 }
 
 export function isStreamEnd(source: BufferedSource, offset: number): boolean {

@@ -18,6 +18,10 @@ const ESCAPE = '\u001b';
 /** The 2- or 4-byte language code takes 1 or 2 characters in UTF-16, and 2 or 4 in UTF-8. */
 const LANGUAGE_ESCAPE_PATTERN = new RegExp(`${ESCAPE}[^${ESCAPE}]{1,4}${ESCAPE}`, 'g');
 
+export function isString(value: PDFObject | undefined): boolean {
+  return value instanceof PDFString || value instanceof PDFHexString;
+}
+
 /** Returns a string object's bytes as one character each, or undefined for another object. */
 export function decodeByteString(value: PDFObject | undefined): string | undefined {
   if (value instanceof PDFHexString) {

@@ -2,6 +2,7 @@ import type { PDFDict } from 'pdf-lib';
 
 import type { Task } from '../../Task';
 import { getUnresolved } from '../objects/ObjectResolver';
+import { groupEntries } from './groupEntries';
 import type { UsedXrefEntry, XrefEntry, XrefKind, XrefSection, XrefSubsection } from './types';
 
 /** The cross-reference information of a whole file: where each object is. */
@@ -10,7 +11,7 @@ export class Xref {
   readonly trailer: PDFDict;
   /** The offset of the newest section, or null if the xref was rebuilt by scanning the file. */
   readonly offset: number | null;
-  private readonly sections: readonly XrefSection[];
+  readonly sections: readonly XrefSection[];
 
   /** `sections` are ordered from newest to oldest. */
   constructor(sections: readonly [XrefSection, ...XrefSection[]], offset: number | null) {
@@ -18,6 +19,16 @@ export class Xref {
     this.kind = sections[0].kind;
     this.trailer = sections[0].trailer;
     this.offset = offset;
+  }
+
+  /** Creates a rebuilt xref, which is not stored in the file. */
+  static fromEntries(kind: XrefKind, trailer: PDFDict, entries: Map<number, XrefEntry>): Xref {
+    const subsections = groupEntries(entries).map((group) => ({
+      firstObjectNumber: group.firstObjectNumber,
+      entryCount: group.entries.length,
+      readEntry: (index: number): XrefEntry => group.entries[index] ?? { type: 'free' },
+    }));
+    return new Xref([{ kind, trailer, subsections }], null);
   }
 
   /** Checks the trailers of all revisions. */

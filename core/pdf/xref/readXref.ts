@@ -10,8 +10,7 @@ import { findEntry, Xref } from './Xref';
 
 /** Viewers search this far for `startxref`, and rebuild the xref if more bytes follow it. */
 const TAIL_BYTES = 1024;
-/** A lookup visits each section, so a longer chain is cheaper to rebuild. */
-const MAX_SECTION_COUNT = 500;
+const MAX_REVISION_COUNT = 1000;
 
 /** Follows `startxref` and the /Prev chain. The entries themselves are read on demand. */
 export function readXref(source: BufferedSource): Xref {
@@ -24,7 +23,7 @@ export function readXref(source: BufferedSource): Xref {
   const visitedOffsets = new Set([newestOffset]);
   let offset = getOffset(sections[0].trailer, 'Prev');
   while (offset !== undefined) {
-    if (visitedOffsets.has(offset) || visitedOffsets.size >= MAX_SECTION_COUNT) {
+    if (visitedOffsets.has(offset) || visitedOffsets.size >= MAX_REVISION_COUNT) {
       throw new DamagedPdfError(`The /Prev chain is cyclic or too long at offset ${offset}`);
     }
     visitedOffsets.add(offset);

@@ -1,7 +1,7 @@
 import type { BufferedSource } from '../BufferedSource';
 import { LazyStream } from '../objects/LazyStream';
 import { ObjectResolver } from '../objects/ObjectResolver';
-import { readObjectBody, readObjectHeader } from '../objects/objectSyntax';
+import { readObjectAt } from '../objects/objectSyntax';
 import { DamagedPdfError } from '../pdfErrors';
 import type { XrefEntry, XrefSection, XrefSubsection } from './types';
 
@@ -10,8 +10,7 @@ const MAX_FIELD_BYTES = 8;
 /** Reads the xref stream object at `offset` (ISO 32000-1, 7.5.8). */
 export function readXrefStream(source: BufferedSource, offset: number): XrefSection {
   const resolver = new ObjectResolver(source);
-  const header = readObjectHeader(source, offset);
-  const stream = header && readObjectBody(source, header.bodyOffset)?.value;
+  const stream = readObjectAt(source, offset);
   if (!(stream instanceof LazyStream) || resolver.getName(stream.dict, 'Type') !== 'XRef') {
     throw new DamagedPdfError(`No xref section at offset ${offset}`);
   }

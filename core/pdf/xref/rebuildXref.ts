@@ -6,9 +6,8 @@ import { getUnresolved } from '../objects/ObjectResolver';
 import { EMPTY_CONTEXT } from '../objects/objectSyntax';
 import { DamagedPdfError, EncryptedPdfError } from '../pdfErrors';
 import { PdfReader } from '../PdfReader';
-import { groupEntries } from './groupEntries';
 import { scanObjects, type ScanResult } from './scanObjects';
-import { MAX_OBJECT_NUMBER, type XrefEntry, type XrefKind } from './types';
+import { MAX_OBJECT_NUMBER, type XrefEntry } from './types';
 import { Xref } from './Xref';
 
 const TRAILER_KEYS = ['Root', 'Info', 'ID', 'Encrypt', 'Size'];
@@ -22,15 +21,17 @@ export async function rebuildXref(source: BufferedSource, task: Task): Promise<X
   const kind = scan.hasXrefStream || hasObjectStream ? 'stream' : 'table';
 
   // An object stream's /Length can be a later object, so uncompressed objects are indexed first.
-  let xref = createXref(kind, trailer, await indexObjects(scan, null, task));
+  let xref = Xref.fromEntries(kind, trailer, await indexObjects(scan, null, task));
   if (hasObjectStream) {
-    xref = createXref(kind, trailer, await indexObjects(scan, new PdfReader(source, xref), task));
+    xref = Xref.fromEntries(
+      kind,
+      trailer,
+      await indexObjects(scan, new PdfReader(source, xref), task),
+    );
   }
 
   const reader = new PdfReader(source, xref);
-  if (reader.getDict(reader.getDict(trailer, 'Root'), 'Pages') === undefined) {
-    trailer.set(PDFName.of('Root'), await findCatalog(reader, task));
-  }
+  if (!reader.hasPageTree()) trailer.set(PDFName.of('Root'), await findCatalog(reader, task));
   return xref;
 }
 
@@ -54,7 +55,7 @@ async function indexObjects(
   const entries = new Map<number, XrefEntry>();
   for (const { objectNumber, generationNumber, offset, isObjectStream } of scan.objects) {
     const objectStream = isObjectStream ? reader?.getObjectStream(objectNumber) : undefined;
-    [...(objectStream?.ranges.keys() ?? [])].forEach((memberNumber, index) => {
+    objectStream?.members.forEach(({ objectNumber: memberNumber }, index) => {
       if (memberNumber === 0 || memberNumber >= MAX_OBJECT_NUMBER) return;
       entries.set(memberNumber, { type: 'compressed', streamObjectNumber: objectNumber, index });
     });
@@ -62,15 +63,6 @@ async function indexObjects(
     if (task.isYieldDue()) await task.yieldToEventLoop();
   }
   return entries;
-}
-
-function createXref(kind: XrefKind, trailer: PDFDict, entries: Map<number, XrefEntry>): Xref {
-  const subsections = groupEntries(entries).map((group) => ({
-    firstObjectNumber: group.firstObjectNumber,
-    entryCount: group.entries.length,
-    readEntry: (index: number): XrefEntry => group.entries[index] ?? { type: 'free' },
-  }));
-  return new Xref([{ kind, trailer, subsections }], null);
 }
 
 /** For a file that has lost its trailer, and with it any /Encrypt entry. */

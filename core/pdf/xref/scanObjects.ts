@@ -9,13 +9,12 @@ import {
   readObjectBody,
   STREAM_END_PATTERN,
 } from '../objects/objectSyntax';
-import { MAX_OBJECT_NUMBER } from './types';
+import { MAX_GENERATION_NUMBER, MAX_OBJECT_NUMBER } from './types';
 
-const MAX_GENERATION_NUMBER = 65_535;
 /** The length of one search, after which the scan can yield. */
 const SEARCH_STEP_BYTES = 524_288;
 
-const START_PATTERN = /(\d{1,10})[\s\0]{1,8}(\d{1,5})[\s\0]{0,8}obj|trailer/;
+const START_PATTERN = /(\d{1,10})[\s\0]{1,8}(\d{1,5})[\s\0]{0,8}obj|trailer/g;
 const DIRECT_LENGTH_PATTERN = /\/Length\s+(\d+)\s*[/>]/;
 const STREAM_TYPE_PATTERN = /\/Type\s*\/(XRef|ObjStm)\b/;
 

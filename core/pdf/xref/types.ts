@@ -2,6 +2,7 @@ import type { PDFDict } from 'pdf-lib';
 
 /** ISO 32000-1, Annex C. */
 export const MAX_OBJECT_NUMBER = 8_388_607;
+export const MAX_GENERATION_NUMBER = 65_535;
 
 export type UsedXrefEntry =
   | { type: 'uncompressed'; offset: number; generationNumber: number }

@@ -1,0 +1,46 @@
+import type { Task } from '../../Task';
+import type { BufferedSource } from '../BufferedSource';
+import { encodeLatin1 } from '../bytes';
+import type { ByteSink } from '../ByteSink';
+import type { ByteRange } from '../objects/objectSyntax';
+
+const SPACE = 0x20;
+const EMPTY_STRING_BYTES = encodeLatin1('()');
+/** Ranges within this distance of a batch's start share one write. */
+const BATCH_BYTES = 65_536;
+
+interface Batch extends ByteRange {
+  ranges: ByteRange[];
+}
+
+/** Overwrites each of the ascending `ranges` in `sink` with a valid object of equal length. */
+export async function eraseRanges(
+  source: BufferedSource,
+  sink: ByteSink,
+  ranges: readonly ByteRange[],
+  task: Task,
+): Promise<void> {
+  for (const batch of groupIntoBatches(ranges)) {
+    const bytes = source.readBytes(batch.start, batch.end - batch.start).slice();
+    for (const { start, end } of batch.ranges) {
+      bytes.fill(SPACE, start - batch.start, end - batch.start);
+      bytes.set(EMPTY_STRING_BYTES, start - batch.start);
+    }
+    sink.writeBytes(batch.start, bytes);
+    if (task.isYieldDue()) await task.yieldToEventLoop();
+  }
+}
+
+function groupIntoBatches(ranges: readonly ByteRange[]): Batch[] {
+  const batches: Batch[] = [];
+  for (const range of ranges) {
+    const batch = batches.at(-1);
+    if (batch !== undefined && range.start < batch.start + BATCH_BYTES) {
+      batch.end = Math.max(batch.end, range.end);
+      batch.ranges.push(range);
+    } else {
+      batches.push({ ...range, ranges: [range] });
+    }
+  }
+  return batches;
+}

@@ -1,0 +1,35 @@
+import { numberToString } from 'pdf-lib';
+
+import type { DestinationMode, OutlineEntry } from '../../outline/types';
+import { getPageGeometry, type PageGeometry } from '../pageAttributes';
+import { getPageRef } from '../pageTree';
+import type { IndexedPdf } from '../PdfIndex';
+
+/** Returns the entry's explicit destination (ISO 32000-1, 12.3.2.2). */
+export function formatDestination(
+  { reader, pageRefs }: IndexedPdf,
+  entry: OutlineEntry,
+  mode: DestinationMode,
+): string {
+  if (entry.pageNumber === null) throw new RangeError('entry.pageNumber must not be null');
+  const pageRef = getPageRef(pageRefs, entry.pageNumber);
+  if (mode === 'fitPage') return `[${pageRef.tag}/Fit]`;
+
+  const geometry = getPageGeometry(reader, reader.resolveDict(pageRef));
+  return `[${pageRef.tag}/XYZ ${formatPosition(geometry, entry.destinationTop)} null]`;
+}
+
+/**
+ * Returns `left` and `top`, which are coordinates of the unrotated page. The one along the
+ * display's horizontal axis is null, so the reader keeps that scroll position.
+ */
+function formatPosition(page: PageGeometry, destinationTop: number | undefined): string {
+  if (page.rotation === 90) return `${formatCoordinate(page.left)} null`;
+  if (page.rotation === 270) return `${formatCoordinate(page.right)} null`;
+  const top = destinationTop ?? (page.rotation === 0 ? page.top : page.bottom);
+  return `null ${formatCoordinate(Math.min(Math.max(top, page.bottom), page.top))}`;
+}
+
+function formatCoordinate(value: number): string {
+  return numberToString(Math.round(value * 100) / 100);
+}

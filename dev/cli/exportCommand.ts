@@ -1,0 +1,55 @@
+import { randomUUID } from 'node:crypto';
+import { cpSync, readFileSync } from 'node:fs';
+import { resolve } from 'node:path';
+
+import { z } from 'zod';
+
+import { exportDraft } from '@/services/exports/exportDraft';
+import type { ExportRecord } from '@/services/exports/exportRepository';
+import type { FileStorage } from '@/services/types';
+
+import { importPdfFile, saveEntries } from './importCommand';
+
+const outlineFileSchema = z.object({
+  outline: z.array(
+    z.object({
+      level: z.int().min(1),
+      title: z.string(),
+      pageNumber: z.number().nullable(),
+      collapsed: z.boolean().optional(),
+      destinationTop: z.number().optional(),
+    }),
+  ),
+  destinationMode: z.enum(['fitPage', 'keepZoom']).default('fitPage'),
+});
+
+/** Imports `FILE.pdf` with "Start empty", saves `OUTLINE.json` and exports to `OUTPUT_DIRECTORY`. */
+export async function runExportCommand(
+  storage: FileStorage,
+  [pdfPath = '', outlinePath = '', outputDirectory = '']: string[],
+  storageDirectory: string,
+): Promise<object> {
+  const { outline, destinationMode } = outlineFileSchema.parse(
+    JSON.parse(readFileSync(outlinePath, 'utf8')),
+  );
+  const { draft } = await importPdfFile(storage, pdfPath);
+  saveEntries(storage, draft, outline);
+
+  const startTime = performance.now();
+  const { pdfRecord, csvRecord } = await exportDraft(
+    { storage, createId: randomUUID },
+    { draftId: draft.id, fileName: `${draft.name} outlined`, destinationMode },
+  );
+  const elapsedMs = performance.now() - startTime;
+
+  function copyToOutputDirectory(record: ExportRecord): string {
+    const outputPath = resolve(outputDirectory, record.fileName);
+    cpSync(resolve(storageDirectory, record.path), outputPath);
+    return outputPath;
+  }
+  return {
+    pdfPath: copyToOutputDirectory(pdfRecord),
+    csvPath: copyToOutputDirectory(csvRecord),
+    elapsedMs,
+  };
+}

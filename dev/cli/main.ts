@@ -1,0 +1,55 @@
+// Runs the app's own import, export, parser and detection on a temporary storage directory.
+
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { UserFacingError } from '@/core/errors';
+import type { FileStorage } from '@/services/types';
+
+import { runExportCommand } from './exportCommand';
+import { runImportCommand } from './importCommand';
+import { createNodeFileStorage } from './nodeFileStorage';
+
+interface Command {
+  name: string;
+  parameters: string[];
+  run: (storage: FileStorage, args: string[], storageDirectory: string) => Promise<object>;
+}
+
+const COMMANDS: Command[] = [
+  { name: 'import', parameters: ['FILE.pdf'], run: runImportCommand },
+  {
+    name: 'export',
+    parameters: ['FILE.pdf', 'OUTLINE.json', 'OUTPUT_DIRECTORY'],
+    run: runExportCommand,
+  },
+];
+
+async function runCommand([commandName, ...args]: string[]): Promise<object> {
+  const command = COMMANDS.find(({ name }) => name === commandName);
+  if (command?.parameters.length !== args.length) {
+    const usages = COMMANDS.map(({ name, parameters }) => [name, ...parameters].join(' '));
+    throw new Error(`Usage: cli.cjs ${usages.join(' | ')}`);
+  }
+  const storageDirectory = mkdtempSync(join(tmpdir(), 'capitula-'));
+  try {
+    return await command.run(createNodeFileStorage(storageDirectory), args, storageDirectory);
+  } finally {
+    rmSync(storageDirectory, { recursive: true, force: true });
+  }
+}
+
+function reportFailure(error: unknown): void {
+  const message = error instanceof Error ? error.message : String(error);
+  console.log(
+    JSON.stringify({ error: error instanceof UserFacingError ? error.summary : message }),
+  );
+  if (error instanceof Error && error.cause !== undefined) console.error(error.cause);
+  process.exitCode = 1;
+}
+
+runCommand(process.argv.slice(2)).then(
+  (result) => console.log(JSON.stringify(result)),
+  reportFailure,
+);
