@@ -14,7 +14,7 @@ const LABEL_BY_STAGE: Record<TaskStage, string> = {
   readingPages: 'Checking the pages',
   readingOutline: 'Reading the bookmarks',
   writingOutline: 'Writing the bookmarks',
-  verifying: 'Checking the result',
+  verifying: 'Checking the PDF',
   readingText: 'Reading the pages',
   findingHeadings: 'Finding the chapters',
 };

@@ -1,0 +1,41 @@
+import { adjustImportedEntries } from '@/core/outline/adjustImportedEntries';
+import { buildEntries, formatTreeWithPages } from '@/test/support/outlineLines';
+
+const TEN_LEVELS = Array.from({ length: 10 }, (_, index) => ({
+  level: index + 1,
+  title: 'T',
+  pageNumber: 1,
+  collapsed: true,
+}));
+
+describe('adjustImportedEntries', () => {
+  it('gives a heading the page of its first descendant that has one', () => {
+    const { entries } = adjustImportedEntries(buildEntries(['A @none', '  B @none', '  C @7']));
+
+    expect(formatTreeWithPages(entries)).toEqual(['A @7', '  B @none', '  C @7']);
+  });
+
+  it('does not take a page from a sibling', () => {
+    const { entries } = adjustImportedEntries(buildEntries(['A @none', 'B @7']));
+
+    expect(entries[0].pageNumber).toBeNull();
+  });
+
+  it('moves deeper entries to level 8', () => {
+    const { entries } = adjustImportedEntries(TEN_LEVELS);
+
+    expect(entries.map(({ level }) => level)).toEqual([1, 2, 3, 4, 5, 6, 7, 8, 8, 8]);
+  });
+
+  it('keeps only entries with children collapsed', () => {
+    const { entries } = adjustImportedEntries(TEN_LEVELS);
+
+    expect(entries.filter(({ collapsed }) => collapsed)).toHaveLength(7);
+  });
+
+  it('counts each adjusted entry once, and ignores trimming', () => {
+    const rawEntries = buildEntries(['A\tB @none', 'Trailing  @2', 'C @3']);
+
+    expect(adjustImportedEntries(rawEntries).adjustedCount).toBe(1);
+  });
+});
