@@ -6,6 +6,8 @@ import type { ParsedOutline, SourceLine } from './types';
 
 const LINE_BREAKS = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
 const LEADING_BYTE_ORDER_MARKS = /^\uFEFF+/gm;
+/** A blank line, or the Markdown code fence around a list that was copied from a chat. */
+const EMPTY_LINE = /^(?:```\w*)?\s*$/;
 
 /** A number, a title that wraps once and a page. More lines cannot be within the entry limit. */
 const MAX_LINES_PER_ENTRY = 4;
@@ -37,7 +39,7 @@ function splitLines(text: string): SourceLine[] {
     .split('\n');
   const lines: SourceLine[] = [];
   lineTexts.forEach((lineText, index) => {
-    if (lineText.trim() !== '') lines.push({ lineNumber: index + 1, text: lineText });
+    if (!EMPTY_LINE.test(lineText)) lines.push({ lineNumber: index + 1, text: lineText });
   });
   return lines;
 }

@@ -11,6 +11,7 @@ import { getCell, readRows, type TableRow } from './readRows';
 import { readLevelCell, readPageCell } from './tableCells';
 
 const OWN_COLUMN_NAMES = ['level', 'title', 'page'];
+const MAX_TITLE_ROW_COUNT = 8;
 const MARKDOWN_RULE_CELL = /^(?::?-{2,}:?)?$/;
 
 /** Reads CSV, tab-separated values or a Markdown table. Returns null if `lines` are no table. */
@@ -20,6 +21,8 @@ export function parseTable(lines: readonly SourceLine[]): ParsedOutline | null {
 
   const headerIndex = lines.findIndex((line) => line.lineNumber === layout.header?.lineNumber);
   const titleLines = lines.slice(0, Math.max(headerIndex, 0));
+  const titleRows = readRows(titleLines, layout.delimiter);
+  checkTitleRows(titleRows, layout);
   const bodyRows = readRows(lines.slice(headerIndex + 1), layout.delimiter).filter(
     (row) => !isRepeatedHeader(row, layout) && !isMarkdownRule(row),
   );
@@ -36,10 +39,16 @@ export function parseTable(lines: readonly SourceLine[]): ParsedOutline | null {
       printedPage: readPageCell(getCell(row, layout.pageIndex), row.lineNumber),
     })),
     hasPhysicalPages: hasOwnColumns(layout),
-    skippedLines: [...readRows(titleLines, layout.delimiter), ...noteRows].map((row) =>
-      row.cells.join(' ').trim(),
-    ),
+    skippedLines: [...titleRows, ...noteRows].map((row) => row.cells.join(' ').trim()),
   };
+}
+
+function checkTitleRows(titleRows: readonly TableRow[], { header }: TableLayout): void {
+  if (header === null || titleRows.length <= MAX_TITLE_ROW_COUNT) return;
+  throw new UserFacingError(
+    `A table starts on line ${header.lineNumber}, below other text`,
+    'Add the text above it and the table one at a time.',
+  );
 }
 
 function isRepeatedHeader(row: TableRow, { header }: TableLayout): boolean {
@@ -52,8 +61,8 @@ function isMarkdownRule(row: TableRow): boolean {
 
 /** Finds the comments, and the title row of a table without a header. */
 function findNoteRows(rows: readonly TableRow[], layout: TableLayout): Set<TableRow> {
-  // Under a header, a title in the first column may start with "#".
-  if (layout.header) return new Set(layout.titleIndex > 0 ? rows.filter(isCommentRow) : []);
+  // Under a header, a full row that starts with "#" is data, such as "#REF!" or a title.
+  if (layout.header) return new Set(rows.filter((row) => isCommentRow(row) && isTitleRow(row)));
   return new Set(
     rows.filter((row, index) => isCommentRow(row) || (index === 0 && isTitleRow(row))),
   );

@@ -6,14 +6,16 @@ import type { PrintedPage } from '../types';
 
 const MAX_QUOTED_CELL_LENGTH = 30;
 
-/** Spreadsheets write integers as "12.00" or "1,204". Three decimal places count as thousands. */
+/** Spreadsheets write integers as "12.00", "1,204" or "1.2E+01". "1.204" is 1,204. */
 const PLAIN_INTEGER = /^'?([+-]?\d{1,9})(?:[.,]00?)?$/;
 const GROUPED_INTEGER = /^(\d{1,3})[.,'’\s](\d{3})(?:[.,]00?)?$/;
+const SCIENTIFIC_NUMBER = /^\d(?:\.\d+)?E\+0\d$/;
 const MISSING_VALUE = /^(?:[-–—?]?|#?n\/?a|null|none|nan)$/i;
 /** A sheet music index lists a piece's pages as "3,5-6". */
 const PAGE_LIST = /^(\d+(?:-\d+)?)(?:, ?\d+(?:-\d+)?)+$/;
 
 export function parseInteger(cell: string): number | null {
+  if (SCIENTIFIC_NUMBER.test(cell) && Number.isInteger(Number(cell))) return Number(cell);
   const match = PLAIN_INTEGER.exec(cell) ?? GROUPED_INTEGER.exec(cell);
   return match ? Number(match.slice(1).join('')) : null;
 }
