@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { PagePreview } from '@/components/PagePreview';
+import { SPACING } from '@/constants/theme';
+import { truncateCodePoints } from '@/core/text';
+import { useLayout } from '@/hooks/useLayout';
+import { formatTitle } from '@/utils/formatText';
+
+import { describeReviewFlag } from '../describeReviewFlag';
+import type { ReviewRow } from '../listReviewRows';
+import { AnchorControls } from './AnchorControls';
+
+const MAX_QUOTED_TITLE_LENGTH = 26;
+const MIN_WINDOW_WIDTH_FOR_LARGE_PREVIEW = 370;
+const PREVIEW_WIDTHS = { small: 60, large: 106, tablet: 292 };
+
+/** Shows where the selected entry starts, and lets the user correct it. */
+export function AnchorCard({ row }: { row: ReviewRow }): ReactElement {
+  const { width } = useWindowDimensions();
+  const { isSplit, isShort, isKeyboardOpen } = useLayout();
+  const hasTabletPreview = isSplit && !isShort && !isKeyboardOpen;
+  const isNarrow = isSplit || isShort || width < MIN_WINDOW_WIDTH_FOR_LARGE_PREVIEW;
+  const phonePreviewWidth = isNarrow ? PREVIEW_WIDTHS.small : PREVIEW_WIDTHS.large;
+  const controls = <AnchorControls key={row.entryIndex} row={row} />;
+
+  return (
+    <Card style={styles.card}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, !hasTabletPreview && styles.contentRow]}
+      >
+        <PagePreview
+          pageNumber={row.entry.pageNumber}
+          width={hasTabletPreview ? PREVIEW_WIDTHS.tablet : phonePreviewWidth}
+          enlargedFooter={controls}
+        />
+        <View style={[styles.fields, !hasTabletPreview && styles.fill]}>
+          <AppText role="heading" variant="bodyBold" numberOfLines={2}>
+            Where does “{shortenTitle(row.entry.title)}” start?
+          </AppText>
+          {!(isShort && isKeyboardOpen) && (
+            <AppText
+              variant="label"
+              color={row.flag && row.flag !== 'unknownOffset' ? 'warning' : 'textSecondary'}
+              style={styles.note}
+            >
+              {describeRow(row)}
+            </AppText>
+          )}
+          {controls}
+        </View>
+      </ScrollView>
+    </Card>
+  );
+}
+
+function shortenTitle(title: string): string {
+  const start = truncateCodePoints(title, MAX_QUOTED_TITLE_LENGTH);
+  return start === title ? formatTitle(title) : `${start.trimEnd()}…`;
+}
+
+function describeRow({ entry, flag }: ReviewRow): string {
+  const listing = entry.printedPage === null ? '' : `Listed as page ${entry.printedPage}. `;
+  if (flag) return listing + describeReviewFlag(flag);
+  if (entry.basis === 'title') return `${listing}Its title was found on this page.`;
+  return listing === '' ? 'Only this item moves.' : listing + describeReviewFlag('unknownOffset');
+}
+
+const styles = StyleSheet.create({
+  card: { flexShrink: 1 },
+  content: { padding: SPACING.md, gap: SPACING.md },
+  contentRow: { flexDirection: 'row' },
+  fill: { flex: 1 },
+  fields: { gap: SPACING.xs },
+  // Two lines are reserved, so that the list does not move when another entry is selected.
+  note: { flexGrow: 1, minHeight: 36 },
+});

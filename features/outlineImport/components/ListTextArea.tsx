@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Banner } from '@/components/Banner';
+import { Card } from '@/components/Card';
+import { TextField } from '@/components/TextField';
+import { RADIUS, SPACING, TYPOGRAPHY } from '@/constants/theme';
+import { truncateCodePoints } from '@/core/text';
+
+/** A native text input lays out all of its text on every keystroke. */
+const MAX_EDITABLE_LENGTH = 100_000;
+const PREVIEW_LENGTH = 2000;
+
+const PLACEHOLDER = `One title per line, with its page:
+
+Preface ..... vii
+1 First Chapter ..... 1
+1.1 A Section ..... 4
+
+If the contents take several pages, paste them one after another.`;
+
+interface ListTextAreaProps {
+  text: string;
+  onChangeText: (text: string) => void;
+}
+
+export function ListTextArea({ text, onChangeText }: ListTextAreaProps): ReactElement {
+  if (text.length > MAX_EDITABLE_LENGTH) {
+    return (
+      <Card style={styles.area}>
+        <ScrollView contentContainerStyle={styles.preview}>
+          <Banner
+            tone="primary"
+            message="This list is too long to edit here. All of it will be used."
+          />
+          <AppText style={styles.text}>{truncateCodePoints(text, PREVIEW_LENGTH)}…</AppText>
+        </ScrollView>
+      </Card>
+    );
+  }
+  return (
+    <TextField
+      label="Contents list"
+      value={text}
+      onChangeText={onChangeText}
+      placeholder={PLACEHOLDER}
+      multiline
+      textAlignVertical="top"
+      autoCapitalize="none"
+      autoCorrect={false}
+      spellCheck={false}
+      style={[styles.area, styles.text, styles.input]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { flex: 1, borderRadius: RADIUS.card },
+  text: { ...TYPOGRAPHY.body, lineHeight: 22 },
+  input: { paddingTop: SPACING.md },
+  preview: { padding: SPACING.md, gap: SPACING.md },
+});

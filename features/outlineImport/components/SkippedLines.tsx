@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { SPACING } from '@/constants/theme';
+import { normalizeTitle } from '@/core/outline/normalizeTitle';
+import { formatCount } from '@/utils/formatText';
+
+import { useReviewStore } from '../hooks/useReviewStore';
+
+const MAX_DISPLAYED_LINE_COUNT = 30;
+
+/** The lines of the pasted text that did not become entries. */
+export function SkippedLines(): ReactElement | null {
+  const source = useReviewStore((state) => state.source);
+  if (source.kind !== 'list' || source.skippedLines.length === 0) return null;
+
+  const hiddenCount = source.skippedLines.length - MAX_DISPLAYED_LINE_COUNT;
+  return (
+    <Card style={styles.card}>
+      <AppText variant="labelStrong">Left out as headers or comments</AppText>
+      {source.skippedLines.slice(0, MAX_DISPLAYED_LINE_COUNT).map((line, index) => (
+        <AppText key={index} variant="label" color="textSecondary" numberOfLines={1}>
+          {normalizeTitle(line)}
+        </AppText>
+      ))}
+      {hiddenCount > 0 && (
+        <AppText variant="labelStrong" color="textSecondary">
+          and {formatCount(hiddenCount, 'more line')}
+        </AppText>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { margin: SPACING.md, padding: SPACING.md, gap: SPACING.xs },
+});

@@ -1,0 +1,3 @@
+export { DetectScreen } from './screens/DetectScreen';
+export { PasteListScreen } from './screens/PasteListScreen';
+export { ReviewScreen } from './screens/ReviewScreen';
