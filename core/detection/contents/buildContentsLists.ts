@@ -1,0 +1,57 @@
+import { createTermMatcher, isContentsHeading } from '../../outlineText/vocabulary';
+import type { Task } from '../../Task';
+import { forEachInSlices } from '../collections';
+import { toKeyedTitle } from '../titleMatching';
+import { separateNumbering } from '../titleText';
+import { joinWrappedRows } from './joinWrappedRows';
+import { hasTarget, isBackwardStep } from './rowTargets';
+import type { ContentsList, ContentsPage, ContentsRow } from './types';
+
+const isFigureListHeading = createTermMatcher(`
+  figures, tables, illustrations, plates, maps, listings, list of figures, list of tables,
+  list of illustrations, list of listings, list of examples, table of figures`);
+
+/** Joins the entries of consecutive pages, and starts a new list wherever their pages start again. */
+export async function buildContentsLists(
+  pages: readonly ContentsPage[],
+  task: Task,
+): Promise<ContentsList[]> {
+  const lists: ContentsList[] = [];
+  const lastRowsBySequence = new Map<string | undefined, ContentsRow>();
+  const pagedTitleKeys = new Set<string>();
+
+  // A backward step inside a list is a misprint; a new list also has a heading or a new page.
+  function startsNewList(previous: ContentsRow, row: ContentsRow): boolean {
+    if (row.pageNumber > previous.pageNumber + 1) return true;
+    if (!hasTarget(row)) return isFigureListHeading(row.title);
+    const isSetApart = !hasTarget(previous) || previous.pageNumber !== row.pageNumber;
+    return (
+      isSetApart &&
+      row.ordinal !== null &&
+      isBackwardStep(lastRowsBySequence.get(row.ordinal.sequence), row)
+    );
+  }
+
+  await forEachInSlices(pages, task, (page) => {
+    let isUnderHeading = page.hasContentsHeading;
+    for (const row of joinWrappedRows(page.rows)) {
+      const entry = { ...row, ...toKeyedTitle(separateNumbering(row.title)) };
+      // A page may start by repeating the title of the chapter that it continues.
+      const isRepetition = isContentsHeading(row.title) || pagedTitleKeys.has(entry.key);
+      if (row.printedPage === null && isRepetition) continue;
+      if (row.printedPage !== null) pagedTitleKeys.add(entry.key);
+
+      const previous = lists.at(-1)?.entries.at(-1);
+      if (!previous || startsNewList(previous, row)) {
+        lists.push({ hasContentsHeading: isUnderHeading, entries: [] });
+        lastRowsBySequence.clear();
+      }
+      lists.at(-1)?.entries.push(entry);
+      if (hasTarget(row)) {
+        isUnderHeading = false;
+        lastRowsBySequence.set(row.ordinal?.sequence, row);
+      }
+    }
+  });
+  return lists;
+}

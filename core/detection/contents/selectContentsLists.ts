@@ -1,0 +1,61 @@
+import type { Task } from '../../Task';
+import { filterInSlices, getFraction, mapInSlices } from '../collections';
+import { findOffsetsByTitle } from '../location/findOffsetsByTitle';
+import type { HeadingIndex } from '../location/HeadingIndex';
+import { findBestMatch } from '../titleMatching';
+import { isCaption } from '../titleText';
+import { hasTarget } from './rowTargets';
+import type { ContentsEntry, ContentsList } from './types';
+
+/** The rows of a list of figures, an index or a table rarely point to headings. */
+const MIN_CONFIRMED_FRACTION = 0.3;
+const MIN_ENTRY_COUNT = 3;
+const MIN_PAGED_FRACTION = 0.5;
+
+/** Returns the entries of the lists that are contents, the most complete list first. */
+export async function selectContentsLists(
+  lists: readonly ContentsList[],
+  headingIndex: HeadingIndex,
+  task: Task,
+): Promise<ContentsEntry[][]> {
+  const selectedLists: { entries: ContentsEntry[]; score: number }[] = [];
+  for (const list of lists) {
+    const rows = await filterInSlices(
+      list.entries,
+      task,
+      ({ key, title }) => key !== '' && !isCaption(title),
+    );
+    const entries = rows.slice(0, rows.findLastIndex(hasTarget) + 1);
+    const targets = entries.filter(hasTarget);
+    const confirmedCount = await countConfirmedEntries(targets, headingIndex, task);
+    const isConfirmed =
+      confirmedCount >= Math.max(MIN_ENTRY_COUNT, MIN_CONFIRMED_FRACTION * targets.length);
+    // The headings themselves may be pictures, or set like the body.
+    const isLabelled =
+      list.hasContentsHeading &&
+      targets.length >= MIN_ENTRY_COUNT &&
+      getFraction(entries, (entry) => entry.hasLeader && hasTarget(entry)) >= MIN_PAGED_FRACTION;
+    if (isConfirmed || isLabelled)
+      selectedLists.push({ entries, score: isLabelled ? targets.length : confirmedCount });
+  }
+  return selectedLists
+    .sort((first, second) => second.score - first.score)
+    .map((list) => list.entries);
+}
+
+async function countConfirmedEntries(
+  entries: readonly ContentsEntry[],
+  headingIndex: HeadingIndex,
+  task: Task,
+): Promise<number> {
+  const offsets = await findOffsetsByTitle(entries, headingIndex, task);
+  const confirmations = await mapInSlices(entries, task, (entry, index) => {
+    const offset = offsets[index] ?? null;
+    const pageNumber =
+      entry.linkedPageNumber ??
+      (entry.ordinal && offset !== null ? entry.ordinal.value + offset : null);
+    if (pageNumber === null || pageNumber === entry.pageNumber) return false;
+    return findBestMatch(entry, headingIndex.findByPage(pageNumber)) !== undefined;
+  });
+  return confirmations.filter(Boolean).length;
+}

@@ -1,0 +1,45 @@
+import type { Numbering } from '../../outlineText/parseNumbering';
+import { isBookMatterTitle, isContentsHeading } from '../../outlineText/vocabulary';
+import { type GetRelation, toRelation } from '../nesting';
+import type { BodyStyle } from '../pages/findBodyStyle';
+import { getRelationByNumbering } from '../sectionNumbers';
+import { compareProminence } from './compareProminence';
+import type { RatedHeading } from './types';
+
+/** A style with at most this many headings belongs to the front matter and is not a level. */
+const MAX_FRONT_MATTER_STYLE_COUNT = 2;
+
+/** Relates two of `headings` by their numbers, and otherwise by their styles. */
+export function createHeadingRelation(
+  headings: readonly RatedHeading[],
+  body: BodyStyle,
+): GetRelation<RatedHeading> {
+  // A statute sets "Book", "Title" and "Section" in one font; the one that comes first is outermost.
+  const numberingStyles = [...new Set(headings.map((rated) => getNumbering(rated)?.style))];
+
+  return (earlier, rated) => {
+    const earlierNumbering = getNumbering(earlier);
+    const numbering = getNumbering(rated);
+    const numberingRelation = getRelationByNumbering(earlierNumbering, numbering);
+    if (numberingRelation) return numberingRelation;
+    if (isFrontMatter(earlier)) return 'outside';
+
+    const styleOrder = compareProminence(earlier.group.style, rated.group.style, body);
+    if (styleOrder !== 0) return toRelation(styleOrder);
+    if (earlierNumbering && numbering && numbering.kind !== 'appendix') {
+      return toRelation(
+        numberingStyles.indexOf(numbering.style) - numberingStyles.indexOf(earlierNumbering.style),
+      );
+    }
+    return rated.isRecurring && !earlier.isRecurring && !earlierNumbering ? 'child' : 'outside';
+  };
+}
+
+function getNumbering({ heading, isNumbered }: RatedHeading): Numbering | null {
+  return isNumbered ? heading.numbering : null;
+}
+
+function isFrontMatter({ heading, group }: RatedHeading): boolean {
+  const hasOwnStyle = group.headings.length <= MAX_FRONT_MATTER_STYLE_COUNT;
+  return isContentsHeading(heading.title) || (hasOwnStyle && isBookMatterTitle(heading.title));
+}

@@ -1,0 +1,62 @@
+import { inheritDescendantPages } from '../../outline/inheritDescendantPages';
+import { normalizeTitle } from '../../outline/normalizeTitle';
+import type { Task } from '../../Task';
+import { mapInSlices } from '../collections';
+import { createEntryRelation } from '../contents/createEntryRelation';
+import type { ContentsEntry } from '../contents/types';
+import type { Heading } from '../headings/types';
+import type { Location } from '../location/types';
+import { assignLevels } from '../nesting';
+import type { BodyStyle } from '../pages/findBodyStyle';
+import { isUpperCase } from '../titleText';
+import type { Section } from './types';
+
+interface LocatedEntry {
+  entry: ContentsEntry;
+  location: Location | null;
+  heading?: Heading;
+}
+
+/** Turns the entries of the contents, and their `locations`, into a tree of sections. */
+export async function buildContentsSections(
+  entries: readonly ContentsEntry[],
+  locations: readonly (Location | null)[],
+  body: BodyStyle,
+  task: Task,
+): Promise<Section[]> {
+  const items = entries
+    .map((entry, index) => {
+      const location = locations[index] ?? null;
+      return { entry, location, heading: location?.match?.heading };
+    })
+    .filter(isSection);
+  const levels = await assignLevels(items, createEntryRelation(items, body), task);
+  const detectedEntries = await mapInSlices(items, task, (item, index) => ({
+    level: levels[index] ?? 1,
+    title: normalizeTitle(chooseTitle(item, body)),
+    pageNumber: item.location?.pageNumber ?? null,
+    destinationTop: item.location?.match?.destinationTop,
+    printedPage: item.entry.printedPage,
+    needsReview: !item.location?.match,
+    isPreselected: true,
+  }));
+  return inheritDescendantPages(detectedEntries).map((entry, index) => {
+    const match = items[index]?.location?.match;
+    return { entry, baseline: match?.baseline, heading: match?.heading };
+  });
+}
+
+/** Other text on a contents page, such as an author or a summary, has no page and is no heading. */
+function isSection({ entry, location }: LocatedEntry): boolean {
+  if (entry.printedPage !== null) return location !== null || entry.hasLeader;
+  return location !== null || entry.numbering?.kind === 'part';
+}
+
+/** A heading has the author's letter case, its whole wording, and no misread leader dots. */
+function chooseTitle({ entry, heading }: LocatedEntry, body: BodyStyle): string {
+  if (!heading) return entry.title;
+  if (heading.key === entry.key) return isUpperCase(entry.title) ? heading.title : entry.title;
+  return body.isRecognized && heading.numbering?.text !== heading.title
+    ? heading.title
+    : entry.title;
+}

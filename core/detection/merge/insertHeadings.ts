@@ -1,0 +1,60 @@
+import type { Task } from '../../Task';
+import { forEachInSlices } from '../collections';
+import { createHeadingRelation } from '../headings/createHeadingRelation';
+import type { Heading, RatedHeading } from '../headings/types';
+import { closeSections } from '../nesting';
+import type { BodyStyle } from '../pages/findBodyStyle';
+import { createHeadingSection } from './buildHeadingSections';
+import type { UnlistedHeading } from './findUnlistedHeadings';
+import type { Section } from './types';
+
+/** Inserts `unlistedHeadings` among `sections` in reading order. Every section keeps its parent. */
+export async function insertHeadings(
+  sections: readonly Section[],
+  unlistedHeadings: readonly UnlistedHeading[],
+  body: BodyStyle,
+  task: Task,
+): Promise<Section[]> {
+  const getRelation = createHeadingRelation(unlistedHeadings, body);
+  const mergedSections: Section[] = [];
+  const levels = new Map<RatedHeading | undefined, number>();
+  let path: RatedHeading[] = [];
+  let nextIndex = 0;
+
+  await forEachInSlices(unlistedHeadings, task, (unlisted) => {
+    const { heading, styleLevel, isPreselected } = unlisted;
+    let next = sections[nextIndex];
+    while (next && !isBefore(heading, next)) {
+      mergedSections.push(next);
+      path = [];
+      nextIndex += 1;
+      next = sections[nextIndex];
+    }
+    const previous = sections[nextIndex - 1];
+    if (previous && isSamePosition(heading, previous)) return;
+
+    closeSections(path, unlisted, getRelation);
+    const parentLevel = levels.get(path.at(-1)) ?? previous?.entry.level ?? 0;
+    const minLevel = next?.entry.level ?? 1;
+    const level = Math.max(minLevel, Math.min(styleLevel ?? Infinity, parentLevel + 1));
+    path.push(unlisted);
+    levels.set(unlisted, level);
+    mergedSections.push(createHeadingSection(unlisted, level, isPreselected));
+  });
+  return mergedSections.concat(sections.slice(nextIndex));
+}
+
+function isBefore(heading: Heading, section: Section): boolean {
+  const pageOrder = heading.pageNumber - (section.entry.pageNumber ?? 0);
+  if (pageOrder !== 0) return pageOrder < 0;
+  if (section.heading) return heading.blockIndex < section.heading.blockIndex;
+  return heading.baseline < (section.baseline ?? 0);
+}
+
+function isSamePosition(heading: Heading, section: Section): boolean {
+  return (
+    !section.heading &&
+    heading.pageNumber === section.entry.pageNumber &&
+    heading.baseline === section.baseline
+  );
+}
