@@ -3,6 +3,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
 
 import { EditorScreen } from '@/features/editor';
+import { ExportHistoryScreen, ExportPreviewScreen, ExportScreen } from '@/features/export';
+import { LibraryScreen } from '@/features/library';
+import { DetectScreen, PasteListScreen, ReviewScreen } from '@/features/outlineImport';
 import { ValidationScreen } from '@/features/validation';
 import { useServices } from '@/hooks/useServices';
 import { useStores } from '@/hooks/useStores';
@@ -27,8 +30,15 @@ export function RootNavigator(): ReactElement {
   return (
     <NavigationContainer theme={navigationTheme} initialState={launchState}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Library" component={LibraryScreen} />
         <Stack.Screen name="Editor" component={EditorScreen} />
         <Stack.Screen name="Validation" component={ValidationScreen} />
+        <Stack.Screen name="PasteList" component={PasteListScreen} />
+        <Stack.Screen name="Detect" component={DetectScreen} />
+        <Stack.Screen name="Review" component={ReviewScreen} />
+        <Stack.Screen name="Export" component={ExportScreen} />
+        <Stack.Screen name="ExportHistory" component={ExportHistoryScreen} />
+        <Stack.Screen name="ExportPreview" component={ExportPreviewScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

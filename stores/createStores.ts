@@ -10,6 +10,7 @@ import { INITIAL_EDITOR_STATE, type EditorStore } from './editor/editorState';
 import { createViewActions, type ViewActions } from './editor/viewActions';
 import { createLibraryStore, type LibraryState } from './libraryStore';
 import { createModalQueueStore, type ModalQueueState } from './modalQueueStore';
+import { createReviewStore, type ReviewState } from './reviewStore';
 import { createToastStore, type ToastState } from './toastStore';
 
 export type EditorActions = DraftActions & EditActions & ViewActions & CommandActions & Autosave;
@@ -18,6 +19,7 @@ export interface Stores {
   library: StoreApi<LibraryState>;
   editor: EditorStore;
   editorActions: EditorActions;
+  review: StoreApi<ReviewState>;
   toast: StoreApi<ToastState>;
   modalQueue: StoreApi<ModalQueueState>;
 }
@@ -41,6 +43,7 @@ export function createStores({
       ...createCommandActions(editor, editActions, toast, createId),
       ...createViewActions(editor),
     },
+    review: createReviewStore(),
     toast,
     modalQueue: createModalQueueStore(),
   };

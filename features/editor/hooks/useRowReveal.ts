@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, type RefObject } from 'react';
 
 import type { VisibleRow } from '@/core/outline/visibleRows';
 import { useEditorStore } from '@/hooks/useEditorStore';
+import { scrollRowIntoView } from '@/utils/scrollRowIntoView';
 
 /** Scrolls the selected row into view on request, and when the detail panel shrinks the list. */
 export function useRowReveal(
@@ -15,22 +16,16 @@ export function useRowReveal(
     state.detailMode === 'closed' ? null : state.selectedId,
   );
 
-  const scrollRowIntoView = useEffectEvent((itemId: string) => {
-    const list = listRef.current;
+  const revealRow = useEffectEvent((itemId: string) => {
     const index = rows.findIndex((row) => row.node.id === itemId);
-    if (index === -1 || list?.getLayout(index) === undefined) return;
-    // The first and the last visible row may be cut off.
-    const { startIndex, endIndex } = list.computeVisibleIndices();
-    if (index <= startIndex || index >= endIndex) {
-      void list.scrollToIndex({ index, viewPosition: 0.5, animated: false });
-    }
+    scrollRowIntoView(listRef.current, index);
   });
 
   useEffect(() => {
-    if (rowReveal !== null) scrollRowIntoView(rowReveal.itemId);
+    if (rowReveal !== null) revealRow(rowReveal.itemId);
   }, [rowReveal]);
 
   useEffect(() => {
-    if (editedId !== null && listHeight > 0) scrollRowIntoView(editedId);
+    if (editedId !== null && listHeight > 0) revealRow(editedId);
   }, [editedId, listHeight]);
 }
