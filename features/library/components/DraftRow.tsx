@@ -1,0 +1,91 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { FileTile } from '@/components/FileTile';
+import { IconButton } from '@/components/IconButton';
+import { SpringPressable } from '@/components/SpringPressable';
+import { StatusBadge } from '@/components/StatusBadge';
+import { SPACING, type StatusTone } from '@/constants/theme';
+import type { ValidationState } from '@/core/outline/types';
+import type { Draft } from '@/services/drafts/draftSchema';
+import { formatRelativeTime } from '@/utils/formatDate';
+import { formatCount } from '@/utils/formatText';
+
+/** At the default font scale. In a narrower window, the badge is under the text. */
+const MIN_WIDTH_FOR_TRAILING_BADGE = 360;
+
+const BADGE_BY_STATE: Record<ValidationState, { tone: StatusTone; label: string } | null> = {
+  ok: { tone: 'success', label: 'OK' },
+  warnings: { tone: 'warning', label: 'Warnings' },
+  errors: { tone: 'error', label: 'Errors' },
+  unchecked: null,
+};
+
+interface DraftRowProps {
+  draft: Draft;
+  now: Date;
+  onOpen: (draft: Draft) => void;
+  onOpenMenu: (draft: Draft) => void;
+}
+
+export function DraftRow({ draft, now, onOpen, onOpenMenu }: DraftRowProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const hasTrailingBadge = width / fontScale >= MIN_WIDTH_FOR_TRAILING_BADGE;
+  const badge = BADGE_BY_STATE[draft.validationState];
+  const counts = [formatCount(draft.pageCount, 'page'), formatCount(draft.itemCount, 'item')];
+  const editTime = `Edited ${formatRelativeTime(new Date(draft.updatedAt), now)}`;
+
+  return (
+    <View style={styles.row}>
+      <SpringPressable
+        isRow
+        aria-label={[draft.name, ...counts, editTime, badge?.label].filter(Boolean).join(', ')}
+        onPress={() => onOpen(draft)}
+        style={styles.main}
+      >
+        <FileTile kind="pdf" />
+        <View style={[styles.details, hasTrailingBadge && styles.detailsRow]}>
+          <View style={styles.texts}>
+            <AppText variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle">
+              {draft.name}
+            </AppText>
+            <AppText variant="caption" color="textSecondary">
+              {counts.join(' · ')}
+            </AppText>
+            <AppText variant="caption" color="textSecondary">
+              {editTime}
+            </AppText>
+          </View>
+          {badge && (
+            <View style={styles.badge}>
+              <StatusBadge {...badge} />
+            </View>
+          )}
+        </View>
+      </SpringPressable>
+      <IconButton
+        icon="more-vert"
+        label={`Options for ${draft.name}`}
+        onPress={() => onOpenMenu(draft)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: 2 },
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: 72,
+    paddingLeft: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
+  details: { flex: 1, gap: 6 },
+  detailsRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  texts: { flexShrink: 1, gap: 2 },
+  badge: { flexDirection: 'row' },
+});

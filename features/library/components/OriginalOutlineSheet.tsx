@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Sheet } from '@/components/Sheet';
+import { formatCount } from '@/utils/formatText';
+
+import type { FileImport } from '../hooks/useFileImport';
+
+interface OriginalOutlineSheetProps {
+  prompt: FileImport['outlinePrompt'];
+}
+
+export function OriginalOutlineSheet({ prompt }: OriginalOutlineSheetProps): ReactElement {
+  const { content, submitAnswer, handleClosed } = prompt;
+  return (
+    <Sheet
+      isVisible={content !== null}
+      title={`This PDF already has ${formatCount(content?.itemCount ?? 0, 'bookmark')}`}
+      // Dismissing the sheet keeps the bookmarks, because that choice loses nothing.
+      onClose={() => submitAnswer(true)}
+      onClosed={handleClosed}
+    >
+      <AppText color="textSecondary">
+        Edit the outline that came with “{content?.draftName}”, or make a new one. Your original
+        file stays as it is.
+      </AppText>
+      <Button label="Start from existing outline" onPress={() => submitAnswer(true)} />
+      <Button label="Start empty" variant="outlined" onPress={() => submitAnswer(false)} />
+    </Sheet>
+  );
+}

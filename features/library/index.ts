@@ -1,0 +1,2 @@
+export { ImportProvider } from './components/ImportProvider';
+export { LibraryScreen } from './screens/LibraryScreen';

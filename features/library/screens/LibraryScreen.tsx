@@ -1,0 +1,115 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+
+import { EmptyState } from '@/components/EmptyState';
+import { MenuSheet, type MenuAction } from '@/components/MenuSheet';
+import { Screen } from '@/components/Screen';
+import { foldForSearch } from '@/core/text';
+import { useLayout } from '@/hooks/useLayout';
+import { useLibraryStore } from '@/hooks/useStores';
+import type { Draft } from '@/services/drafts/draftSchema';
+import type { RouteProps } from '@/types/navigation';
+
+import { AboutButton } from '../components/AboutButton';
+import { DeleteDraftDialog } from '../components/DeleteDraftDialog';
+import { DraftListHeader } from '../components/DraftListHeader';
+import { DraftRow } from '../components/DraftRow';
+import { ImportButton } from '../components/ImportButton';
+import { LibraryHeader } from '../components/LibraryHeader';
+import { RenameSheet } from '../components/RenameSheet';
+import { useCurrentTime } from '../hooks/useCurrentTime';
+import { useDraftDeletion } from '../hooks/useDraftDeletion';
+
+export function LibraryScreen({ navigation }: RouteProps<'Library'>): ReactElement {
+  const { isKeyboardOpen } = useLayout();
+  const drafts = useLibraryStore((state) => state.drafts);
+  const hasCorruptDrafts = useLibraryStore((state) => state.corruptDraftIds.length > 0);
+  const now = useCurrentTime();
+  const deletion = useDraftDeletion();
+  const [query, setQuery] = useState('');
+  const [menuDraft, setMenuDraft] = useState<Draft | null>(null);
+  const [draftToRename, setDraftToRename] = useState<Draft | null>(null);
+  // The search field leaves with the last draft, and its query would hide the next import.
+  if (drafts.length === 0 && query !== '') setQuery('');
+
+  const isEmpty = drafts.length === 0 && !hasCorruptDrafts;
+  const foldedQuery = foldForSearch(query.trim());
+  const matches = drafts.filter(({ name }) => foldForSearch(name).includes(foldedQuery));
+
+  function handleOpen(draft: Draft): void {
+    Keyboard.dismiss();
+    navigation.navigate('Editor', { draftId: draft.id });
+  }
+
+  function handleOpenMenu(draft: Draft): void {
+    Keyboard.dismiss();
+    setMenuDraft(draft);
+  }
+
+  function listMenuActions(draft: Draft): MenuAction[] {
+    return [
+      { icon: 'edit', label: 'Rename', onPress: () => setDraftToRename(draft) },
+      {
+        icon: 'history',
+        label: 'Show exports',
+        onPress: () => navigation.navigate('ExportHistory', { draftId: draft.id }),
+      },
+      {
+        icon: 'delete-outline',
+        label: 'Delete',
+        isDestructive: true,
+        onPress: () => deletion.requestDeletion(draft.id, draft.name),
+      },
+    ];
+  }
+
+  return (
+    <Screen
+      header={
+        <LibraryHeader showsSearch={drafts.length > 0} query={query} onChangeQuery={setQuery} />
+      }
+      footer={isEmpty ? <AboutButton /> : !isKeyboardOpen && <ImportButton />}
+    >
+      {isEmpty ? (
+        <EmptyState
+          icon="menu-book"
+          title="No documents yet"
+          message="Import a long PDF and give it a table of contents. Nothing leaves your device."
+        >
+          <ImportButton />
+        </EmptyState>
+      ) : (
+        <FlashList
+          data={matches}
+          renderItem={({ item }) => (
+            <DraftRow draft={item} now={now} onOpen={handleOpen} onOpenMenu={handleOpenMenu} />
+          )}
+          keyExtractor={(draft) => draft.id}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          maintainVisibleContentPosition={{ disabled: true }}
+          ListHeaderComponent={
+            <DraftListHeader
+              matchCount={matches.length}
+              onDeleteCorruptDraft={(draftId) => deletion.requestDeletion(draftId, null)}
+            />
+          }
+          ListEmptyComponent={
+            drafts.length > 0 ? (
+              <EmptyState icon="search-off" title="No matches" message="Try a different name." />
+            ) : null
+          }
+        />
+      )}
+      <MenuSheet
+        isVisible={menuDraft !== null}
+        title={menuDraft?.name ?? ''}
+        actions={menuDraft ? listMenuActions(menuDraft) : []}
+        onClose={() => setMenuDraft(null)}
+      />
+      <RenameSheet draft={draftToRename} onClose={() => setDraftToRename(null)} />
+      <DeleteDraftDialog deletion={deletion} />
+    </Screen>
+  );
+}
