@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { FileTile } from '@/components/FileTile';
+import { SPACING } from '@/constants/theme';
+import type { ExportRecord } from '@/services/exports/exportRepository';
+
+interface FileSummaryProps {
+  kind: ExportRecord['kind'];
+  name: string;
+  description: string;
+}
+
+export function FileSummary({ kind, name, description }: FileSummaryProps): ReactElement {
+  return (
+    <View style={styles.row}>
+      <FileTile kind={kind} />
+      <View style={styles.texts}>
+        <AppText variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle">
+          {name}
+        </AppText>
+        <AppText variant="caption" color="textSecondary">
+          {description}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: 72,
+    paddingLeft: 14,
+    paddingVertical: SPACING.sm,
+  },
+  texts: { flex: 1, gap: SPACING.xs },
+});

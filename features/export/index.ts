@@ -1,0 +1,3 @@
+export { ExportHistoryScreen } from './screens/ExportHistoryScreen';
+export { ExportPreviewScreen } from './screens/ExportPreviewScreen';
+export { ExportScreen } from './screens/ExportScreen';

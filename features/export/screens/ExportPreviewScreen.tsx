@@ -1,0 +1,79 @@
+import { useRef, useState, type ReactElement } from 'react';
+import type { View } from 'react-native';
+
+import { ErrorDialog } from '@/components/ErrorDialog';
+import { ErrorState } from '@/components/ErrorState';
+import { HeaderButton } from '@/components/HeaderButton';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import type { UserFacingError } from '@/core/errors';
+import { useLayout } from '@/hooks/useLayout';
+import { useServices } from '@/hooks/useServices';
+import { listExports } from '@/services/exports/exportRepository';
+import type { RouteProps } from '@/types/navigation';
+
+import { CsvPreview } from '../components/CsvPreview';
+import { PdfPreview } from '../components/PdfPreview';
+import { useExportSharing } from '../hooks/useExportSharing';
+import { measureShareAnchor } from '../measureShareAnchor';
+
+const MISSING_FILE_ERROR = {
+  summary: 'This file is no longer here',
+  advice: 'Export the document again to get a new copy.',
+};
+
+export function ExportPreviewScreen({
+  route,
+  navigation,
+}: RouteProps<'ExportPreview'>): ReactElement {
+  const { storage } = useServices();
+  const { isSplit } = useLayout();
+  const [record] = useState(() =>
+    listExports(storage).records.find(({ id }) => id === route.params.recordId),
+  );
+  const [error, setError] = useState<UserFacingError | null>(null);
+  const { shareExport, saveExportToDevice } = useExportSharing(setError);
+  const shareButtonRef = useRef<View>(null);
+
+  if (record === undefined) {
+    return (
+      <Screen header={<ScreenHeader title="Preview" onBack={() => navigation.goBack()} />}>
+        <ErrorState error={MISSING_FILE_ERROR} />
+      </Screen>
+    );
+  }
+
+  const { kind, fileName, path } = record;
+  return (
+    <Screen
+      isFullWidth={kind === 'pdf'}
+      header={
+        <ScreenHeader
+          title="Preview"
+          subtitle={fileName}
+          onBack={() => navigation.goBack()}
+          actions={
+            <>
+              <HeaderButton
+                icon="save-alt"
+                label="Save to device"
+                showsLabel={isSplit}
+                onPress={() => saveExportToDevice(record)}
+              />
+              <HeaderButton
+                ref={shareButtonRef}
+                icon="share"
+                label="Share"
+                showsLabel={isSplit}
+                onPress={() => shareExport(record, measureShareAnchor(shareButtonRef.current))}
+              />
+            </>
+          }
+        />
+      }
+    >
+      {kind === 'pdf' ? <PdfPreview path={path} /> : <CsvPreview path={path} />}
+      <ErrorDialog error={error} onClose={() => setError(null)} />
+    </Screen>
+  );
+}
