@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 
 import { EditorScreen } from '@/features/editor';
 import { ExportHistoryScreen, ExportPreviewScreen, ExportScreen } from '@/features/export';
-import { LibraryScreen } from '@/features/library';
+import { ImportProvider, LibraryScreen } from '@/features/library';
 import { DetectScreen, PasteListScreen, ReviewScreen } from '@/features/outlineImport';
 import { ValidationScreen } from '@/features/validation';
 import { useServices } from '@/hooks/useServices';
@@ -29,17 +29,19 @@ export function RootNavigator(): ReactElement {
 
   return (
     <NavigationContainer theme={navigationTheme} initialState={launchState}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Library" component={LibraryScreen} />
-        <Stack.Screen name="Editor" component={EditorScreen} />
-        <Stack.Screen name="Validation" component={ValidationScreen} />
-        <Stack.Screen name="PasteList" component={PasteListScreen} />
-        <Stack.Screen name="Detect" component={DetectScreen} />
-        <Stack.Screen name="Review" component={ReviewScreen} />
-        <Stack.Screen name="Export" component={ExportScreen} />
-        <Stack.Screen name="ExportHistory" component={ExportHistoryScreen} />
-        <Stack.Screen name="ExportPreview" component={ExportPreviewScreen} />
-      </Stack.Navigator>
+      <ImportProvider>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Library" component={LibraryScreen} />
+          <Stack.Screen name="Editor" component={EditorScreen} />
+          <Stack.Screen name="Validation" component={ValidationScreen} />
+          <Stack.Screen name="PasteList" component={PasteListScreen} />
+          <Stack.Screen name="Detect" component={DetectScreen} />
+          <Stack.Screen name="Review" component={ReviewScreen} />
+          <Stack.Screen name="Export" component={ExportScreen} />
+          <Stack.Screen name="ExportHistory" component={ExportHistoryScreen} />
+          <Stack.Screen name="ExportPreview" component={ExportPreviewScreen} />
+        </Stack.Navigator>
+      </ImportProvider>
     </NavigationContainer>
   );
 }

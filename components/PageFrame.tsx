@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { BRAND, RADIUS } from '@/constants/theme';
 import { isPageInRange } from '@/core/outline/validateOutline';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useOpenDraft } from '@/hooks/useEditorStore';
 import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
@@ -13,9 +12,6 @@ import { AppText } from './AppText';
 
 /** Width divided by height, between A4 and US Letter. */
 const PAGE_ASPECT_RATIO = 0.74;
-
-/** A native render cannot be cancelled, so a page that is only passed through is not rendered. */
-const RENDER_DELAY_MS = 120;
 const FRAME_BORDER_WIDTH = 2;
 
 interface PageFrameProps {
@@ -36,7 +32,6 @@ export function PageFrame({
   const { PageThumbnail } = useServices().pageRenderer;
   const { pageCount } = useOpenDraft();
   const path = useViewerPdfPath();
-  const isSettled = useDebouncedValue(pageNumber, RENDER_DELAY_MS) === pageNumber;
   const hasPage = pageNumber !== null && isPageInRange(pageNumber, pageCount);
   return (
     <View
@@ -50,7 +45,7 @@ export function PageFrame({
         },
       ]}
     >
-      {hasPage && isSettled && (
+      {hasPage && (
         <PageThumbnail
           path={path}
           pageNumber={pageNumber}
