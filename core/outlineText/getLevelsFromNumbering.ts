@@ -8,6 +8,7 @@ interface NumberedTitle {
   /** The level of the chapter that the title is or is in; that of its part if it has none. */
   chapterLevel: number;
   isInAppendix: boolean;
+  isPart: boolean;
 }
 
 const UNNUMBERED_PART: Numbering = { text: '', style: 'part', kind: 'part', counter: '' };
@@ -36,7 +37,7 @@ export function getLevelsFromNumbering(
     const unnumberedTitles = titles.slice(numbered.index + 1, next?.index);
     const mayEndBody = numbered.index >= lastBodyIndex && (next?.level ?? 1) === 1;
     const innerTitles = mayEndBody
-      ? removeBackMatter(unnumberedTitles, innerTitleCounts)
+      ? removeBackMatter(numbered, unnumberedTitles, innerTitleCounts)
       : unnumberedTitles;
 
     levels[numbered.index] = numbered.level;
@@ -78,6 +79,7 @@ function nestNumberings(numberings: readonly (Numbering | null)[]): NumberedTitl
       level: path.length,
       chapterLevel: getChapterLevel(path),
       isInAppendix: path[0] !== undefined && isAppendix(path[0]),
+      isPart: numbering.kind === 'part',
     });
   });
   return numberedTitles;
@@ -123,13 +125,15 @@ function getChapterLevel(path: readonly Numbering[]): number {
   return divisionIndex === -1 ? path.length : divisionIndex + 1;
 }
 
-/** Returns those of `titles`, which follow the last chapter's numbering, that are inside it. */
+/** Returns those of the unnumbered `titles` after the last chapter or part that are inside it. */
 function removeBackMatter(
+  lastTitle: NumberedTitle,
   titles: readonly string[],
   innerTitleCounts: ReadonlyMap<string, number>,
 ): readonly string[] {
   const seenTitles = new Set<string>();
-  const hasFreeTitles = titles.length > 0 && hasUnnumberedSections(innerTitleCounts);
+  const hasFreeTitles =
+    lastTitle.isPart || hasUnnumberedSections(innerTitleCounts, new Set(titles));
   const backMatterIndex = titles.findIndex((title) => {
     const isRecurring = innerTitleCounts.has(title) && !seenTitles.has(title);
     seenTitles.add(title);
@@ -140,9 +144,13 @@ function removeBackMatter(
 }
 
 /** Whether earlier chapters have unnumbered titles other than the likes of "Exercises". */
-function hasUnnumberedSections(innerTitleCounts: ReadonlyMap<string, number>): boolean {
+function hasUnnumberedSections(
+  innerTitleCounts: ReadonlyMap<string, number>,
+  lastTitles: ReadonlySet<string>,
+): boolean {
   for (const [title, count] of innerTitleCounts) {
-    if (count === 1 && !isChapterMatterTitle(title) && !isBookMatterTitle(title)) return true;
+    const isRecurring = count > 1 || lastTitles.has(title);
+    if (!isRecurring && !isChapterMatterTitle(title) && !isBookMatterTitle(title)) return true;
   }
   return false;
 }

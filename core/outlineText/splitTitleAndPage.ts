@@ -45,7 +45,7 @@ function createLineEndPattern(page: string): RegExp {
   );
 }
 
-/** Splits one line of a contents list, such as "1.2 Tokens ..... 10", and removes its leaders. */
+/** Splits one line of a contents list, such as "1.2 Tides ..... 18", and removes its leaders. */
 export function splitTitleAndPage(line: string): TitleAndPage {
   const text = line.trim();
   const withLeader = splitAtPage(text, PAGE_AFTER_LEADER);

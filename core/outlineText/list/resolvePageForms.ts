@@ -25,7 +25,7 @@ function readJoinedPages(lines: readonly ListLine[]): readonly ListLine[] {
   });
 }
 
-/** "Defence 13 - 20" ends in a range, unless other lines put a dash before their page. */
+/** "Reply 31 - 36" ends in a range, unless other lines put a dash before their page. */
 function readSpacedRanges(lines: readonly ListLine[]): readonly ListLine[] {
   if (lines.some((line) => matchLineEnd(line, DASH_BEFORE_PAGE))) return lines;
   return lines.map((line) => {

@@ -1,0 +1,82 @@
+import { parseOutlineText } from '@/core/outlineText/parseOutlineText';
+
+import { parseLines } from '../parseLines';
+
+describe('a table with levels', () => {
+  it.each([
+    ['commas', ['level,title,page', '1,"Seas, Cold",4', '2,Tides,1209']],
+    ['semicolons', ['level;title;page', '1;Seas, Cold;4', '2;Tides;1209']],
+    ['tabs', ['level\ttitle\tpage', '1\tSeas, Cold\t4', '2\tTides\t1209']],
+    ['other columns', ['PAGE;Note;Title;LEVEL', '4;torn;Seas, Cold;1', '1209;;Tides;2']],
+    ['German column names', ['Ebene;Titel;Seite', '1;Seas, Cold;4', '2;Tides;1209']],
+    [
+      'a title row and empty rows',
+      ['Atlas;;', ';;', 'level;title;page', '1;Seas, Cold;4', '', '2;Tides;1209'],
+    ],
+    [
+      'a repeated header',
+      ['level;title;page', '1;Seas, Cold;4', 'level;title;page', '2;Tides;1209'],
+    ],
+    ['formatted numbers', ['level;title;page', '1.0;Seas, Cold;4,00', '2E+00;Tides;1.209']],
+    ['levels from 0', ['level;title;page', '0;Seas, Cold;4', '1;Tides;1209']],
+    ['a line break in a title', ['level,title,page', '1,"Seas,', 'Cold",4', '2,Tides,1209']],
+    ['a code fence', ['```csv', 'level;title;page', '1;Seas, Cold;4', '2;Tides;1209', '```']],
+    [
+      'Markdown',
+      ['| Level | Title | Page |', '|--|--|--:|', '| 1 | Seas, Cold | 4 |', '| 2 | Tides | 1209 |'],
+    ],
+    ['no header', ['1,"Seas, Cold",4', '2,Tides,1209', '2,Waves,1210']],
+  ])('is read with %s', (_, lines) => {
+    expect(parseLines(lines).slice(0, 2)).toEqual(['Seas, Cold @4', '  Tides @1209']);
+  });
+
+  it('keeps a level jump for validation to report', () => {
+    expect(parseLines(['level,title,page', '1,Seas,4', '3,Neaps,9'])).toEqual([
+      'Seas @4',
+      '    Neaps @9',
+    ]);
+  });
+
+  it.each([
+    ['2,"Tides,9', 'Line 4 has an unmatched quotation mark'],
+    ['2,Tides, Neap,9', 'Line 4 has more columns than the header'],
+    ['2,Tides,soon', 'Line 4: “soon” is not a page number'],
+    ['#REF!,Tides,9', 'Line 4: “#REF!” is not a level'],
+    [',Tides,9', 'Line 4 has no level'],
+  ])('names the fault in the row %s', (row, message) => {
+    expect(() => parseLines(['level,title,page', '', '1,Seas,4', row])).toThrow(message);
+  });
+
+  it('does not hide a list that was pasted above it', () => {
+    const lines = [...Array(9).fill('Seas ..... 4'), 'level,title,page', '1,Ice,9'];
+
+    expect(() => parseLines(lines)).toThrow('A table starts on line 10');
+  });
+});
+
+describe('a sheet music index', () => {
+  it.each([
+    ['first and last pages', ['"Reel, The",3,4', '2 A.M. Waltz,5,']],
+    [
+      'a title row and comments',
+      ['Dance Book,,', '"Reel, The",3,4', '# Lost,4,', '2 A.M. Waltz,5,'],
+    ],
+    ['a header and page lists', ['title;pages;keys', 'Reel, The;3-4;D', '2 A.M. Waltz;5,7-8;G']],
+  ])('is read with %s', (_, lines) => {
+    expect(parseLines(lines)).toEqual(['Reel, The @3', '2 A.M. Waltz @5']);
+  });
+
+  it('has printed pages, which need mapping', () => {
+    expect(parseOutlineText('title;pages\nReel;3').hasPhysicalPages).toBe(false);
+  });
+});
+
+describe('a table without levels', () => {
+  it('takes them from the numbering', () => {
+    expect(parseLines(['1 Seas,4', '1.1 Tides,9'])).toEqual(['1 Seas @4', '  1.1 Tides @9']);
+  });
+
+  it('does not take a column of chapter numbers for levels', () => {
+    expect(parseLines(['1\tSeas\t4', '2\tLakes\t9'])).toEqual(['1 Seas @4', '2 Lakes @9']);
+  });
+});
