@@ -67,7 +67,7 @@ function layOutBody(measureText: MeasureText): BookLayout {
 
   function addHeading(heading: SampleHeading): void {
     baseline += LINE_HEIGHT;
-    if (heading.level === 1 || baseline > TEXT_BOTTOM - 5 * LINE_HEIGHT) startPage();
+    if (heading.level <= 2 || baseline > TEXT_BOTTOM - 5 * LINE_HEIGHT) startPage();
     const pageIndex = FRONT_PAGE_COUNT + layout.pages.length - 1;
     layout.headings.push({ ...heading, pageIndex, top: baseline });
     const fontSize = HEADING_FONT_SIZES[heading.level];
