@@ -33,3 +33,10 @@ jest.mock('react-native/Libraries/Modal/Modal', () => {
   }
   return { __esModule: true, default: Modal };
 });
+
+// Hermes has no Buffer. If @exodus/bytes finds Node's while it loads, it also expects Node's
+// TextDecoder, but jest-expo installs the device's, which decodes only UTF-8.
+const nodeBuffer = globalThis.Buffer;
+delete globalThis.Buffer;
+require('@exodus/bytes/multi-byte.js');
+globalThis.Buffer = nodeBuffer;
