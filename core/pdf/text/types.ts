@@ -18,6 +18,7 @@ export interface TextLine extends TextSpan {
   baseline: number;
   /** See `OutlineEntry.destinationTop`. Absent on a page rotated by 90 or 270 degrees. */
   destinationTop?: number;
+  /** In reading order, so from right to left in a Hebrew or Arabic line. */
   spans: TextSpan[];
 }
 

@@ -10,11 +10,12 @@ import { RunCollector } from '../layout/RunCollector';
 import type { TextRun } from '../layout/types';
 import { type Matrix, multiplyMatrices, toMatrix } from '../matrix';
 import { readStreamOrEmpty } from '../readStreamOrEmpty';
-import { ContentLexer, type Operand } from './ContentLexer';
+import { ContentLexer } from './ContentLexer';
 import { createGraphicsState, type GraphicsState } from './graphicsState';
 import type { ResourceCache } from './ResourceCache';
-import { findInlineImageEnd, findPathEnd } from './skipGraphics';
+import { findInlineImageEnd, findPathEnd, findShapeEnd } from './skipGraphics';
 import { TextInterpreter } from './TextInterpreter';
+import type { Operand } from './tokens';
 
 // Forms that each paint several others multiply, so their depth and their count are limited.
 const MAX_FORM_DEPTH = 16;
@@ -78,7 +79,10 @@ export class PageContentReader {
 
     for (let operator = lexer.readOperator(); operator !== null; operator = lexer.readOperator()) {
       const { operands } = lexer;
-      if (operator === 'm' || operator === 'l' || operator === 'c' || operator === 're') {
+      const shapeEnd = operator === 'q' ? findShapeEnd(content, lexer.offset) : null;
+      if (shapeEnd !== null) {
+        lexer.offset = shapeEnd;
+      } else if (operator === 'm' || operator === 're') {
         lexer.offset = findPathEnd(content, lexer.offset);
       } else if (operator === 'Tf') {
         const name = operands[0];

@@ -7,7 +7,7 @@ import type { PdfReader } from '../../PdfReader';
 import { loadCompositeFont } from '../fonts/loadCompositeFont';
 import { loadSimpleFont } from '../fonts/loadSimpleFont';
 import type { TextFont } from '../fonts/types';
-import type { Operand } from './ContentLexer';
+import type { Operand } from './tokens';
 
 /** A book uses a few dozen fonts, but a PDF merged from single pages has new ones on each page. */
 const MAX_CACHED_FONT_COUNT = 100;

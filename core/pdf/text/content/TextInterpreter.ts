@@ -9,7 +9,7 @@ import {
   translateMatrix,
 } from '../matrix';
 import { getActualText, replaceGlyphTexts } from './actualText';
-import type { Operand } from './ContentLexer';
+import type { Operand } from './tokens';
 import type { GraphicsState } from './graphicsState';
 
 /** About 5 degrees: a skewed scan is level enough, and a diagonal watermark is not. */
@@ -120,31 +120,35 @@ export class TextInterpreter {
   /** `elements` are strings, and adjustments in thousandths of the font size. */
   private showText(elements: Operand[]): void {
     const { collector, state } = this;
-    const { font, fontSize, characterSpacing, wordSpacing, horizontalScale } = state;
+    const { font, horizontalScale } = state;
     if (font === null) return;
     const lineMatrix = multiplyMatrices(this.lineMatrix, state.matrix);
     const { a, b, d, e, f } = translateMatrix(lineMatrix, this.lineOffset, state.rise);
     const scale = a * horizontalScale;
-    const size = Math.round(Math.abs(d * fontSize * font.emSize) * 100) / 100;
-    const isLevel = scale * fontSize > 0 && Math.abs(b / a) <= MAX_BASELINE_SLOPE;
-    if (!(isLevel && size > 0 && size <= MAX_FONT_SIZE)) return;
+    const emWidth = scale * state.fontSize;
+    const fontSize = Math.round(Math.abs(d * state.fontSize * font.emSize) * 100) / 100;
+    const isLevel = emWidth > 0 && Math.abs(b / a) <= MAX_BASELINE_SLOPE;
+    if (!(isLevel && fontSize > 0 && fontSize <= MAX_FONT_SIZE)) return;
 
-    const isBold = font.style.isBold || state.isStroked;
-    collector.setFormat({ baseline: f, fontSize: size, style: font.style, isBold });
-    let advance = 0;
-    for (const element of elements) {
+    const format = {
+      baseline: f,
+      fontSize,
+      style: font.style,
+      isBold: font.style.isBold || state.isStroked,
+      emWidth,
+      characterSpacing: scale * state.characterSpacing,
+      wordSpacing: scale * state.wordSpacing,
+    };
+    let x = e;
+    for (let index = 0; index < elements.length; index++) {
+      const element = elements[index];
       if (typeof element === 'number') {
-        advance -= (element / 1000) * fontSize;
+        x -= (element / 1000) * emWidth;
       } else if (typeof element === 'object') {
-        for (const glyph of this.decodeGlyphs(font, element)) {
-          const width = glyph.width * fontSize;
-          const left = e + advance * scale;
-          collector.addGlyph(glyph, left, left + width * scale);
-          advance += width + characterSpacing + (glyph.takesWordSpacing ? wordSpacing : 0);
-        }
+        x = collector.addGlyphs(this.decodeGlyphs(font, element), x, format);
       }
     }
-    this.lineOffset += advance * horizontalScale;
+    this.lineOffset += (x - e) / a;
   }
 
   private decodeGlyphs(font: TextFont, bytes: number[]): Glyph[] {

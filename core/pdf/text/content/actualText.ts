@@ -2,7 +2,7 @@ import { PDFHexString, toHexString } from 'pdf-lib';
 
 import { decodeTextString } from '../../objects/textString';
 import { createGlyph, type Glyph, normalizeGlyphText } from '../fonts/glyph';
-import type { Operand } from './ContentLexer';
+import type { Operand } from './tokens';
 
 /** Enough for a ligature, a syllable or a word. A longer text can span lines. */
 const MAX_ACTUAL_TEXT_BYTES = 64;

@@ -1,12 +1,15 @@
 import { buildByteSet, IS_WHITESPACE, WHITESPACE_CHARACTERS } from './byteClasses';
 
-/** Bounds the time of one call of `findPathEnd`. */
+/** Bounds the time of one call. */
 const MAX_PATH_SCAN_BYTES = 262_144;
 
 const IS_NUMBER_OR_WHITESPACE = buildByteSet(`0123456789.-${WHITESPACE_CHARACTERS}`);
 
 /** The one-letter operators that build, style or paint a path (ISO 32000-1, Table 51). */
 const IS_PATH_OPERATOR = buildByteSet('mlcvyhSsfFBbnWwJjMigGkK');
+
+/** Starts a string or a comment, or occurs in q, Q, Do, ID, EMC or a text operator. */
+const IS_TEXT_RELEVANT = buildByteSet('(%qQoIET');
 
 /** After the real end of an inline image, this many bytes are text. In image data, few are. */
 const TEXT_PROBE_BYTES = 10;
@@ -24,6 +27,21 @@ export function findPathEnd(bytes: Uint8Array, startOffset: number): number {
     pathEnd = ++offset;
   }
   return pathEnd;
+}
+
+/**
+ * Maps and charts wrap each shape in q and Q. Given the offset after a q, returns the offset after
+ * its Q, or null if anything before the Q could affect text.
+ */
+export function findShapeEnd(bytes: Uint8Array, startOffset: number): number | null {
+  const endOffset = Math.min(startOffset + MAX_PATH_SCAN_BYTES, bytes.length);
+  let offset = startOffset;
+  while (offset < endOffset && IS_TEXT_RELEVANT[bytes[offset] ?? 0] === 0) offset++;
+  const isRestoreOperator =
+    bytes[offset] === 0x51 /* Q */ &&
+    IS_WHITESPACE[bytes[offset - 1] ?? 0] === 1 &&
+    IS_WHITESPACE[bytes[offset + 1] ?? 0] === 1;
+  return isRestoreOperator ? offset + 1 : null;
 }
 
 /**

@@ -1,7 +1,6 @@
 import { createMultibyteDecoder } from '@exodus/bytes/multi-byte.js';
-import { utf16toStringLoose } from '@exodus/bytes/utf16.js';
 
-import { type CMap, getMappedCid } from './parseCMap';
+import { type CMap, decodeUtf16, getMappedCid } from './parseCMap';
 
 /** How the /Encoding of a composite font splits a string into codes and maps them. */
 export interface CompositeEncoding {
@@ -32,7 +31,7 @@ export function getPredefinedEncoding(cmapName: string): CompositeEncoding | nul
     return {
       getCodeLength: (firstByte) => (firstByte >= 0xd8 && firstByte <= 0xdb ? 4 : 2),
       getCid: getAsciiCid,
-      decodeCode: decodeUtf16Code,
+      decodeCode: decodeUtf16,
     };
   }
   const label = LEGACY_CHARACTER_SETS.find(({ namePattern }) => namePattern.test(cmapName))?.label;
@@ -49,10 +48,6 @@ export function getEmbeddedEncoding(cmap: CMap): CompositeEncoding {
     getCodeLength: (firstByte) => cmap.codeLengths[firstByte] ?? 2,
     getCid: (code) => getMappedCid(cmap, code) ?? code,
   };
-}
-
-export function decodeUtf16Code(codeBytes: Uint8Array): string {
-  return utf16toStringLoose(codeBytes, 'uint8-be');
 }
 
 /** Each of Adobe's CJK character collections starts with printable ASCII at CID 1. */

@@ -32,14 +32,18 @@ const ITALIC_NAME_PATTERNS = [
 ];
 
 const MONOSPACE_NAME_PATTERNS = [
-  /mono(?!type)|courier|consol|typewriter|menlo|monaco|iosevka|letter.?gothic|mplus\dm/i,
+  /mono(?!type)|courier|consol|(?<!american)typewriter|menlo|monaco|iosevka|letter.?gothic|mplus\dm/i,
   /Code(?![a-z])|NimbusMon/,
   /^((cm|cs|pl|vn|sf|ec|la|lh)(tt|itt|sltt|st|it|tcsc|tex)\d|t1?x.?tt)/i,
 ];
 
-/** Returns /BaseFont without the tag of a font subset, as in "ABCDEF+Times". */
+/** Returns the font's name without the tag of a font subset, as in "ABCDEF+Times". */
 export function getFontName(reader: PdfReader, font: PDFDict | undefined): string | undefined {
-  return reader.getName(font, 'BaseFont')?.replace(/^[A-Z]{6}\+/, '');
+  // A Type 3 font has no /BaseFont.
+  const name =
+    reader.getName(font, 'BaseFont') ??
+    reader.getName(reader.getDict(font, 'FontDescriptor'), 'FontName');
+  return name?.replace(/^\w{6}\+/, '');
 }
 
 /** Descriptors are often incomplete, so the name and the glyph `widths` in em also count. */

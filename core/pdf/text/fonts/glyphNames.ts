@@ -1,6 +1,22 @@
 import glyphList from 'aglfn';
 
-const LIGATURE_NAMES = ['ff', 'fi', 'fl', 'ffi', 'ffl'];
+/** Names in TeX's fonts and in older ones that the list for new fonts lacks. */
+const LEGACY_NAME_TEXTS = {
+  ff: 'ff',
+  fi: 'fi',
+  fl: 'fl',
+  ffi: 'ffi',
+  ffl: 'ffl',
+  nbspace: ' ',
+  sfthyphen: '-',
+  dotlessj: 'ȷ',
+  angbracketleft: '\u2329',
+  angbracketright: '\u232a',
+  bardbl: '∥',
+  epsilon1: 'ε',
+  lscript: 'ℓ',
+  prime: '′',
+};
 
 /** Numbered names that follow Unicode order: [first number, first code point, count]. */
 const AFII_RANGES = [
@@ -37,9 +53,8 @@ export function getGlyphNameText(glyphName: string): string | undefined {
   return text;
 }
 
-/** The list for new fonts omits the ligature and "afii" names that older fonts still use. */
 function buildTextsByName(): Map<string, string> {
-  const texts = new Map(LIGATURE_NAMES.map((name) => [name, name]));
+  const texts = new Map(Object.entries(LEGACY_NAME_TEXTS));
   for (const { glyphName, unicodeValue } of glyphList) {
     texts.set(glyphName, decodeCodePoint(unicodeValue));
   }
@@ -48,7 +63,7 @@ function buildTextsByName(): Map<string, string> {
       texts.set(`afii${firstNumber + index}`, String.fromCharCode(firstCodePoint + index));
     }
   }
-  return texts.set('nbspace', ' ').set('sfthyphen', '-').set('dotlessj', '\u0237');
+  return texts;
 }
 
 function deriveText(name: string, texts: Map<string, string>): string | undefined {

@@ -2,18 +2,19 @@ import { PDFArray, type PDFDict } from 'pdf-lib';
 
 import type { Task } from '@/core/Task';
 
+import { decodeTextString } from '../../objects/textString';
 import type { PdfReader } from '../../PdfReader';
 import { readStreamOrEmpty } from '../readStreamOrEmpty';
 import { getBaseEncoding } from './baseEncodings';
+import { getCollectionText } from './characterCollections';
 import {
   type CompositeEncoding,
-  decodeUtf16Code,
   getEmbeddedEncoding,
   getPredefinedEncoding,
 } from './compositeEncodings';
 import { getFontName, getFontStyle } from './fontStyle';
 import { createGlyph, type Glyph, normalizeGlyphText } from './glyph';
-import { type CMap, getMappedText, parseCMap } from './parseCMap';
+import { type CMap, decodeUtf16, getMappedText, parseCMap } from './parseCMap';
 import { RangeMap } from './RangeMap';
 import type { TextFont } from './types';
 
@@ -34,17 +35,22 @@ export async function loadCompositeFont(
   const fontName = getFontName(reader, cidFont) ?? getFontName(reader, font) ?? '';
   const defaultWidth = (reader.getNumber(cidFont, 'DW') ?? 1000) / 1000;
   const widths = await readWidths(reader, cidFont, task);
+  const systemInfo = reader.getDict(cidFont, 'CIDSystemInfo');
+  const ordering = decodeTextString(reader.getValue(systemInfo, 'Ordering')) ?? '';
   const glyphs = new Map<number, Glyph>();
 
   function getWidth(code: number): number {
     const cid = getCid(code);
     if (cid !== undefined) return widths.findRange(cid)?.value ?? defaultWidth;
-    // The tables from a character set to CIDs are too large to bundle. One byte is half an em.
+    // In a legacy character set, a one-byte character has half the width of the others.
     return code <= 0xff ? defaultWidth / 2 : defaultWidth;
   }
 
   function loadGlyph(code: number, codeBytes: number[]): Glyph {
-    const mappedText = getMappedText(toUnicode, code) ?? decodeCode?.(Uint8Array.from(codeBytes));
+    const mappedText =
+      getMappedText(toUnicode, code) ??
+      decodeCode?.(Uint8Array.from(codeBytes)) ??
+      getCollectionText(ordering, getCid(code) ?? 0);
     const text = normalizeGlyphText(mappedText) ?? getSymbolText(fontName, mappedText);
     const glyph = createGlyph(text, getWidth(code), code === 0x20 && codeBytes.length === 1);
     if (glyphs.size < MAX_GLYPH_COUNT) glyphs.set(code, glyph);
@@ -84,7 +90,7 @@ async function readEncoding(
   // Some OCR programs use Unicode values as codes and name the identity CMap as /ToUnicode.
   const hasUnicodeCodes =
     cmapName === 'Identity-H' && reader.getName(font, 'ToUnicode') === cmapName;
-  return encoding && hasUnicodeCodes ? { ...encoding, decodeCode: decodeUtf16Code } : encoding;
+  return encoding && hasUnicodeCodes ? { ...encoding, decodeCode: decodeUtf16 } : encoding;
 }
 
 async function readCMap(reader: PdfReader, font: PDFDict, key: string, task: Task): Promise<CMap> {

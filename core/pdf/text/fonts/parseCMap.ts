@@ -1,6 +1,7 @@
 import type { Task } from '@/core/Task';
 
-import { ContentLexer, NO_OPERATOR, type Operand } from '../content/ContentLexer';
+import { ContentLexer, NO_OPERATOR } from '../content/ContentLexer';
+import type { Operand } from '../content/tokens';
 import { RangeMap } from './RangeMap';
 
 /** The mappings of an /Encoding or /ToUnicode CMap (ISO 32000-1, 9.7.5 and 9.10.3). */
@@ -109,7 +110,7 @@ function toInteger(bytes: number[]): number {
 }
 
 /** Some producers omit the leading zero byte, as in `<41>`. */
-function decodeUtf16(bytes: number[]): string {
+export function decodeUtf16(bytes: ArrayLike<number>): string {
   let text = '';
   for (let index = -(bytes.length % 2); index < bytes.length; index += 2) {
     text += String.fromCharCode((bytes[index] ?? 0) * 256 + (bytes[index + 1] ?? 0));

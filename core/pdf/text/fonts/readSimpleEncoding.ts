@@ -50,12 +50,14 @@ async function readBaseEncoding(
   }
 
   const descriptor = reader.getDict(font, 'FontDescriptor');
-  const type1Program = reader.getStream(descriptor, 'FontFile');
-  // Decoding a font program is slow, and needless if /ToUnicode has the text.
-  if (type1Program !== undefined && reader.getStream(font, 'ToUnicode') === undefined) {
-    const encoding = parseType1Encoding(await readStreamOrEmpty(reader, type1Program, task));
-    if (encoding !== null) return encoding;
-  }
+  const type1Program = await readStreamOrEmpty(
+    reader,
+    reader.getValue(descriptor, 'FontFile'),
+    task,
+  );
+  const builtInEncoding = parseType1Encoding(type1Program);
+  if (builtInEncoding !== null) return builtInEncoding;
+
   // A symbolic TrueType subset numbers its glyphs in order of first use.
   const isSymbolic = ((reader.getNumber(descriptor, 'Flags') ?? 0) & SYMBOLIC_FLAG) !== 0;
   const hasArbitraryCodes = isSymbolic && reader.getName(font, 'Subtype') === 'TrueType';

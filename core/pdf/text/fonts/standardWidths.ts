@@ -38,7 +38,7 @@ function loadWidths(fontName: FontNames): Map<string | undefined, number> {
   );
   return new Map(
     Font.load(fontName).CharMetrics.map(({ N: glyphName, WX: width }) => [
-      dingbatTexts.get(glyphName) ?? getGlyphNameText(glyphName),
+      getGlyphNameText(glyphName) ?? dingbatTexts.get(glyphName),
       width / 1000,
     ]),
   );

@@ -11,21 +11,33 @@ const UNDECODABLE_WORD_PATTERN = /[\p{L}\p{N}]\ufffd|\ufffd[\p{L}\p{N}]|\ufffd{3
 
 /** Joins the runs of one line, given from left to right. Returns null if none is readable. */
 export function buildLine(runs: TextRun[]): TextLine | null {
-  const spanRuns = joinRuns(runs)
-    .map(removeUndecodableText)
-    .filter((run) => run.text !== '');
+  const spanRuns = removeUndecodableText(joinRuns(runs));
   const mainRun = findMainRun(spanRuns);
   if (mainRun === undefined) return null;
 
-  const line = { ...toSpan(mainRun), baseline: mainRun.baseline, spans: spanRuns.map(toSpan) };
-  line.text = spanRuns
-    .map((run, index) => (index > 0 && run.hasLeadingSpace ? ` ${run.text}` : run.text))
-    .join('');
-  for (const { left, right } of spanRuns) {
-    if (left < line.left) line.left = left;
-    if (right > line.right) line.right = right;
+  let text = '';
+  let { left, right } = mainRun;
+  for (const run of spanRuns) {
+    text += run.hasLeadingSpace && text !== '' ? ` ${run.text}` : run.text;
+    left = Math.min(left, run.left);
+    right = Math.max(right, run.right);
   }
-  return hasRightToLeftText(line.text) ? reorderLine(line) : line;
+  const spans = spanRuns.map(toSpan);
+  const { fontSize, isBold, baseline } = mainRun;
+  const { fontName, isItalic, isMonospace } = mainRun.style;
+  const line = {
+    text,
+    left,
+    right,
+    fontSize,
+    fontName,
+    isBold,
+    isItalic,
+    isMonospace,
+    baseline,
+    spans,
+  };
+  return hasRightToLeftText(text) ? reorderLine(line) : line;
 }
 
 /** Returns one run per span. `hasLeadingSpace` then also stands for a word gap. */
@@ -59,11 +71,18 @@ function hasSameFormat(run: TextRun, otherRun: TextRun): boolean {
 }
 
 /** Removes an unknown bullet or icon, but the whole span if a word would lose a letter. */
-function removeUndecodableText(run: TextRun): TextRun {
-  if (!run.text.includes(UNDECODABLE_CHARACTER)) return run;
-  if (UNDECODABLE_WORD_PATTERN.test(run.text)) return { ...run, text: '' };
-  const text = run.text.replaceAll(UNDECODABLE_CHARACTER, '').replace(/ +/g, ' ').trim();
-  return { ...run, text };
+function removeUndecodableText(runs: TextRun[]): TextRun[] {
+  return runs.filter((run, index) => {
+    if (run.text.includes(UNDECODABLE_CHARACTER)) {
+      const hasUndecodableWord = UNDECODABLE_WORD_PATTERN.test(run.text);
+      run.text = hasUndecodableWord ? '' : run.text.replace(/[ \ufffd]+/g, ' ');
+      run.hasLeadingSpace = true;
+      const nextRun = runs[index + 1];
+      if (nextRun !== undefined) nextRun.hasLeadingSpace = true;
+    }
+    run.text = run.text.trim();
+    return run.text !== '';
+  });
 }
 
 /** Returns the first run in the font and size of the most characters. */

@@ -41,7 +41,8 @@ export function groupRunsByLine(runs: TextRun[]): TextRun[][] {
   }
 
   for (const unsortedLine of unsortedLines) {
-    unsortedLine.sort((first, second) => first.left - second.left);
+    // By centre, because kerning can move a run's left edge past a narrow run before it.
+    unsortedLine.sort((first, second) => first.left + first.right - second.left - second.right);
   }
   return lines;
 }

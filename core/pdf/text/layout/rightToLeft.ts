@@ -40,7 +40,16 @@ export function toLogicalOrder(visualText: string, isRightToLeft: boolean): stri
 
 function reverseSegment(visualText: string): string {
   const text = reverseText(visualText.replace(LEFT_TO_RIGHT_SEGMENT_PATTERN, reverseText));
-  // Producers map a mirrored bracket either to its shape or to its meaning.
+  return correctBrackets(correctMarkOrder(text));
+}
+
+/** Producers show a vowel mark before or after its letter. No word starts with a mark. */
+function correctMarkOrder(text: string): string {
+  return /(^| )\p{M}/u.test(text) ? text.replace(/(\p{M}{1,4})(\p{L})/gu, '$2$1') : text;
+}
+
+/** Producers map a mirrored bracket to its shape or to its meaning. No pair starts closed. */
+function correctBrackets(text: string): string {
   const hasMirroredBrackets = /^[^()[\]{}]*[)\]}].*[([{]/.test(text);
   return hasMirroredBrackets ? text.replace(/[()[\]{}]/g, mirrorBracket) : text;
 }

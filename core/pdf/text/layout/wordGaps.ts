@@ -9,34 +9,34 @@ export const MIN_SPAN_GAP_EM = 0.95;
 /** CJK text has no word spaces, but has 0.25 em beside Latin text and is justified by spacing. */
 const MIN_CJK_WORD_GAP_EM = 0.45;
 
+/** A space glyph between runs that are closer than this was cancelled, or shown elsewhere. */
+const MIN_SPACE_WIDTH_EM = 0.03;
+
 /** Wider gaps between single letters are word spaces, as in a monospace font or a table. */
 const MAX_LETTER_SPACING_EM = 0.5;
-const MIN_LETTER_SPACED_GAP_COUNT = 3;
+/** Fewer single letters, as in "a b c", are more likely words. */
+const MIN_LETTER_GAP_COUNT = 3;
 
 /** Ideographs, kana and full-width forms. Hangul is written with spaces. */
 const CJK_PATTERN = /[\u2e80-\u312f\u3190-\u9fff\uf900-\ufaff\uff00-\uff9f]/;
 /** Full-width punctuation is half blank, and typesetters add or remove that half. */
 const CJK_PUNCTUATION_PATTERN = /[\u3001-\u301f\u30fb\uff01-\uff0f\uff1a-\uff1f]/;
-const LETTER_PATTERN = /^\p{L}$/u;
 
 /** Returns the gap between the letters of a letter-spaced line in em, or 0 for any other line. */
 export function measureLetterSpacing(runs: TextRun[]): number {
-  const letterGaps: number[] = [];
-  let previousRun: TextRun | undefined;
-  for (const run of runs) {
-    if (previousRun?.text.length === 1 && run.text.length === 1 && !run.hasLeadingSpace) {
-      const gapEm = (run.left - previousRun.right) / run.fontSize;
-      const isLetterGap =
-        gapEm >= MIN_WORD_GAP_EM &&
-        gapEm <= MAX_LETTER_SPACING_EM &&
-        run.style === previousRun.style &&
-        LETTER_PATTERN.test(previousRun.text) &&
-        LETTER_PATTERN.test(run.text);
-      if (isLetterGap) letterGaps.push(gapEm);
-    }
-    previousRun = run;
-  }
-  if (letterGaps.length < MIN_LETTER_SPACED_GAP_COUNT) return 0;
+  const singleLetterRuns = runs.filter(({ text }) => text.length === 1 && text >= 'A');
+  if (singleLetterRuns.length < MIN_LETTER_GAP_COUNT) return 0;
+
+  const letterGaps = runs.flatMap((run, index) => {
+    const leftRun = runs[index - 1];
+    if (leftRun?.style !== run.style || run.hasLeadingSpace) return [];
+    const gapEm = (run.left - leftRun.right) / run.fontSize;
+    const isBetweenLetters = /^\p{L}{2}$/u.test(getAdjacentCharacters(leftRun, run));
+    return isBetweenLetters && gapEm > 0 && gapEm <= MAX_LETTER_SPACING_EM ? [gapEm] : [];
+  });
+  // In ordinary text, a gap follows about one letter in five.
+  const letterCount = runs.flatMap(({ text }) => text.match(/\p{L}/gu) ?? []).length;
+  if (letterGaps.length < Math.max(MIN_LETTER_GAP_COUNT, letterCount * 0.6)) return 0;
   letterGaps.sort((first, second) => first - second);
   return letterGaps[Math.floor(letterGaps.length / 2)] ?? 0;
 }
@@ -48,14 +48,15 @@ export function isWordGap(
   gapEm: number,
   letterSpacingEm: number,
 ): boolean {
-  if (rightRun.hasLeadingSpace || gapEm >= MIN_SPAN_GAP_EM) return true;
-  if (gapEm < MIN_WORD_GAP_EM) return false;
+  if (gapEm >= MIN_SPAN_GAP_EM || gapEm <= -MIN_SPAN_GAP_EM) return true;
+  if (rightRun.hasLeadingSpace) return Math.abs(gapEm) >= MIN_SPACE_WIDTH_EM;
+  if (gapEm < letterSpacingEm + MIN_WORD_GAP_EM) return false;
 
-  // Kerning can join two letters of a letter-spaced word into one run.
-  const isLetterSpaced = leftRun.text.length <= 2 && rightRun.text.length <= 2;
-  if (isLetterSpaced && gapEm < letterSpacingEm + MIN_WORD_GAP_EM) return false;
-
-  const adjacentCharacters = leftRun.text.slice(-1) + rightRun.text.charAt(0);
+  const adjacentCharacters = getAdjacentCharacters(leftRun, rightRun);
   if (!CJK_PATTERN.test(adjacentCharacters)) return true;
   return gapEm >= MIN_CJK_WORD_GAP_EM && !CJK_PUNCTUATION_PATTERN.test(adjacentCharacters);
+}
+
+function getAdjacentCharacters(leftRun: TextRun, rightRun: TextRun): string {
+  return leftRun.text.slice(-1) + rightRun.text.charAt(0);
 }
