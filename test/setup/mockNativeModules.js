@@ -40,3 +40,11 @@ const nodeBuffer = globalThis.Buffer;
 delete globalThis.Buffer;
 require('@exodus/bytes/multi-byte.js');
 globalThis.Buffer = nodeBuffer;
+
+// FlashList updates its own state from timers, which a test cannot wrap in act().
+const logError = console.error;
+console.error = (message, ...values) => {
+  const isActWarning = String(message).includes('not wrapped in act');
+  if (isActWarning && /FlashList|ViewHolderCollection/.test(values[0])) return;
+  logError(message, ...values);
+};

@@ -19,17 +19,20 @@ export function ThumbnailStrip(): ReactElement {
   const centeredPage = useDebouncedValue(currentPage, FOLLOW_DELAY_MS);
   const listRef = useRef<FlashListRef<number>>(null);
   const [initialIndex] = useState(currentPage - 1);
-  const [isLoaded, setIsLoaded] = useState(false);
+  const isLoadedRef = useRef(false);
   const pageNumbers = useMemo(
     () => Array.from({ length: pageCount }, (_, index) => index + 1),
     [pageCount],
   );
 
   useEffect(() => {
-    if (!isLoaded) return;
-    const index = centeredPage - 1;
-    void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
-  }, [isLoaded, centeredPage]);
+    if (isLoadedRef.current) centerPage(listRef.current, centeredPage);
+  }, [centeredPage]);
+
+  function handleLoad(): void {
+    isLoadedRef.current = true;
+    centerPage(listRef.current, centeredPage);
+  }
 
   return (
     <View style={styles.strip}>
@@ -40,12 +43,16 @@ export function ThumbnailStrip(): ReactElement {
         renderItem={({ item }) => <StripThumbnail pageNumber={item} />}
         keyExtractor={String}
         initialScrollIndex={initialIndex}
-        onLoad={() => setIsLoaded(true)}
+        onLoad={handleLoad}
         drawDistance={THUMBNAIL_WIDTH}
         showsHorizontalScrollIndicator={false}
       />
     </View>
   );
+}
+
+function centerPage(list: FlashListRef<number> | null, pageNumber: number): void {
+  void list?.scrollToIndex({ index: pageNumber - 1, viewPosition: 0.5, animated: false });
 }
 
 function StripThumbnail({ pageNumber }: { pageNumber: number }): ReactElement {
