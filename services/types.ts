@@ -53,7 +53,7 @@ export interface ExternalTextFile extends ExternalFile {
   readBytes: () => Promise<Uint8Array>;
 }
 
-/** Each call resolves to null if the user cancels. */
+/** Each call resolves to null if the user cancels, or if a picker is already open. */
 export interface FilePicker {
   pickPdf: () => Promise<ExternalFile | null>;
   pickTextFile: () => Promise<ExternalTextFile | null>;
@@ -78,7 +78,10 @@ export interface ShareRequest {
 export interface FileSharer {
   /** Resolves for both completion and cancellation. Rejects if sharing is unavailable. */
   shareFile: (request: ShareRequest) => Promise<void>;
-  /** Copies the file into a directory that the user picks, and never overwrites there. */
+  /**
+   * Copies the file into a directory that the user picks, and never overwrites there. Rejects with
+   * `UserFacingError` if the copy fails.
+   */
   saveFileToDevice: (path: string) => Promise<'saved' | 'cancelled'>;
 }
 

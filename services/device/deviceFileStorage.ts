@@ -1,6 +1,7 @@
 import { Directory, File, FileMode } from 'expo-file-system';
 import { getFreeDiskStorageAsync } from 'expo-file-system/legacy';
 
+import { Task } from '@/core/Task';
 import type { FileStorage, StorageReader, StorageWriter } from '@/services/types';
 
 import { getStorageRoot, getStoredFile } from './storageRoot';
@@ -19,7 +20,7 @@ export const deviceFileStorage: FileStorage = {
   },
   readText: (path) => getStoredFile(path).textSync(),
   writeText: (path, text) => prepareDestination(path).write(text),
-  openReader,
+  openReader: (path) => openReader(getStoredFile(path)),
   openWriter,
   moveFile: (sourcePath, destinationPath) =>
     getStoredFile(sourcePath).moveSync(prepareDestination(destinationPath), { overwrite: true }),
@@ -29,7 +30,11 @@ export const deviceFileStorage: FileStorage = {
   },
   copyFile: (sourcePath, destinationPath) =>
     copyIntoStorage(getStoredFile(sourcePath).uri, destinationPath),
-  copyExternalFile: copyIntoStorage,
+  async copyExternalFile(sourceUri, destinationPath) {
+    await copyIntoStorage(sourceUri, destinationPath);
+    // An iOS copy inherits a read-only mode, which would fail every export, and no API changes it.
+    if (!isWritable(destinationPath)) await copyContentOnly(new File(sourceUri), destinationPath);
+  },
   // Unlike `Paths.availableDiskSpace`, this includes the space that iOS frees on demand and
   // excludes the blocks that Android reserves.
   getFreeSpace: () => getFreeDiskStorageAsync().catch(() => null),
@@ -45,8 +50,32 @@ async function copyIntoStorage(sourceUri: string, destinationPath: string): Prom
   await new File(sourceUri).copy(prepareDestination(destinationPath), { overwrite: true });
 }
 
-function openReader(path: string): StorageReader {
-  const file = getStoredFile(path);
+function isWritable(path: string): boolean {
+  try {
+    openWriter(path).close();
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+async function copyContentOnly(source: File, destinationPath: string): Promise<void> {
+  getStoredFile(destinationPath).delete();
+  const writer = openWriter(destinationPath);
+  const reader = openReader(source);
+  const task = new Task();
+  try {
+    for (let offset = 0; offset < reader.size; offset += MAX_TRANSFER_BYTES) {
+      writer.writeBytes(offset, reader.readBytes(offset, MAX_TRANSFER_BYTES));
+      if (task.isYieldDue()) await task.yieldToEventLoop();
+    }
+  } finally {
+    reader.close();
+    writer.close();
+  }
+}
+
+function openReader(file: File): StorageReader {
   const { size } = file;
   const handle = file.open(FileMode.ReadOnly);
   return {

@@ -9,6 +9,7 @@ jest.mock('expo-file-system/legacy', () => ({ getFreeDiskStorageAsync: jest.fn()
 
 describe('deviceFileStorage', () => {
   beforeEach(clearMockFileSystem);
+  afterEach(() => jest.restoreAllMocks());
 
   testFileStorageContract(() => ({
     storage,
@@ -28,6 +29,18 @@ describe('deviceFileStorage', () => {
     storage.openReader('file').close();
 
     expect(open).toHaveBeenCalledWith(FileMode.ReadOnly);
+  });
+
+  it('rewrites a copy that inherited a read-only mode', async () => {
+    const { uri } = createMockFile(Paths.cache, 'external', 'content');
+    jest.spyOn(File.prototype, 'copy').mockImplementation(async (copy) => copy.write('read-only'));
+    jest.spyOn(File.prototype, 'open').mockImplementationOnce(() => {
+      throw new Error('EACCES');
+    });
+
+    await storage.copyExternalFile(uri, 'copy');
+
+    expect(storage.readText('copy')).toBe('content');
   });
 
   it('round-trips a range that is larger than one native transfer', () => {
