@@ -44,6 +44,13 @@ export function getFraction<Item>(
   return items.length === 0 ? 0 : items.filter(predicate).length / items.length;
 }
 
+export function isMajority<Item>(
+  items: readonly Item[],
+  predicate: (item: Item) => boolean,
+): boolean {
+  return getFraction(items, predicate) > 0.5;
+}
+
 /** Returns the integers from `first` to `last`, inclusive. */
 export function createRange(first: number, last: number): number[] {
   return Array.from({ length: last - first + 1 }, (_, index) => first + index);

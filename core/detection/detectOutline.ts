@@ -9,8 +9,7 @@ import { HeadingIndex } from './location/HeadingIndex';
 import { locateEntries } from './location/locateEntries';
 import { buildContentsSections } from './merge/buildContentsSections';
 import { buildHeadingSections } from './merge/buildHeadingSections';
-import { findUnlistedHeadings } from './merge/findUnlistedHeadings';
-import { insertHeadings } from './merge/insertHeadings';
+import { extendContentsSections } from './merge/extendContentsSections';
 import type { Section } from './merge/types';
 import { scanDocument } from './pages/scanDocument';
 import type { DetectedOutline } from './types';
@@ -32,18 +31,9 @@ export async function detectOutline(text: DocumentText, task: Task): Promise<Det
   );
   const contentsSections = await buildContentsSections(contentsEntries, locations, body, task);
   const sections = coversDocument(contentsSections, ratedHeadings)
-    ? contentsSections
+    ? await extendContentsSections(contentsSections, ratedHeadings, body, text.pageCount, task)
     : await buildHeadingSections(ratedHeadings, body, task);
-
-  const unlistedHeadings = await findUnlistedHeadings(
-    sections,
-    ratedHeadings,
-    body,
-    text.pageCount,
-    task,
-  );
-  const mergedSections = await insertHeadings(sections, unlistedHeadings, body, task);
-  const entries = await mapInSlices(mergedSections, task, ({ entry }) => ({
+  const entries = await mapInSlices(sections, task, ({ entry }) => ({
     ...entry,
     level: Math.min(entry.level, MAX_OUTLINE_LEVEL),
   }));

@@ -1,3 +1,4 @@
+import type { Numbering } from '../../outlineText/parseNumbering';
 import { isBookMatterTitle } from '../../outlineText/vocabulary';
 import { getFraction } from '../collections';
 import type { Heading } from '../headings/types';
@@ -30,8 +31,13 @@ export function createEntryRelation(
   );
   const isIndented = indentChangeFraction >= MIN_INDENT_CHANGE_FRACTION;
   return (earlier, item) =>
-    getRelationByNumbering(earlier.entry.numbering, item.entry.numbering) ??
+    getRelationByNumbering(getNumbering(earlier), getNumbering(item)) ??
     getRelationByLayout(earlier, item, isIndented, body);
+}
+
+/** The contents may omit the numbers that the headings have. */
+function getNumbering({ entry, heading }: MatchedEntry): Numbering | null {
+  return entry.numbering ?? heading?.numbering ?? null;
 }
 
 function getRelationByLayout(
@@ -57,7 +63,8 @@ function getRelationByLayout(
 
   const indentOrder = compareIndents(item.entry, earlier.entry, body);
   if (indentOrder !== 0) return toRelation(indentOrder);
-  if (isIndented) return fontOrder > 0 && (headingOrder ?? 1) > 0 ? 'child' : 'outside';
+  if (isIndented && !body.isRecognized)
+    return fontOrder > 0 && (headingOrder ?? 1) > 0 ? 'child' : 'outside';
   if (fontOrder !== 0) return toRelation(fontOrder);
   return (headingOrder ?? 0) > 0 && !isBookMatterTitle(item.entry.title) ? 'child' : 'outside';
 }

@@ -1,3 +1,4 @@
+import { parsePrintedPage } from '../../outlineText/printedPage';
 import { splitTitleAndPage } from '../../outlineText/splitTitleAndPage';
 import type { TextLine } from '../../pdf/text/types';
 import { isOnlyNumbering } from '../sectionNumbers';
@@ -36,7 +37,10 @@ export function joinRowCells(cells: readonly LineCell[]): LineCell[] {
 
 function continuesRow(row: LineCell, cell: LineCell, isLastCell: boolean): boolean {
   if (!hasLetter(row.text) || isOnlyNumbering(row.text)) return true;
-  const isPageOrLeader = !hasLetter(cell.text) || splitTitleAndPage(cell.text).title === '';
+  const isPageOrLeader =
+    !hasLetter(cell.text) ||
+    parsePrintedPage(cell.text) !== null ||
+    splitTitleAndPage(cell.text).title === '';
   if (isPageOrLeader && isLastCell) return true;
 
   const { printedPage, hasLeader } = splitTitleAndPage(row.text);

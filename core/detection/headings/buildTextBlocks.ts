@@ -17,6 +17,8 @@ const MAX_HEADING_LINE_SPACING_EMS = 1.6;
 export const LINE_SPACING_TOLERANCE = 1.15;
 /** In simulated small capitals, the initials are up to this much larger than the other letters. */
 const MAX_INITIAL_SIZE_RATIO = 1.45;
+/** The width of a narrow column. */
+const MIN_FULL_LINE_WIDTH_EMS = 18;
 
 const ALPHANUMERIC = /[\p{L}\p{N}]/u;
 
@@ -62,6 +64,17 @@ function continuesBlock({ lastLine, font }: TextBlock, line: TextLine, body: Bod
     first.isBold === second.isBold &&
     compareSizes(first.fontSize, second.fontSize, body) === 0 &&
     (isEmphasized || first.fontName === second.fontName);
-  if (!hasSameFont(lastLine, line) && !hasSameFont(font, getLeadingFont(line))) return false;
-  return !isEmphasized || !startsNumberedTitle(line.text);
+  const startsAlike = isLarge && hasSameFont(font, getLeadingFont(line));
+  if (!hasSameFont(lastLine, line) && !startsAlike) return false;
+  if (!isEmphasized) return true;
+  return !startsNumberedTitle(line.text) && (isLarge || isWrappedLine(lastLine, line));
+}
+
+/** Tells a heading's second line from an indented bold term directly below the heading. */
+function isWrappedLine(previous: TextLine, line: TextLine): boolean {
+  const { left, right, fontSize } = previous;
+  const isAligned =
+    Math.abs(left - line.left) < fontSize ||
+    Math.abs(left + right - line.left - line.right) < fontSize;
+  return isAligned || right - left >= MIN_FULL_LINE_WIDTH_EMS * fontSize;
 }

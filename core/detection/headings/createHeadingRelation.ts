@@ -8,6 +8,8 @@ import type { RatedHeading } from './types';
 
 /** A style with at most this many headings belongs to the front matter and is not a level. */
 const MAX_FRONT_MATTER_STYLE_COUNT = 2;
+/** Fewer headings may all be at the top of a page by chance. */
+const MIN_PAGE_OPENER_COUNT = 5;
 
 /** Relates two of `headings` by their numbers, and otherwise by their styles. */
 export function createHeadingRelation(
@@ -23,6 +25,8 @@ export function createHeadingRelation(
     const numberingRelation = getRelationByNumbering(earlierNumbering, numbering);
     if (numberingRelation) return numberingRelation;
     if (isFrontMatter(earlier)) return 'outside';
+    if (isPageOpenerSeries(rated) && !earlier.isPageOpener && earlierNumbering?.kind === 'decimal')
+      return 'outside';
 
     const styleOrder = compareProminence(earlier.group.style, rated.group.style, body);
     if (styleOrder !== 0) return toRelation(styleOrder);
@@ -31,12 +35,18 @@ export function createHeadingRelation(
         numberingStyles.indexOf(numbering.style) - numberingStyles.indexOf(earlierNumbering.style),
       );
     }
-    return rated.isRecurring && !earlier.isRecurring && !earlierNumbering ? 'child' : 'outside';
+    const isSubordinate = rated.isSubordinateLabel && !earlier.isSubordinateLabel;
+    return isSubordinate && !earlierNumbering ? 'child' : 'outside';
   };
 }
 
 function getNumbering({ heading, isNumbered }: RatedHeading): Numbering | null {
   return isNumbered ? heading.numbering : null;
+}
+
+/** Sections that each have their own page are not part of a section that runs on in the text. */
+function isPageOpenerSeries({ isPageOpener, group }: RatedHeading): boolean {
+  return isPageOpener && group.headings.length >= MIN_PAGE_OPENER_COUNT;
 }
 
 function isFrontMatter({ heading, group }: RatedHeading): boolean {

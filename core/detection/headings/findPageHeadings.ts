@@ -1,5 +1,5 @@
 import type { PageText, TextLine } from '../../pdf/text/types';
-import { type BodyStyle, compareSizes } from '../pages/findBodyStyle';
+import { type BodyStyle, isLargerThanBody } from '../pages/findBodyStyle';
 import { toKeyedTitle } from '../titleMatching';
 import { isUpperCase, joinWrappedText, separateNumbering } from '../titleText';
 import { buildTextBlocks, type TextBlock } from './buildTextBlocks';
@@ -9,6 +9,8 @@ import type { Heading } from './types';
 
 /** A line of running text is at least this wide, unlike a table cell or a label. */
 const MIN_PROSE_WIDTH_EMS = 12;
+/** Includes references, notes and listings. */
+const MIN_PROSE_SIZE_RATIO = 0.78;
 /** Leaves room for subheadings between a heading and its text. */
 const MAX_TEXT_DISTANCE_EMS = 7;
 /** A second column starts beyond this fraction of the page width. */
@@ -43,7 +45,8 @@ function compareBlockPositions(
 function isProse(line: TextLine, body: BodyStyle): boolean {
   return (
     line.right - line.left >= MIN_PROSE_WIDTH_EMS * body.fontSize &&
-    compareSizes(line.fontSize, body.fontSize, body) === 0
+    line.fontSize >= MIN_PROSE_SIZE_RATIO * body.fontSize &&
+    !isLargerThanBody(line, body)
   );
 }
 

@@ -4,7 +4,7 @@ import { toKeyedTitle } from '../titleMatching';
 import type { Heading } from './types';
 
 /** The distance from a label to its title, in the larger of their font sizes. */
-const MAX_LABEL_DISTANCE_EMS = 5;
+const MAX_LABEL_DISTANCE_EMS = 7;
 /** A bare number that is much smaller than the title is a footnote mark or a table cell. */
 const MIN_BARE_NUMBER_SIZE_RATIO = 0.7;
 

@@ -1,69 +1,89 @@
-import { getFraction } from '../collections';
+import { getFraction, isMajority } from '../collections';
 import { type BodyStyle, isDisplaySize, isLargerThanBody } from '../pages/findBodyStyle';
 import { isSectionNumber } from '../sectionNumbers';
-import type { Confidence, Heading, StyleGroup } from './types';
+import type { Confidence, Heading, HeadingStyle, StyleGroup } from './types';
 
-/** What a style is judged against, including the results for the more prominent styles. */
+/** A style that was accepted as a level of the outline. */
+export interface Level {
+  style: HeadingStyle;
+  headingCount: number;
+}
+
 export interface RatingContext {
   body: BodyStyle;
   pageCount: number;
   numberedHeadings: ReadonlySet<Heading>;
-  higherLevelCount: number;
-  higherHeadingCount: number;
+  /** The levels that are more prominent than the style being judged. */
+  higherLevels: readonly Level[];
 }
 
-const MIN_NUMBERED_FRACTION = 0.5;
-/** Other headings are followed by a table, a figure or a listing. */
+/** Above this average, sections are long enough to need a level below them. */
+const MAX_PAGES_PER_SECTION = 5;
+/** The other headings may be followed by a table, a figure or a page break. */
 const MIN_TEXT_FRACTION = 0.4;
 const MIN_PAGE_START_FRACTION = 0.8;
-/** The description of a defined term hangs by at least this much. */
-const MIN_DEFINITION_INDENT_EMS = 2.2;
-/** Above this average, sections are long enough to need a level below them. */
-export const MAX_PAGES_PER_SECTION = 5;
+/** Text may hang a little below a heading. It hangs further below a defined term. */
+const MAX_TEXT_INDENT_EMS = 2.2;
+const MIN_TEXT_INDENT_EMS = -1;
+/** Below this many levels, small bold lines are more often labels than headings. */
+const MAX_LEVELS_ABOVE_BOLD = 1;
+const MAX_LEVELS_ABOVE_HEADING_FONT = 2;
+
 const SENTENCE_END = /[.,;:。]$/;
 
 /** Judges whether the blocks in one style are headings. */
 export function rateStyle(group: StyleGroup, context: RatingContext): Confidence {
   const { style, headings } = group;
-  const { body, pageCount, higherLevelCount, higherHeadingCount } = context;
-  const isLarge = isLargerThanBody(style, body);
-  const isBold = style.isBold && !body.isBold;
-  const isCode = style.isMonospace && !body.isMonospace;
-  const isPlain = !isLarge && !isBold && style.fontName === body.fontName;
-  const isCoarse = pageCount > MAX_PAGES_PER_SECTION * higherHeadingCount;
-  const pageSpread = new Set(headings.map((heading) => heading.pageNumber)).size;
-  if (pageSpread < Math.min(2, pageCount - 1) || (isCode && !isDisplaySize(style, body)))
-    return 'unlikely';
+  const { body, pageCount, higherLevels } = context;
+  const isDisplay = isDisplaySize(style, body);
+  const isCode = style.isMonospace && !body.isMonospace && !isDisplay;
+  const isOnOnePage = headings[0]?.pageNumber === headings.at(-1)?.pageNumber && pageCount > 2;
+  if (isCode || isOnOnePage) return 'unlikely';
 
   const introducesText =
     getFraction(headings, ({ textIndent }) => textIndent !== null) >= MIN_TEXT_FRACTION;
-  if (
-    getFraction(headings, (heading) => isNumberedSection(heading, context)) >= MIN_NUMBERED_FRACTION
-  ) {
-    if (!isPlain && (introducesText || isDisplaySize(style, body))) return 'likely';
-    if (introducesText)
-      return isCoarse || body.isRecognized || body.isMonospace ? 'likely' : 'possible';
+  if (isNumberedStyle(headings, context) && (introducesText || isDisplay)) {
+    const hasOneFont = body.isRecognized || body.isMonospace;
+    return !isPlain(style, body) || hasOneFont || needsAnotherLevel(context)
+      ? 'likely'
+      : 'possible';
   }
+  if (!introducesText && !(isDisplay && opensPages(headings))) return 'unlikely';
+  if (isPlain(style, body) && !style.isUpperCase) return 'unlikely';
+  if (higherLevels.length === 0) return 'likely';
 
-  const opensPages =
-    isDisplaySize(style, body) &&
-    getFraction(headings, ({ startsPage }) => startsPage) >= MIN_PAGE_START_FRACTION &&
-    pageSpread >= MIN_PAGE_START_FRACTION * headings.length;
-  if (!introducesText && !opensPages) return 'unlikely';
-  if (isPlain && !style.isUpperCase) return 'unlikely';
-  if (getFraction(headings, ({ title }) => SENTENCE_END.test(title)) > 0.5 && higherLevelCount > 0)
-    return 'possible';
-  if (isLarge) return 'likely';
+  if (isMajority(headings, ({ title }) => SENTENCE_END.test(title))) return 'possible';
+  return isDisplay ? 'likely' : rateSubheadingStyle(group, context);
+}
 
-  if (
-    getFraction(headings, ({ textIndent }) => (textIndent ?? 0) >= MIN_DEFINITION_INDENT_EMS) >
-      0.6 &&
-    higherLevelCount > 0
-  )
-    return 'unlikely';
-  if (isBold) return higherLevelCount < 2 || isCoarse ? 'likely' : 'possible';
-  if (higherLevelCount === 0 || (isCoarse && style.isUpperCase)) return 'likely';
-  return 'possible';
+/** Near the body size, headings look like defined terms, table heads and formulas. */
+function rateSubheadingStyle({ style, headings }: StyleGroup, context: RatingContext): Confidence {
+  const { body, higherLevels } = context;
+  const indents = headings.map(({ textIndent }) => textIndent).filter((indent) => indent !== null);
+  const isAligned = isMajority(
+    indents,
+    (indent) => indent >= MIN_TEXT_INDENT_EMS && indent <= MAX_TEXT_INDENT_EMS,
+  );
+  const isBold = style.isBold && !body.isBold;
+  if (isLargerThanBody(style, body) && (isBold || isAligned)) return 'likely';
+  if (!isAligned && !style.isCentered) return 'unlikely';
+
+  const hasHeadingFont =
+    style.fontName !== body.fontName &&
+    higherLevels.some((level) => level.style.fontName === style.fontName);
+  const isLikely =
+    (hasHeadingFont && higherLevels.length <= MAX_LEVELS_ABOVE_HEADING_FONT) ||
+    (isBold && higherLevels.length <= MAX_LEVELS_ABOVE_BOLD) ||
+    ((isBold || style.isUpperCase) && needsAnotherLevel(context));
+  return isLikely ? 'likely' : 'possible';
+}
+
+export function hasLongSections(sectionCount: number, pageCount: number): boolean {
+  return pageCount > MAX_PAGES_PER_SECTION * sectionCount;
+}
+
+export function isNumberedStyle(headings: readonly Heading[], context: RatingContext): boolean {
+  return isMajority(headings, (heading) => isNumberedSection(heading, context));
 }
 
 /** A bare "2." in small type numbers a section only in a document without other headings. */
@@ -72,6 +92,31 @@ export function isNumberedSection(heading: Heading, context: RatingContext): boo
   return (
     isSectionNumber(heading.numbering) ||
     isLargerThanBody(heading.style, context.body) ||
-    context.higherLevelCount === 0
+    context.higherLevels.length === 0
+  );
+}
+
+/** Whether nearly each of `headings` starts a page of its own. */
+export function opensPages(headings: readonly Heading[]): boolean {
+  const openingFraction = getFraction(
+    headings,
+    ({ startsPage, pageNumber }, index) =>
+      startsPage && pageNumber !== headings[index - 1]?.pageNumber,
+  );
+  return openingFraction >= MIN_PAGE_START_FRACTION;
+}
+
+function isPlain(style: HeadingStyle, body: BodyStyle): boolean {
+  return (
+    style.fontName === body.fontName &&
+    style.isBold === body.isBold &&
+    !isLargerThanBody(style, body)
+  );
+}
+
+function needsAnotherLevel({ higherLevels, pageCount }: RatingContext): boolean {
+  return hasLongSections(
+    higherLevels.reduce((sum, level) => sum + level.headingCount, 0),
+    pageCount,
   );
 }

@@ -50,5 +50,7 @@ export interface RatedHeading {
   /** Its number belongs to a sequence of section numbers. */
   isNumbered: boolean;
   /** Its title, such as "Examples", follows many other headings of the same style. */
-  isRecurring: boolean;
+  isSubordinateLabel: boolean;
+  /** It starts a page, as the headings in its style do by design. */
+  isPageOpener: boolean;
 }

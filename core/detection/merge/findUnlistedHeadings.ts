@@ -1,63 +1,33 @@
-import { isBookMatterTitle, isContentsHeading } from '../../outlineText/vocabulary';
+import { isContentsHeading } from '../../outlineText/vocabulary';
 import type { Task } from '../../Task';
 import { findMode, forEachInSlices, groupBy } from '../collections';
-import { compareProminence } from '../headings/compareProminence';
-import { MAX_PAGES_PER_SECTION } from '../headings/rateStyle';
 import type { RatedHeading } from '../headings/types';
-import { type BodyStyle, isLargerThanBody } from '../pages/findBodyStyle';
-import type { Section } from './types';
+import type { Section, UnlistedHeading } from './types';
 
-/** A heading that is not among the sections. */
-export interface UnlistedHeading extends RatedHeading {
-  /** The level of the sections in the same style, if most headings in that style are sections. */
-  styleLevel?: number;
-  isPreselected: boolean;
-}
-
-/** The contents cover a style if they list this fraction of its headings. */
+/** A style is a level of the sections if they include this fraction of its headings. */
 const MIN_LISTED_FRACTION = 0.5;
+const MIN_LISTED_COUNT = 2;
 
-/**
- * Returns the plausible headings that `sections` lack, in reading order. The author chose the depth
- * of the contents, so deeper headings are preselected only if the sections are long.
- */
+/** Returns the plausible headings that `sections` lack, in reading order. */
 export async function findUnlistedHeadings(
   sections: readonly Section[],
   ratedHeadings: readonly RatedHeading[],
-  body: BodyStyle,
-  pageCount: number,
   task: Task,
 ): Promise<UnlistedHeading[]> {
   const levelsByHeading = new Map(sections.map(({ heading, entry }) => [heading, entry.level]));
-  const headingsByGroup = [...groupBy(ratedHeadings, (rated) => rated.group)].sort(
-    ([first], [second]) => compareProminence(second.style, first.style, body),
-  );
-  const firstPageNumber = sections.find(({ entry }) => entry.pageNumber)?.entry.pageNumber ?? 0;
-  const lastPageNumber = sections.findLast(({ entry }) => entry.pageNumber)?.entry.pageNumber ?? 0;
-
   const unlistedHeadings = new Map<RatedHeading, UnlistedHeading>();
-  let preselectedCount = sections.length;
-  for (const [group, members] of headingsByGroup) {
+  for (const members of groupBy(ratedHeadings, (rated) => rated.group).values()) {
     for (const peers of groupBy(members, getDepthKey).values()) {
       const levels = peers
         .map(({ heading }) => levelsByHeading.get(heading))
         .filter((level) => level !== undefined);
-      const isCovered = levels.length >= Math.max(2, MIN_LISTED_FRACTION * peers.length);
-      const styleLevel = isCovered ? findMode(levels, (level) => level) : undefined;
-      const isCoarse = pageCount > MAX_PAGES_PER_SECTION * preselectedCount;
-
+      const minCount = Math.max(MIN_LISTED_COUNT, MIN_LISTED_FRACTION * peers.length);
+      const styleLevel = levels.length >= minCount ? findMode(levels, (level) => level) : undefined;
       await forEachInSlices(peers, task, (rated) => {
-        const { heading, confidence, isNumbered } = rated;
-        if (levelsByHeading.has(heading) || confidence === 'unlikely') return;
-        const isFrontMatter = heading.pageNumber < firstPageNumber;
-        const isOmitted = isFrontMatter
-          ? isContentsHeading(heading.title) || isBookMatterTitle(heading.title)
-          : isCovered && (isNumbered || (styleLevel === 1 && heading.pageNumber > lastPageNumber));
-        const isNeeded =
-          !isFrontMatter && isCoarse && (isNumbered || isLargerThanBody(group.style, body));
-        const isPreselected = confidence === 'likely' && (isOmitted || isNeeded);
-        if (isPreselected) preselectedCount += 1;
-        unlistedHeadings.set(rated, { ...rated, styleLevel, isPreselected });
+        if (rated.confidence !== 'unlikely' && !levelsByHeading.has(rated.heading)) {
+          const isTopLevel = isContentsHeading(rated.heading.title);
+          unlistedHeadings.set(rated, { ...rated, styleLevel: isTopLevel ? 1 : styleLevel });
+        }
       });
     }
   }

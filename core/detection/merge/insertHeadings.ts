@@ -4,14 +4,14 @@ import { createHeadingRelation } from '../headings/createHeadingRelation';
 import type { Heading, RatedHeading } from '../headings/types';
 import { closeSections } from '../nesting';
 import type { BodyStyle } from '../pages/findBodyStyle';
-import { createHeadingSection } from './buildHeadingSections';
-import type { UnlistedHeading } from './findUnlistedHeadings';
-import type { Section } from './types';
+import { createHeadingSection } from './createHeadingSection';
+import type { Section, UnlistedHeading } from './types';
 
 /** Inserts `unlistedHeadings` among `sections` in reading order. Every section keeps its parent. */
 export async function insertHeadings(
   sections: readonly Section[],
   unlistedHeadings: readonly UnlistedHeading[],
+  isPreselected: (heading: UnlistedHeading) => boolean,
   body: BodyStyle,
   task: Task,
 ): Promise<Section[]> {
@@ -22,7 +22,7 @@ export async function insertHeadings(
   let nextIndex = 0;
 
   await forEachInSlices(unlistedHeadings, task, (unlisted) => {
-    const { heading, styleLevel, isPreselected } = unlisted;
+    const { heading, styleLevel } = unlisted;
     let next = sections[nextIndex];
     while (next && !isBefore(heading, next)) {
       mergedSections.push(next);
@@ -39,7 +39,7 @@ export async function insertHeadings(
     const level = Math.max(minLevel, Math.min(styleLevel ?? Infinity, parentLevel + 1));
     path.push(unlisted);
     levels.set(unlisted, level);
-    mergedSections.push(createHeadingSection(unlisted, level, isPreselected));
+    mergedSections.push(createHeadingSection(unlisted, level, isPreselected(unlisted)));
   });
   return mergedSections.concat(sections.slice(nextIndex));
 }

@@ -64,12 +64,31 @@ export async function analyzeMargins(
   });
   return linesByPage.map((lines, pageIndex) => ({
     printedOrdinal: printedOrdinals[pageIndex] ?? null,
-    runningBaselines: lines.filter((line) => runningLines.has(line)).map((line) => line.baseline),
+    runningBaselines: lines
+      .filter((line) => runningLines.has(line) && !isBelowTitle(line, lines, runningLines))
+      .map((line) => line.baseline),
   }));
 }
 
 export function isRunningLine(baseline: number, margins: PageMargins | undefined): boolean {
   return margins?.runningBaselines.some((running) => Math.abs(running - baseline) < 1) ?? false;
+}
+
+/** A subheading may follow the title of every chapter, but a header is never below a title. */
+function isBelowTitle(
+  line: MarginLine,
+  pageLines: readonly MarginLine[],
+  runningLines: ReadonlySet<MarginLine>,
+): boolean {
+  return (
+    line.isAtTop &&
+    pageLines.some(
+      (other) =>
+        other.baseline < line.baseline - line.fontSize &&
+        other.fontSize > line.fontSize &&
+        !runningLines.has(other),
+    )
+  );
 }
 
 function getPositionKey(line: MarginLine): string {

@@ -18,17 +18,19 @@ const MIN_MONOSPACE_BODY_FRACTION = 0.9;
 /** Separates 10.5 pt from 11 pt, and absorbs rounding and font expansion. */
 const TYPESET_SIZE_TOLERANCE = 0.035;
 /** Text recognition estimates each line's size from the height of its letters. */
-const RECOGNIZED_SIZE_TOLERANCE = 0.16;
-/** In a recognized text layer, at least this fraction of lines is slightly off the body size. */
-const MIN_JITTER_FRACTION = 0.15;
+const RECOGNIZED_SIZE_TOLERANCE = 0.085;
+const MIN_SIZE_CHANGE_FRACTION = 0.02;
 const DISPLAY_SIZE_RATIO = 1.15;
+const FULL_LINE_LENGTH = 70;
+/** Keeps one page of small print from outweighing the others. */
+const MAX_SAMPLED_LINES_PER_PAGE = 100;
 const DEFAULT_FONT_SIZE = 10;
 const DEFAULT_LINE_SPACING_EMS = 1.2;
 /** Up to double spacing. */
 const MAX_LINE_SPACING_EMS = 2.5;
 
 export function findBodyStyle(pages: readonly PageText[]): BodyStyle {
-  const allLines = pages.flatMap((page) => page.lines);
+  const allLines = pages.flatMap((page) => page.lines.slice(0, MAX_SAMPLED_LINES_PER_PAGE));
   const isMonospace =
     getFraction(allLines, (line) => line.isMonospace) >= MIN_MONOSPACE_BODY_FRACTION;
   const lines = allLines.filter((line) => line.isMonospace === isMonospace);
@@ -42,7 +44,7 @@ export function findBodyStyle(pages: readonly PageText[]): BodyStyle {
     isBold: findMode(bodyLines, (line) => line.isBold, getProseWeight) ?? false,
     isMonospace,
     lineSpacing: findLineSpacing(bodyLines, fontSize),
-    isRecognized: isRecognizedText(allLines, fontSize),
+    isRecognized: isRecognizedText(allLines),
   };
 }
 
@@ -64,11 +66,8 @@ export function isDisplaySize(font: { fontSize: number }, body: BodyStyle): bool
 
 /** Squaring lets the full lines of paragraphs outweigh the many short lines of tables. */
 function getProseWeight(line: TextLine): number {
-  const widestSpanWidth = line.spans.reduce(
-    (width, span) => Math.max(width, span.right - span.left),
-    0,
-  );
-  return widestSpanWidth ** 2;
+  const spanLength = line.spans.reduce((length, span) => Math.max(length, span.text.length), 0);
+  return Math.min(spanLength, FULL_LINE_LENGTH) ** 2;
 }
 
 function findLineSpacing(bodyLines: readonly TextLine[], fontSize: number): number {
@@ -86,14 +85,15 @@ function findLineSpacing(bodyLines: readonly TextLine[], fontSize: number): numb
   return mode ?? DEFAULT_LINE_SPACING_EMS;
 }
 
-/** The text layer of a scan has one font, in sizes that vary from line to line. */
-function isRecognizedText(lines: readonly TextLine[], bodySize: number): boolean {
-  const jitterFraction = getFraction(lines, (line) => {
-    const deviation = Math.abs(line.fontSize / bodySize - 1);
-    return deviation > TYPESET_SIZE_TOLERANCE && deviation <= RECOGNIZED_SIZE_TOLERANCE;
+/** The text layer of a scan has one font, in sizes that change within a paragraph. */
+function isRecognizedText(lines: readonly TextLine[]): boolean {
+  const sizeChangeFraction = getFraction(lines, (line, index) => {
+    const next = lines[index + 1] ?? line;
+    const isSameParagraph = Math.min(line.text.length, next.text.length) >= FULL_LINE_LENGTH / 2;
+    return isSameParagraph && line.fontSize !== next.fontSize;
   });
   const hasOneFont = lines.every((line) => line.fontName === lines[0]?.fontName);
-  return hasOneFont && jitterFraction >= MIN_JITTER_FRACTION;
+  return hasOneFont && sizeChangeFraction >= MIN_SIZE_CHANGE_FRACTION;
 }
 
 function roundToTenth(value: number): number {

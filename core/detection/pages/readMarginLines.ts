@@ -7,6 +7,7 @@ export interface MarginLine {
   text: string;
   baseline: number;
   fontSize: number;
+  isAtTop: boolean;
   /** The words of the line that could be its page's number. */
   ordinals: PageOrdinal[];
 }
@@ -21,6 +22,7 @@ const SURROUNDING_DASHES = /^[-–—第]+|[-–—页頁.]+$/g;
 const PAGE_WORD =
   /^(?:(?:[\p{L}\p{Nd}]{1,8}[-–‑])?\p{Nd}{1,6}|[A-Z]\p{Nd}{1,3}|[ivxlc]+|[IVXLC]+)$/u;
 
+/** Returns the lines of each margin from the edge of the page inwards. */
 export function readMarginLines({ lines, height }: PageText): MarginLine[] {
   const marginHeight = MARGIN_HEIGHT_FRACTION * height;
   const topLines = lines
@@ -36,6 +38,7 @@ export function readMarginLines({ lines, height }: PageText): MarginLine[] {
       text: line.text,
       baseline: line.baseline,
       fontSize: line.fontSize,
+      isAtTop: line.baseline <= marginHeight,
       ordinals: findOrdinals(line),
     }));
 }

@@ -2,6 +2,7 @@ import type { DocumentText, PageText } from '../../pdf/text/types';
 import type { Task } from '../../Task';
 import { mapInSlices } from '../collections';
 import { readContentsPage } from '../contents/readContentsPage';
+import { repairLeaders } from '../contents/repairLeaders';
 import type { ContentsPage } from '../contents/types';
 import { findPageHeadings } from '../headings/findPageHeadings';
 import { joinNumberLabels } from '../headings/joinNumberLabels';
@@ -48,7 +49,8 @@ export async function scanDocument(text: DocumentText, task: Task): Promise<Docu
 
     headingsByPage.push(findPageHeadings(page, body));
     const followsContents = contentsPages.at(-1)?.pageNumber === pageNumber - 1;
-    const contentsPage = await readContentsPage(page, text, followsContents);
+    const lines = body.isRecognized ? page.lines.map(repairLeaders) : page.lines;
+    const contentsPage = await readContentsPage({ ...page, lines }, text, followsContents);
     if (contentsPage) contentsPages.push(contentsPage);
   }
 

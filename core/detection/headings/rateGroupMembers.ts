@@ -1,0 +1,95 @@
+import { isBookMatterTitle, isContentsHeading } from '../../outlineText/vocabulary';
+import type { Task } from '../../Task';
+import { getFraction, groupBy, mapInSlices } from '../collections';
+import { isDisplaySize, isLargerThanBody } from '../pages/findBodyStyle';
+import { isNamedDivision } from '../sectionNumbers';
+import { hasLetter } from '../titleText';
+import {
+  isNumberedSection,
+  isNumberedStyle,
+  opensPages,
+  rateStyle,
+  type RatingContext,
+} from './rateStyle';
+import type { Confidence, Heading, RatedHeading, StyleGroup } from './types';
+
+/** A cover, a half title, a title page and an imprint. */
+const MAX_TITLE_PAGE_COUNT = 4;
+const MAX_TITLE_PAGE_FRACTION = 0.1;
+/** A title is a label, such as "Note", from this many occurrences in one style. */
+const MIN_LABEL_COUNT = 5;
+/** Labels that make up this fraction of a style divide the sections under its other titles. */
+const MIN_SUBORDINATE_LABEL_FRACTION = 0.3;
+
+/** Gives each heading of `group` the rating of its style, unless its wording or position differs. */
+export function rateGroupMembers(
+  group: StyleGroup,
+  context: RatingContext,
+  task: Task,
+): Promise<RatedHeading[]> {
+  const { style, headings } = group;
+  const isNumbered = (heading: Heading): boolean => isNumberedSection(heading, context);
+  const innerHeadings = headings.filter((heading) => !isOnTitlePage(heading, context));
+  const styleConfidence = rateStyle({ style, headings: innerHeadings }, context);
+
+  const headingsByTitle = groupBy(headings, (heading) => heading.key);
+  const isLabel = ({ key }: Heading): boolean =>
+    (headingsByTitle.get(key)?.length ?? 0) >= MIN_LABEL_COUNT;
+  const hasSubordinateLabels = getFraction(headings, isLabel) >= MIN_SUBORDINATE_LABEL_FRACTION;
+  const hasPageOpeners = opensPages(headings);
+  const isLarge = isLargerThanBody(style, context.body);
+  const needsNumber = !isLarge && isNumberedStyle(innerHeadings, context);
+  const usualLefts = new Set(
+    innerHeadings
+      .filter(({ textIndent }) => textIndent !== null)
+      .map(({ left }) => Math.round(left)),
+  );
+
+  function hasHeadingPosition(heading: Heading): boolean {
+    if (heading.textIndent !== null) return true;
+    if (isOnTitlePage(heading, context)) return false;
+    return (
+      usualLefts.has(Math.round(heading.left)) ||
+      (isLarge && (heading.startsPage || heading.style.isCentered))
+    );
+  }
+
+  function getConfidence(heading: Heading): Confidence {
+    if (isHeadingByWording(heading, context)) return 'likely';
+    if (isLabel(heading) && !isLarge) return 'unlikely';
+    if (styleConfidence !== 'likely') return styleConfidence;
+    if (needsNumber && !isNumbered(heading)) return 'possible';
+    return hasHeadingPosition(heading) ? 'likely' : 'possible';
+  }
+
+  return mapInSlices(headings, task, (heading) => ({
+    heading,
+    group,
+    confidence: getConfidence(heading),
+    isNumbered: isNumbered(heading),
+    isSubordinateLabel: hasSubordinateLabels && isLabel(heading),
+    isPageOpener: hasPageOpeners && heading.startsPage,
+  }));
+}
+
+function isOnTitlePage(heading: Heading, context: RatingContext): boolean {
+  const titlePageCount = Math.min(
+    MAX_TITLE_PAGE_COUNT,
+    Math.round(MAX_TITLE_PAGE_FRACTION * context.pageCount),
+  );
+  const isFirstSection = isNumberedSection(heading, context) && heading.textIndent !== null;
+  return heading.pageNumber <= titlePageCount && !isFirstSection;
+}
+
+/** "Preface", "Appendix A" and "4.2 Results" are headings even in a style of their own. */
+function isHeadingByWording(heading: Heading, context: RatingContext): boolean {
+  const { title, numbering, style } = heading;
+  const { body, numberedHeadings } = context;
+  if (numbering?.kind === 'decimal') {
+    const isEmphasized = isLargerThanBody(style, body) || (style.isBold && !body.isBold);
+    return isEmphasized && numberedHeadings.has(heading) && hasLetter(title);
+  }
+  if (!isDisplaySize(style, body) || !heading.startsPage) return false;
+  if (numbering && isNamedDivision(numbering)) return !isOnTitlePage(heading, context);
+  return isBookMatterTitle(title) || isContentsHeading(title);
+}
