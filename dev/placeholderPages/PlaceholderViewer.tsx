@@ -73,8 +73,9 @@ export function PlaceholderViewer({
   }
 
   function handleScroll(scrollOffset: number): void {
-    const nearestPage = Math.round(scrollOffset / pageStride) + 1;
-    if (nearestPage !== currentPage && isInDocument(nearestPage)) reportPage(nearestPage);
+    const midpointOffset = scrollOffset + Math.min(viewport.height, pageStride) / 2;
+    const pageNumber = Math.floor(midpointOffset / pageStride) + 1;
+    if (pageNumber !== currentPage && isInDocument(pageNumber)) reportPage(pageNumber);
   }
 
   function isInDocument(pageNumber: number): boolean {
