@@ -9,7 +9,7 @@ import { IS_SEPARATOR } from './byteClasses';
 export type Operand = number | number[] | string;
 
 /** Bounds the time of one call. A string may have 32,767 bytes (ISO 32000-1, C.2). */
-export const MAX_SCAN_BYTES = 65_536;
+export const MAX_SCAN_BYTES = 32_768;
 
 const CHARACTERS = Array.from({ length: 256 }, (_, byte) => String.fromCharCode(byte));
 

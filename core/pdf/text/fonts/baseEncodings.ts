@@ -14,7 +14,8 @@ const ALL_CODES = Uint8Array.from({ length: 256 }, (_, code) => code);
 
 const ENCODING_BUILDERS = {
   StandardEncoding: buildStandardEncoding,
-  WinAnsiEncoding: () => buildPlatformEncoding('windows-1252'),
+  // The unused code 127 shows a bullet, and ReportLab relies on that.
+  WinAnsiEncoding: () => buildPlatformEncoding('windows-1252').with(0x7f, '•'),
   MacRomanEncoding: () => buildPlatformEncoding('macintosh'),
   Symbol: () => invertEncoding(Encodings.Symbol),
   ZapfDingbats: () => invertEncoding(Encodings.ZapfDingbats),

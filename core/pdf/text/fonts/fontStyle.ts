@@ -14,7 +14,8 @@ const MIN_BOLD_WEIGHT = 600;
 const MIN_MONOSPACE_GLYPH_COUNT = 16;
 
 const BOLD_NAME_PATTERNS = [
-  /bold|black|heavy|demi(?!light)|fett/i,
+  /bold|black|heavy|fett/i,
+  /Demi(?![Ll]ight)/,
   // Abbreviations. URW's "Medi" is its bold, but a "Medium" is not.
   /(Medi|Bol|Bd|Blk|Hv|Smbd)(?![a-z])/,
   // Japanese fonts number their weights.

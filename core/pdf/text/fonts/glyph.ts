@@ -15,6 +15,9 @@ export interface Glyph {
   takesWordSpacing: boolean;
 }
 
+/** A glyph stands for a word at most. */
+const MAX_GLYPH_TEXT_LENGTH = 32;
+
 const PRINTABLE_ASCII_PATTERN = /^[!-~]+$/;
 const INVISIBLE_PATTERN = /[\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
 /** Control characters, private use, lone surrogates and the "specials" block. */
@@ -26,7 +29,8 @@ const ADOBE_VARIANT_PATTERN = /[\uf730-\uf739\uf761-\uf77a\uf7e0-\uf7ff]/g;
 
 /** Returns `rawText` as a reader would type it, or undefined if it is not readable text. */
 export function normalizeGlyphText(rawText: string | undefined): string | undefined {
-  if (rawText === undefined || PRINTABLE_ASCII_PATTERN.test(rawText)) return rawText;
+  if (rawText === undefined || rawText.length > MAX_GLYPH_TEXT_LENGTH) return undefined;
+  if (PRINTABLE_ASCII_PATTERN.test(rawText)) return rawText;
   const text = rawText
     .replace(INVISIBLE_PATTERN, '')
     .replace(ADOBE_VARIANT_PATTERN, (variant) => String.fromCharCode(variant.charCodeAt(0) & 0xff))

@@ -14,12 +14,9 @@ import {
 } from './compositeEncodings';
 import { getFontName, getFontStyle } from './fontStyle';
 import { createGlyph, type Glyph, normalizeGlyphText } from './glyph';
-import { type CMap, decodeUtf16, getMappedText, parseCMap } from './parseCMap';
+import { type CMap, decodeUtf16, getMappedText, MAX_GLYPH_COUNT, parseCMap } from './parseCMap';
 import { RangeMap } from './RangeMap';
 import type { TextFont } from './types';
-
-/** A font has no more glyphs than this, although it can have 2^32 codes. */
-const MAX_GLYPH_COUNT = 65_536;
 
 /** Loads a Type 0 font. Returns null if it writes vertically or its encoding is unknown. */
 export async function loadCompositeFont(

@@ -14,8 +14,11 @@ export interface CMap {
   cids: RangeMap<number>;
 }
 
-/** A font has at most 65,535 glyphs, which a CMap lists in about 1 MB. The rest is ignored. */
-const MAX_CMAP_BYTES = 4_000_000;
+/** A font has no more glyphs than this, although it can have 2^32 codes. */
+export const MAX_GLYPH_COUNT = 65_536;
+
+/** A CMap lists all glyphs in about 1 MB. The rest is ignored. */
+const MAX_CMAP_BYTES = 2_000_000;
 const MAX_CODE_BYTES = 4;
 
 /** Reads the valid entries of a CMap and skips the others. */
@@ -82,8 +85,10 @@ const readRange: EntryReader = (cmap, operands, index) => {
     return index + 3;
   }
   let valueIndex = index + 3;
-  for (let code = toInteger(first); Array.isArray(operands[valueIndex]); code++) {
-    addMapping(cmap, code, code, operands[valueIndex++]);
+  const firstCode = toInteger(first);
+  for (let code = firstCode; Array.isArray(operands[valueIndex]); code++, valueIndex++) {
+    if (code - firstCode >= MAX_GLYPH_COUNT) return operands.length;
+    addMapping(cmap, code, code, operands[valueIndex]);
   }
   return valueIndex + 1;
 };

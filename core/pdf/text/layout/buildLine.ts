@@ -7,11 +7,16 @@ import { isWordGap, measureLetterSpacing, MIN_SPAN_GAP_EM } from './wordGaps';
 /** OCR layers and scaled text vary the size slightly within a span. */
 const MAX_SIZE_DIFFERENCE_RATIO = 0.02;
 
+/** No legible line is longer. Later stages match patterns whose time grows faster than linearly. */
+const MAX_LINE_LENGTH = 1000;
+
 const UNDECODABLE_WORD_PATTERN = /[\p{L}\p{N}]\ufffd|\ufffd[\p{L}\p{N}]|\ufffd{3}/u;
 
-/** Joins the runs of one line, given from left to right. Returns null if none is readable. */
+/** Joins the runs of one line, given from left to right. Returns null if it is unreadable. */
 export function buildLine(runs: TextRun[]): TextLine | null {
-  const spanRuns = removeUndecodableText(joinRuns(runs));
+  const joinedRuns = joinRuns(runs);
+  if (joinedRuns.some(hasUndecodableWord)) return null;
+  const spanRuns = removeUndecodableSymbols(joinedRuns);
   const mainRun = findMainRun(spanRuns);
   if (mainRun === undefined) return null;
 
@@ -22,6 +27,8 @@ export function buildLine(runs: TextRun[]): TextLine | null {
     left = Math.min(left, run.left);
     right = Math.max(right, run.right);
   }
+  if (text.length > MAX_LINE_LENGTH) return null;
+
   const spans = spanRuns.map(toSpan);
   const { fontSize, isBold, baseline } = mainRun;
   const { fontName, isItalic, isMonospace } = mainRun.style;
@@ -70,12 +77,16 @@ function hasSameFormat(run: TextRun, otherRun: TextRun): boolean {
   );
 }
 
-/** Removes an unknown bullet or icon, but the whole span if a word would lose a letter. */
-function removeUndecodableText(runs: TextRun[]): TextRun[] {
+/** Without the word or one of its letters, the line would be a garbled title. */
+function hasUndecodableWord({ text }: TextRun): boolean {
+  return text.includes(UNDECODABLE_CHARACTER) && UNDECODABLE_WORD_PATTERN.test(text);
+}
+
+/** Replaces an unknown bullet, icon or mathematical sign with a word gap. */
+function removeUndecodableSymbols(runs: TextRun[]): TextRun[] {
   return runs.filter((run, index) => {
     if (run.text.includes(UNDECODABLE_CHARACTER)) {
-      const hasUndecodableWord = UNDECODABLE_WORD_PATTERN.test(run.text);
-      run.text = hasUndecodableWord ? '' : run.text.replace(/[ \ufffd]+/g, ' ');
+      run.text = run.text.replace(/[ \ufffd]+/g, ' ');
       run.hasLeadingSpace = true;
       const nextRun = runs[index + 1];
       if (nextRun !== undefined) nextRun.hasLeadingSpace = true;

@@ -11,40 +11,30 @@ const MIN_BODY_SIZE_RATIO = 0.9;
 /** Bounds the search for overlaps, which is quadratic. */
 const MAX_LINE_RUN_COUNT = 500;
 
-/** Groups consecutive runs that share a baseline, and sorts each group from left to right. */
-export function groupRunsByLine(runs: TextRun[]): TextRun[][] {
-  const lines: TextRun[][] = [];
-  const unsortedLines = new Set<TextRun[]>();
-  let line: TextRun[] = [];
-  // The latest run of full size, so that a line may slope, as in a skewed scan.
-  let bodyRun: TextRun | undefined;
-  let maxLeft = 0;
+/** Yields each group of consecutive runs that share a baseline, sorted from left to right. */
+export function* groupRunsByLine(runs: TextRun[]): Generator<TextRun[]> {
+  for (let index = 0, firstRun = runs[0]; firstRun !== undefined; firstRun = runs[index]) {
+    const line = [firstRun];
+    // The latest run of full size, so that a line may slope, as in a skewed scan.
+    let bodyRun = firstRun;
+    let maxLeft = firstRun.left;
+    let isSorted = true;
 
-  for (const run of runs) {
-    const isBackward = run.left < maxLeft;
-    if (
-      bodyRun !== undefined &&
-      line.length < MAX_LINE_RUN_COUNT &&
-      sharesBaseline(run, bodyRun) &&
-      !(isBackward && line.some((lineRun) => isOverlapping(run, lineRun)))
-    ) {
+    for (let run = runs[++index]; run !== undefined; run = runs[++index]) {
+      if (line.length >= MAX_LINE_RUN_COUNT || !sharesBaseline(run, bodyRun)) break;
+      if (run.left >= maxLeft) maxLeft = run.left;
+      else if (overlapsLine(run, line)) break;
+      else isSorted = false;
       line.push(run);
-      if (isBackward) unsortedLines.add(line);
-      else maxLeft = run.left;
       if (run.fontSize >= MIN_BODY_SIZE_RATIO * bodyRun.fontSize) bodyRun = run;
-    } else {
-      line = [run];
-      lines.push(line);
-      bodyRun = run;
-      maxLeft = run.left;
     }
+    yield isSorted ? line : line.sort(compareCenters);
   }
+}
 
-  for (const unsortedLine of unsortedLines) {
-    // By centre, because kerning can move a run's left edge past a narrow run before it.
-    unsortedLine.sort((first, second) => first.left + first.right - second.left - second.right);
-  }
-  return lines;
+/** Kerning can move a run's left edge, but not its centre, past a narrow run before it. */
+function compareCenters(run: TextRun, otherRun: TextRun): number {
+  return run.left + run.right - (otherRun.left + otherRun.right);
 }
 
 function sharesBaseline(run: TextRun, bodyRun: TextRun): boolean {
@@ -56,7 +46,7 @@ function sharesBaseline(run: TextRun, bodyRun: TextRun): boolean {
   );
 }
 
-function isOverlapping(run: TextRun, otherRun: TextRun): boolean {
-  const overlap = Math.min(run.right, otherRun.right) - Math.max(run.left, otherRun.left);
-  return overlap > MAX_OVERLAP_EM * run.fontSize;
+function overlapsLine({ left, right, fontSize }: TextRun, line: TextRun[]): boolean {
+  const maxOverlap = MAX_OVERLAP_EM * fontSize;
+  return line.some((run) => Math.min(right, run.right) - Math.max(left, run.left) > maxOverlap);
 }
