@@ -1,0 +1,79 @@
+import { screen } from '@testing-library/react-native';
+
+import { getDraftFilePath } from '@/services/drafts/draftPaths';
+import { listExports } from '@/services/exports/exportRepository';
+import { buildDraft, seedExportPair } from '@/test/fixtures/storedRecords';
+import { pressControl, renderApp } from '@/test/support/renderApp';
+
+import { createServicesWithDrafts, getListedNames } from './librarySupport';
+
+function createServices() {
+  const services = createServicesWithDrafts([buildDraft('a'), buildDraft('b', { name: 'Atlas' })]);
+  seedExportPair(services.storage, 'pair', { draftId: 'a' });
+  return services;
+}
+
+describe('deleting a draft', () => {
+  async function openDeleteDialog() {
+    const { storage } = await renderApp({ services: createServices() });
+    await pressControl('Options for Book');
+    await pressControl('Delete');
+    return storage;
+  }
+
+  it('keeps its exports if the checkbox is unticked', async () => {
+    const storage = await openDeleteDialog();
+
+    await pressControl('Also delete its exports');
+    await pressControl('Delete');
+
+    expect(getListedNames()).toEqual(['Atlas']);
+    expect(listExports(storage).records).toMatchObject([{ draftId: null }, { draftId: null }]);
+  });
+
+  it('deletes nothing on Cancel', async () => {
+    const storage = await openDeleteDialog();
+    const filePaths = storage.listFiles();
+
+    await pressControl('Cancel');
+
+    expect(storage.listFiles()).toEqual(filePaths);
+  });
+
+  it('reports a failure', async () => {
+    const storage = await openDeleteDialog();
+    jest.spyOn(storage, 'moveFile').mockImplementation(() => {
+      throw new Error('EIO');
+    });
+
+    await pressControl('Delete');
+
+    expect(screen.getByText('The document couldn’t be deleted')).toBeOnTheScreen();
+  });
+});
+
+describe('a corrupt draft', () => {
+  async function renderWithCorruptDraft() {
+    const services = createServices();
+    services.storage.writeText(getDraftFilePath('a'), '{');
+    return (await renderApp({ services })).storage;
+  }
+
+  it('is reported beside the other drafts, and kept', async () => {
+    const storage = await renderWithCorruptDraft();
+
+    expect(screen.getByText(/^A document is damaged/)).toBeOnTheScreen();
+    expect(getListedNames()).toEqual(['Atlas']);
+    expect(storage.readText(getDraftFilePath('a'))).toBe('{');
+  });
+
+  it('is deleted on request, without its exports', async () => {
+    const storage = await renderWithCorruptDraft();
+
+    await pressControl('Remove');
+    await pressControl('Delete');
+
+    expect(storage.listDirectory('drafts')).toEqual(['b']);
+    expect(listExports(storage).records).toHaveLength(2);
+  });
+});
