@@ -54,6 +54,9 @@ async function expectWellFormedText(objects) {
   }
 }
 
+// pdf-lib logs a warning for each oversized number.
+beforeAll(() => jest.spyOn(console, 'warn').mockImplementation());
+
 describe('text extraction from a mutated PDF', () => {
   it('starts from a seed that shows text in every font', async () => {
     const text = await openText(buildTextSeedPdf());
