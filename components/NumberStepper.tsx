@@ -11,6 +11,13 @@ import { TextField } from './TextField';
 /** The iOS number pads have no minus key. */
 const SIGNED_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
+interface TypedInput {
+  text: string;
+  value: number | null;
+  /** Deleting "56" passes through "5", so text that is no number restores this value. */
+  valueBeforeTyping: number | null;
+}
+
 export interface NumberStepperProps {
   label: string;
   decrementLabel: string;
@@ -35,12 +42,13 @@ export function NumberStepper({
 }: NumberStepperProps): ReactElement {
   const { colors } = useTheme();
   // Typed text, such as "" or "-", is displayed until `value` changes by other means.
-  const [typed, setTyped] = useState<{ text: string; value: number | null } | null>(null);
+  const [typed, setTyped] = useState<TypedInput | null>(null);
   const buttonStyle = [styles.button, { backgroundColor: colors.card, borderColor: colors.border }];
 
   function handleChangeText(text: string): void {
-    const typedValue = parseTypedInteger(text);
-    setTyped({ text, value: typedValue ?? value });
+    const valueBeforeTyping = typed?.value === value ? typed.valueBeforeTyping : value;
+    const typedValue = parseTypedInteger(text) ?? valueBeforeTyping;
+    setTyped({ text, value: typedValue ?? value, valueBeforeTyping });
     if (typedValue !== null) onChange(typedValue);
   }
 

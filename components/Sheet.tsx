@@ -12,11 +12,13 @@ import { ModalOverlay, type ModalVisibilityProps } from './ModalOverlay';
 
 interface SheetProps extends ModalVisibilityProps {
   title: string;
+  /** The main button, which stays visible while the content scrolls. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
 /** A bottom sheet. Its children mount each time that it opens. */
-export function Sheet({ title, children, ...visibility }: SheetProps): ReactElement {
+export function Sheet({ title, footer, children, ...visibility }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { isKeyboardOpen } = useLayout();
   const paddingBottom = SPACING.lg + (isKeyboardOpen ? 0 : insets.bottom);
@@ -32,10 +34,11 @@ export function Sheet({ title, children, ...visibility }: SheetProps): ReactElem
         <ScrollView
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
-          contentContainerStyle={[styles.content, { paddingBottom }]}
+          contentContainerStyle={[styles.content, !footer && { paddingBottom }]}
         >
           {children}
         </ScrollView>
+        {footer ? <View style={[styles.footer, { paddingBottom }]}>{footer}</View> : null}
       </Card>
     </ModalOverlay>
   );
@@ -59,5 +62,6 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.xs,
   },
   title: { flex: 1 },
+  footer: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
   content: { paddingHorizontal: SPACING.lg, gap: SPACING.md },
 });

@@ -1,17 +1,21 @@
-import type { Outline } from '@/core/outline/types';
+import type { OutlineNode } from '@/core/outline/types';
+import { getTargetIds } from '@/stores/editor/commandActions';
+import type { EditorState } from '@/stores/editor/editorState';
 
-export interface ShiftScope {
+type NodeWithPage = OutlineNode & { pageNumber: number };
+
+interface ShiftScope {
   label: string;
-  /** The items in the scope that have a page. */
-  nodes: Outline;
+  nodes: NodeWithPage[];
 }
 
-/** Returns the groups of items that can be shifted, with the most likely one first. */
+/** Returns the non-empty groups of items that can be shifted, with the most likely one first. */
 export function listShiftScopes(
-  outline: Outline,
-  targetIds: ReadonlySet<string>,
-  isMultiSelect: boolean,
+  state: Pick<EditorState, 'outline' | 'selectedId' | 'checkedIds'>,
 ): ShiftScope[] {
+  const { outline } = state;
+  const isMultiSelect = state.checkedIds !== null;
+  const targetIds = getTargetIds(state);
   const firstIndex = outline.findIndex(({ id }) => targetIds.has(id));
   const targets = outline.filter(({ id }) => targetIds.has(id));
   const following = firstIndex === -1 ? [] : outline.slice(firstIndex);
@@ -23,6 +27,10 @@ export function listShiftScopes(
         { label: 'The whole outline', nodes: outline },
       ];
   return scopes
-    .map(({ label, nodes }) => ({ label, nodes: nodes.filter((node) => node.pageNumber !== null) }))
+    .map(({ label, nodes }) => ({ label, nodes: nodes.filter(hasPage) }))
     .filter(({ nodes }) => nodes.length > 0);
+}
+
+function hasPage(node: OutlineNode): node is NodeWithPage {
+  return node.pageNumber !== null;
 }

@@ -14,7 +14,8 @@ export interface UndoSnapshot {
 
 /** A question that the Editor displays before it runs a command. */
 export type EditorPrompt =
-  { kind: 'confirmDelete'; itemIds: ReadonlySet<string> } | { kind: 'shiftPages'; offset: number };
+  | { kind: 'confirmDelete'; itemIds: ReadonlySet<string> }
+  | { kind: 'shiftPages'; offset: number; scopeIndex?: number };
 
 export interface EditorState {
   draft: Draft | null;

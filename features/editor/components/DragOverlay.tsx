@@ -64,7 +64,7 @@ export function DragOverlay({ drag, pointerY, lineY }: DragOverlayProps): ReactE
 
 const styles = StyleSheet.create({
   overlay: { pointerEvents: 'none' },
-  line: { position: 'absolute', top: -1, right: SPACING.md, height: 3, borderRadius: 2 },
+  line: { position: 'absolute', zIndex: 1, top: -1, right: SPACING.md, height: 3, borderRadius: 2 },
   card: {
     flexDirection: 'row',
     alignItems: 'center',

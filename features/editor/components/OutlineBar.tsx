@@ -29,6 +29,7 @@ export function OutlineBar(): ReactElement {
         <AppText variant="labelStrong" numberOfLines={1} style={styles.main}>
           {formatNumber(checkedIds.size)} selected
         </AppText>
+        {isSplit && <UndoButtons />}
         <Button
           label={areAllChecked ? 'Select none' : 'Select all'}
           variant="plain"

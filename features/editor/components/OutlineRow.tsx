@@ -12,8 +12,12 @@ import { useEditorActions, useEditorStore } from '@/hooks/useEditorStore';
 import { useTheme } from '@/hooks/useTheme';
 import { formatTitle } from '@/utils/formatText';
 
+import { DRAG_DELAY_MS } from '../hooks/useLongPressPan';
 import { describeRow, ROW_ACTIONS, runRowAction } from '../rowAccessibility';
 import { getTitleOffset } from '../rowMetrics';
+
+/** A long press precedes the drag, so that releasing the drag does not also count as a tap. */
+const LONG_PRESS_MS = DRAG_DELAY_MS - 100;
 
 interface OutlineRowProps {
   node: OutlineNode;
@@ -69,6 +73,8 @@ export const OutlineRow = memo(function OutlineRow({
         onPress={() =>
           isMultiSelect ? actions.toggleItemChecked(node.id) : actions.showItemPage(node.id)
         }
+        onLongPress={isMultiSelect ? undefined : () => actions.selectItem(node.id)}
+        delayLongPress={LONG_PRESS_MS}
         style={[styles.main, isMultiSelect && styles.mainWithoutButton]}
       >
         {isMultiSelect && <CheckMark isChecked={isChecked} />}

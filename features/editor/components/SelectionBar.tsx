@@ -22,7 +22,7 @@ export function SelectionBar(): ReactElement {
       caption={node ? `Selected · ${formatPageReference(node.pageNumber)}` : 'Nothing selected'}
       title={node ? formatTitle(node.title) : 'Bookmark this page'}
     >
-      {node && <StartsHereButton />}
+      <StartsHereButton />
       {node && (
         <IconButton
           icon="edit"

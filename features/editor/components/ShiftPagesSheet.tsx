@@ -1,18 +1,82 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { ChoiceRow } from '@/components/ChoiceRow';
 import { Sheet } from '@/components/Sheet';
-import { useEditorActions, useEditorStore } from '@/hooks/useEditorStore';
+import { shiftPages } from '@/core/outline/shiftPages';
+import { isPageInRange } from '@/core/outline/validateOutline';
+import { useEditorActions, useEditorStore, useOpenDraft } from '@/hooks/useEditorStore';
+import { formatCount } from '@/utils/formatText';
 
-import { ShiftPagesForm } from './ShiftPagesForm';
+import { listShiftScopes } from '../listShiftScopes';
+import { ShiftOffsetFields } from './ShiftOffsetFields';
 
 export function ShiftPagesSheet(): ReactElement {
-  const { setPrompt } = useEditorActions();
-  const offset = useEditorStore(({ prompt }) =>
-    prompt?.kind === 'shiftPages' ? prompt.offset : null,
+  const { pageCount } = useOpenDraft();
+  const { applyEdit, setPrompt } = useEditorActions();
+  const prompt = useEditorStore((state) =>
+    state.prompt?.kind === 'shiftPages' ? state.prompt : null,
   );
+  const outline = useEditorStore((state) => state.outline);
+  const selectedId = useEditorStore((state) => state.selectedId);
+  const checkedIds = useEditorStore((state) => state.checkedIds);
+
+  const { offset = 0, scopeIndex = 0 } = prompt ?? {};
+  const scopes = prompt ? listShiftScopes({ outline, selectedId, checkedIds }) : [];
+  const nodes = scopes[scopeIndex]?.nodes ?? [];
+  const outsideCount = nodes.filter(
+    (node) => !isPageInRange(node.pageNumber + offset, pageCount),
+  ).length;
+  const change = `${formatCount(nodes.length, 'item')} by ${offset > 0 ? '+' : ''}${offset}`;
+
+  function handleShift(): void {
+    const itemIds = new Set(nodes.map(({ id }) => id));
+    setPrompt(null);
+    applyEdit((current) => shiftPages(current, itemIds, offset), {
+      toastMessage: `Shifted ${change}`,
+    });
+  }
+
   return (
-    <Sheet isVisible={offset !== null} title="Shift pages" onClose={() => setPrompt(null)}>
-      <ShiftPagesForm initialOffset={offset ?? 0} />
+    <Sheet
+      isVisible={prompt !== null}
+      title="Shift pages"
+      onClose={() => setPrompt(null)}
+      footer={
+        nodes.length > 0 && (
+          <Button label={`Shift ${change}`} disabled={offset === 0} onPress={handleShift} />
+        )
+      }
+    >
+      {nodes[0] ? (
+        <ShiftOffsetFields
+          title={nodes[0].title}
+          pageNumber={nodes[0].pageNumber}
+          offset={offset}
+          onChange={(value) => setPrompt({ kind: 'shiftPages', offset: value, scopeIndex })}
+        />
+      ) : (
+        <Banner tone="primary" message="These items have no pages yet. Set them in Pages." />
+      )}
+      {offset !== 0 && outsideCount > 0 && (
+        <Banner
+          tone="warning"
+          message={`${formatCount(outsideCount, 'item')} would be outside pages 1–${pageCount}.`}
+        />
+      )}
+      <View role="radiogroup">
+        {scopes.map(({ label }, index) => (
+          <ChoiceRow
+            key={label}
+            role="radio"
+            label={label}
+            isChecked={index === scopeIndex}
+            onPress={() => setPrompt({ kind: 'shiftPages', offset, scopeIndex: index })}
+          />
+        ))}
+      </View>
     </Sheet>
   );
 }

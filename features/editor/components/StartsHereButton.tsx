@@ -7,17 +7,17 @@ import { useSelectedNode } from '../hooks/useSelectedNode';
 import { ToolbarButton } from './ToolbarButton';
 
 /** Opens Shift pages with the offset that moves the selected item to the displayed page. */
-export function StartsHereButton(): ReactElement {
+export function StartsHereButton(): ReactElement | null {
   const { setPrompt } = useEditorActions();
   const currentPage = useEditorStore((state) => state.currentPage);
   const offset = currentPage - (useSelectedNode()?.pageNumber ?? currentPage);
+  if (offset === 0) return null;
   return (
     <ToolbarButton
       icon="my-location"
       label="Starts here"
       aria-label="Selected item starts here"
       color="primary"
-      disabled={offset === 0}
       onPress={() => setPrompt({ kind: 'shiftPages', offset })}
       style={styles.button}
     />

@@ -2,7 +2,7 @@ import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-const LONG_PRESS_MS = 350;
+export const DRAG_DELAY_MS = 400;
 
 interface LongPressPanOptions {
   isEnabled: boolean;
@@ -30,7 +30,7 @@ export function useLongPressPan({
     .withTestId('outline-drag')
     .enabled(isEnabled)
     .maxPointers(1)
-    .activateAfterLongPress(LONG_PRESS_MS)
+    .activateAfterLongPress(DRAG_DELAY_MS)
     .onStart((event) => {
       'worklet';
       pointerY.set(event.y);

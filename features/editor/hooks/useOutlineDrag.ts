@@ -9,6 +9,7 @@ import { getSubtreeRange, type SubtreeRange } from '@/core/outline/outlineQuerie
 import type { Outline, OutlineNode } from '@/core/outline/types';
 import { listVisibleRows, type VisibleRow } from '@/core/outline/visibleRows';
 import { useStores } from '@/hooks/useStores';
+import { clampScrollOffset } from '@/utils/scrollRowIntoView';
 
 import { getAutoscrollDistance } from '../getAutoscrollDistance';
 import { useLongPressPan } from './useLongPressPan';
@@ -60,7 +61,8 @@ export function useOutlineDrag({
     if (list === null) return 0;
     const index = Math.max(0, list.getFirstVisibleIndex());
     const rowY = list.getLayout(index)?.y ?? 0;
-    return rowY - list.getAbsoluteLastScrollOffset() - index * rowHeight;
+    const scrollOffset = clampScrollOffset(list, list.getAbsoluteLastScrollOffset());
+    return rowY - scrollOffset - index * rowHeight;
   }
 
   function findTarget(current: Drag, y: number, translationX: number): DropTarget | null {
@@ -112,9 +114,8 @@ export function useOutlineDrag({
     const y = pointerY.get();
     const scrollDistance = getAutoscrollDistance(y, listHeight);
     if (scrollDistance !== 0) {
-      const maxOffset = list.getChildContainerDimensions().height - listHeight;
-      const offset = Math.min(list.getAbsoluteLastScrollOffset() + scrollDistance, maxOffset);
-      list.scrollToOffset({ offset: Math.max(offset, 0), animated: false });
+      const offset = clampScrollOffset(list, list.getAbsoluteLastScrollOffset() + scrollDistance);
+      list.scrollToOffset({ offset, animated: false });
     }
     const target = findTarget(current, y, translationX.get());
     if (target !== null) lineY.set(getListOriginY() + target.gapIndex * rowHeight);
