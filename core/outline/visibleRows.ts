@@ -28,11 +28,23 @@ export function listMatchingRows(outline: Outline, query: string): VisibleRow[] 
   const unlistedPath: VisibleRow[] = [];
   outline.forEach((node, index) => {
     while ((unlistedPath.at(-1)?.node.level ?? 0) >= node.level) unlistedPath.pop();
-    const isMatch = foldForSearch(node.title).includes(foldedQuery);
+    const isMatch = getFoldedTitle(node).includes(foldedQuery);
     unlistedPath.push(createRow(outline, node, index, !isMatch));
     if (isMatch) rows.push(...unlistedPath.splice(0));
   });
   return rows;
+}
+
+/** Nodes are immutable, so each title is folded once and not at every keystroke. */
+const foldedTitles = new WeakMap<OutlineNode, string>();
+
+function getFoldedTitle(node: OutlineNode): string {
+  let foldedTitle = foldedTitles.get(node);
+  if (foldedTitle === undefined) {
+    foldedTitle = foldForSearch(node.title);
+    foldedTitles.set(node, foldedTitle);
+  }
+  return foldedTitle;
 }
 
 function createRow(
