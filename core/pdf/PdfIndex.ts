@@ -4,9 +4,10 @@ import type { Task } from '../Task';
 import type { ByteSource } from './ByteSource';
 import { planErasure, type ErasurePlan } from './erasure/planErasure';
 import { isSignedPdf } from './isSignedPdf';
-import { openPdf, reopenPdf } from './openPdf';
+import { openPdf, reopenPdf, repairPdf } from './openPdf';
 import { readOutline, type PdfOutline } from './outline/readOutline';
 import { readPageRefs } from './pageTree';
+import { DamagedPdfError } from './pdfErrors';
 import type { PdfReader } from './PdfReader';
 import { formatCatalogEntries } from './update/formatEntries';
 import { serializeXref, type StoredXref } from './xref/storedXref';
@@ -36,12 +37,8 @@ export interface InspectedPdf extends IndexedPdf {
 
 /** Reads a PDF for the first time. Throws `UserFacingError` if the app cannot work with it. */
 export async function inspectPdf(source: ByteSource, task: Task): Promise<InspectedPdf> {
-  task.startStage('verifying');
-  const reader = await openPdf(source, task);
+  const { reader, pageRefs } = await openPageTree(source, task);
   const rebuiltXref = reader.xref.offset === null ? await serializeXref(reader.xref, task) : null;
-
-  task.startStage('readingPages');
-  const pageRefs = await readPageRefs(reader, task);
   const isSigned = await isSignedPdf(reader, task);
 
   task.startStage('readingOutline');
@@ -56,6 +53,20 @@ export async function inspectPdf(source: ByteSource, task: Task): Promise<Inspec
       : await planErasure(reader, outline, task),
   };
   return { reader, pageRefs, index, outline, isSigned };
+}
+
+async function openPageTree(source: ByteSource, task: Task): Promise<Omit<IndexedPdf, 'index'>> {
+  task.startStage('verifying');
+  const reader = await openPdf(source, task);
+  task.startStage('readingPages');
+  try {
+    return { reader, pageRefs: await readPageRefs(reader, task) };
+  } catch (error) {
+    if (!(error instanceof DamagedPdfError) || reader.xref.offset === null) throw error;
+  }
+  // An xref whose entries are all correct can still omit pages.
+  const repairedReader = await repairPdf(reader.source, task);
+  return { reader: repairedReader, pageRefs: await readPageRefs(repairedReader, task) };
 }
 
 /** Opens the PDF for which `inspectPdf` returned `index`. */

@@ -7,11 +7,11 @@ import { getUnresolved, ObjectResolver } from './objects/ObjectResolver';
 import { indexObjectStream, type ObjectStream } from './objects/ObjectStream';
 import {
   findObjectEnd,
-  parseObject,
   readObjectBody,
   readObjectHeader,
   type ObjectBody,
 } from './objects/objectSyntax';
+import { parseObject } from './objects/parseObject';
 import { DamagedPdfError, ignoreDamage } from './pdfErrors';
 import type { Xref } from './xref/Xref';
 

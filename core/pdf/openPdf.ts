@@ -22,6 +22,10 @@ export async function openPdf(byteSource: ByteSource, task: Task): Promise<PdfRe
   } catch (error) {
     if (!(error instanceof DamagedPdfError)) throw error;
   }
+  return repairPdf(source, task);
+}
+
+export async function repairPdf(source: BufferedSource, task: Task): Promise<PdfReader> {
   task.startStage('repairing');
   return new PdfReader(source, await rebuildXref(source, task));
 }

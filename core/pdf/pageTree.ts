@@ -1,4 +1,4 @@
-import { PDFRef, type PDFDict, type PDFObject } from 'pdf-lib';
+import { PDFArray, PDFRef, type PDFObject } from 'pdf-lib';
 
 import { MAX_PAGE_COUNT } from '../limits';
 import type { Task } from '../Task';
@@ -12,24 +12,27 @@ const PAGE_TYPE_PATTERN = /\/Type\s*\/Page[\s/>]/;
 export async function readPageRefs(reader: PdfReader, task: Task): Promise<PDFRef[]> {
   const root = getUnresolved(reader.getCatalog(), 'Pages');
   const declaredCount = reader.getNumber(reader.resolveDict(root), 'Count') ?? 0;
+  // A /Count above the number of objects is wrong, and is no reason to refuse the file.
   if (declaredCount > MAX_PAGE_COUNT && declaredCount < reader.xref.getSize()) {
     throw new PageLimitError();
   }
 
   const pageRefs: PDFRef[] = [];
   const pendingNodes = [root];
-  const visitedNodes = new Set<PDFDict>();
+  const visitedKids = new Set<PDFArray>();
   let invalidNodeCount = 0;
   while (pendingNodes.length > 0) {
     const node = pendingNodes.pop();
     if (isPageRef(reader, node)) {
       if (pageRefs.push(node) > MAX_PAGE_COUNT) throw new PageLimitError();
     } else {
-      const dict = reader.resolveDict(node);
-      const kids = dict && !visitedNodes.has(dict) ? reader.getArray(dict, 'Kids') : undefined;
-      if (dict !== undefined) visitedNodes.add(dict);
-      if (kids === undefined) invalidNodeCount++;
-      else for (const kid of kids.reverse()) pendingNodes.push(kid);
+      const kids = reader.getValue(reader.resolveDict(node), 'Kids');
+      if (kids instanceof PDFArray && !visitedKids.has(kids)) {
+        visitedKids.add(kids);
+        for (const kid of kids.asArray().reverse()) pendingNodes.push(kid);
+      } else {
+        invalidNodeCount += 1;
+      }
     }
     if (task.isYieldDue()) {
       const completed = pageRefs.length;

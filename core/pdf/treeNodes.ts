@@ -10,11 +10,14 @@ export async function listTreeNodes(
   task: Task,
 ): Promise<PDFDict[]> {
   const nodes = new Set<PDFDict>();
+  const visitedKids = new Set<PDFObject>();
   const pendingNodes = roots.toReversed();
   while (pendingNodes.length > 0) {
     const node = reader.resolveDict(pendingNodes.pop());
-    if (node !== undefined && !nodes.has(node)) {
-      nodes.add(node);
+    if (node !== undefined) nodes.add(node);
+    const kids = reader.getValue(node, 'Kids');
+    if (kids !== undefined && !visitedKids.has(kids)) {
+      visitedKids.add(kids);
       for (const kid of reader.getList(node, 'Kids').reverse()) pendingNodes.push(kid);
     }
     if (task.isYieldDue()) await task.yieldToEventLoop();

@@ -114,7 +114,11 @@ function planStreamErasure(
   const range = findErasableRange(reader, { start: body.start, end: keyword.end });
   if (range === undefined) return undefined;
 
-  const staleObjectNumbers = (reader.getObjectStream(objectNumber)?.members ?? [])
+  // A copy of a partly decodable stream would lose what another reader might still recover.
+  const stream = reader.getObjectStream(objectNumber);
+  if (!stream?.members.every((member) => member.start < stream.data.length)) return undefined;
+
+  const staleObjectNumbers = stream.members
     .map((member) => member.objectNumber)
     .filter((memberNumber) => {
       const memberEntry = reader.xref.getEntry(memberNumber);

@@ -3,9 +3,10 @@ import { decodePDFRawStream, mergeUint8Arrays } from 'pdf-lib';
 
 import { MAX_DECODED_STREAM_BYTES } from '../../limits';
 import { DamagedPdfError, StreamLimitError } from '../pdfErrors';
-import { EMPTY_CONTEXT } from './objectSyntax';
+import { EMPTY_CONTEXT } from './parseObject';
 
-const INPUT_STEP_BYTES = 8192;
+/** Deflate expands up to 1,000 times, so one step can produce 2 MB. */
+const INPUT_STEP_BYTES = 2048;
 const OUTPUT_CHUNK_BYTES = 32_768;
 const ZLIB_HEADER_BYTES = 2;
 

@@ -1,7 +1,9 @@
-import { PDFContext, PDFDict, PDFObjectParser, type PDFObject } from 'pdf-lib';
+import { PDFDict, type PDFObject } from 'pdf-lib';
 
+import { MAX_DECODED_STREAM_BYTES } from '../../limits';
 import type { BufferedSource, SourceMatch } from '../BufferedSource';
 import { LazyStream } from './LazyStream';
+import { parseObject } from './parseObject';
 
 /** Without its stream data. The /Kids array of 100,000 pages takes about 1 MB. */
 const MAX_OBJECT_BYTES = 32_000_000;
@@ -15,9 +17,18 @@ const LEADING_HEADER_PATTERN = /^[\s\0]*(\d+)[\s\0]+(\d+)[\s\0]*obj/;
 const LEADING_ENDSTREAM_PATTERN = /^[\s\0]*endstream/;
 export const STREAM_END_PATTERN = /end(?:stream|obj)/g;
 
-/** `stream` with its line break, `endobj`, or the keyword that follows a missing `endobj`. */
-const OBJECT_END_PATTERN =
-  /(stream)(?<=(?:>>|[\r\n])\s*stream)(?:[ \t]*(?:\r\n|\r|\n))?|endobj|obj(?<=\d\s?obj)|xref(?<=(?:start|\s)xref)/g;
+const OBJECT_END_PATTERN = new RegExp(
+  [
+    /endobj/,
+    // The match includes the line break, so it ends where the stream's data starts.
+    /(stream)(?<=(?:>>|[\r\n])\s*stream)(?:[ \t]*(?:\r\n|\r|\n))?/,
+    // What follows a trailer, or an object that lacks `endobj`.
+    /obj(?<=\d[\s\0]*obj)|xref(?<=(?:start|\s)xref)|trailer\s*<</,
+  ]
+    .map((pattern) => pattern.source)
+    .join('|'),
+  'g',
+);
 
 export interface ByteRange {
   start: number;
@@ -34,18 +45,6 @@ interface ObjectHeader {
 /** The range ends before the keyword that follows the value. */
 export interface ObjectBody extends ByteRange {
   value: PDFObject;
-}
-
-/** pdf-lib's containers need a context. This one stays empty, so their `lookup` finds nothing. */
-export const EMPTY_CONTEXT = PDFContext.create();
-
-/** Returns the first object in `bytes`, or undefined if it is malformed or nested too deeply. */
-export function parseObject(bytes: Uint8Array): PDFObject | undefined {
-  try {
-    return PDFObjectParser.forBytes(bytes, EMPTY_CONTEXT).parseObject();
-  } catch {
-    return undefined;
-  }
 }
 
 /** Reads the `12 0 obj` at `offset`. */
@@ -96,5 +95,6 @@ export function isStreamEnd(source: BufferedSource, offset: number): boolean {
 /** Returns the offset after a stream's data. `length` is trusted only if `endstream` follows. */
 export function findStreamEnd(source: BufferedSource, dataOffset: number, length = 0): number {
   if (length >= 0 && isStreamEnd(source, dataOffset + length)) return dataOffset + length;
-  return source.findPattern(STREAM_END_PATTERN, dataOffset)?.start ?? source.size;
+  const searchEnd = dataOffset + MAX_DECODED_STREAM_BYTES;
+  return source.findPattern(STREAM_END_PATTERN, dataOffset, searchEnd)?.start ?? source.size;
 }

@@ -13,9 +13,10 @@ export function isOutlineItem(value: PDFObject | undefined): boolean {
   const hasKey = (key: string): boolean => getUnresolved(value, key) !== undefined;
   // An item has no /Type, but some producers write /Outline or /Outlines.
   const type = getUnresolved(value, 'Type')?.toString() ?? '/Outline';
+  const hasDirectChild = getUnresolved(value, 'First') instanceof PDFDict;
   return (
     type.startsWith('/Outline') &&
-    hasKey('Title') &&
+    (hasKey('Title') || hasDirectChild) &&
     LINK_KEYS.some(hasKey) &&
     !FOREIGN_KEYS.some(hasKey)
   );

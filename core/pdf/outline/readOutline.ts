@@ -1,4 +1,4 @@
-import { PDFRef, type PDFDict } from 'pdf-lib';
+import { PDFRef, type PDFDict, type PDFObject } from 'pdf-lib';
 
 import { MAX_OUTLINE_ITEM_COUNT } from '../../limits';
 import type { OutlineEntry } from '../../outline/types';
@@ -41,7 +41,9 @@ export async function readOutline(
   const destinations = new DestinationResolver(reader, pageRefs, task);
   const root = getUnresolved(reader.getCatalog(), 'Outlines');
   const visitedObjectNumbers = new Set(root instanceof PDFRef ? [root.objectNumber] : []);
-  const pendingLinks = [{ level: 1, target: getUnresolved(reader.resolveDict(root), 'First') }];
+  const pendingLinks = [
+    { level: 1, target: getUnresolved(readNode(reader, root, outline), 'First') },
+  ];
 
   for (let link = pendingLinks.pop(); link !== undefined; link = pendingLinks.pop()) {
     const { level, target } = link;
@@ -49,10 +51,7 @@ export async function readOutline(
       outline.hasCycle = true;
       continue;
     }
-    const item =
-      target instanceof PDFRef
-        ? readIndirectItem(reader, target, outline)
-        : reader.resolveDict(target);
+    const item = readNode(reader, target, outline);
     if (item === undefined) continue;
 
     if (target instanceof PDFRef) visitedObjectNumbers.add(target.objectNumber);
@@ -78,12 +77,13 @@ export async function readOutline(
   return outline;
 }
 
-/** Records where the item is. Bypasses the reader's cache, so memory stays flat. */
-function readIndirectItem(
+/** Records where an indirect item is. Bypasses the reader's cache, so memory stays flat. */
+function readNode(
   reader: PdfReader,
-  ref: PDFRef,
+  ref: PDFObject | undefined,
   outline: PdfOutline,
 ): PDFDict | undefined {
+  if (!(ref instanceof PDFRef)) return reader.resolveDict(ref);
   const body = reader.readObject(ref.objectNumber);
   const item = reader.resolveDict(body?.value);
   if (body !== undefined && isOutlineItem(body.value)) {

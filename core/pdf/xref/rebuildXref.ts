@@ -3,7 +3,7 @@ import { PDFName, PDFRef, type PDFDict } from 'pdf-lib';
 import type { Task } from '../../Task';
 import type { BufferedSource } from '../BufferedSource';
 import { getUnresolved } from '../objects/ObjectResolver';
-import { EMPTY_CONTEXT } from '../objects/objectSyntax';
+import { EMPTY_CONTEXT } from '../objects/parseObject';
 import { DamagedPdfError, EncryptedPdfError } from '../pdfErrors';
 import { PdfReader } from '../PdfReader';
 import { scanObjects, type ScanResult } from './scanObjects';

@@ -14,7 +14,7 @@ import { MAX_GENERATION_NUMBER, MAX_OBJECT_NUMBER } from './types';
 /** The length of one search, after which the scan can yield. */
 const SEARCH_STEP_BYTES = 524_288;
 
-const START_PATTERN = /(\d{1,10})[\s\0]{1,8}(\d{1,5})[\s\0]{0,8}obj|trailer/g;
+const START_PATTERN = /(\d{1,10})[\s\0]{1,8}(\d{1,5})[\s\0]{0,8}obj|trailer(?=\s*<<)/g;
 const DIRECT_LENGTH_PATTERN = /\/Length\s+(\d+)\s*[/>]/;
 const STREAM_TYPE_PATTERN = /\/Type\s*\/(XRef|ObjStm)\b/;
 
@@ -64,7 +64,7 @@ async function scanObject(
 ): Promise<number> {
   const keyword = findObjectEnd(source, header.end);
   // A truncated last object must not replace an earlier, whole revision.
-  if (keyword === undefined) return source.size;
+  if (keyword === undefined) return header.end;
 
   const isStream = keyword.groups[1] !== undefined;
   const dictText = isStream ? source.readText(header.end, keyword.start - header.end) : '';

@@ -1,7 +1,7 @@
 import { PDFDict, typedArrayFor } from 'pdf-lib';
 
 import type { Task } from '../../Task';
-import { parseObject } from '../objects/objectSyntax';
+import { parseObject } from '../objects/parseObject';
 import type { XrefEntry, XrefKind } from './types';
 import { Xref } from './Xref';
 
