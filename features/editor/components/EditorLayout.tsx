@@ -40,6 +40,7 @@ export function EditorLayout(): ReactElement {
           collapsable={false}
           aria-hidden={!showsOutline}
           style={[
+            styles.outlinePane,
             { backgroundColor: colors.background, borderColor: colors.border },
             isSplit ? styles.sidePane : styles.coveringPane,
             !showsOutline && styles.hiddenPane,
@@ -59,8 +60,10 @@ export function EditorLayout(): ReactElement {
 
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
+  // A change of zIndex would reorder the native views, and Android reloads a detached viewer.
+  outlinePane: { zIndex: 1 },
   sidePane: { width: 410, borderRightWidth: 1 },
-  coveringPane: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, zIndex: 1 },
-  hiddenPane: { opacity: 0, zIndex: -1, pointerEvents: 'none' },
+  coveringPane: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
+  hiddenPane: { opacity: 0, pointerEvents: 'none' },
   pagesPane: { flex: 1 },
 });

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { CheckMark } from '@/components/CheckMark';
@@ -48,6 +48,13 @@ export const OutlineRow = memo(function OutlineRow({
   const title = formatTitle(node.title);
   const isUntitled = title !== node.title;
 
+  function handlePress(): void {
+    // The search field would otherwise keep the keyboard open over the pages.
+    Keyboard.dismiss();
+    if (isMultiSelect) actions.toggleItemChecked(node.id);
+    else actions.showItemPage(node.id);
+  }
+
   return (
     <View
       style={[
@@ -70,9 +77,7 @@ export const OutlineRow = memo(function OutlineRow({
         onAccessibilityAction={(event) =>
           runRowAction(actions, node.id, event.nativeEvent.actionName)
         }
-        onPress={() =>
-          isMultiSelect ? actions.toggleItemChecked(node.id) : actions.showItemPage(node.id)
-        }
+        onPress={handlePress}
         onLongPress={isMultiSelect ? undefined : () => actions.selectItem(node.id)}
         delayLongPress={LONG_PRESS_MS}
         style={[styles.main, isMultiSelect && styles.mainWithoutButton]}
