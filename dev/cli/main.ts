@@ -7,9 +7,11 @@ import { join } from 'node:path';
 import { UserFacingError } from '@/core/errors';
 import type { FileStorage } from '@/services/types';
 
+import { runDetectCommand } from './detectCommand';
 import { runExportCommand } from './exportCommand';
 import { runImportCommand } from './importCommand';
 import { createNodeFileStorage } from './nodeFileStorage';
+import { runParseCommand } from './parseCommand';
 
 interface Command {
   name: string;
@@ -24,6 +26,8 @@ const COMMANDS: Command[] = [
     parameters: ['FILE.pdf', 'OUTLINE.json', 'OUTPUT_DIRECTORY'],
     run: runExportCommand,
   },
+  { name: 'parse', parameters: ['FILE'], run: runParseCommand },
+  { name: 'detect', parameters: ['FILE.pdf'], run: runDetectCommand },
 ];
 
 async function runCommand([commandName, ...args]: string[]): Promise<object> {
