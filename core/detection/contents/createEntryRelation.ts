@@ -1,16 +1,10 @@
 import type { Numbering } from '../../outlineText/parseNumbering';
 import { isBookMatterTitle } from '../../outlineText/vocabulary';
 import { getFraction } from '../collections';
-import type { Heading } from '../headings/types';
 import { type GetRelation, type Relation, toRelation } from '../nesting';
 import { type BodyStyle, compareSizes } from '../pages/findBodyStyle';
 import { getCounters, getRelationByNumbering } from '../sectionNumbers';
-import type { ContentsEntry } from './types';
-
-interface MatchedEntry {
-  entry: ContentsEntry;
-  heading?: Heading;
-}
+import type { ContentsEntry, MatchedEntry } from './types';
 
 const MIN_TYPESET_INDENT_EMS = 0.4;
 /** The skew of a scan shifts the rows of one level against each other. */

@@ -1,9 +1,8 @@
-import { isContentsHeading } from '../../outlineText/vocabulary';
+import { isContentsHeading, isIndexHeading } from '../../outlineText/vocabulary';
 import type { DocumentText, PageText } from '../../pdf/text/types';
-import { getFraction } from '../collections';
 import { hasLetter } from '../titleText';
 import { buildContentsRows } from './buildContentsRows';
-import { hasTarget, isBackwardStep } from './rowTargets';
+import { getBackwardFraction, hasTarget } from './rowTargets';
 import type { ContentsPage, ContentsRow } from './types';
 
 const MIN_ENTRY_COUNT = 3;
@@ -24,7 +23,10 @@ export async function readContentsPage(
   followsContents: boolean,
 ): Promise<ContentsPage | null> {
   const { pageNumber, lines } = page;
-  const hasContentsHeading = lines.some((line) => isContentsHeading(line.text));
+  const isInFirstHalf = pageNumber <= text.pageCount / 2;
+  const hasContentsHeading = lines.some(
+    (line) => isContentsHeading(line.text) || (isInFirstHalf && isIndexHeading(line.text)),
+  );
   // Links are slow to read, so elsewhere the printed numbers must justify it first.
   const isExpected = hasContentsHeading || followsContents;
   if (!isExpected && !(hasManyPageNumbers(page) && isEntryList(buildContentsRows(page, [])))) {
@@ -62,8 +64,5 @@ function isEntryList(rows: readonly ContentsRow[]): boolean {
 }
 
 function isAscending(entries: readonly ContentsRow[]): boolean {
-  const backwardFraction = getFraction(entries, (row, index) =>
-    isBackwardStep(entries[index - 1], row),
-  );
-  return backwardFraction <= MAX_BACKWARD_FRACTION;
+  return getBackwardFraction(entries) <= MAX_BACKWARD_FRACTION;
 }

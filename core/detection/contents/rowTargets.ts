@@ -1,3 +1,4 @@
+import { getFraction } from '../collections';
 import type { ContentsRow } from './types';
 
 /** Whether `row` has a title and points to a page, by a printed number or by a link. */
@@ -12,4 +13,8 @@ export function isBackwardStep(previous: ContentsRow | undefined, row: ContentsR
   }
   if (!previous?.ordinal || previous.ordinal.sequence !== row.ordinal?.sequence) return false;
   return row.ordinal.value < previous.ordinal.value;
+}
+
+export function getBackwardFraction(rows: readonly ContentsRow[]): number {
+  return getFraction(rows, (row, index) => isBackwardStep(rows[index - 1], row));
 }

@@ -4,7 +4,7 @@ import { findOffsetsByTitle } from '../location/findOffsetsByTitle';
 import type { HeadingIndex } from '../location/HeadingIndex';
 import { findBestMatch } from '../titleMatching';
 import { isCaption } from '../titleText';
-import { hasTarget } from './rowTargets';
+import { getBackwardFraction, hasTarget } from './rowTargets';
 import type { ContentsEntry, ContentsList } from './types';
 
 /** The rows of a list of figures, an index or a table rarely point to headings. */
@@ -25,15 +25,16 @@ export async function selectContentsLists(
       task,
       ({ key, title }) => key !== '' && !isCaption(title),
     );
-    const entries = rows.slice(0, rows.findLastIndex(hasTarget) + 1);
+    const entries = trimSurroundingText(rows);
     const targets = entries.filter(hasTarget);
+    if (targets.length < MIN_ENTRY_COUNT || isAlphabeticalIndex(targets)) continue;
+
     const confirmedCount = await countConfirmedEntries(targets, headingIndex, task);
     const isConfirmed =
       confirmedCount >= Math.max(MIN_ENTRY_COUNT, MIN_CONFIRMED_FRACTION * targets.length);
     // The headings themselves may be pictures, or set like the body.
     const isLabelled =
       list.hasContentsHeading &&
-      targets.length >= MIN_ENTRY_COUNT &&
       getFraction(entries, (entry) => entry.hasLeader && hasTarget(entry)) >= MIN_PAGED_FRACTION;
     if (isConfirmed || isLabelled)
       selectedLists.push({ entries, score: isLabelled ? targets.length : confirmedCount });
@@ -41,6 +42,21 @@ export async function selectContentsLists(
   return selectedLists
     .sort((first, second) => second.score - first.score)
     .map((list) => list.entries);
+}
+
+/** Of the rows before the first page number, only the title of the first part can be an entry. */
+function trimSurroundingText(rows: readonly ContentsEntry[]): ContentsEntry[] {
+  const firstIndex = Math.max(rows.findIndex(hasTarget) - 1, 0);
+  return rows.slice(firstIndex, rows.findLastIndex(hasTarget) + 1);
+}
+
+/** The contents of a reference work are alphabetical too, but their pages never step back. */
+function isAlphabeticalIndex(entries: readonly ContentsEntry[]): boolean {
+  const unsortedFraction = getFraction(
+    entries,
+    ({ wordsKey }, index) => wordsKey.charAt(0) < (entries[index - 1]?.wordsKey.charAt(0) ?? ''),
+  );
+  return getBackwardFraction(entries) > unsortedFraction;
 }
 
 async function countConfirmedEntries(

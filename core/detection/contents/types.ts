@@ -1,5 +1,6 @@
 import type { PageOrdinal } from '../../outlineText/printedPage';
 import type { TitleAndPage } from '../../outlineText/splitTitleAndPage';
+import type { Heading } from '../headings/types';
 import type { KeyedTitle } from '../titleMatching';
 
 /** One printed line of one column. On a right-to-left page, `left` and `right` are mirrored. */
@@ -38,4 +39,10 @@ export interface ContentsEntry extends ColumnRow, KeyedTitle {}
 export interface ContentsList {
   hasContentsHeading: boolean;
   entries: ContentsEntry[];
+}
+
+/** An entry with the heading that it points to, if that was found. */
+export interface MatchedEntry {
+  entry: ContentsEntry;
+  heading?: Heading;
 }

@@ -24,7 +24,7 @@ export function createHeadingRelation(
     const numbering = getNumbering(rated);
     const numberingRelation = getRelationByNumbering(earlierNumbering, numbering);
     if (numberingRelation) return numberingRelation;
-    if (isFrontMatter(earlier)) return 'outside';
+    if (isFrontMatter(earlier) || endsBookMatter(earlier, numbering)) return 'outside';
     if (isPageOpenerSeries(rated) && !earlier.isPageOpener && earlierNumbering?.kind === 'decimal')
       return 'outside';
 
@@ -47,6 +47,12 @@ function getNumbering({ heading, isNumbered }: RatedHeading): Numbering | null {
 /** Sections that each have their own page are not part of a section that runs on in the text. */
 function isPageOpenerSeries({ isPageOpener, group }: RatedHeading): boolean {
   return isPageOpener && group.headings.length >= MIN_PAGE_OPENER_COUNT;
+}
+
+/** A chapter or an appendix is never inside "Preface" or "References", but may be in "Appendices". */
+function endsBookMatter({ heading }: RatedHeading, numbering: Numbering | null): boolean {
+  const isMainDivision = numbering?.kind === 'chapter' || numbering?.kind === 'appendix';
+  return isMainDivision && heading.textIndent !== null && isBookMatterTitle(heading.title);
 }
 
 function isFrontMatter({ heading, group }: RatedHeading): boolean {

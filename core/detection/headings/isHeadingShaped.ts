@@ -10,6 +10,7 @@ const MAX_LINE_COUNT = 4;
 const MIN_SIZE_RATIO = 0.84;
 
 const BULLET_START = /^[•◦▪■●○‣▶►–—*\uf000-\uf8ff]\s/;
+const FORMULA_SIGN = /[=≈≤≥∑∫∂√⎛-⎭]/;
 const CLAUSE_END = /[.,;。，；、]$/;
 
 /** Whether `block` is short, emphasized and set apart from the other `lines` of its page. */
@@ -25,6 +26,7 @@ export function isHeadingShaped(
   const isEmphasized = block.lines.every((line) => isEmphasizedLine(line, body));
   if (!isEmphasized && !isPlainHeading(block)) return false;
   if (isCaption(firstLine.text) || hasDotLeader(lastLine.text)) return false;
+  if (!font.isBold && FORMULA_SIGN.test(firstLine.text)) return false;
   if (isEmphasized && isDisplaySize(font, body)) return true;
 
   if (BULLET_START.test(firstLine.text) || isTableRow(firstLine)) return false;

@@ -1,6 +1,6 @@
 import { isBookMatterTitle, isContentsHeading } from '../../outlineText/vocabulary';
 import type { Task } from '../../Task';
-import { getFraction, groupBy, mapInSlices } from '../collections';
+import { getFraction, groupBy, isMajority, mapInSlices } from '../collections';
 import { isDisplaySize, isLargerThanBody } from '../pages/findBodyStyle';
 import { isNamedDivision } from '../sectionNumbers';
 import { hasLetter } from '../titleText';
@@ -36,6 +36,7 @@ export function rateGroupMembers(
   const isLabel = ({ key }: Heading): boolean =>
     (headingsByTitle.get(key)?.length ?? 0) >= MIN_LABEL_COUNT;
   const hasSubordinateLabels = getFraction(headings, isLabel) >= MIN_SUBORDINATE_LABEL_FRACTION;
+  const isLabelStyle = isMajority(headings, isLabel) && context.higherLevels.length > 1;
   const hasPageOpeners = opensPages(headings);
   const isLarge = isLargerThanBody(style, context.body);
   const needsNumber = !isLarge && isNumberedStyle(innerHeadings, context);
@@ -59,6 +60,7 @@ export function rateGroupMembers(
     if (isLabel(heading) && !isLarge) return 'unlikely';
     if (styleConfidence !== 'likely') return styleConfidence;
     if (needsNumber && !isNumbered(heading)) return 'possible';
+    if (isLabelStyle && isLabel(heading)) return 'possible';
     return hasHeadingPosition(heading) ? 'likely' : 'possible';
   }
 

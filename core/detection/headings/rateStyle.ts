@@ -39,6 +39,8 @@ export function rateStyle(group: StyleGroup, context: RatingContext): Confidence
   const isCode = style.isMonospace && !body.isMonospace && !isDisplay;
   const isOnOnePage = headings[0]?.pageNumber === headings.at(-1)?.pageNumber && pageCount > 2;
   if (isCode || isOnOnePage) return 'unlikely';
+  if (higherLevels.length > 0 && isMajority(headings, isSentence))
+    return isPlain(style, body) ? 'unlikely' : 'possible';
 
   const introducesText =
     getFraction(headings, ({ textIndent }) => textIndent !== null) >= MIN_TEXT_FRACTION;
@@ -52,7 +54,6 @@ export function rateStyle(group: StyleGroup, context: RatingContext): Confidence
   if (isPlain(style, body) && !style.isUpperCase) return 'unlikely';
   if (higherLevels.length === 0) return 'likely';
 
-  if (isMajority(headings, ({ title }) => SENTENCE_END.test(title))) return 'possible';
   return isDisplay ? 'likely' : rateSubheadingStyle(group, context);
 }
 
@@ -104,6 +105,11 @@ export function opensPages(headings: readonly Heading[]): boolean {
       startsPage && pageNumber !== headings[index - 1]?.pageNumber,
   );
   return openingFraction >= MIN_PAGE_START_FRACTION;
+}
+
+/** Older books end a title such as "§ 4. Limits." with a full stop too. */
+function isSentence({ title, numbering }: Heading): boolean {
+  return SENTENCE_END.test(title) && !(numbering && isSectionNumber(numbering));
 }
 
 function isPlain(style: HeadingStyle, body: BodyStyle): boolean {

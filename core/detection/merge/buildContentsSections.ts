@@ -2,19 +2,17 @@ import { inheritDescendantPages } from '../../outline/inheritDescendantPages';
 import { normalizeTitle } from '../../outline/normalizeTitle';
 import type { Task } from '../../Task';
 import { mapInSlices } from '../collections';
+import { alignIndents } from '../contents/alignIndents';
 import { createEntryRelation } from '../contents/createEntryRelation';
-import type { ContentsEntry } from '../contents/types';
-import type { Heading } from '../headings/types';
+import type { ContentsEntry, MatchedEntry } from '../contents/types';
 import type { Location } from '../location/types';
 import { assignLevels } from '../nesting';
 import type { BodyStyle } from '../pages/findBodyStyle';
 import { isUpperCase } from '../titleText';
 import type { Section } from './types';
 
-interface LocatedEntry {
-  entry: ContentsEntry;
+interface LocatedEntry extends MatchedEntry {
   location: Location | null;
-  heading?: Heading;
 }
 
 /** Turns the entries of the contents, and their `locations`, into a tree of sections. */
@@ -24,12 +22,13 @@ export async function buildContentsSections(
   body: BodyStyle,
   task: Task,
 ): Promise<Section[]> {
-  const items = entries
+  const locatedEntries = entries
     .map((entry, index) => {
       const location = locations[index] ?? null;
       return { entry, location, heading: location?.match?.heading };
     })
     .filter(isSection);
+  const items = await alignIndents(locatedEntries, task);
   const levels = await assignLevels(items, createEntryRelation(items, body), task);
   const detectedEntries = await mapInSlices(items, task, (item, index) => ({
     level: levels[index] ?? 1,
@@ -56,7 +55,6 @@ function isSection({ entry, location }: LocatedEntry): boolean {
 function chooseTitle({ entry, heading }: LocatedEntry, body: BodyStyle): string {
   if (!heading) return entry.title;
   if (heading.key === entry.key) return isUpperCase(entry.title) ? heading.title : entry.title;
-  return body.isRecognized && heading.numbering?.text !== heading.title
-    ? heading.title
-    : entry.title;
+  const isBetterReading = body.isRecognized && heading.numbering?.text !== heading.title;
+  return isBetterReading || heading.key.startsWith(entry.key) ? heading.title : entry.title;
 }
