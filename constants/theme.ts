@@ -82,7 +82,7 @@ export const SPLIT_LAYOUT_MIN_WIDTH = 768;
 export const MAX_CONTENT_WIDTH = 720;
 
 /** Android selects a bundled font by family name, so each weight is its own family. */
-export const FONT_FAMILY = {
+const FONT_FAMILY = {
   medium: 'Inter_500Medium',
   semiBold: 'Inter_600SemiBold',
   bold: 'Inter_700Bold',

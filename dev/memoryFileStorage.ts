@@ -1,6 +1,6 @@
 import type { FileStorage } from '@/services/types';
 
-export interface MemoryFileStorage extends FileStorage {
+interface MemoryFileStorage extends FileStorage {
   /** Returns the sorted paths of all files below `directory`, or in the whole storage. */
   listFiles: (directory?: string) => string[];
   readFile: (path: string) => Uint8Array<ArrayBuffer>;

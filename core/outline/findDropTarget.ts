@@ -3,7 +3,7 @@ import { getMaxRootLevel, getSubtreeRange } from './outlineQueries';
 import type { Outline } from './types';
 import type { VisibleRow } from './visibleRows';
 
-export interface DragPosition {
+interface DragPosition {
   draggedRowIndex: number;
   /** The gap nearest to the pointer: gap N is above row N. */
   gapIndex: number;
