@@ -12,7 +12,7 @@ import { readCsvRows } from '../readCsvRows';
 import { CsvTableRow } from './CsvTableRow';
 
 /** At the default font scale. In a narrower window, the table also scrolls horizontally. */
-const MIN_TABLE_WIDTH = 560;
+const MIN_TABLE_WIDTH = 520;
 const COLUMN_LABELS = ['Level', 'Title', 'Page', 'Path'];
 const READ_ERROR = {
   summary: 'This file can’t be read',

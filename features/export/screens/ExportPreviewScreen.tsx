@@ -46,7 +46,6 @@ export function ExportPreviewScreen({
   const { kind, fileName, path } = record;
   return (
     <Screen
-      isFullWidth={kind === 'pdf'}
       header={
         <ScreenHeader
           title="Preview"

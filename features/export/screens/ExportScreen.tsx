@@ -1,7 +1,6 @@
-import { useState, type ReactElement } from 'react';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { useRef, useState, type ReactElement } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Dialog } from '@/components/Dialog';
@@ -9,7 +8,6 @@ import { ErrorDialog } from '@/components/ErrorDialog';
 import { ProgressDialog } from '@/components/ProgressDialog';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { TextField } from '@/components/TextField';
 import { SPACING } from '@/constants/theme';
 import { countIssues } from '@/core/outline/validateOutline';
 import { useEditorStore, useOpenDraft } from '@/hooks/useEditorStore';
@@ -19,9 +17,9 @@ import { formatCount } from '@/utils/formatText';
 
 import { DestinationModeChoice } from '../components/DestinationModeChoice';
 import { ExportNotices } from '../components/ExportNotices';
+import { FileNameField } from '../components/FileNameField';
 import { FileSummary } from '../components/FileSummary';
 import { OutlineSummary } from '../components/OutlineSummary';
-import { Section } from '../components/Section';
 import { useDestinationMode } from '../hooks/useDestinationMode';
 import { useDraftExport } from '../hooks/useDraftExport';
 
@@ -34,9 +32,15 @@ export function ExportScreen({ navigation }: RouteProps<'Export'>): ReactElement
   const [destinationMode, setDestinationMode] = useDestinationMode();
   const [fileName, setFileName] = useState(`${name} outlined`);
   const [isConfirming, setIsConfirming] = useState(false);
+  const [fieldY, setFieldY] = useState(0);
+  const scrollViewRef = useRef<ScrollView>(null);
   const hasFileName = fileName.trim() !== '';
   // In landscape, only the field fits above the keyboard.
   const showsBars = !(isShort && isKeyboardOpen);
+
+  function keepFieldAboveKeyboard(): void {
+    if (isKeyboardOpen) scrollViewRef.current?.scrollTo({ y: fieldY });
+  }
 
   function startExport(): void {
     setIsConfirming(false);
@@ -68,32 +72,17 @@ export function ExportScreen({ navigation }: RouteProps<'Export'>): ReactElement
       }
     >
       <ScrollView
+        ref={scrollViewRef}
+        onLayout={keepFieldAboveKeyboard}
         keyboardShouldPersistTaps="handled"
         style={task.isRunning && styles.inert}
         contentContainerStyle={styles.content}
       >
-        {/* With the keyboard open, the file name field is first, so that it stays visible. */}
-        {!isKeyboardOpen && (
-          <>
-            <OutlineSummary warningCount={warningCount} />
-            <ExportNotices errorCount={errorCount} warningCount={warningCount} />
-          </>
-        )}
-        <Section heading="File name">
-          <TextField
-            label="File name"
-            value={fileName}
-            hasError={!hasFileName}
-            onChangeText={setFileName}
-            autoCorrect={false}
-            returnKeyType="done"
-          />
-          {!hasFileName && (
-            <AppText role="alert" aria-live="polite" variant="label" color="error">
-              Enter a file name.
-            </AppText>
-          )}
-        </Section>
+        <OutlineSummary warningCount={warningCount} />
+        <ExportNotices errorCount={errorCount} warningCount={warningCount} />
+        <View onLayout={(event) => setFieldY(event.nativeEvent.layout.y)}>
+          <FileNameField value={fileName} hasError={!hasFileName} onChangeText={setFileName} />
+        </View>
         <Card style={styles.files}>
           <FileSummary
             kind="pdf"

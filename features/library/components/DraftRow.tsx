@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { FileTile } from '@/components/FileTile';
@@ -12,8 +12,7 @@ import type { Draft } from '@/services/drafts/draftSchema';
 import { formatRelativeTime } from '@/utils/formatDate';
 import { formatCount } from '@/utils/formatText';
 
-/** At the default font scale. In a narrower window, the badge is under the text. */
-const MIN_WIDTH_FOR_TRAILING_BADGE = 360;
+import { useIsNarrow } from '../hooks/useIsNarrow';
 
 const BADGE_BY_STATE: Record<ValidationState, { tone: StatusTone; label: string } | null> = {
   ok: { tone: 'success', label: 'OK' },
@@ -30,8 +29,7 @@ interface DraftRowProps {
 }
 
 export function DraftRow({ draft, now, onOpen, onOpenMenu }: DraftRowProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const hasTrailingBadge = width / fontScale >= MIN_WIDTH_FOR_TRAILING_BADGE;
+  const hasTrailingBadge = !useIsNarrow();
   const badge = BADGE_BY_STATE[draft.validationState];
   const counts = [formatCount(draft.pageCount, 'page'), formatCount(draft.itemCount, 'item')];
   const editTime = `Edited ${formatRelativeTime(new Date(draft.updatedAt), now)}`;

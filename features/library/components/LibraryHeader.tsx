@@ -7,6 +7,8 @@ import { SearchField } from '@/components/SearchField';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLayout } from '@/hooks/useLayout';
 
+import { useIsNarrow } from '../hooks/useIsNarrow';
+
 interface LibraryHeaderProps {
   showsSearch: boolean;
   query: string;
@@ -19,19 +21,21 @@ export function LibraryHeader({
   onChangeQuery,
 }: LibraryHeaderProps): ReactElement {
   const navigation = useAppNavigation();
-  const { isShort } = useLayout();
+  const { isShort, isSplit } = useLayout();
+  const isNarrow = useIsNarrow();
+  const hasOneRow = isShort || isSplit;
   const searchField = showsSearch && (
-    <View style={isShort && styles.inlineSearch}>
+    <View style={hasOneRow && styles.inlineSearch}>
       <SearchField label="Search documents" value={query} onChangeText={onChangeQuery} />
     </View>
   );
   return (
     <ScreenHeader
       title="Capitula"
-      subtitle="PDF bookmarks, made on your device"
+      subtitle={isNarrow ? 'PDF bookmarks' : 'PDF bookmarks, made on your device'}
       actions={
         <>
-          {isShort && searchField}
+          {hasOneRow && searchField}
           <HeaderButton
             icon="history"
             label="Export History"
@@ -40,7 +44,7 @@ export function LibraryHeader({
         </>
       }
     >
-      {!isShort && searchField}
+      {!hasOneRow && searchField}
     </ScreenHeader>
   );
 }

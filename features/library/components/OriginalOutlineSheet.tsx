@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -21,7 +22,7 @@ export function OriginalOutlineSheet({ prompt }: OriginalOutlineSheetProps): Rea
       onClose={() => submitAnswer(true)}
       onClosed={handleClosed}
     >
-      <AppText color="textSecondary">
+      <AppText color="textSecondary" style={styles.message}>
         Edit the outline that came with “{content?.draftName}”, or make a new one. Your original
         file stays as it is.
       </AppText>
@@ -30,3 +31,7 @@ export function OriginalOutlineSheet({ prompt }: OriginalOutlineSheetProps): Rea
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  message: { lineHeight: 22 },
+});

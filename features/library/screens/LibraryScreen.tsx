@@ -20,18 +20,20 @@ import { LibraryHeader } from '../components/LibraryHeader';
 import { RenameSheet } from '../components/RenameSheet';
 import { useCurrentTime } from '../hooks/useCurrentTime';
 import { useDraftDeletion } from '../hooks/useDraftDeletion';
+import { useImportControls } from '../hooks/useImportControls';
 
 export function LibraryScreen({ navigation }: RouteProps<'Library'>): ReactElement {
   const { isKeyboardOpen } = useLayout();
   const drafts = useLibraryStore((state) => state.drafts);
   const hasCorruptDrafts = useLibraryStore((state) => state.corruptDraftIds.length > 0);
+  const { isImporting } = useImportControls();
   const now = useCurrentTime();
   const deletion = useDraftDeletion();
   const [query, setQuery] = useState('');
   const [menuDraft, setMenuDraft] = useState<Draft | null>(null);
   const [draftToRename, setDraftToRename] = useState<Draft | null>(null);
-  // The search field leaves with the last draft, and its query would hide the next import.
-  if (drafts.length === 0 && query !== '') setQuery('');
+  // An earlier query would hide the imported draft.
+  if (isImporting && query !== '') setQuery('');
 
   const isEmpty = drafts.length === 0 && !hasCorruptDrafts;
   const foldedQuery = foldForSearch(query.trim());

@@ -4,7 +4,12 @@ import appConfig from '@/app.json';
 import { buildDraft } from '@/test/fixtures/storedRecords';
 import { pressControl, renderApp, renderEditor, typeText } from '@/test/support/renderApp';
 
-import { createServicesWithDrafts, findEditor, getListedNames } from './librarySupport';
+import {
+  createPdfFile,
+  createServicesWithDrafts,
+  findEditor,
+  getListedNames,
+} from './librarySupport';
 
 function renderLibrary(drafts) {
   return renderApp({ services: createServicesWithDrafts(drafts) });
@@ -60,6 +65,17 @@ describe('search', () => {
     await typeText('Search documents', ' OCEAN');
 
     expect(getListedNames()).toEqual(['Océanographie']);
+  });
+
+  it('is cleared by an import, so that the new draft is listed', async () => {
+    const { storage, filePicker } = await renderLibrary(drafts);
+    await typeText('Search documents', 'manual');
+    filePicker.queueFile(await createPdfFile(storage));
+
+    await pressControl('Import PDF');
+    await pressControl('Back');
+
+    expect(getListedNames()).toContain('Atlas');
   });
 
   it('says when nothing matches', async () => {
