@@ -11,6 +11,7 @@ interface NumberedTitle {
   isPart: boolean;
 }
 
+const FIRST_SECTION = /\.0?1\.?$/;
 const UNNUMBERED_PART: Numbering = { text: '', style: 'part', kind: 'part', counter: '' };
 const UNNUMBERED_CHAPTER: Numbering = { text: '', style: 'chapter', kind: 'chapter', counter: '' };
 
@@ -63,7 +64,9 @@ function findUnnumberedChapters(numberings: readonly (Numbering | null)[]): numb
   const hasOnlySections = numberings.every(
     (numbering) => !numbering || numbering.kind === 'decimal',
   );
-  const areUnnumbered = chapterIndexes.every((index) => numberings[index] === null);
+  const areUnnumbered = chapterIndexes.every(
+    (index) => numberings[index] === null && FIRST_SECTION.test(numberings[index + 1]?.text ?? ''),
+  );
   return hasOnlySections && areUnnumbered && chapterIndexes.length > 1 ? chapterIndexes : [];
 }
 

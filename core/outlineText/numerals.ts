@@ -31,7 +31,7 @@ function getDigitValue(codePoint: number): number {
 
 /** Returns the value of a well-formed roman numeral in either letter case, or else null. */
 export function parseRomanNumeral(text: string): number | null {
-  const numeral = text.toLowerCase();
+  const numeral = text.normalize('NFKC').toLowerCase();
   if (!ROMAN_NUMERAL.test(numeral)) return null;
   const digitValues = Array.from(numeral, (digit) => ROMAN_DIGIT_VALUES[digit] ?? 0);
   return digitValues.reduce(

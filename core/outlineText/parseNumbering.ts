@@ -24,6 +24,7 @@ const CJK_DIVISION = new RegExp(
   String.raw`^(?:[第제]\s?(${CJK_NUMBER}|\p{Nd}{1,4}|[IVXⅠ-Ⅻ]{1,4})\s?|(\p{Nd}{1,3}))(部分|[单單]元|\p{Lo})`,
   'u',
 );
+const CJK_PART = /^[上中下][篇编編卷巻部](?=[\s:：]|$)/;
 const CJK_APPENDIX = new RegExp(
   String.raw`^(附录|附錄|付録)\s?(${CJK_NUMBER}|[A-ZＡ-Ｚ]|\p{Nd}{1,2})`,
   'u',
@@ -63,10 +64,12 @@ function parseDecimalNumbering(title: string): Numbering | null {
   return { text, style: `decimal:${tail.split(/[.．]/).length}`, kind: 'decimal', counter };
 }
 
-/** "第一章", "제2장" and "附录A". */
+/** "第一章", "제2장", "上篇" and "附录A". */
 function parseCjkDivision(title: string): Numbering | null {
   const division = CJK_DIVISION.exec(title);
   if (division) return createDivision(division[0], division[3], division[1] ?? division[2]);
+  const part = CJK_PART.exec(title)?.[0];
+  if (part) return createDivision(part, part[1], part[0]);
   const appendix = CJK_APPENDIX.exec(title);
   return appendix && createDivision(appendix[0], appendix[1], appendix[2]);
 }

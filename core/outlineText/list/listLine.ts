@@ -21,6 +21,8 @@ export interface ListLine extends TitleAndPage {
 const INVISIBLE_CHARACTERS =
   /[\u00AD\u061C\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
 const CONTROL_CHARACTERS = /[^\P{Cc}\t]/gu;
+/** One of these characters may end a title, so only a run of them before a page is a leader. */
+const TYPED_LEADER = /(?<![~=*。])[~=*。]{3,}(?=\s?(?:\p{Nd}{1,6}|[ivx]{1,7})$)/u;
 const LONG_LEADER = String.raw`(?:\.{4}|\. \. \.|……|····)`;
 const SPACE_BETWEEN_ENTRIES = new RegExp(
   String.raw` (?<=${LONG_LEADER} ?(?:\d{1,5}|[ivxl]{1,7}) )(?= {0,80}[\p{L}\d].{0,200}?${LONG_LEADER})`,
@@ -41,7 +43,7 @@ export function readListLines(sourceLines: readonly SourceLine[]): ListLine[] {
     if (isDecoration(content)) continue;
 
     const text = isMarkdown ? removeInlineMarkdown(content) : content;
-    const { title, printedPage, hasLeader } = splitTitleAndPage(text);
+    const { title, printedPage, hasLeader } = splitTitleAndPage(text.replace(TYPED_LEADER, '...'));
     if (title === '' && printedPage === null) continue;
     // Each page belongs to one entry, so a list that is too long is refused before it is all read.
     if (printedPage !== null) pageCount += 1;

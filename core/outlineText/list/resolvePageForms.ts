@@ -1,16 +1,18 @@
 import { isMajority } from '../isMajority';
 import { splitTitleAndPage } from '../splitTitleAndPage';
 import { hasPage, type ListLine } from './listLine';
+import { isOnlyNumbering } from './wrappedTitles';
 
 const LINE_END_LENGTH = 20;
 const NUMBER_PAIR = /(?<![\d-])(\d{1,2})[-–](\d{1,3})$/;
 const SPACED_RANGE = /(?<= )(\d{1,6}) [-–—] (\d{1,6})$/;
 const DASH_BEFORE_PAGE = /\D [-–—] \d+$/;
+const UPPER_CASE_ROMAN_PAGE = / ([IVX]{1,7})$/;
 const JOINED_PAGE = /(?<=\p{L})\d{1,4}$/u;
 
 /** Reads the ends of lines that one line leaves ambiguous, but the whole list does not. */
 export function resolvePageForms(lines: readonly ListLine[]): readonly ListLine[] {
-  return readChapterPages(readSpacedRanges(readJoinedPages(lines)));
+  return readChapterPages(readSpacedRanges(readUpperCaseRomanPages(readJoinedPages(lines))));
 }
 
 /** "Introduction12", from a source whose tabs were lost. */
@@ -22,6 +24,21 @@ function readJoinedPages(lines: readonly ListLine[]): readonly ListLine[] {
     const page = findPage(line);
     if (page === undefined) return line;
     return { ...line, title: line.title.slice(0, -page.length), printedPage: Number(page) };
+  });
+}
+
+/** "Editor's Note IX" has a page if it is in front matter that has other such pages. */
+function readUpperCaseRomanPages(lines: readonly ListLine[]): readonly ListLine[] {
+  const bodyIndex = lines.findIndex((line) => typeof line.printedPage === 'number');
+  const frontLines = lines.slice(0, Math.max(bodyIndex, 0));
+  if (!frontLines.some((line) => hasPage(line) && matchLineEnd(line, UPPER_CASE_ROMAN_PAGE)))
+    return lines;
+  return lines.map((line, index) => {
+    if (index >= bodyIndex || hasPage(line) || isOnlyNumbering(line)) return line;
+    const [ending, page] = matchLineEnd(line, UPPER_CASE_ROMAN_PAGE) ?? [];
+    return ending && page
+      ? { ...line, title: line.title.slice(0, -ending.length), printedPage: page }
+      : line;
   });
 }
 

@@ -42,6 +42,9 @@ function isListWithoutPages(lines: readonly ListLine[]): boolean {
   const numberLines = lines.filter(hasPage);
   if (numberLines.some((line) => line.hasLeader)) return false;
   if (numberLines.every((line) => isInRange(line, MIN_MODERN_YEAR, MAX_YEAR))) return true;
+  // Without their numbers, "Sonnet 1" and "Sonnet 2" would have the same title.
+  const titleCount = new Set(numberLines.map((line) => line.title)).size;
+  if (titleCount === 1 && numberLines.length > 1) return true;
   if (numberLines.length * 2 >= lines.length) return false;
   return numberLines.length < MIN_SPARSE_PAGE_COUNT || findOutliers(numberLines).size > 0;
 }

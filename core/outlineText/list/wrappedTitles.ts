@@ -6,17 +6,17 @@ import { hasPage, type ListLine } from './listLine';
 
 /** A line wraps only near the right margin, which the widest title approximates. */
 const MIN_WRAPPED_WIDTH_RATIO = 0.75;
-const MIN_WRAPPED_COLUMN_COUNT = 32;
+const MIN_WRAPPED_COLUMN_COUNT = 28;
 const MAX_MEASURED_LENGTH = 100;
 const LAST_WORD_LENGTH = 8;
 
 const LOWER_CASE_START = /^\p{Ll}(?!\p{Lu})/u;
 const WIDE_CHARACTERS = /[\u2E80-\uD7A3\uFF01-\uFF60]/g;
 const HYPHENATED_END = /\p{L}-$/u;
-/** Punctuation, articles, conjunctions and prepositions that cannot end a title. */
+/** Punctuation, articles, conjunctions and prepositions that rarely end a title. */
 const OPEN_END = new RegExp(
-  '(?:[,，、&]|\\p{L}-| (?:and|or|of|the|an|its|their|und|oder|der|des|von|für|zur|zum|et|de|du|la|' +
-    'le|les|y|del|el|los|las|di|della|da|het|van|и|в|для))$',
+  '(?:[,，、&]|\\p{L}-| (?:and|or|of|the|an?|its|their|in|into|on|at|by|to|for|from|with|und|' +
+    'oder|der|des|im|mit|von|für|zur|zum|et|de|du|la|le|les|y|del|el|los|las|di|della|da|het|van|и|в|для))$',
   'u',
 );
 
@@ -42,8 +42,8 @@ export function joinWrappedTitles(lines: readonly ListLine[]): readonly ListLine
       if (numbering.kind === 'part') return isLastOfEntry || (listHasPages && !hasPage(line));
       return listHasPages || !isOnlyNumbering(lines[index - 2]);
     }
-    if (hasOpenEnd(previous)) return true;
     if (!listHasPages) return false;
+    if (hasOpenEnd(previous)) return true;
     if (usesCapitals && LOWER_CASE_START.test(line.title)) return true;
 
     if (startsEntry(previous, line, nextLine)) return false;

@@ -182,6 +182,28 @@ describe('ambiguous line ends', () => {
     expect(parseLines(lines)[0]).toBe('Part 1: Before 1914 @none');
   });
 
+  it('keeps the numbers that tell equal titles apart', () => {
+    expect(parseLines(['Sonnet 1', 'Sonnet 18'])).toEqual(['Sonnet 1 @none', 'Sonnet 18 @none']);
+  });
+
+  it('reads upper-case roman pages in the front matter only', () => {
+    const lines = ['Preface V', 'On the Maps IX', 'Seas 1', 'Henry IV'];
+
+    expect(parseLines(lines)).toEqual([
+      'Preface @V',
+      'On the Maps @IX',
+      'Seas @1',
+      'Henry IV @none',
+    ]);
+  });
+
+  it('takes a run of asterisks for a leader, but not one', () => {
+    expect(parseLines(['Seas ***** 1', 'Search with A* 9'])).toEqual([
+      'Seas @1',
+      'Search with A* @9',
+    ]);
+  });
+
   it('reads spaced ranges', () => {
     expect(parseLines(['Seas 1 - 8', 'Ice 9 - 12'])).toEqual(['Seas @1', 'Ice @9']);
   });
