@@ -23,7 +23,8 @@ export function applyAnchors(
     const ordinal = getPageOrdinal(guess.printedPage);
     const anchoredPage = anchors.get(index);
     if (anchoredPage !== undefined) {
-      if (ordinal && confirmsEvidence(guess, anchoredPage)) {
+      // An anchor that agrees with its guess keeps the later guesses, whose offset may change.
+      if (ordinal && anchoredPage === guess.pageNumber) {
         anchorBySequence.delete(ordinal.sequence);
       } else if (ordinal) {
         anchorBySequence.set(ordinal.sequence, {
@@ -42,11 +43,6 @@ export function applyAnchors(
     }
     return moveEntry(guess, ordinal.value + anchor.offset, 'anchorOffset');
   });
-}
-
-/** An anchor that agrees with the evidence keeps the later guesses, whose offset may change. */
-function confirmsEvidence(guess: MappedEntry, anchoredPage: number): boolean {
-  return guess.basis !== 'none' && guess.pageNumber === anchoredPage;
 }
 
 function moveEntry(guess: MappedEntry, pageNumber: number, basis: PageBasis): MappedEntry {

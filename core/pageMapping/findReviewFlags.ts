@@ -20,22 +20,25 @@ export function findReviewFlags(
   isIncluded: (entry: MappedEntry, index: number) => boolean,
 ): Map<number, ReviewFlag> {
   const flags = new Map<number, ReviewFlag>();
-  const flaggedSequences = new Set<string>();
-  let previousPage = 0;
+  const seenSequences = new Set<string>();
+  let previousEntry: MappedEntry | undefined;
 
   /** One anchor corrects a whole sequence, so only its first entry is flagged. */
   function startsUnknownSequence(entry: MappedEntry): boolean {
-    const ordinal = entry.basis === 'none' ? getPageOrdinal(entry.printedPage) : null;
-    if (ordinal === null || flaggedSequences.has(ordinal.sequence)) return false;
-    flaggedSequences.add(ordinal.sequence);
-    return true;
+    if (entry.basis !== 'none' && entry.basis !== 'anchor') return false;
+    const ordinal = getPageOrdinal(entry.printedPage);
+    if (ordinal === null || seenSequences.has(ordinal.sequence)) return false;
+    seenSequences.add(ordinal.sequence);
+    return entry.basis === 'none';
   }
 
   function findFlag(entry: MappedEntry): ReviewFlag | null {
     if (entry.pageNumber === null) return 'noPage';
     if (!isPageInRange(entry.pageNumber, pageCount)) return 'pageOutOfRange';
-    const isBackward = entry.pageNumber < previousPage;
-    previousPage = entry.pageNumber;
+    // A page without evidence casts no doubt on one that has some.
+    const isComparable = previousEntry?.basis !== 'none' || entry.basis === 'none';
+    const isBackward = isComparable && entry.pageNumber < (previousEntry?.pageNumber ?? 0);
+    previousEntry = entry;
     if (startsUnknownSequence(entry)) return 'unknownOffset';
     if (isBackward) return 'backwardOrder';
     if (entry.basis === 'estimate') return 'unconfirmed';

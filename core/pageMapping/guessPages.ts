@@ -22,6 +22,8 @@ export function guessPages(
 ): MappedEntry[] {
   const ordinals = entries.map((entry) => getPageOrdinal(entry.printedPage));
   const labelledPages = findLabelledPages(ordinals, pageLabels ?? []);
+  // If the text has none of the titles, its numbers may be stamps and not the list's pages.
+  const hasFoundTitles = locations.some((location) => location?.isConfirmed);
   const offsetBySequence = new Map<string, number>();
 
   function guessPage(index: number, ordinal: PageOrdinal | null): PageGuess {
@@ -31,10 +33,11 @@ export function guessPages(
       return { pageNumber, destinationTop, basis: 'title' };
     }
     const labelledPage = labelledPages[index] ?? null;
-    if (location && location.pageNumber !== labelledPage) {
+    if (location && hasFoundTitles && location.pageNumber !== labelledPage) {
       return { pageNumber: location.pageNumber, basis: 'estimate' };
     }
     if (labelledPage !== null) return { pageNumber: labelledPage, basis: 'label' };
+    if (location) return { pageNumber: location.pageNumber, basis: 'none' };
     if (ordinal === null) return { pageNumber: null, basis: 'none' };
 
     const { sequence, value } = ordinal;

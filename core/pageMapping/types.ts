@@ -6,7 +6,7 @@ import type { PrintedPage } from '../outlineText/types';
  * - `title`: the entry's title is printed on that page.
  * - `label`: a page label of the PDF, or a list of physical pages.
  * - `estimate`: the offset of nearby entries or pages, without the title.
- * - `none`: no evidence, so the printed number is used as it is.
+ * - `none`: no reliable evidence. Usually the printed number is used as it is.
  * - `anchor`: the user set the page.
  * - `anchorOffset`: the offset of an earlier anchor.
  */

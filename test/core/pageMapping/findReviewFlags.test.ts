@@ -27,6 +27,15 @@ describe('findReviewFlags', () => {
     expect(getFlags(entries)).toEqual({ 0: 'unknownOffset', 2: 'unknownOffset' });
   });
 
+  it('does not compare an anchor with a page that has no evidence', () => {
+    const entries = buildGuesses([
+      ['xx', 20],
+      [1, 15, 'anchor'],
+    ]);
+
+    expect(getFlags(entries)).toEqual({ 0: 'unknownOffset' });
+  });
+
   it('ignores entries that are not included', () => {
     const entries = [{ ...FOUND_ENTRY, pageNumber: 30, basis: 'estimate' }, FOUND_ENTRY];
 

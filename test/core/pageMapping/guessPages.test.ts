@@ -48,6 +48,10 @@ describe('guessPages', () => {
     expect(guess([1], { pageLabels: ['i', '1', '2'], locations })).toEqual(['3 title']);
   });
 
+  it('does not rely on page numbers in a text that has none of the titles', () => {
+    expect(guess([1], { locations: [{ pageNumber: 3, isConfirmed: false }] })).toEqual(['3 none']);
+  });
+
   it('continues the last offset where the text gives no evidence', () => {
     const locations = [{ pageNumber: 15, isConfirmed: true }, null];
 
