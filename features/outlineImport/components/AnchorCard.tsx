@@ -9,7 +9,7 @@ import { truncateCodePoints } from '@/core/text';
 import { useLayout } from '@/hooks/useLayout';
 import { formatTitle } from '@/utils/formatText';
 
-import { describeReviewFlag } from '../describeReviewFlag';
+import { describeRow, isWarning } from '../describeRow';
 import type { ReviewRow } from '../listReviewRows';
 import { AnchorControls } from './AnchorControls';
 
@@ -17,8 +17,13 @@ const MAX_QUOTED_TITLE_LENGTH = 26;
 const MIN_WINDOW_WIDTH_FOR_LARGE_PREVIEW = 370;
 const PREVIEW_WIDTHS = { small: 60, large: 106, tablet: 292 };
 
+interface AnchorCardProps {
+  row: ReviewRow;
+  hasFollowers: boolean;
+}
+
 /** Shows where the selected entry starts, and lets the user correct it. */
-export function AnchorCard({ row }: { row: ReviewRow }): ReactElement {
+export function AnchorCard({ row, hasFollowers }: AnchorCardProps): ReactElement {
   const { width } = useWindowDimensions();
   const { isSplit, isShort, isKeyboardOpen } = useLayout();
   const hasTabletPreview = isSplit && !isShort && !isKeyboardOpen;
@@ -39,16 +44,16 @@ export function AnchorCard({ row }: { row: ReviewRow }): ReactElement {
           enlargedFooter={controls}
         />
         <View style={[styles.fields, !hasTabletPreview && styles.fill]}>
-          <AppText role="heading" variant="bodyBold" numberOfLines={2}>
+          <AppText role="heading" variant="bodyBold" numberOfLines={3}>
             Where does “{shortenTitle(row.entry.title)}” start?
           </AppText>
           {!(isShort && isKeyboardOpen) && (
             <AppText
               variant="label"
-              color={row.flag && row.flag !== 'unknownOffset' ? 'warning' : 'textSecondary'}
+              color={isWarning(row.flag) ? 'warning' : 'textSecondary'}
               style={styles.note}
             >
-              {describeRow(row)}
+              {describeRow(row, hasFollowers)}
             </AppText>
           )}
           {controls}
@@ -61,13 +66,6 @@ export function AnchorCard({ row }: { row: ReviewRow }): ReactElement {
 function shortenTitle(title: string): string {
   const start = truncateCodePoints(title, MAX_QUOTED_TITLE_LENGTH);
   return start === title ? formatTitle(title) : `${start.trimEnd()}…`;
-}
-
-function describeRow({ entry, flag }: ReviewRow): string {
-  const listing = entry.printedPage === null ? '' : `Listed as page ${entry.printedPage}. `;
-  if (flag) return listing + describeReviewFlag(flag);
-  if (entry.basis === 'title') return `${listing}Its title was found on this page.`;
-  return listing === '' ? 'Only this item moves.' : listing + describeReviewFlag('unknownOffset');
 }
 
 const styles = StyleSheet.create({

@@ -18,7 +18,7 @@ Preface ..... vii
 1 First Chapter ..... 1
 1.1 A Section ..... 4
 
-If the contents take several pages, paste them one after another.`;
+If the contents take several pages, paste them one after another. Or choose a .txt, .md or .csv file.`;
 
 interface ListTextAreaProps {
   text: string;

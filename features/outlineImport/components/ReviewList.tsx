@@ -1,6 +1,8 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 
+import { scrollRowIntoView } from '@/utils/scrollRowIntoView';
+
 import { useReviewStore } from '../hooks/useReviewStore';
 import type { ReviewRow } from '../listReviewRows';
 import { ReviewListRow } from './ReviewListRow';
@@ -21,14 +23,10 @@ export function ReviewList({ rows, levelCount }: ReviewListProps): ReactElement 
   const indentWidth = Math.min(INDENT_WIDTH, Math.floor(MAX_TOTAL_INDENT_WIDTH / levelCount));
 
   const scrollEntryIntoView = useEffectEvent((entryIndex: number) => {
-    const list = listRef.current;
-    const index = rows.findIndex((row) => row.entryIndex === entryIndex);
-    if (index === -1 || list?.getLayout(index) === undefined) return;
-    // The first and the last visible row may be cut off.
-    const { startIndex, endIndex } = list.computeVisibleIndices();
-    if (index <= startIndex || index >= endIndex) {
-      void list.scrollToIndex({ index, viewPosition: 0.5, animated: false });
-    }
+    scrollRowIntoView(
+      listRef.current,
+      rows.findIndex((row) => row.entryIndex === entryIndex),
+    );
   });
   useEffect(() => scrollEntryIntoView(selectedIndex), [selectedIndex, rows.length]);
 

@@ -1,3 +1,5 @@
+import { useRef } from 'react';
+
 import type { ParsedEntry, ParsedOutline } from '@/core/outlineText/types';
 import { guessPages, type PageEvidence } from '@/core/pageMapping/guessPages';
 import { Task, type TaskOptions } from '@/core/Task';
@@ -15,6 +17,8 @@ interface ListReview {
   task: TaskController;
   /** Looks for the list's pages in the PDF, then opens the Review screen. */
   reviewList: (text: string, list: ParsedOutline) => Promise<void>;
+  /** Stops reading the PDF's text, which takes a while in a long book, and opens Review. */
+  skipSearch: () => void;
 }
 
 export function useListReview(): ListReview {
@@ -24,12 +28,19 @@ export function useListReview(): ListReview {
   const task = useTask();
   const showToast = useShowToast();
   const startReview = useReviewStore((state) => state.startReview);
+  const isSkippedRef = useRef(false);
 
   async function readEvidence(entries: ParsedEntry[], options: TaskOptions): Promise<PageEvidence> {
-    const pageLabels = await withDraftText(storage, draft, new Task(options), (documentText) =>
+    const pageLabels = await withDraftText(storage, draft, new Task(), (documentText) =>
       Promise.resolve(documentText.readPageLabels()),
     );
-    return { pageLabels, locations: await locateListEntries(storage, draft, entries, options) };
+    const locations = await locateListEntries(storage, draft, entries, options).catch(
+      (error: unknown) => {
+        if (isSkippedRef.current) return [];
+        throw error;
+      },
+    );
+    return { pageLabels, locations };
   }
 
   function openReview(text: string, list: ParsedOutline, evidence: PageEvidence): void {
@@ -46,6 +57,7 @@ export function useListReview(): ListReview {
       openReview(text, list, { hasPhysicalPages: true });
       return;
     }
+    isSkippedRef.current = false;
     const outcome = await task.runTask((options) => readEvidence(list.entries, options));
     if (outcome.status === 'cancelled' || !navigation.isFocused()) return;
     if (outcome.status === 'failed') {
@@ -57,5 +69,10 @@ export function useListReview(): ListReview {
     openReview(text, list, outcome.status === 'done' ? outcome.value : {});
   }
 
-  return { task, reviewList };
+  function skipSearch(): void {
+    isSkippedRef.current = true;
+    task.cancelTask();
+  }
+
+  return { task, reviewList, skipSearch };
 }

@@ -54,7 +54,7 @@ function describeFailure(failure: DetectionFailure): ComponentProps<typeof Empty
         icon: 'document-scanner',
         title: 'This PDF has no text',
         message:
-          'Its pages are pictures, as in a scan. Take a screenshot of the contents page, copy the text from it in your photos app, and paste it here.',
+          'Its pages are pictures, as in a scan. Take a screenshot of the contents page and copy its text in your photos app.',
       };
     case 'noEntries':
       return {

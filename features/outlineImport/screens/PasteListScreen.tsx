@@ -6,9 +6,9 @@ import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
 import { ErrorDialog } from '@/components/ErrorDialog';
 import { HeaderButton } from '@/components/HeaderButton';
-import { ProgressDialog } from '@/components/ProgressDialog';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { TaskProgressView } from '@/components/TaskProgressView';
 import { SPACING } from '@/constants/theme';
 import { toUserFacingError, type UserFacingError } from '@/core/errors';
 import { parseOutlineText } from '@/core/outlineText/parseOutlineText';
@@ -29,7 +29,7 @@ export function PasteListScreen({ navigation }: RouteProps<'PasteList'>): ReactE
   const { isShort, isKeyboardOpen } = useLayout();
   const draft = useOpenDraft();
   const { text, hasSaveFailed, changeText } = usePastedText();
-  const { task, reviewList } = useListReview();
+  const { task, reviewList, skipSearch } = useListReview();
   const lastReviewedText = useReviewStore(({ source }) =>
     source.kind === 'list' && source.draftId === draft.id ? source.text : '',
   );
@@ -147,7 +147,15 @@ export function PasteListScreen({ navigation }: RouteProps<'PasteList'>): ReactE
         }}
         onClose={() => setIsConfirmingClear(false)}
       />
-      <ProgressDialog title="Finding the pages" task={task} />
+      <Dialog
+        isVisible={task.isProgressVisible}
+        title="Finding the pages"
+        confirm={{ label: 'Skip', onPress: skipSearch }}
+        closesOnScrimPress={false}
+        onClose={task.cancelTask}
+      >
+        <TaskProgressView progress={task.progress} />
+      </Dialog>
       <ErrorDialog error={error} onClose={() => setError(null)} />
       <DiscardGuard hasChanges={hasSaveFailed} message="The text could not be saved." />
     </Screen>

@@ -18,7 +18,7 @@ import { useReviewStore } from '../hooks/useReviewStore';
 
 export function ReviewScreen(): ReactElement {
   const { isSplit, isShort, isKeyboardOpen } = useLayout();
-  const rows = useReviewRows();
+  const { rows, hasFollowers } = useReviewRows();
   const guesses = useReviewStore((state) => state.guesses);
   const selectedIndex = useReviewStore((state) => state.selectedIndex);
   const hasChanges = useReviewStore((state) => state.hasChanges);
@@ -26,7 +26,8 @@ export function ReviewScreen(): ReactElement {
   const isWide = isSplit || isShort;
   const levelCount = Math.min(getMaxLevel(guesses), MAX_OUTLINE_LEVEL);
   const selectedRow = rows.find((row) => row.entryIndex === selectedIndex);
-  const addButton = !isKeyboardOpen && <AddBookmarksButton rows={rows} />;
+  const hasRoomForButton = !isKeyboardOpen || (isSplit && !isShort);
+  const addButton = hasRoomForButton && <AddBookmarksButton rows={rows} />;
 
   return (
     <Screen
@@ -39,7 +40,7 @@ export function ReviewScreen(): ReactElement {
             isWide ? styles.sidePanel : [styles.topPanel, !isKeyboardOpen && styles.halfHeight]
           }
         >
-          {selectedRow && <AnchorCard row={selectedRow} />}
+          {selectedRow && <AnchorCard row={selectedRow} hasFollowers={hasFollowers} />}
           {isWide && addButton}
         </View>
         <View style={styles.listPanel}>
