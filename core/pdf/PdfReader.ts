@@ -39,7 +39,13 @@ export class PdfReader extends ObjectResolver {
   getCatalogRef(): PDFRef {
     const root = getUnresolved(this.xref.trailer, 'Root');
     if (!(root instanceof PDFRef)) throw new DamagedPdfError('/Root is not a reference');
-    return root;
+    return this.getRef(root.objectNumber);
+  }
+
+  /** Returns the reference with the generation number that the xref lists. */
+  getRef(objectNumber: number): PDFRef {
+    const entry = this.xref.getEntry(objectNumber);
+    return PDFRef.of(objectNumber, entry?.type === 'uncompressed' ? entry.generationNumber : 0);
   }
 
   getCatalog(): PDFDict {

@@ -3,6 +3,7 @@ import { PDFArray, PDFRef, type PDFObject } from 'pdf-lib';
 import { MAX_PAGE_COUNT } from '../limits';
 import type { Task } from '../Task';
 import { getUnresolved } from './objects/ObjectResolver';
+import { isOutlineItem } from './outline/isOutlineItem';
 import { DamagedPdfError, PageLimitError } from './pdfErrors';
 import type { PdfReader } from './PdfReader';
 
@@ -61,11 +62,10 @@ function isPageRef(reader: PdfReader, node: PDFObject | undefined): node is PDFR
   const text = reader.readObjectText(node.objectNumber) ?? '';
   if (PAGE_TYPE_PATTERN.test(text) && !text.includes('/Kids')) return true;
 
-  // Viewers take any dictionary without /Kids for a page.
+  // Viewers also accept a page whose /Type is missing or wrong.
   const dict = reader.resolveDict(node);
-  return (
-    dict !== undefined &&
-    getUnresolved(dict, 'Kids') === undefined &&
-    reader.getName(dict, 'Type') !== 'Pages'
-  );
+  const hasKey = (key: string): boolean => getUnresolved(dict, key) !== undefined;
+  if (hasKey('Kids') || isOutlineItem(dict)) return false;
+  const type = reader.getName(dict, 'Type');
+  return type === 'Page' || hasKey('Contents') || (type !== 'Pages' && hasKey('Parent'));
 }

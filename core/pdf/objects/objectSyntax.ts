@@ -14,6 +14,7 @@ const MAX_PARSE_ATTEMPT_COUNT = 16;
 const MAX_RETRY_BYTES = 65_536;
 
 const LEADING_HEADER_PATTERN = /^[\s\0]*(\d+)[\s\0]+(\d+)[\s\0]*obj/;
+const HEADER_LINE_PATTERN = /[\r\n]\d+\s+\d+\s*obj$/;
 const LEADING_ENDSTREAM_PATTERN = /^[\s\0]*endstream/;
 export const STREAM_END_PATTERN = /end(?:stream|obj)/g;
 
@@ -77,9 +78,16 @@ export function readObjectBody(source: BufferedSource, start: number): ObjectBod
         end: keyword.start,
       };
     }
+    if (isNextObjectHeader(source, keyword)) break;
     keyword = source.findPattern(OBJECT_END_PATTERN, keyword.end, retryEnd);
   }
   return undefined;
+}
+
+/** A string that has lost its closing delimiter must not swallow the following objects. */
+function isNextObjectHeader(source: BufferedSource, keyword: SourceMatch): boolean {
+  const start = Math.max(0, keyword.end - MAX_HEADER_BYTES);
+  return HEADER_LINE_PATTERN.test(source.readText(start, keyword.end - start));
 }
 
 /** Reads the indirect object at `offset` without consulting the xref. */

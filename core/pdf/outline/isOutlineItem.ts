@@ -4,8 +4,8 @@ import { getUnresolved } from '../objects/ObjectResolver';
 
 /** The document information dictionary also has /Title, but none of these. */
 const LINK_KEYS = ['Parent', 'Prev', 'Next', 'First', 'Dest', 'A'];
-/** These mark an annotation, a form field or a tree node. */
-const FOREIGN_KEYS = ['Subtype', 'FT', 'Kids'];
+/** These mark an annotation, a form field, a tree node, a page or the catalog. */
+const FOREIGN_KEYS = ['Subtype', 'FT', 'Kids', 'Contents', 'Pages'];
 
 /** A damaged /First or /Next can point at any object, and only an outline item may be erased. */
 export function isOutlineItem(value: PDFObject | undefined): boolean {

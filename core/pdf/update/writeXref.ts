@@ -8,7 +8,7 @@ import { formatEntries } from './formatEntries';
 import type { UpdateBuffer } from './UpdateBuffer';
 
 /** These describe one xref section, so the next section does not inherit them. */
-const SECTION_KEYS = ['Size', 'Prev', 'XRefStm', 'ID', 'Type', 'W', 'Index'];
+const SECTION_KEYS = ['Size', 'Prev', 'XRefStm', 'Type', 'W', 'Index'];
 const STREAM_KEYS = ['Length', 'Filter', 'DecodeParms', 'DL'];
 
 const FILE_ID_DIGIT_COUNT = 32;
@@ -38,7 +38,8 @@ function formatTrailerEntries(reader: PdfReader): string {
   // The first identifier is permanent, and the second changes with each update (ISO 32000-1, 14.4).
   const permanentId = reader.getArray(trailer, 'ID')?.[0];
   return (
-    formatEntries(trailer, [...SECTION_KEYS, ...STREAM_KEYS]) +
+    formatEntries(trailer, ['Root', 'ID', ...SECTION_KEYS, ...STREAM_KEYS]) +
+    `/Root ${reader.getCatalogRef().tag}` +
     (permanentId ? `/ID[${permanentId.toString()} <${createRevisionId()}>]` : '') +
     (offset === null ? '' : `/Prev ${offset}`)
   );

@@ -1,4 +1,4 @@
-import { PDFName, PDFRef, type PDFDict } from 'pdf-lib';
+import { PDFName, type PDFDict, type PDFRef } from 'pdf-lib';
 
 import type { Task } from '../../Task';
 import type { BufferedSource } from '../BufferedSource';
@@ -68,9 +68,9 @@ async function indexObjects(
 /** For a file that has lost its trailer, and with it any /Encrypt entry. */
 async function findCatalog(reader: PdfReader, task: Task): Promise<PDFRef> {
   const catalogRefs: PDFRef[] = [];
-  await reader.xref.visitEntries(task, (objectNumber, entry) => {
+  await reader.xref.visitEntries(task, (objectNumber) => {
     if (!/\/(?:Catalog|Standard)\b/.test(reader.readObjectText(objectNumber) ?? '')) return;
-    const ref = PDFRef.of(objectNumber, entry.type === 'uncompressed' ? entry.generationNumber : 0);
+    const ref = reader.getRef(objectNumber);
     const dict = reader.resolveDict(ref);
     if (reader.getName(dict, 'Filter') === 'Standard') throw new EncryptedPdfError();
     if (reader.getDict(dict, 'Pages') !== undefined) catalogRefs.push(ref);

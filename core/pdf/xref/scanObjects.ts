@@ -22,6 +22,7 @@ interface ScannedObject {
   objectNumber: number;
   generationNumber: number;
   offset: number;
+  /** False for a truncated one, whose members must not replace their earlier revisions. */
   isObjectStream: boolean;
 }
 
@@ -74,6 +75,8 @@ async function scanObject(
     scanTrailer(source, header.end, result);
   }
 
+  const dataEnd = isStream ? await skipStreamData(source, keyword.end, dictText, task) : undefined;
+
   const objectNumber = Number(header.groups[1]);
   const generationNumber = Number(header.groups[2]);
   if (
@@ -81,14 +84,22 @@ async function scanObject(
     objectNumber < MAX_OBJECT_NUMBER &&
     generationNumber <= MAX_GENERATION_NUMBER
   ) {
-    const isObjectStream = streamType === 'ObjStm';
+    const isObjectStream = streamType === 'ObjStm' && dataEnd !== source.size;
     result.objects.push({ objectNumber, generationNumber, offset: header.start, isObjectStream });
   }
+  return dataEnd ?? (keyword.groups[0] === 'endobj' ? keyword.end : header.end);
+}
 
-  if (!isStream) return keyword.groups[0] === 'endobj' ? keyword.end : header.end;
-  const declaredEnd = keyword.end + Number(DIRECT_LENGTH_PATTERN.exec(dictText)?.[1] ?? 0);
+/** Returns `source.size` for a truncated stream. */
+async function skipStreamData(
+  source: BufferedSource,
+  dataOffset: number,
+  dictText: string,
+  task: Task,
+): Promise<number> {
+  const declaredEnd = dataOffset + Number(DIRECT_LENGTH_PATTERN.exec(dictText)?.[1] ?? 0);
   if (isStreamEnd(source, declaredEnd)) return declaredEnd;
-  return (await findNext(source, STREAM_END_PATTERN, keyword.end, task))?.end ?? source.size;
+  return (await findNext(source, STREAM_END_PATTERN, dataOffset, task))?.start ?? source.size;
 }
 
 async function findNext(
