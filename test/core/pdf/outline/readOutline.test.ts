@@ -1,0 +1,47 @@
+import {
+  assembleBook,
+  assembleBookWithItem,
+  BOOK_OBJECTS,
+  BOOK_TITLES,
+} from '@/test/fixtures/pdfObjects';
+import { inspectFile, readTitles } from '@/test/support/pdfEngine';
+
+describe('readOutline', () => {
+  it('lists the items depth first', async () => {
+    const { outline } = await inspectFile(assembleBook());
+
+    expect(outline.entries).toEqual([
+      { level: 1, title: 'Old chapter', pageNumber: 1, collapsed: true },
+      { level: 2, title: 'Old section', pageNumber: 2, collapsed: false, destinationTop: 500 },
+      { level: 1, title: 'Old index', pageNumber: 3, collapsed: false },
+    ]);
+  });
+
+  it('reads a root that is a direct object', async () => {
+    const catalog = `<</Type/Catalog/Pages 2 0 R/Outlines${BOOK_OBJECTS[10]}>>`;
+
+    expect(await readTitles(assembleBook({ 1: catalog }))).toEqual(BOOK_TITLES);
+  });
+
+  it.each(['/Next 11 0 R', '/First 13 0 R', '/Next 10 0 R'])(
+    'reports the cycle of %s and lists each item once',
+    async (link) => {
+      const { outline } = await inspectFile(assembleBook({ 13: `<</Title(Old index)${link}>>` }));
+
+      expect(outline).toMatchObject({ hasCycle: true, itemCount: 3 });
+    },
+  );
+
+  it.each(['The endobj keyword', 'a >> stream', 'Object 5 0 obj', 'The xref and trailer <<'])(
+    'reads the title "%s", which contains a keyword',
+    async (title) => {
+      expect(await readTitles(assembleBookWithItem(`/Title(${title})`))).toEqual([title]);
+    },
+  );
+
+  it.each(['NaN', '1e-05', '--3', '-'])('reads past an item with the number %s', async (number) => {
+    const file = assembleBookWithItem(`/Title(A (NaN))/Dest[3 0 R/XYZ 0 ${number} 0]/Next 13 0 R`);
+
+    expect(await readTitles(file)).toEqual(['A (NaN)', 'Old index']);
+  });
+});

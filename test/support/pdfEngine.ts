@@ -1,0 +1,53 @@
+// Runs the PDF engine on files that are strings with one character per byte.
+
+import type { DestinationMode, OutlineEntry } from '@/core/outline/types';
+import type { ByteSource } from '@/core/pdf/ByteSource';
+import { inspectPdf, openIndexedPdf, type InspectedPdf } from '@/core/pdf/PdfIndex';
+import { applyOutlineUpdate, buildOutlineUpdate } from '@/core/pdf/update/outlineUpdate';
+import { verifyOutlineUpdate } from '@/core/pdf/update/verifyOutlineUpdate';
+import { Task } from '@/core/Task';
+import { toBytes, toText } from '@/test/fixtures/pdfBuilder';
+
+export const NEW_ENTRIES: readonly OutlineEntry[] = [
+  { level: 1, title: 'New chapter', pageNumber: 1 },
+  { level: 2, title: 'New section 章', pageNumber: 1 },
+];
+
+export function toByteSource(file: string): ByteSource {
+  const bytes = toBytes(file);
+  return {
+    size: bytes.length,
+    readBytes: (offset, length) => bytes.slice(offset, offset + length),
+  };
+}
+
+export function inspectFile(file: string): Promise<InspectedPdf> {
+  return inspectPdf(toByteSource(file), new Task());
+}
+
+export async function readTitles(file: string): Promise<string[]> {
+  const { outline } = await inspectFile(file);
+  return outline.entries.map((entry) => entry.title);
+}
+
+/** Like the app, this exports from the index and not from the reader that built it. */
+export async function exportFile(
+  file: string,
+  entries = NEW_ENTRIES,
+  destinationMode: DestinationMode = 'fitPage',
+): Promise<string> {
+  const task = new Task();
+  const pdf = openIndexedPdf(toByteSource(file), (await inspectFile(file)).index);
+  const update = await buildOutlineUpdate(pdf, entries, destinationMode, task);
+
+  const output = new Uint8Array(update.endOffset);
+  output.set(toBytes(file.slice(pdf.reader.source.startOffset)));
+  await applyOutlineUpdate(
+    pdf,
+    update,
+    { writeBytes: (offset, bytes) => output.set(bytes, offset) },
+    task,
+  );
+  await verifyOutlineUpdate(toByteSource(toText(output)), update, task);
+  return toText(output);
+}
