@@ -30,13 +30,14 @@ export function ModalOverlay({
   children,
 }: ModalOverlayProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const presentation = useModalPresentation(isVisible, onClosed);
+  const { attemptCount, ...presentation } = useModalPresentation(isVisible, onClosed);
   // The last content stays during the fade-out, when its owner has already cleared its state.
   const [content, setContent] = useState<ReactNode>(null);
   if (isVisible && content !== children) setContent(children);
 
   return (
     <Modal
+      key={attemptCount}
       {...presentation}
       transparent
       animationType="fade"
