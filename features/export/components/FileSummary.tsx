@@ -9,15 +9,21 @@ import type { ExportRecord } from '@/services/exports/exportRepository';
 interface FileSummaryProps {
   kind: ExportRecord['kind'];
   name: string;
+  nameLineCount?: number;
   description: string;
 }
 
-export function FileSummary({ kind, name, description }: FileSummaryProps): ReactElement {
+export function FileSummary({
+  kind,
+  name,
+  nameLineCount = 1,
+  description,
+}: FileSummaryProps): ReactElement {
   return (
     <View style={styles.row}>
       <FileTile kind={kind} />
       <View style={styles.texts}>
-        <AppText variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle">
+        <AppText variant="bodyStrong" numberOfLines={nameLineCount} ellipsizeMode="middle">
           {name}
         </AppText>
         <AppText variant="caption" color="textSecondary">

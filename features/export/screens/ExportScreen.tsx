@@ -87,6 +87,7 @@ export function ExportScreen({ navigation }: RouteProps<'Export'>): ReactElement
           <FileSummary
             kind="pdf"
             name="PDF with bookmarks"
+            nameLineCount={2}
             description="A new copy. Your original stays as it is."
           />
           <FileSummary

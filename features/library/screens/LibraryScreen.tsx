@@ -83,6 +83,8 @@ export function LibraryScreen({ navigation }: RouteProps<'Library'>): ReactEleme
         </EmptyState>
       ) : (
         <FlashList
+          // A new search starts at the top of its results.
+          key={foldedQuery}
           data={matches}
           renderItem={({ item }) => (
             <DraftRow draft={item} now={now} onOpen={handleOpen} onOpenMenu={handleOpenMenu} />
