@@ -4,6 +4,7 @@ import type { Task } from '../Task';
 import { createRange } from './collections';
 import { compareProminence } from './headings/compareProminence';
 import { findPageHeadings } from './headings/findPageHeadings';
+import { joinNumberLabels } from './headings/joinNumberLabels';
 import { analyzeMargins, isRunningLine } from './pages/analyzeMargins';
 import { findBodyStyle } from './pages/findBodyStyle';
 import { readMarginLines } from './pages/readMarginLines';
@@ -35,10 +36,11 @@ export async function suggestTitles(
 
   const body = findBodyStyle(pages);
   const margins = await analyzeMargins(pages.map(readMarginLines), body, task);
-  const headings = findPageHeadings(page, body)
-    .filter(
-      ({ title, baseline }) => hasLetter(title) && !isRunningLine(baseline, margins[pageIndex]),
-    )
+  const blocks = findPageHeadings(page, body).filter(
+    ({ baseline }) => !isRunningLine(baseline, margins[pageIndex]),
+  );
+  const headings = joinNumberLabels(blocks)
+    .filter(({ title }) => hasLetter(title))
     .filter(({ key }, index, all) => all.findIndex((other) => other.key === key) === index);
   const prominentHeadings = [...headings]
     .sort((first, second) => compareProminence(second.style, first.style, body))

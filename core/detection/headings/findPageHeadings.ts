@@ -29,8 +29,9 @@ export function findPageHeadings(page: PageText, body: BodyStyle): Heading[] {
 
   return blocks
     .flatMap((block, blockIndex) => {
-      const titleBlock = isHeadingShaped(block, page.lines, body) ? block : findRunInHeading(block);
-      return titleBlock ? createHeading(titleBlock, blockIndex, page, proseLines) : [];
+      const runInHeading = isLargerThanBody(block.font, body) ? null : findRunInHeading(block);
+      if (!runInHeading && !isHeadingShaped(block, page.lines, body)) return [];
+      return createHeading(runInHeading ?? block, blockIndex, page, proseLines);
     })
     .filter((heading) => heading.key !== '');
 }

@@ -20,12 +20,14 @@ export async function insertHeadings(
   const levels = new Map<RatedHeading | undefined, number>();
   let path: RatedHeading[] = [];
   let nextIndex = 0;
+  let openSectionLevel = 0;
 
   await forEachInSlices(unlistedHeadings, task, (unlisted) => {
     const { heading, styleLevel } = unlisted;
     let next = sections[nextIndex];
     while (next && !isBefore(heading, next)) {
       mergedSections.push(next);
+      openSectionLevel = next.entry.level;
       path = [];
       nextIndex += 1;
       next = sections[nextIndex];
@@ -34,10 +36,12 @@ export async function insertHeadings(
     if (previous && isSamePosition(heading, previous)) return;
 
     closeSections(path, unlisted, getRelation);
-    const parentLevel = levels.get(path.at(-1)) ?? previous?.entry.level ?? 0;
+    const parentLevel = levels.get(path.at(-1)) ?? openSectionLevel;
     const minLevel = next?.entry.level ?? 1;
     const level = Math.max(minLevel, Math.min(styleLevel ?? Infinity, parentLevel + 1));
-    path.push(unlisted);
+    // A heading that takes the level of its style closes all that was open at or below that level.
+    openSectionLevel = Math.min(openSectionLevel, level - 1);
+    path = [...path.filter((open) => (levels.get(open) ?? 0) < level), unlisted];
     levels.set(unlisted, level);
     mergedSections.push(createHeadingSection(unlisted, level, isPreselected(unlisted)));
   });

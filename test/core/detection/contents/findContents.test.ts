@@ -1,0 +1,92 @@
+import { findContents } from '@/core/detection/contents/findContents';
+import { Task } from '@/core/Task';
+import {
+  createContentsPage,
+  createHeading,
+  createParagraph,
+  createSection,
+} from '@/test/fixtures/documentText';
+import { scanPages } from '@/test/support/detection';
+
+const TITLES = ['Tides', 'Waves', 'Dunes', 'Cliffs'];
+const CHAPTERS = TITLES.map((title) => createSection(title));
+const ROWS = TITLES.map((title, index) => ({ text: `${title}\t${index + 1}` }));
+
+async function findEntryTitles(pages) {
+  const { contentsEntries } = await findContents(await scanPages(pages), new Task());
+  return contentsEntries.map((entry) => entry.title);
+}
+
+async function findHeadingTitles(pages) {
+  const { headings } = await findContents(await scanPages(pages), new Task());
+  return headings.map((heading) => heading.title);
+}
+
+describe('findContents', () => {
+  it('finds contents that have no heading', async () => {
+    expect(await findEntryTitles([ROWS, ...CHAPTERS])).toEqual(TITLES);
+  });
+
+  it('finds contents at the end of the book', async () => {
+    expect(await findEntryTitles([...CHAPTERS, createContentsPage(ROWS)])).toEqual(TITLES);
+  });
+
+  it('finds contents whose pages follow the titles without leaders', async () => {
+    const rows = ROWS.map(({ text }) => text.replace('\t', ' '));
+
+    expect(await findEntryTitles([createContentsPage(rows), ...CHAPTERS])).toEqual(TITLES);
+  });
+
+  it('finds contents that have links in place of page numbers', async () => {
+    const rows = TITLES.map((text, index) => ({ text, linkedPage: index + 2 }));
+
+    expect(await findEntryTitles([createContentsPage(rows), ...CHAPTERS])).toEqual(TITLES);
+  });
+
+  it('trusts the heading of contents whose titles are not in the text', async () => {
+    expect(await findEntryTitles([createContentsPage(ROWS), createParagraph()])).toEqual(TITLES);
+  });
+
+  it('includes a single entry on the next page', async () => {
+    const contentsPages = [createContentsPage(ROWS.slice(0, 3)), [{ text: 'Cliffs ........ 4' }]];
+
+    expect(await findEntryTitles([...contentsPages, ...CHAPTERS])).toEqual(TITLES);
+  });
+
+  it('ends where the pages start again under another heading', async () => {
+    const figures = [createHeading('Kuvat'), { text: '1.1 A gauge\t1' }, { text: '2.1 A buoy\t2' }];
+
+    expect(await findEntryTitles([createContentsPage([...ROWS, ...figures]), ...CHAPTERS])).toEqual(
+      TITLES,
+    );
+  });
+
+  it('prefers the detailed contents to the brief ones', async () => {
+    const contentsPages = [createContentsPage(ROWS.slice(0, 3)), createContentsPage(ROWS)];
+
+    expect(await findEntryTitles([...contentsPages, ...CHAPTERS])).toEqual(TITLES);
+  });
+
+  it('ignores a table of ascending numbers', async () => {
+    const table = ['Calm\t1', 'Breeze\t2', 'Gale\t3'].map((text) => ({ text }));
+
+    expect(await findEntryTitles([...CHAPTERS, table])).toEqual([]);
+  });
+
+  it('ignores an index of the headings', async () => {
+    const titles = ['Bays', 'Cliffs', 'Dunes', 'Reefs', 'Waves', 'Tides'];
+    const index = titles.map((title, pageIndex) => `${title}\t${pageIndex + 1}`).sort();
+    const pages = [...titles.map((title) => createSection(title)), index.map((text) => ({ text }))];
+
+    expect(await findEntryTitles(pages)).toEqual([]);
+  });
+
+  it.each([
+    ['with', ROWS.map(({ text }) => text)],
+    ['without', TITLES],
+  ])('does not take large rows %s page numbers for headings', async (_, texts) => {
+    const contentsPage = createContentsPage(texts.map((text) => createHeading(text, 14)));
+
+    expect(await findHeadingTitles([contentsPage, ...CHAPTERS])).toEqual(['Contents', ...TITLES]);
+  });
+});
