@@ -1,13 +1,13 @@
 import type { FileStorage } from '@/services/types';
 
-interface MemoryFileStorage extends FileStorage {
+export interface MemoryFileStorage extends FileStorage {
   /** Returns the sorted paths of all files below `directory`, or in the whole storage. */
   listFiles: (directory?: string) => string[];
   readFile: (path: string) => Uint8Array<ArrayBuffer>;
   writeFile: (path: string, bytes: Uint8Array) => void;
 }
 
-interface MemoryFileStorageOptions {
+export interface MemoryFileStorageOptions {
   readExternalFile: (uri: string) => Promise<Uint8Array>;
   initialFiles?: readonly [path: string, bytes: Uint8Array<ArrayBuffer>][];
   /** Called after each change of a file. `bytes` is null after a deletion. */

@@ -8,7 +8,7 @@ import { createDeviceFilePicker } from './deviceFilePicker';
 import { createDeviceFileSharer } from './deviceFileSharer';
 import { deviceFileStorage } from './deviceFileStorage';
 
-type ExpoServices = Omit<Services, 'pageRenderer' | 'incomingFiles'>;
+export type ExpoServices = Omit<Services, 'pageRenderer' | 'incomingFiles'>;
 
 /** Creates the services that need only Expo SDK modules, and therefore also run in Expo Go. */
 export function createExpoServices(): ExpoServices {
