@@ -6,7 +6,6 @@ import { AppText } from '@/components/AppText';
 import { PageFrame } from '@/components/PageFrame';
 import { SpringPressable } from '@/components/SpringPressable';
 import { SPACING } from '@/constants/theme';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useEditorActions, useEditorStore, useOpenDraft } from '@/hooks/useEditorStore';
 
 const THUMBNAIL_WIDTH = 44;
@@ -16,7 +15,6 @@ const FOLLOW_DELAY_MS = 150;
 export function ThumbnailStrip(): ReactElement {
   const { pageCount } = useOpenDraft();
   const currentPage = useEditorStore((state) => state.currentPage);
-  const centeredPage = useDebouncedValue(currentPage, FOLLOW_DELAY_MS);
   const listRef = useRef<FlashListRef<number>>(null);
   const [initialIndex] = useState(currentPage - 1);
   const isLoadedRef = useRef(false);
@@ -26,12 +24,14 @@ export function ThumbnailStrip(): ReactElement {
   );
 
   useEffect(() => {
-    if (isLoadedRef.current) centerPage(listRef.current, centeredPage);
-  }, [centeredPage]);
+    if (!isLoadedRef.current) return;
+    const timer = setTimeout(() => centerPage(listRef.current, currentPage), FOLLOW_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [currentPage]);
 
   function handleLoad(): void {
     isLoadedRef.current = true;
-    centerPage(listRef.current, centeredPage);
+    centerPage(listRef.current, currentPage);
   }
 
   return (
