@@ -25,6 +25,7 @@ export function getLevelsFromNumbering(
   groupIndexes: ReadonlySet<number> = new Set(),
 ): number[] {
   const numberings = resolveNumberings(titles);
+  for (const index of findChapterAppendices(numberings)) numberings[index] = null;
   for (const index of findUnnumberedChapters(numberings)) numberings[index] = UNNUMBERED_CHAPTER;
   for (const index of groupIndexes) numberings[index] ??= UNNUMBERED_PART;
 
@@ -50,6 +51,22 @@ export function getLevelsFromNumbering(
     });
   });
   return levels;
+}
+
+/** Finds the appendices between two consecutive chapters, which belong to the first of them. */
+function findChapterAppendices(numberings: readonly (Numbering | null)[]): number[] {
+  const appendixGroups: number[][] = [];
+  const lastCounters = new Map<string, number>();
+  let pendingIndexes: number[] = [];
+  numberings.forEach((numbering, index) => {
+    if (numbering?.kind === 'appendix') pendingIndexes.push(index);
+    if (numbering?.kind !== 'chapter' && numbering?.kind !== 'other') return;
+    const counter = Number(numbering.counter);
+    if (lastCounters.get(numbering.style) === counter - 1) appendixGroups.push(pendingIndexes);
+    lastCounters.set(numbering.style, counter);
+    pendingIndexes = [];
+  });
+  return appendixGroups.flat();
 }
 
 /** Finds the chapters of a list that numbers only its sections: "Aims", "1.1", "Methods", "2.1". */
@@ -94,6 +111,10 @@ function countAncestors(path: Numbering[], numbering: Numbering, next?: Numberin
   if (siblingIndex !== -1) return siblingIndex;
   // An appendix is inside a part only if that part has no chapters.
   if (isAppendix(numbering)) return path.at(-1)?.kind === 'part' ? path.length : 0;
+  // The detailed contents may follow the appendices of the brief contents.
+  const hasSections = next?.kind === 'decimal' && next.counter === numbering.counter;
+  const isChapter = numbering.kind === 'chapter' || (numbering.kind === 'other' && hasSections);
+  if (isChapter && path[0] && isAppendix(path[0])) return 0;
 
   // Parts may start after an introductory chapter. Consecutive parts divide that chapter instead.
   const startsParts = isPart(numbering) && next?.style !== numbering.style;

@@ -13,11 +13,11 @@ export interface Numbering {
 
 const CJK_NUMBER = '[〇零一二三四五六七八九十百千两]{1,8}';
 const END = String.raw`(?=[\s:：.、,–—-]|$)`;
-/** Scripts without letter case, such as Chinese, need no space after a number. */
-const END_OF_NUMBER = String.raw`(?=[\s:：、)\p{Lo}]|$)`;
+/** Scripts without letter case, such as Chinese, need no space, and a wide number may lose it. */
+const END_OF_NUMBER = String.raw`(?=[\s:：、)\p{Lo}]|\p{Lu}\p{Ll}{2}|$)`;
 
 const DECIMAL = new RegExp(
-  String.raw`^(?:(\p{L}{2,12}\.?|§)\s?)?(\p{Nd}{1,3}|[A-Z]|[IVX]{2,5})((?:[.．]\p{Nd}{1,3}){1,9})[.．]?${END_OF_NUMBER}`,
+  String.raw`^(?:(\p{L}{2,12}\.?|§)\s?)?(\p{Nd}{1,3}|[A-Z]|[IVX]{2,5})((?:[.．]\p{Nd}{1,3}){1,9}|(?:-\d{1,2}){1,3}(?=\.|\s\p{Lo}))[.．]?${END_OF_NUMBER}`,
   'u',
 );
 const CJK_DIVISION = new RegExp(
@@ -57,11 +57,11 @@ export function parseNumbering(title: string): Numbering | null {
   );
 }
 
-/** "1.2.3", "A.1" and "Section 1.2". */
+/** "1.2.3", "A.1", "Section 1.2", and "1-2" as Japanese books have it. */
 function parseDecimalNumbering(title: string): Numbering | null {
   const [text, word, counter = '', tail = ''] = DECIMAL.exec(title) ?? [];
   if (text === undefined || (word !== undefined && !getDivisionKind(word))) return null;
-  return { text, style: `decimal:${tail.split(/[.．]/).length}`, kind: 'decimal', counter };
+  return { text, style: `decimal:${tail.split(/[.．-]/).length}`, kind: 'decimal', counter };
 }
 
 /** "第一章", "제2장", "上篇" and "附录A". */

@@ -1,47 +1,123 @@
 import { isMajority } from '../isMajority';
-import { createTermMatcher, isContentsHeading, isIndexHeading } from '../vocabulary';
+import { parseNumbering } from '../parseNumbering';
+import {
+  createTermMatcher,
+  isBookMatterTitle,
+  isContentsHeading,
+  isIndexHeading,
+} from '../vocabulary';
 import { getPageOrder, hasPage, isPageLine, type ListLine } from './listLine';
 
-const MAX_HEADER_LENGTH = 60;
+const MAX_HEADER_LENGTH = 150;
+/** Shorter titles, such as "Further Exercises", also repeat as entries. */
+const MIN_REPEATED_HEADER_LENGTH = 24;
+const MAX_LINE_COUNT_ABOVE_HEADING = 6;
+
 /** The page number and ornaments of "viii | Contents", and the end of "Contents (continued)". */
 const HEADER_EXTRAS =
-  /^(?:[ivxl]+|\d+)[ |•·■–—-]+|[ |•·■]+$|[ ,(–—-]+(?:continued|cont['’]?d?\.?|suite|fortsetzung)\)?$/gi;
+  /^(?:[ivxl]+|\d+)[ |•·■–—-]+|[ |•·■]+[ivx]*$|[ ,(–—-]+(?:continued|cont['’]?d?\.?|suite|fortsetzung)\)?$/gi;
 /** A left-hand page of the front matter has its number before the book's title. */
 const LEFT_RUNNING_HEADER = /^(?:iv|vi|viii|x{1,2}(?:ii|iv|vi|viii)?) \P{Ll}/u;
 
 const isPageHeading = createTermMatcher(`
   page, pages, page no, seite, página, pág, стр, chapter page, chap page, section page`);
 
-/** Finds the "Contents" heading, its running headers and column headings such as "Page". */
+/** Finds the "Contents" heading, the lines above it, running headers and column headings. */
 export function findHeaderLines(lines: readonly ListLine[]): Set<ListLine> {
-  const hasTrailingPages = isMajority(lines, hasPage);
-  const usesLeaders = isMajority(lines.filter(hasPage), (line) => line.hasLeader);
-  const headerLines = new Set<ListLine>();
+  const titleLines = lines.filter((line) => !isPageLine(line));
+  const inlinePageLines = titleLines.filter(hasPage);
+  const usesLeaders = isMajority(inlinePageLines, (line) => line.hasLeader);
+  // A running header may end in a number too, but is not set like these lines.
+  const entryLines = new Set(
+    inlinePageLines.filter((line) =>
+      usesLeaders ? line.hasLeader : typeof line.printedPage === 'number',
+    ),
+  );
+  const canFindRunningHeaders = entryLines.size * 3 > titleLines.length;
+
+  const headings = findContentsHeadings(lines, usesLeaders);
+  const topLines = findLinesAboveHeading(lines, headings, entryLines);
+  const runningHeaders = new Set([
+    ...topLines.map(getHeaderText),
+    ...findRepeatedTexts(lines, entryLines),
+  ]);
+
+  function isHeader(line: ListLine, index: number): boolean {
+    if (headings.has(line) || index < topLines.length) return true;
+    if (entryLines.has(line) || isPageLine(line)) return false;
+    if (canFindRunningHeaders && runningHeaders.has(getHeaderText(line))) return true;
+    if (hasPage(line)) return false;
+    if (canFindRunningHeaders && LEFT_RUNNING_HEADER.test(line.title)) return true;
+    return isColumnHeading(line) || (index === 0 && isIndexHeading(line.title));
+  }
+
+  return new Set(lines.filter(isHeader));
+}
+
+function findContentsHeadings(lines: readonly ListLine[], usesLeaders: boolean): Set<ListLine> {
+  const headings = new Set<ListLine>();
   let previousPageOrder = -Infinity;
 
   lines.forEach((line, index) => {
-    const nextLine = lines[index + 1];
-    if (isContentsTitle(line.title)) {
-      // An entry for the contents themselves is set like the others, and is in page order.
-      const pageLine = index > 0 && nextLine && isPageLine(nextLine) ? nextLine : line;
-      const pageOrder = getPageOrder(pageLine.printedPage);
-      const isInOrder = pageOrder !== null && pageOrder >= previousPageOrder;
-      if (!isInOrder || (usesLeaders && !pageLine.hasLeader)) headerLines.add(line);
-    } else if (hasPage(line)) {
+    if (!isContentsHeading(getHeaderText(line))) {
       previousPageOrder = getPageOrder(line.printedPage) ?? previousPageOrder;
-    } else if (isColumnHeading(line) || (index === 0 && isIndexHeading(line.title))) {
-      headerLines.add(line);
-    } else if (hasTrailingPages && LEFT_RUNNING_HEADER.test(line.title) && !isPageLine(nextLine)) {
-      headerLines.add(line);
+      return;
     }
+    // An entry for the contents themselves is set like the others, and is in page order.
+    const hasPageBelow = isPageLine(lines[index - 1]) && isPageLine(lines[index + 1]);
+    const pageLine = (hasPageBelow ? lines[index + 1] : undefined) ?? line;
+    const pageOrder = getPageOrder(pageLine.printedPage);
+    const isInOrder = pageOrder !== null && pageOrder >= previousPageOrder;
+    if (!isInOrder || (usesLeaders && !pageLine.hasLeader)) headings.add(line);
   });
-  return headerLines;
+  return headings;
+}
+
+/** Returns the book's title or running header, but no entries, from above the first heading. */
+function findLinesAboveHeading(
+  lines: readonly ListLine[],
+  headings: ReadonlySet<ListLine>,
+  entryLines: ReadonlySet<ListLine>,
+): ListLine[] {
+  const headingIndex = lines
+    .slice(0, MAX_LINE_COUNT_ABOVE_HEADING + 1)
+    .findIndex((line) => headings.has(line));
+  const topLines = lines.slice(0, Math.max(headingIndex, 0));
+  // One number may be that of the contents page itself.
+  const hasEntries =
+    topLines.filter(isPageLine).length > 1 ||
+    topLines.some(
+      (line) =>
+        isBookMatterTitle(line.title) ||
+        parseNumbering(line.title)?.kind === 'chapter' ||
+        entryLines.has(line),
+    );
+  return hasEntries ? [] : topLines;
+}
+
+/** Whether `line` can hold the page, or the rest of the title, of the line above it. */
+function canCompleteEntry(line: ListLine | undefined): boolean {
+  return line !== undefined && hasPage(line) && parseNumbering(line.title) === null;
+}
+
+function findRepeatedTexts(
+  lines: readonly ListLine[],
+  entryLines: ReadonlySet<ListLine>,
+): string[] {
+  const counts = new Map<string, number>();
+  lines.forEach((line, index) => {
+    if (entryLines.has(line) || parseNumbering(line.title) || canCompleteEntry(lines[index + 1]))
+      return;
+    const text = getHeaderText(line);
+    if (text.length >= MIN_REPEATED_HEADER_LENGTH) counts.set(text, (counts.get(text) ?? 0) + 1);
+  });
+  return [...counts].filter(([, count]) => count > 1).map(([text]) => text);
 }
 
 function isColumnHeading(line: ListLine): boolean {
   return isPageHeading(line.text.slice(line.text.lastIndexOf('\t') + 1));
 }
 
-function isContentsTitle(title: string): boolean {
-  return title.length <= MAX_HEADER_LENGTH && isContentsHeading(title.replace(HEADER_EXTRAS, ''));
+function getHeaderText({ title }: ListLine): string {
+  return title.slice(0, MAX_HEADER_LENGTH).replace(HEADER_EXTRAS, '');
 }

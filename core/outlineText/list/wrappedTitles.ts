@@ -28,6 +28,7 @@ export function joinWrappedTitles(lines: readonly ListLine[]): readonly ListLine
     lines.map((line, index) => (hasPage(line) ? numberings[index]?.style : undefined)),
   );
   const listHasPages = lines.some(hasPage);
+  const usesNumbering = isMajority(numberings, (numbering) => numbering !== null);
   const usesCapitals = !isMajority(lines, (line) => LOWER_CASE_START.test(line.title));
   const minWrappedWidth = getMinWrappedWidth(lines);
 
@@ -47,7 +48,8 @@ export function joinWrappedTitles(lines: readonly ListLine[]): readonly ListLine
     if (usesCapitals && LOWER_CASE_START.test(line.title)) return true;
 
     if (startsEntry(previous, line, nextLine)) return false;
-    if (numbering && stylesWithPages.has(numbering.style) && isLastOfEntry) return true;
+    const needsPage = numbering && stylesWithPages.has(numbering.style);
+    if (needsPage && (isLastOfEntry || usesNumbering)) return true;
     if (numbering?.kind === 'part' && !isLastOfEntry) return false;
     return measureWidth(previous) >= minWrappedWidth;
   });

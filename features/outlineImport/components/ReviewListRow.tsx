@@ -78,7 +78,9 @@ export const ReviewListRow = memo(function ReviewListRow({
           <AppText
             variant="caption"
             color={isSelected ? 'text' : 'textSecondary'}
+            numberOfLines={1}
             maxFontSizeMultiplier={1.4}
+            style={styles.printedPage}
           >
             {entry.printedPage} →
           </AppText>
@@ -110,5 +112,6 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.lg,
   },
   title: { flex: 1 },
-  page: { minWidth: 26, fontVariant: ['tabular-nums'] },
+  printedPage: { flexShrink: 0 },
+  page: { flexShrink: 0, minWidth: 26, fontVariant: ['tabular-nums'] },
 });

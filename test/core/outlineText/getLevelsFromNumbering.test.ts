@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import { getLevelsFromNumbering } from '@/core/outlineText/getLevelsFromNumbering';
 
 /** Removes the indentation of `lines`, then indents them by their computed levels. */
@@ -51,6 +53,11 @@ describe('getLevelsFromNumbering', () => {
     ],
     ['Korean', ['제1부 물', '  제1장 바다', '  제2장 호수', '제2부 공기']],
     ['a list that starts inside a chapter', ['2.4 Ice', '3 Lakes', '  3.1 Depth']],
+    ['the appendix of a chapter', ['Chapter 1 Seas', '  Appendix 1A Maps', 'Chapter 2 Lakes']],
+    ['chapters after the brief contents', ['1 Seas', 'Appendix A Maps', '1 Seas', '  1.1 Tides']],
+    ['numbers inside an appendix', ['1. Seas', 'Appendix A Forms', '  1. Log', '  2. Chart']],
+    ['hyphenated numbers', ['第1章 海', '  1-1 潮', '    1-1-1 大潮', '第2章 湖']],
+    ['a number that touches its title', ['1 Seas', '  1.9 Tides', '    1.9.10Neaps']],
     ['unnumbered chapters', ['Seas', '  1.1 Tides', '  1.2 Waves', 'Lakes', '  2.1 Depth']],
   ])('nests %s', (_, lines) => {
     expect(reindent(lines)).toEqual(lines);
@@ -70,6 +77,20 @@ describe('getLevelsFromNumbering', () => {
     ['a chapter review', ['Chapter 1 Seas', '  Chapter 1 Review', 'Chapter 2 Lakes']],
   ])('finds the level of %s', (_, lines) => {
     expect(reindent(lines)).toEqual(lines);
+  });
+
+  it('never skips a level', () => {
+    const titleArbitrary = fc.constantFrom(
+      ...['Part I', 'Chapter 1', 'Chapter 2', '1 A', '2 B', '1.1 C', '2.1.1 D', '(a) E', 'II. F'],
+      ...['Appendix A', 'A.1 G', 'Exercises', 'Interlude', 'Index', 'Tides'],
+    );
+    const property = fc.property(fc.array(titleArbitrary, { maxLength: 20 }), (titles) =>
+      getLevelsFromNumbering(titles).every(
+        (level, index, levels) => level >= 1 && level <= (levels[index - 1] ?? 0) + 1,
+      ),
+    );
+
+    fc.assert(property, { seed: 5, numRuns: 1000 });
   });
 
   it('takes no first word of a title for numbering', () => {

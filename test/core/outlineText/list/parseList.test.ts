@@ -72,6 +72,23 @@ describe('headers', () => {
     expect(parseLines(['Contents iii', 'Seas 1'])).toEqual(['Contents @iii', 'Seas @1']);
   });
 
+  it('skips the lines above the heading, also where they repeat', () => {
+    const lines = ['Report Two', 'Contents', '1', 'Seas ... 1', 'Report Two', '1.1 Tides ... 2'];
+
+    expect(parseLines(lines)).toEqual(['1 Seas @1', '  1.1 Tides @2']);
+  });
+
+  it('keeps the entries above the heading', () => {
+    expect(parseLines(['Cover', 'Contents', 'Seas'])).toEqual(['Cover @none', 'Seas @none']);
+  });
+
+  it('skips a footer that repeats', () => {
+    const footer = 'The Cold Waters Handbook, Revised';
+    const lines = ['1 Seas ... 1', `${footer} v`, '2 Lakes ... 9', `${footer} vii`];
+
+    expect(parseLines(lines)).toEqual(['1 Seas @1', '2 Lakes @9']);
+  });
+
   it('skips the page numbers and book title of the contents pages', () => {
     const lines = ['Seas ... 1', 'vii', 'viii Cold Waters', 'Lakes ... 9'];
 
