@@ -5,6 +5,7 @@ import { decodeLatin1 } from './bytes';
 import { LazyStream } from './objects/LazyStream';
 import { getUnresolved, ObjectResolver } from './objects/ObjectResolver';
 import { indexObjectStream, type ObjectStream } from './objects/ObjectStream';
+import { ObjectStreamCache } from './objects/ObjectStreamCache';
 import {
   findObjectEnd,
   readObjectBody,
@@ -15,19 +16,17 @@ import { parseObject } from './objects/parseObject';
 import { DamagedPdfError, ignoreDamage } from './pdfErrors';
 import type { Xref } from './xref/Xref';
 
-const MAX_CACHED_STREAM_BYTES = 32_000_000;
-
 /** An open PDF. It parses an object when the object is first resolved. */
 export class PdfReader extends ObjectResolver {
   readonly xref: Xref;
   private readonly objects = new Map<number, PDFObject | undefined>();
-  private readonly objectStreams = new Map<number, ObjectStream | undefined>();
-  private cachedStreamByteCount = 0;
+  private readonly objectStreams: ObjectStreamCache;
   private isReadingObjectStream = false;
 
   constructor(source: BufferedSource, xref: Xref) {
     super(source);
     this.xref = xref;
+    this.objectStreams = new ObjectStreamCache(source.size);
   }
 
   /** Tells whether /Root refers to a catalog that has /Pages. */
@@ -104,16 +103,11 @@ export class PdfReader extends ObjectResolver {
     if (this.objectStreams.has(objectNumber) || this.isReadingObjectStream) {
       return this.objectStreams.get(objectNumber);
     }
-    if (this.cachedStreamByteCount > MAX_CACHED_STREAM_BYTES) {
-      this.objectStreams.clear();
-      this.cachedStreamByteCount = 0;
-    }
     this.isReadingObjectStream = true;
     try {
       const stream = this.readObject(objectNumber)?.value;
       const objectStream = ignoreDamage(() => this.readObjectStream(stream));
       this.objectStreams.set(objectNumber, objectStream);
-      this.cachedStreamByteCount += objectStream?.data.length ?? 0;
       return objectStream;
     } finally {
       this.isReadingObjectStream = false;

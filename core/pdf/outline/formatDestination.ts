@@ -19,13 +19,11 @@ export function formatDestination(
   return `[${pageRef.tag}/XYZ ${formatPosition(geometry, entry.destinationTop)} null]`;
 }
 
-/**
- * Returns `left` and `top`, which are coordinates of the unrotated page. The one along the
- * display's horizontal axis is null, so the reader keeps that scroll position.
- */
+/** Returns `left` and `top`, which are coordinates of the unrotated page. */
 function formatPosition(page: PageGeometry, destinationTop: number | undefined): string {
-  if (page.rotation === 90) return `${formatCoordinate(page.left)} null`;
-  if (page.rotation === 270) return `${formatCoordinate(page.right)} null`;
+  // After a quarter turn, readers disagree on which axis a null applies to, so neither is null.
+  if (page.rotation === 90) return [page.left, page.bottom].map(formatCoordinate).join(' ');
+  if (page.rotation === 270) return [page.right, page.top].map(formatCoordinate).join(' ');
   const top = destinationTop ?? (page.rotation === 0 ? page.top : page.bottom);
   return `null ${formatCoordinate(Math.min(Math.max(top, page.bottom), page.top))}`;
 }

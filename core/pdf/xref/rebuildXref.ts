@@ -1,8 +1,10 @@
-import { PDFName, type PDFDict, type PDFRef } from 'pdf-lib';
+import { PDFDict, PDFName, type PDFRef } from 'pdf-lib';
 
 import type { Task } from '../../Task';
 import type { BufferedSource } from '../BufferedSource';
+import { LazyStream } from '../objects/LazyStream';
 import { getUnresolved } from '../objects/ObjectResolver';
+import { readObjectBody } from '../objects/objectSyntax';
 import { EMPTY_CONTEXT } from '../objects/parseObject';
 import { DamagedPdfError, EncryptedPdfError } from '../pdfErrors';
 import { PdfReader } from '../PdfReader';
@@ -11,11 +13,13 @@ import { MAX_OBJECT_NUMBER, type XrefEntry } from './types';
 import { Xref } from './Xref';
 
 const TRAILER_KEYS = ['Root', 'Info', 'ID', 'Encrypt', 'Size'];
+/** Each trailer repeats these keys, so the newest ones suffice. */
+const MAX_TRAILER_COUNT = 32;
 
 /** Builds the xref from the objects in the file. A later definition replaces an earlier one. */
 export async function rebuildXref(source: BufferedSource, task: Task): Promise<Xref> {
   const scan = await scanObjects(source, task);
-  const trailer = mergeTrailers(scan.trailers);
+  const trailer = mergeTrailers(source, scan.trailerOffsets.slice(-MAX_TRAILER_COUNT));
   if (getUnresolved(trailer, 'Encrypt') !== undefined) throw new EncryptedPdfError();
   const hasObjectStream = scan.objects.some((object) => object.isObjectStream);
   const kind = scan.hasXrefStream || hasObjectStream ? 'stream' : 'table';
@@ -35,9 +39,12 @@ export async function rebuildXref(source: BufferedSource, task: Task): Promise<X
   return xref;
 }
 
-function mergeTrailers(trailers: readonly PDFDict[]): PDFDict {
+function mergeTrailers(source: BufferedSource, offsets: readonly number[]): PDFDict {
   const mergedTrailer = EMPTY_CONTEXT.obj({});
-  for (const trailer of trailers) {
+  for (const offset of offsets) {
+    const object = readObjectBody(source, offset)?.value;
+    const trailer = object instanceof LazyStream ? object.dict : object;
+    if (!(trailer instanceof PDFDict)) continue;
     for (const key of TRAILER_KEYS) {
       const value = getUnresolved(trailer, key);
       if (value !== undefined) mergedTrailer.set(PDFName.of(key), value);

@@ -1,14 +1,6 @@
-import { PDFDict } from 'pdf-lib';
-
 import type { Task } from '../../Task';
 import type { BufferedSource, SourceMatch } from '../BufferedSource';
-import { LazyStream } from '../objects/LazyStream';
-import {
-  findObjectEnd,
-  isStreamEnd,
-  readObjectBody,
-  STREAM_END_PATTERN,
-} from '../objects/objectSyntax';
+import { findObjectEnd, isStreamEnd, STREAM_END_PATTERN } from '../objects/objectSyntax';
 import { MAX_GENERATION_NUMBER, MAX_OBJECT_NUMBER } from './types';
 
 /** The length of one search, after which the scan can yield. */
@@ -29,31 +21,22 @@ interface ScannedObject {
 /** Both lists are in file order. */
 export interface ScanResult {
   objects: ScannedObject[];
-  /** Trailer dictionaries and the dictionaries of xref streams. */
-  trailers: PDFDict[];
+  /** Of trailer dictionaries and of the dictionaries of xref streams. */
+  trailerOffsets: number[];
   hasXrefStream: boolean;
 }
 
 /** Finds the objects without the xref. It skips stream data, which can hold an attached PDF. */
 export async function scanObjects(source: BufferedSource, task: Task): Promise<ScanResult> {
-  const result: ScanResult = { objects: [], trailers: [], hasXrefStream: false };
+  const result: ScanResult = { objects: [], trailerOffsets: [], hasXrefStream: false };
   let start = await findNext(source, START_PATTERN, 0, task);
   while (start !== undefined) {
-    const endOffset =
-      start.groups[0] === 'trailer'
-        ? scanTrailer(source, start.end, result)
-        : await scanObject(source, start, result, task);
+    let endOffset = start.end;
+    if (start.groups[0] === 'trailer') result.trailerOffsets.push(start.end);
+    else endOffset = await scanObject(source, start, result, task);
     start = await findNext(source, START_PATTERN, endOffset, task);
   }
   return result;
-}
-
-/** Adds the dictionary at `offset` to `result`, and returns the offset at which to continue. */
-function scanTrailer(source: BufferedSource, offset: number, result: ScanResult): number {
-  const value = readObjectBody(source, offset)?.value;
-  const trailer = value instanceof LazyStream ? value.dict : value;
-  if (trailer instanceof PDFDict) result.trailers.push(trailer);
-  return offset;
 }
 
 /** Adds the object at `header` to `result`, and returns the offset at which to continue. */
@@ -72,7 +55,7 @@ async function scanObject(
   const streamType = STREAM_TYPE_PATTERN.exec(dictText)?.[1];
   if (streamType === 'XRef') {
     result.hasXrefStream = true;
-    scanTrailer(source, header.end, result);
+    result.trailerOffsets.push(header.end);
   }
 
   const dataEnd = isStream ? await skipStreamData(source, keyword.end, dictText, task) : undefined;

@@ -18,14 +18,14 @@ describe('formatDestination', () => {
     ['the top of the inherited /MediaBox', '', undefined, 'null 800'],
     ['the top of the /CropBox', '/CropBox[10 20 500 700]', undefined, 'null 700'],
     ['the top for a heading above the page', '', 10_000, 'null 800'],
-    ['the left edge after a quarter turn', '/Rotate 90/CropBox[10 20 500 700]', 300, '10 null'],
+    ['the left edge after a quarter turn', '/Rotate 90/CropBox[10 20 500 700]', 300, '10 20'],
     [
       'the bottom edge after a half turn',
       '/Rotate 180/CropBox[10 20 500 700]',
       undefined,
       'null 20',
     ],
-    ['the right edge after three quarter turns', '/Rotate -90', undefined, '600 null'],
+    ['the right edge after three quarter turns', '/Rotate -90', undefined, '600 800'],
   ])(
     'opens at %s in the keepZoom mode',
     async (_description, pageEntries, destinationTop, expectedPosition) => {
