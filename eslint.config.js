@@ -55,6 +55,7 @@ module.exports = defineConfig(
   {
     settings: { 'import/resolver': { typescript: true } },
     rules: {
+      curly: ['error', 'multi-line'],
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: IMPORT_ZONES }],
       // These rules parse every imported package; tsc and Jest report the same errors.
       'import/namespace': 'off',

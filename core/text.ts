@@ -14,3 +14,7 @@ export function foldForSearch(text: string): string {
   // Upper case maps both Greek sigmas to one letter, and "ß" to "SS".
   return text.normalize('NFKD').replace(COMBINING_MARKS, '').toUpperCase();
 }
+
+export function isUpperCase(text: string): boolean {
+  return text === text.toUpperCase() && text !== text.toLowerCase();
+}

@@ -1,7 +1,7 @@
 import { MAX_OUTLINE_LEVEL } from '../limits';
 import type { DocumentText } from '../pdf/text/types';
 import type { Task } from '../Task';
-import { getFraction, mapInSlices } from './collections';
+import { getFraction, mapInSlices } from '../collections';
 import { findContents } from './contents/findContents';
 import { rateHeadings } from './headings/rateHeadings';
 import type { RatedHeading } from './headings/types';

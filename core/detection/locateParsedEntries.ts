@@ -2,7 +2,7 @@ import { getPageOrdinal } from '../outlineText/printedPage';
 import type { ParsedEntry } from '../outlineText/types';
 import type { DocumentText } from '../pdf/text/types';
 import type { Task } from '../Task';
-import { mapInSlices } from './collections';
+import { mapInSlices } from '../collections';
 import { findContents } from './contents/findContents';
 import { HeadingIndex } from './location/HeadingIndex';
 import { locateEntries } from './location/locateEntries';

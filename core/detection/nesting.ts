@@ -1,5 +1,5 @@
 import type { Task } from '../Task';
-import { mapInSlices } from './collections';
+import { mapInSlices } from '../collections';
 
 /** How a section relates to an earlier one: inside it, beside it, or at some higher level. */
 export type Relation = 'child' | 'sibling' | 'outside';

@@ -33,11 +33,6 @@ export function isSectionNumber(numbering: Numbering): boolean {
   return numbering.kind === 'decimal' || isNamedDivision(numbering);
 }
 
-/** Whether `text` is a number without a title, such as "Chapter 3" or "2.1". */
-export function isOnlyNumbering(text: string): boolean {
-  return parseNumbering(text)?.text === text;
-}
-
 /** Whether `text` starts a numbered title, and so cannot be the second line of another title. */
 export function startsNumberedTitle(text: string): boolean {
   const numbering = parseNumbering(text);

@@ -1,7 +1,7 @@
 import { normalizeTitle } from '../outline/normalizeTitle';
 import type { DocumentText, PageText } from '../pdf/text/types';
 import type { Task } from '../Task';
-import { createRange } from './collections';
+import { createRange } from '../collections';
 import { compareProminence } from './headings/compareProminence';
 import { findPageHeadings } from './headings/findPageHeadings';
 import { joinNumberLabels } from './headings/joinNumberLabels';

@@ -28,10 +28,6 @@ export function hasDotLeader(text: string): boolean {
   return DOT_LEADER.test(text);
 }
 
-export function isUpperCase(text: string): boolean {
-  return text === text.toUpperCase() && text !== text.toLowerCase();
-}
-
 /** Whether `text` starts like "Figure 3" or "Таблица 2.1". */
 export function isCaption(text: string): boolean {
   const match = WORD_AND_NUMBER.exec(text);

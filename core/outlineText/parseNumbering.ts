@@ -57,6 +57,11 @@ export function parseNumbering(title: string): Numbering | null {
   );
 }
 
+/** Whether `text` is a number without a title, such as "Chapter 3" or "2.1". */
+export function isOnlyNumbering(text: string): boolean {
+  return parseNumbering(text)?.text === text;
+}
+
 /** "1.2.3", "A.1", "Section 1.2", and "1-2" as Japanese books have it. */
 function parseDecimalNumbering(title: string): Numbering | null {
   const [text, word, counter = '', tail = ''] = DECIMAL.exec(title) ?? [];

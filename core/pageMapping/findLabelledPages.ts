@@ -1,3 +1,4 @@
+import { appendToGroup } from '../collections';
 import { getPageOrdinal, type PageOrdinal } from '../outlineText/printedPage';
 
 /** Covers and inserts are often labelled "1", "2", which must not hide the book's own page 1. */
@@ -39,9 +40,7 @@ function indexPageLabels(pageLabels: readonly string[]): Map<string, number[]> {
   const shortRanges = ranges.filter((range) => range.length < MIN_MAIN_RANGE_LENGTH);
   const pagesByKey = new Map<string, number[]>();
   for (const { ordinal, pageNumber } of mainRanges.concat(shortRanges).flat()) {
-    const pages = pagesByKey.get(getOrdinalKey(ordinal));
-    if (pages) pages.push(pageNumber);
-    else pagesByKey.set(getOrdinalKey(ordinal), [pageNumber]);
+    appendToGroup(pagesByKey, getOrdinalKey(ordinal), pageNumber);
   }
   return pagesByKey;
 }

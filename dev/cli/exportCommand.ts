@@ -4,11 +4,12 @@ import { resolve } from 'node:path';
 
 import { z } from 'zod';
 
+import { saveDraftEntries } from '@/services/drafts/saveDraftEntries';
 import { exportDraft } from '@/services/exports/exportDraft';
 import type { ExportRecord } from '@/services/exports/exportRepository';
 import type { FileStorage } from '@/services/types';
 
-import { importPdfFile, saveEntries } from './importCommand';
+import { importPdfFile } from './importCommand';
 
 const outlineFileSchema = z.object({
   outline: z.array(
@@ -33,7 +34,7 @@ export async function runExportCommand(
     JSON.parse(readFileSync(outlinePath, 'utf8')),
   );
   const { draft } = await importPdfFile(storage, pdfPath);
-  saveEntries(storage, draft, outline);
+  saveDraftEntries({ storage, createId: randomUUID }, draft, outline);
 
   const startTime = performance.now();
   const { pdfRecord, csvRecord } = await exportDraft(

@@ -4,12 +4,10 @@ import { basename } from 'node:path';
 
 import { UserFacingError } from '@/core/errors';
 import { MAX_OUTLINE_ITEM_COUNT } from '@/core/limits';
-import { buildItemsFromEntries } from '@/core/outline/buildItemsFromEntries';
-import { toStoredItems } from '@/core/outline/buildOutline';
-import type { Outline, OutlineEntry } from '@/core/outline/types';
-import { saveDraftWithItems } from '@/services/drafts/draftRepository';
-import type { Draft } from '@/services/drafts/draftSchema';
+import { buildOutline } from '@/core/outline/buildOutline';
+import { readItems } from '@/services/drafts/draftRepository';
 import { importPdf } from '@/services/drafts/importPdf';
+import { saveDraftEntries } from '@/services/drafts/saveDraftEntries';
 import type { FileStorage } from '@/services/types';
 
 /** Imports `FILE.pdf` with "Start from existing outline". */
@@ -23,8 +21,10 @@ export async function runImportCommand(
     const limit = MAX_OUTLINE_ITEM_COUNT.toLocaleString('en-US');
     throw new UserFacingError(`This outline has more than ${limit} items`, 'Start empty instead.');
   }
-  const outline = saveEntries(storage, draft, originalOutline.entries);
+  saveDraftEntries({ storage, createId: randomUUID }, draft, originalOutline.entries);
   const elapsedMs = performance.now() - startTime;
+
+  const outline = buildOutline(readItems(storage, draft.id));
 
   return {
     pageCount: draft.pageCount,
@@ -49,14 +49,4 @@ export function importPdfFile(storage: FileStorage, pdfPath: string): ReturnType
       release: () => undefined,
     },
   );
-}
-
-export function saveEntries(
-  storage: FileStorage,
-  draft: Draft,
-  entries: readonly OutlineEntry[],
-): Outline {
-  const outline = buildItemsFromEntries(entries, draft.id, randomUUID);
-  saveDraftWithItems(storage, draft, toStoredItems(outline));
-  return outline;
 }

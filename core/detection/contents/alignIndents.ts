@@ -1,5 +1,5 @@
 import type { Task } from '../../Task';
-import { mapInSlices } from '../collections';
+import { mapInSlices } from '../../collections';
 import type { MatchedEntry } from './types';
 
 const INDENT_TOLERANCE_POINTS = 2;
@@ -42,8 +42,9 @@ function splitIntoColumns<Item extends MatchedEntry>(items: readonly Item[]): It
   const columns: Item[][] = [];
   items.forEach((item, index) => {
     const previous = items[index - 1]?.entry;
-    if (previous?.pageNumber !== item.entry.pageNumber || previous.baseline > item.entry.baseline)
+    if (previous?.pageNumber !== item.entry.pageNumber || previous.baseline > item.entry.baseline) {
       columns.push([]);
+    }
     columns.at(-1)?.push(item);
   });
   return columns;

@@ -1,4 +1,4 @@
-import { findMode, getFraction } from '../collections';
+import { findMode, getFraction } from '../../collections';
 import { hasTarget } from './rowTargets';
 import type { ColumnRow, ContentsRow } from './types';
 

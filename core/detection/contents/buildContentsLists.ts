@@ -1,6 +1,6 @@
 import { createTermMatcher, isContentsHeading } from '../../outlineText/vocabulary';
 import type { Task } from '../../Task';
-import { forEachInSlices } from '../collections';
+import { forEachInSlices } from '../../collections';
 import { toKeyedTitle } from '../titleMatching';
 import { separateNumbering } from '../titleText';
 import { joinWrappedRows } from './joinWrappedRows';

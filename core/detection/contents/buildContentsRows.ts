@@ -1,7 +1,7 @@
 import { getPageOrdinal } from '../../outlineText/printedPage';
 import { splitTitleAndPage, type TitleAndPage } from '../../outlineText/splitTitleAndPage';
 import type { PageLink, PageText } from '../../pdf/text/types';
-import { getFraction } from '../collections';
+import { getFraction } from '../../collections';
 import { hasDotLeader, hasLetter, normalizeMinusSigns, splitIntoCells } from '../titleText';
 import { arrangeColumns } from './arrangeColumns';
 import { joinRowCells, type LineCell } from './joinRowCells';

@@ -1,6 +1,6 @@
 import type { Numbering } from '../../outlineText/parseNumbering';
 import { isBookMatterTitle } from '../../outlineText/vocabulary';
-import { getFraction } from '../collections';
+import { getFraction } from '../../collections';
 import { type GetRelation, type Relation, toRelation } from '../nesting';
 import { type BodyStyle, compareSizes } from '../pages/findBodyStyle';
 import { getCounters, getRelationByNumbering } from '../sectionNumbers';
@@ -52,13 +52,15 @@ function getRelationByLayout(
     !earlier.entry.numbering &&
     fontOrder <= 0 &&
     (headingOrder ?? 0) <= 0
-  )
+  ) {
     return 'outside';
+  }
 
   const indentOrder = compareIndents(item.entry, earlier.entry, body);
   if (indentOrder !== 0) return toRelation(indentOrder);
-  if (isIndented && !body.isRecognized)
+  if (isIndented && !body.isRecognized) {
     return fontOrder > 0 && (headingOrder ?? 1) > 0 ? 'child' : 'outside';
+  }
   if (fontOrder !== 0) return toRelation(fontOrder);
   return (headingOrder ?? 0) > 0 && !isBookMatterTitle(item.entry.title) ? 'child' : 'outside';
 }

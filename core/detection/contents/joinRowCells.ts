@@ -1,7 +1,7 @@
+import { isOnlyNumbering } from '../../outlineText/parseNumbering';
 import { parsePrintedPage } from '../../outlineText/printedPage';
 import { splitTitleAndPage } from '../../outlineText/splitTitleAndPage';
 import type { TextLine } from '../../pdf/text/types';
-import { isOnlyNumbering } from '../sectionNumbers';
 import { type Cell, hasLetter } from '../titleText';
 
 export interface LineCell extends Cell {

@@ -1,6 +1,6 @@
 import { isContentsHeading } from '../../outlineText/vocabulary';
 import type { Task } from '../../Task';
-import { filterInSlices, forEachInSlices, getFraction, groupBy } from '../collections';
+import { filterInSlices, forEachInSlices, getFraction, groupBy } from '../../collections';
 import type { Heading } from '../headings/types';
 import type { HeadingIndex } from '../location/HeadingIndex';
 import { hasTarget } from './rowTargets';
@@ -48,8 +48,9 @@ async function findUnpagedRows(
       if (
         pageRows.length < MIN_ROW_COUNT ||
         getFraction(pageRows, isRepeatedLater) < MIN_REPEATED_FRACTION
-      )
+      ) {
         return;
+      }
       for (const row of pageRows) rows.add(row);
     }
   });

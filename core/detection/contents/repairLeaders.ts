@@ -14,8 +14,9 @@ export function repairLeaders(line: TextLine): TextLine {
     titleLength === 0 ||
     titleLength === words.length ||
     !LEADER_EVIDENCE.test(words.slice(titleLength - 1).join(' '))
-  )
+  ) {
     return line;
+  }
 
   const title = words.slice(0, titleLength).join(' ').replace(TRAILING_DOTS, '');
   const lastWord = words.at(-1) ?? '';

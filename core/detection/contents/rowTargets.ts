@@ -1,4 +1,4 @@
-import { getFraction } from '../collections';
+import { getFraction } from '../../collections';
 import type { ContentsRow } from './types';
 
 /** Whether `row` has a title and points to a page, by a printed number or by a link. */

@@ -1,5 +1,5 @@
 import type { Task } from '../../Task';
-import { filterInSlices, getFraction, mapInSlices } from '../collections';
+import { filterInSlices, getFraction, mapInSlices } from '../../collections';
 import { findOffsetsByTitle } from '../location/findOffsetsByTitle';
 import type { HeadingIndex } from '../location/HeadingIndex';
 import { findBestMatch } from '../titleMatching';
@@ -36,8 +36,9 @@ export async function selectContentsLists(
     const isLabelled =
       list.hasContentsHeading &&
       getFraction(entries, (entry) => entry.hasLeader && hasTarget(entry)) >= MIN_PAGED_FRACTION;
-    if (isConfirmed || isLabelled)
+    if (isConfirmed || isLabelled) {
       selectedLists.push({ entries, score: isLabelled ? targets.length : confirmedCount });
+    }
   }
   return selectedLists
     .sort((first, second) => second.score - first.score)

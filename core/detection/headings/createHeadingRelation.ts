@@ -25,8 +25,13 @@ export function createHeadingRelation(
     const numberingRelation = getRelationByNumbering(earlierNumbering, numbering);
     if (numberingRelation) return numberingRelation;
     if (isFrontMatter(earlier) || endsBookMatter(earlier, numbering)) return 'outside';
-    if (isPageOpenerSeries(rated) && !earlier.isPageOpener && earlierNumbering?.kind === 'decimal')
+    if (
+      isPageOpenerSeries(rated) &&
+      !earlier.isPageOpener &&
+      earlierNumbering?.kind === 'decimal'
+    ) {
       return 'outside';
+    }
 
     const styleOrder = compareProminence(earlier.group.style, rated.group.style, body);
     if (styleOrder !== 0) return toRelation(styleOrder);

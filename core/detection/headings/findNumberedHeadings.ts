@@ -1,5 +1,5 @@
 import type { Task } from '../../Task';
-import { forEachInSlices } from '../collections';
+import { forEachInSlices } from '../../collections';
 import { getCounters, isNamedDivision } from '../sectionNumbers';
 import type { Heading } from './types';
 
@@ -44,8 +44,9 @@ function getSequenceKeys({ numbering, style }: Heading): {
   }
   const seriesKey = `${numbering.style} ${style.fontName}`;
   // "Chapter Two" and "§ 12a" have no counter to compare, but their word is evidence enough.
-  if (isNamedDivision(numbering))
+  if (isNamedDivision(numbering)) {
     return { ownKeys: [sectionKey, seriesKey], predecessorKeys: [seriesKey] };
+  }
   return {
     ownKeys: [sectionKey, `${seriesKey} ${lastCounter}`],
     predecessorKeys: [`${seriesKey} ${lastCounter - 1}`],

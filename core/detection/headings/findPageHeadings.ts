@@ -1,7 +1,8 @@
 import type { PageText, TextLine } from '../../pdf/text/types';
+import { isUpperCase } from '../../text';
 import { type BodyStyle, isLargerThanBody } from '../pages/findBodyStyle';
 import { toKeyedTitle } from '../titleMatching';
-import { isUpperCase, joinWrappedText, separateNumbering } from '../titleText';
+import { joinWrappedText, separateNumbering } from '../titleText';
 import { buildTextBlocks, type TextBlock } from './buildTextBlocks';
 import { findRunInHeading } from './findRunInHeading';
 import { isHeadingShaped } from './isHeadingShaped';

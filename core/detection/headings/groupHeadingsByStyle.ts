@@ -1,5 +1,5 @@
 import type { Task } from '../../Task';
-import { appendToGroup, forEachInSlices, getFraction, groupBy } from '../collections';
+import { appendToGroup, forEachInSlices, getFraction, groupBy } from '../../collections';
 import { type BodyStyle, compareSizes, isLargerThanBody } from '../pages/findBodyStyle';
 import { compareProminence } from './compareProminence';
 import type { Heading, StyleGroup } from './types';

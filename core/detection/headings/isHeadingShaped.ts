@@ -1,8 +1,8 @@
-import { parseNumbering } from '../../outlineText/parseNumbering';
+import { isOnlyNumbering, parseNumbering } from '../../outlineText/parseNumbering';
 import type { TextLine, TextSpan } from '../../pdf/text/types';
+import { isUpperCase } from '../../text';
 import { type BodyStyle, isDisplaySize, isLargerThanBody } from '../pages/findBodyStyle';
-import { isOnlyNumbering } from '../sectionNumbers';
-import { hasDotLeader, hasLetter, isCaption, isUpperCase, splitIntoCells } from '../titleText';
+import { hasDotLeader, hasLetter, isCaption, splitIntoCells } from '../titleText';
 import { LINE_SPACING_TOLERANCE, overlapsHorizontally, type TextBlock } from './buildTextBlocks';
 
 const MAX_LINE_COUNT = 4;

@@ -1,6 +1,6 @@
 import { isBookMatterTitle, isContentsHeading } from '../../outlineText/vocabulary';
 import type { Task } from '../../Task';
-import { getFraction, groupBy, isMajority, mapInSlices } from '../collections';
+import { getFraction, groupBy, isMajority, mapInSlices } from '../../collections';
 import { isDisplaySize, isLargerThanBody } from '../pages/findBodyStyle';
 import { isNamedDivision } from '../sectionNumbers';
 import { hasLetter } from '../titleText';

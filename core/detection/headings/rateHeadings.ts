@@ -1,5 +1,5 @@
 import type { Task } from '../../Task';
-import { filterInSlices } from '../collections';
+import { filterInSlices } from '../../collections';
 import { type BodyStyle, isLargerThanBody } from '../pages/findBodyStyle';
 import { hasLetter } from '../titleText';
 import { compareProminence } from './compareProminence';

@@ -1,4 +1,4 @@
-import { getFraction, isMajority } from '../collections';
+import { getFraction, isMajority } from '../../collections';
 import { type BodyStyle, isDisplaySize, isLargerThanBody } from '../pages/findBodyStyle';
 import { isSectionNumber } from '../sectionNumbers';
 import type { Confidence, Heading, HeadingStyle, StyleGroup } from './types';
@@ -39,8 +39,9 @@ export function rateStyle(group: StyleGroup, context: RatingContext): Confidence
   const isCode = style.isMonospace && !body.isMonospace && !isDisplay;
   const isOnOnePage = headings[0]?.pageNumber === headings.at(-1)?.pageNumber && pageCount > 2;
   if (isCode || isOnOnePage) return 'unlikely';
-  if (higherLevels.length > 0 && isMajority(headings, isSentence))
+  if (higherLevels.length > 0 && isMajority(headings, isSentence)) {
     return isPlain(style, body) ? 'unlikely' : 'possible';
+  }
 
   const introducesText =
     getFraction(headings, ({ textIndent }) => textIndent !== null) >= MIN_TEXT_FRACTION;

@@ -1,4 +1,4 @@
-import { groupBy } from '../collections';
+import { groupBy } from '../../collections';
 import type { Heading } from '../headings/types';
 import type { KeyedTitle } from '../titleMatching';
 

@@ -1,5 +1,5 @@
 import type { Task } from '../../Task';
-import { findMode, mapInSlices } from '../collections';
+import { findMode, mapInSlices } from '../../collections';
 import type { HeadingIndex } from './HeadingIndex';
 import type { EntryReference } from './types';
 

@@ -1,6 +1,6 @@
 import type { PageOrdinal } from '../../outlineText/printedPage';
 import type { Task } from '../../Task';
-import { appendToGroup, forEachInSlices } from '../collections';
+import { appendToGroup, forEachInSlices } from '../../collections';
 
 /** Returns the physical pages that have `ordinal`, preferring those from `firstPageNumber` on. */
 type FindPages = (ordinal: PageOrdinal, firstPageNumber: number) => number[];
@@ -17,8 +17,9 @@ export async function indexPageOrdinals(
 ): Promise<FindPages> {
   const pagesByOrdinal = new Map<string, number[]>();
   await forEachInSlices(ordinals, task, (ordinal, pageIndex) => {
-    if (ordinal)
+    if (ordinal) {
       appendToGroup(pagesByOrdinal, `${ordinal.sequence} ${ordinal.value}`, pageIndex + 1);
+    }
   });
 
   return ({ sequence, value }, firstPageNumber) => {

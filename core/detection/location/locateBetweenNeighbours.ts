@@ -1,5 +1,5 @@
 import type { Task } from '../../Task';
-import { createRange, mapInSlices } from '../collections';
+import { createRange, mapInSlices } from '../../collections';
 import type { TitleFinder } from './TitleFinder';
 import type { EntryReference, IndexedDocument, Location } from './types';
 

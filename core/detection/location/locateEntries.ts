@@ -1,6 +1,6 @@
 import { getPageOrdinal } from '../../outlineText/printedPage';
 import type { Task } from '../../Task';
-import { mapInSlices } from '../collections';
+import { mapInSlices } from '../../collections';
 import { findOffsetsByTitle } from './findOffsetsByTitle';
 import { indexPageOrdinals } from './indexPageOrdinals';
 import { locateBetweenNeighbours } from './locateBetweenNeighbours';

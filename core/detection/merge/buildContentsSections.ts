@@ -1,14 +1,14 @@
 import { inheritDescendantPages } from '../../outline/inheritDescendantPages';
 import { normalizeTitle } from '../../outline/normalizeTitle';
 import type { Task } from '../../Task';
-import { mapInSlices } from '../collections';
+import { mapInSlices } from '../../collections';
+import { isUpperCase } from '../../text';
 import { alignIndents } from '../contents/alignIndents';
 import { createEntryRelation } from '../contents/createEntryRelation';
 import type { ContentsEntry, MatchedEntry } from '../contents/types';
 import type { Location } from '../location/types';
 import { assignLevels } from '../nesting';
 import type { BodyStyle } from '../pages/findBodyStyle';
-import { isUpperCase } from '../titleText';
 import type { Section } from './types';
 
 interface LocatedEntry extends MatchedEntry {

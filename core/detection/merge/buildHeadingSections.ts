@@ -1,5 +1,5 @@
 import type { Task } from '../../Task';
-import { forEachInSlices, mapInSlices } from '../collections';
+import { forEachInSlices, mapInSlices } from '../../collections';
 import { createHeadingRelation } from '../headings/createHeadingRelation';
 import type { RatedHeading } from '../headings/types';
 import { assignLevels } from '../nesting';

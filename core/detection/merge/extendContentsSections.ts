@@ -1,6 +1,6 @@
 import { isBookMatterTitle, isContentsHeading } from '../../outlineText/vocabulary';
 import type { Task } from '../../Task';
-import { groupBy } from '../collections';
+import { groupBy } from '../../collections';
 import { compareProminence } from '../headings/compareProminence';
 import { hasLongSections } from '../headings/rateStyle';
 import type { RatedHeading, StyleGroup } from '../headings/types';

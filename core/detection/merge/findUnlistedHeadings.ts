@@ -1,6 +1,6 @@
 import { isContentsHeading } from '../../outlineText/vocabulary';
 import type { Task } from '../../Task';
-import { findMode, forEachInSlices, groupBy } from '../collections';
+import { findMode, forEachInSlices, groupBy } from '../../collections';
 import type { RatedHeading } from '../headings/types';
 import type { Section, UnlistedHeading } from './types';
 

@@ -1,5 +1,5 @@
 import type { Task } from '../../Task';
-import { forEachInSlices } from '../collections';
+import { forEachInSlices } from '../../collections';
 import { createHeadingRelation } from '../headings/createHeadingRelation';
 import type { Heading, RatedHeading } from '../headings/types';
 import { closeSections } from '../nesting';

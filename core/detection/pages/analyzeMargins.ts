@@ -1,6 +1,6 @@
 import type { PageOrdinal } from '../../outlineText/printedPage';
 import type { Task } from '../../Task';
-import { appendToGroup, forEachInSlices, getFraction } from '../collections';
+import { appendToGroup, forEachInSlices, getFraction } from '../../collections';
 import type { BodyStyle } from './findBodyStyle';
 import type { MarginLine } from './readMarginLines';
 

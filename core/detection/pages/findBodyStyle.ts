@@ -1,5 +1,5 @@
 import type { PageText, TextLine } from '../../pdf/text/types';
-import { findMode, getFraction } from '../collections';
+import { findMode, getFraction } from '../../collections';
 
 /** The style of a document's running text, against which headings stand out. */
 export interface BodyStyle {

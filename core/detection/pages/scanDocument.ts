@@ -1,6 +1,6 @@
 import type { DocumentText, PageText } from '../../pdf/text/types';
 import type { Task } from '../../Task';
-import { mapInSlices } from '../collections';
+import { mapInSlices } from '../../collections';
 import { readContentsPage } from '../contents/readContentsPage';
 import { repairLeaders } from '../contents/repairLeaders';
 import type { ContentsPage } from '../contents/types';

@@ -1,7 +1,7 @@
 import { UserFacingError } from '../../errors';
-import { parseNumbering } from '../parseNumbering';
+import { isOnlyNumbering, parseNumbering } from '../parseNumbering';
 import { getPageOrder, hasPage, isPageLine, type ListLine } from './listLine';
-import { isOnlyNumbering, isSentenceBreak, joinLines } from './wrappedTitles';
+import { isSentenceBreak, joinLines } from './wrappedTitles';
 
 /** One at the foot of a contents page, and one at the head of the next. */
 const MAX_STRAY_PAGE_COUNT = 2;
@@ -80,7 +80,8 @@ function attachPageColumn(
   const joinedLines = joinLines(
     titleLines,
     (previous, line) =>
-      !parseNumbering(line.title) && (isOnlyNumbering(previous) || isSentenceBreak(previous, line)),
+      !parseNumbering(line.title) &&
+      (isOnlyNumbering(previous.title) || isSentenceBreak(previous, line)),
   );
   const chapterLines = joinedLines.filter((line) => parseNumbering(line.title)?.kind !== 'part');
   return (

@@ -1,4 +1,4 @@
-import { isMajority } from '../isMajority';
+import { isMajority } from '../../collections';
 import { parseNumbering } from '../parseNumbering';
 import {
   createTermMatcher,
@@ -106,8 +106,9 @@ function findRepeatedTexts(
 ): string[] {
   const counts = new Map<string, number>();
   lines.forEach((line, index) => {
-    if (entryLines.has(line) || parseNumbering(line.title) || canCompleteEntry(lines[index + 1]))
+    if (entryLines.has(line) || parseNumbering(line.title) || canCompleteEntry(lines[index + 1])) {
       return;
+    }
     const text = getHeaderText(line);
     if (text.length >= MIN_REPEATED_HEADER_LENGTH) counts.set(text, (counts.get(text) ?? 0) + 1);
   });

@@ -1,3 +1,4 @@
+import { isUpperCase } from '../../text';
 import { getLevelsFromIndentation } from '../getLevelsFromIndentation';
 import { getLevelsFromNumbering } from '../getLevelsFromNumbering';
 import { parseNumbering } from '../parseNumbering';
@@ -58,8 +59,4 @@ function findGroupHeadings(lines: readonly ListLine[]): Set<number> {
     if (isSetApart || (isUpperCase(line.title) && !isUpperCase(nextLine.title))) indexes.add(index);
   });
   return indexes.size >= MIN_GROUP_COUNT ? indexes : new Set();
-}
-
-function isUpperCase(title: string): boolean {
-  return title === title.toUpperCase() && title !== title.toLowerCase();
 }

@@ -1,4 +1,4 @@
-import { isMajority } from '../isMajority';
+import { isMajority } from '../../collections';
 import { parsePrintedPage } from '../printedPage';
 import { collapseWhitespace, LEADER_CHARACTERS } from '../splitTitleAndPage';
 import { hasPage, isPageLine, type ListLine } from './listLine';

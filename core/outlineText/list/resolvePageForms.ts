@@ -1,7 +1,7 @@
-import { isMajority } from '../isMajority';
+import { isMajority } from '../../collections';
+import { isOnlyNumbering } from '../parseNumbering';
 import { splitTitleAndPage } from '../splitTitleAndPage';
 import { hasPage, type ListLine } from './listLine';
-import { isOnlyNumbering } from './wrappedTitles';
 
 const LINE_END_LENGTH = 20;
 const NUMBER_PAIR = /(?<![\d-])(\d{1,2})[-–](\d{1,3})$/;
@@ -31,10 +31,11 @@ function readJoinedPages(lines: readonly ListLine[]): readonly ListLine[] {
 function readUpperCaseRomanPages(lines: readonly ListLine[]): readonly ListLine[] {
   const bodyIndex = lines.findIndex((line) => typeof line.printedPage === 'number');
   const frontLines = lines.slice(0, Math.max(bodyIndex, 0));
-  if (!frontLines.some((line) => hasPage(line) && matchLineEnd(line, UPPER_CASE_ROMAN_PAGE)))
+  if (!frontLines.some((line) => hasPage(line) && matchLineEnd(line, UPPER_CASE_ROMAN_PAGE))) {
     return lines;
+  }
   return lines.map((line, index) => {
-    if (index >= bodyIndex || hasPage(line) || isOnlyNumbering(line)) return line;
+    if (index >= bodyIndex || hasPage(line) || isOnlyNumbering(line.title)) return line;
     const [ending, page] = matchLineEnd(line, UPPER_CASE_ROMAN_PAGE) ?? [];
     return ending && page
       ? { ...line, title: line.title.slice(0, -ending.length), printedPage: page }

@@ -1,4 +1,4 @@
-import { isMajority } from '../isMajority';
+import { isMajority } from '../../collections';
 import { collapseWhitespace } from '../splitTitleAndPage';
 import { getPageOrder, hasPage, isPageLine, type ListLine } from './listLine';
 

@@ -1,5 +1,5 @@
-import { isMajority } from '../isMajority';
-import { parseNumbering } from '../parseNumbering';
+import { isMajority } from '../../collections';
+import { isOnlyNumbering, parseNumbering } from '../parseNumbering';
 import { resolveNumberings } from '../resolveNumberings';
 import { isBookMatterTitle, isChapterMatterTitle } from '../vocabulary';
 import { hasPage, type ListLine } from './listLine';
@@ -39,9 +39,9 @@ export function joinWrappedTitles(lines: readonly ListLine[]): readonly ListLine
     const nextLine = lines[index + 1];
     const isLastOfEntry = nextLine === undefined || Boolean(numberings[index + 1]);
     const numbering = numberings[index - 1];
-    if (numbering && isOnlyNumbering(previous)) {
+    if (numbering && isOnlyNumbering(previous.title)) {
       if (numbering.kind === 'part') return isLastOfEntry || (listHasPages && !hasPage(line));
-      return listHasPages || !isOnlyNumbering(lines[index - 2]);
+      return listHasPages || !isOnlyNumbering(lines[index - 2]?.title ?? '');
     }
     if (!listHasPages) return false;
     if (hasOpenEnd(previous)) return true;
@@ -82,10 +82,6 @@ export function joinLines(
 /** Whether the wording shows that the break between the two lines is inside a title. */
 export function isSentenceBreak(previous: ListLine, line: ListLine): boolean {
   return hasOpenEnd(previous) || LOWER_CASE_START.test(line.title);
-}
-
-export function isOnlyNumbering(line: ListLine | undefined): boolean {
-  return line !== undefined && parseNumbering(line.title)?.text === line.title;
 }
 
 function hasOpenEnd(line: ListLine): boolean {

@@ -1,5 +1,5 @@
 import { MAX_OUTLINE_LEVEL } from '../../limits';
-import { isMajority } from '../isMajority';
+import { isMajority } from '../../collections';
 import { splitTitleAndPage } from '../splitTitleAndPage';
 import type { SourceLine } from '../types';
 import { createTermMatcher } from '../vocabulary';

@@ -2,7 +2,7 @@ import { UserFacingError } from '../../errors';
 import { unescapeFormula } from '../../outline/formulaEscape';
 import { getLevelsFromIndentation, measureIndent } from '../getLevelsFromIndentation';
 import { getLevelsFromNumbering } from '../getLevelsFromNumbering';
-import { isMajority } from '../isMajority';
+import { isMajority } from '../../collections';
 import { checkEntryCount } from '../outlineTextLimits';
 import { parseNumbering } from '../parseNumbering';
 import type { ParsedOutline, SourceLine } from '../types';

@@ -24,8 +24,9 @@ export async function findSharedTitles(
       .map((reference) => parseInt(reference, 10))
       .filter((number) => titleObjectNumbers.has(number));
     // An item that an earlier tool unlinked from the outline is not content.
-    if (usedTitleNumbers.length === 0 || isOutlineItem(reader.readObject(objectNumber)?.value))
+    if (usedTitleNumbers.length === 0 || isOutlineItem(reader.readObject(objectNumber)?.value)) {
       return;
+    }
     for (const titleNumber of usedTitleNumbers) sharedTitleNumbers.add(titleNumber);
   });
   return sharedTitleNumbers;

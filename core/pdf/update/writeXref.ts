@@ -54,8 +54,9 @@ function writeXrefTable(update: UpdateBuffer, trailerEntries: string): void {
   const table = PDFCrossRefSection.create();
   for (const { firstObjectNumber, entries } of groupEntries(update.entries)) {
     entries.forEach((entry, index) => {
-      if (entry.type === 'compressed')
+      if (entry.type === 'compressed') {
         throw new TypeError('A table cannot list compressed objects');
+      }
       table.addEntry(PDFRef.of(firstObjectNumber + index, entry.generationNumber), entry.offset);
     });
   }

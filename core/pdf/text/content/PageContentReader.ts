@@ -86,8 +86,9 @@ export class PageContentReader {
         lexer.offset = findPathEnd(content, lexer.offset);
       } else if (operator === 'Tf') {
         const name = operands[0];
-        if (!fontsByName.has(name))
+        if (!fontsByName.has(name)) {
           fontsByName.set(name, await this.cache.getFont(resources, name));
+        }
         interpreter.setFont(fontsByName.get(name) ?? null, operands[1]);
       } else if (operator === 'Do') {
         if (await this.paintForm(resources, operands[0], interpreter.state)) canShowText = true;

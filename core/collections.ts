@@ -1,4 +1,4 @@
-import type { Task } from '../Task';
+import type { Task } from './Task';
 
 export function appendToGroup<Key, Item>(groups: Map<Key, Item[]>, key: Key, item: Item): void {
   const group = groups.get(key);
@@ -46,7 +46,7 @@ export function getFraction<Item>(
 
 export function isMajority<Item>(
   items: readonly Item[],
-  predicate: (item: Item) => boolean,
+  predicate: (item: Item, index: number) => boolean,
 ): boolean {
   return getFraction(items, predicate) > 0.5;
 }
