@@ -16,6 +16,8 @@ import type { DetectedOutline } from './types';
 
 /** A list whose pages span less than this fraction of the headings belongs to one chapter. */
 const MIN_CONTENTS_COVERAGE = 0.4;
+/** From this ratio on, too few headings were found to judge the coverage by. */
+const MIN_ENTRIES_PER_HEADING = 2;
 
 /** Proposes an outline from the printed contents, if there are any, and from the headings. */
 export async function detectOutline(text: DocumentText, task: Task): Promise<DetectedOutline> {
@@ -52,5 +54,8 @@ function coversDocument(
     likelyHeadings,
     ({ heading }) => heading.pageNumber >= firstPageNumber && heading.pageNumber <= lastPageNumber,
   );
-  return coverage >= MIN_CONTENTS_COVERAGE || sections.length > likelyHeadings.length;
+  return (
+    coverage >= MIN_CONTENTS_COVERAGE ||
+    sections.length > MIN_ENTRIES_PER_HEADING * likelyHeadings.length
+  );
 }

@@ -5,6 +5,8 @@ import type { TextLine } from '../pdf/text/types';
 const MIN_CELL_GAP_EMS = 1.2;
 
 const LETTER = /\p{L}/u;
+/** Unlike the variables of a formula. One letter of a script without case can be a word. */
+const WORD = /[\p{L}\p{M}]{3}|\p{Lo}|\p{Lu}{2}/u;
 const DOT_LEADER = /(?:[.·…] ?){5}/;
 const HYPHENATED_WORD_END = /\p{L}[-\u00ad‐]$/u;
 const LOWER_CASE_START = /^\p{Ll}/u;
@@ -20,6 +22,15 @@ const isCaptionWord = createTermMatcher(`
   tabulka, şekil, tablo, gambar, hình, bảng, рисунок, рис, таблица, таблиця, листинг, пример, σχήμα,
   πίνακας, איור, טבלה, شكل, الشكل, جدول, الجدول, 图, 圖, 図, 表, 例, 그림, 표`);
 
+const isStatementWord = createTermMatcher(`
+  theorem, lemma, corollary, proposition, definition, claim, remark, box, satz, korollar, théorème,
+  lemme, corollaire, teorema, lema, corolario, definición, definizione, теорема, лемма, определение,
+  定理, 引理, 定义, 定義`);
+
+export function hasWord(text: string): boolean {
+  return WORD.test(text);
+}
+
 export function hasLetter(text: string): boolean {
   return LETTER.test(text);
 }
@@ -28,10 +39,11 @@ export function hasDotLeader(text: string): boolean {
   return DOT_LEADER.test(text);
 }
 
-/** Whether `text` starts like "Figure 3" or "Таблица 2.1". */
+/** Whether `text` starts like "Figure 3", "Таблица 2.1" or "Lemma 4". */
 export function isCaption(text: string): boolean {
   const match = WORD_AND_NUMBER.exec(text);
-  return match !== null && isCaptionWord(match[1] ?? match[2] ?? '');
+  const word = match?.[1] ?? match?.[2];
+  return word !== undefined && (isCaptionWord(word) || isStatementWord(word));
 }
 
 /** PostScript-based producers print the hyphen of a page such as "A-1" as a minus sign. */

@@ -19,6 +19,7 @@ const WHITESPACE_TO_COLLAPSE = /\s{2,}|[^\S ]/g;
 const LEADER = new RegExp(`[\\t‥…⋯]|\\s\\s|[${LEADER_CHARACTERS}]\\s?[${LEADER_CHARACTERS}]`);
 /** The dots of "Inc. 12" and "So... ...... 12" end the title; those of "End. . . . 12" do not. */
 const TITLE_PUNCTUATION = /^(?:\.(?=\s(?!\.(?:\s|$)))|(?:\.{3}|…)(?=\s+[^\s]{2})|\.$)/;
+const LEADER_PAGE_AND_DOT = /\.\s?\.\s?\d{1,5}\s?\.$/;
 const ELLIPSIS = /^(?:\.{3}|…{1,2})$/;
 
 /** Only the end of a line is searched, which keeps the time linear in the line's length. */
@@ -47,7 +48,7 @@ function createLineEndPattern(page: string): RegExp {
 
 /** Splits one line of a contents list, such as "1.2 Tides ..... 18", and removes its leaders. */
 export function splitTitleAndPage(line: string): TitleAndPage {
-  const text = line.trim();
+  const text = removeDotAfterPage(line.trim());
   const withLeader = splitAtPage(text, PAGE_AFTER_LEADER);
   if (withLeader?.hasLeader) return withLeader;
 
@@ -62,6 +63,12 @@ export function splitTitleAndPage(line: string): TitleAndPage {
 
 export function collapseWhitespace(text: string): string {
   return text.replace(WHITESPACE_TO_COLLAPSE, ' ');
+}
+
+/** A leader may run past its page number, and some languages write an ordinal as "18.". */
+function removeDotAfterPage(text: string): string {
+  const hasDot = LEADER_PAGE_AND_DOT.test(text.slice(-MAX_PAGE_REFERENCE_LENGTH));
+  return hasDot ? text.slice(0, -1).trimEnd() : text;
 }
 
 function splitAtPage(text: string, pattern: RegExp): TitleAndPage | null {

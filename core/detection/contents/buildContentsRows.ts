@@ -10,6 +10,8 @@ import type { ColumnRow, ContentsRow } from './types';
 const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08ff]/;
 /** Lines of page numbers have no direction, so this is less than half. */
 const MIN_RIGHT_TO_LEFT_FRACTION = 0.3;
+/** A narrower link is a citation or a cross-reference in running text. */
+const MIN_LINK_WIDTH_FRACTION = 0.5;
 /** Either a range of pages, or a page numbered within its chapter. */
 const NUMBER_PAIR_END = /[\s.…]((\d{1,3})[-–‑](\d{1,3}))$/;
 
@@ -59,9 +61,12 @@ function createRow(
 ): ContentsRow {
   const { baseline, fontSize } = line;
   const middle = baseline - fontSize / 3;
-  const link = links.find(
+  const rowLinks = links.filter(
     (box) => box.top <= middle && middle <= box.bottom && box.left < right && left < box.right,
   );
+  const linkWidth = rowLinks.reduce((width, box) => width + box.right - box.left, 0);
+  const isCrossReference = !hasLeader && linkWidth < MIN_LINK_WIDTH_FRACTION * (right - left);
+  const link = isCrossReference ? undefined : rowLinks[0];
   return {
     title,
     printedPage,
@@ -76,5 +81,6 @@ function createRow(
     hasDots: hasDotLeader(text),
     ordinal: getPageOrdinal(printedPage),
     linkedPageNumber: link?.targetPageNumber ?? null,
+    linkedTop: link?.targetTop,
   };
 }

@@ -56,6 +56,10 @@ function getRelationByLayout(
     return 'outside';
   }
 
+  // Where the numbers hang in the margin, "Index" lines up with the titles of the chapters.
+  const lacksNumber = earlier.entry.numbering !== null && item.entry.numbering === null;
+  if (lacksNumber && item.entry.isBold && fontOrder === 0 && headingOrder === 0) return 'outside';
+
   const indentOrder = compareIndents(item.entry, earlier.entry, body);
   if (indentOrder !== 0) return toRelation(indentOrder);
   if (isIndented && !body.isRecognized) {

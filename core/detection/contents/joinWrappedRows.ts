@@ -61,7 +61,7 @@ function isWrapped(row: ColumnRow, next: ColumnRow): boolean {
   const hasOwnLink =
     row.linkedPageNumber !== null &&
     next.linkedPageNumber !== null &&
-    row.linkedPageNumber !== next.linkedPageNumber;
+    (row.linkedPageNumber !== next.linkedPageNumber || row.linkedTop !== next.linkedTop);
   if (hasOwnLink || startsNumberedTitle(next.title)) return false;
 
   // Of the numbered entries, only a part may lack a page.

@@ -1,9 +1,9 @@
 import type { Task } from '../../Task';
-import { filterInSlices, getFraction, mapInSlices } from '../../collections';
+import { filterInSlices, getFraction, isMajority, mapInSlices } from '../../collections';
 import { findOffsetsByTitle } from '../location/findOffsetsByTitle';
 import type { HeadingIndex } from '../location/HeadingIndex';
 import { findBestMatch } from '../titleMatching';
-import { isCaption } from '../titleText';
+import { hasWord, isCaption } from '../titleText';
 import { getBackwardFraction, hasTarget } from './rowTargets';
 import type { ContentsEntry, ContentsList } from './types';
 
@@ -11,6 +11,8 @@ import type { ContentsEntry, ContentsList } from './types';
 const MIN_CONFIRMED_FRACTION = 0.3;
 const MIN_ENTRY_COUNT = 3;
 const MIN_PAGED_FRACTION = 0.5;
+/** The subentries of an index may ascend, but its main entries do not. */
+const MAX_BACKWARD_FRACTION = 0.08;
 
 /** Returns the entries of the lists that are contents, the most complete list first. */
 export async function selectContentsLists(
@@ -27,7 +29,8 @@ export async function selectContentsLists(
     );
     const entries = trimSurroundingText(rows);
     const targets = entries.filter(hasTarget);
-    if (targets.length < MIN_ENTRY_COUNT || isAlphabeticalIndex(targets)) continue;
+    if (targets.length < MIN_ENTRY_COUNT || isIndex(targets, list)) continue;
+    if (!isMajority(targets, ({ title }) => hasWord(title))) continue;
 
     const confirmedCount = await countConfirmedEntries(targets, headingIndex, task);
     const isConfirmed =
@@ -52,27 +55,30 @@ function trimSurroundingText(rows: readonly ContentsEntry[]): ContentsEntry[] {
 }
 
 /** The contents of a reference work are alphabetical too, but their pages never step back. */
-function isAlphabeticalIndex(entries: readonly ContentsEntry[]): boolean {
+function isIndex(entries: readonly ContentsEntry[], list: ContentsList): boolean {
+  const backwardFraction = getBackwardFraction(entries);
+  if (!list.hasContentsHeading && backwardFraction > MAX_BACKWARD_FRACTION) return true;
   const unsortedFraction = getFraction(
     entries,
     ({ wordsKey }, index) => wordsKey.charAt(0) < (entries[index - 1]?.wordsKey.charAt(0) ?? ''),
   );
-  return getBackwardFraction(entries) > unsortedFraction;
+  return backwardFraction > unsortedFraction;
 }
 
+/** A table whose cells end in "x" points to one page, so each heading counts once. */
 async function countConfirmedEntries(
   entries: readonly ContentsEntry[],
   headingIndex: HeadingIndex,
   task: Task,
 ): Promise<number> {
   const offsets = await findOffsetsByTitle(entries, headingIndex, task);
-  const confirmations = await mapInSlices(entries, task, (entry, index) => {
+  const headings = await mapInSlices(entries, task, (entry, index) => {
     const offset = offsets[index] ?? null;
     const pageNumber =
       entry.linkedPageNumber ??
       (entry.ordinal && offset !== null ? entry.ordinal.value + offset : null);
-    if (pageNumber === null || pageNumber === entry.pageNumber) return false;
-    return findBestMatch(entry, headingIndex.findByPage(pageNumber)) !== undefined;
+    if (pageNumber === null || pageNumber === entry.pageNumber) return undefined;
+    return findBestMatch(entry, headingIndex.findByPage(pageNumber));
   });
-  return confirmations.filter(Boolean).length;
+  return new Set(headings.filter(Boolean)).size;
 }

@@ -16,6 +16,7 @@ export interface ContentsRow extends TitleAndPage {
   hasDots: boolean;
   ordinal: PageOrdinal | null;
   linkedPageNumber: number | null;
+  linkedTop?: number;
 }
 
 export interface ColumnRow extends ContentsRow {

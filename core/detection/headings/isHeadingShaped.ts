@@ -8,9 +8,11 @@ import { LINE_SPACING_TOLERANCE, overlapsHorizontally, type TextBlock } from './
 const MAX_LINE_COUNT = 4;
 /** Bold sans-serif headings and capitals are often a little smaller than the body. */
 const MIN_SIZE_RATIO = 0.84;
+/** A double-spaced manuscript adds no space above its headings. */
+const DOUBLE_SPACING_EMS = 1.9;
 
 const BULLET_START = /^[•◦▪■●○‣▶►–—*\uf000-\uf8ff]\s/;
-const FORMULA_SIGN = /[=≈≤≥∑∫∂√⎛-⎭]/;
+const FORMULA_SIGN = /[=±←-⋿⎛-⎭]/;
 const CLAUSE_END = /[.,;。，；、]$/;
 
 /** Whether `block` is short, emphasized and set apart from the other `lines` of its page. */
@@ -66,7 +68,8 @@ function isTableRow(line: TextLine): boolean {
 }
 
 function hasSpaceAbove(line: TextLine, lines: readonly TextLine[], body: BodyStyle): boolean {
-  const minDistance = body.lineSpacing * body.fontSize * LINE_SPACING_TOLERANCE;
+  const minSpacing = Math.min(body.lineSpacing * LINE_SPACING_TOLERANCE, DOUBLE_SPACING_EMS);
+  const minDistance = minSpacing * body.fontSize;
   return !lines.some((other) => {
     const distance = line.baseline - other.baseline;
     return distance > 1 && distance < minDistance && overlapsHorizontally(line, other);

@@ -1,4 +1,4 @@
-import { getDivisionKind } from '../../outlineText/vocabulary';
+import { getDivisionKind, isNumberWord } from '../../outlineText/vocabulary';
 import { isNamedDivision, isSectionNumber } from '../sectionNumbers';
 import { toKeyedTitle } from '../titleMatching';
 import type { Heading } from './types';
@@ -7,6 +7,8 @@ import type { Heading } from './types';
 const MAX_LABEL_DISTANCE_EMS = 7;
 /** A bare number that is much smaller than the title is a footnote mark or a table cell. */
 const MIN_BARE_NUMBER_SIZE_RATIO = 0.7;
+/** A letter this much larger than the title is an ornamental number, in any font. */
+const MIN_ORNAMENT_SIZE_RATIO = 3;
 
 /** Joins each label of one page, such as "Chapter 3" or "3", to the title that follows it. */
 export function joinNumberLabels(pageHeadings: readonly Heading[]): Heading[] {
@@ -33,8 +35,8 @@ function isLabelOf(label: Heading, heading: Heading): boolean {
     Math.abs(heading.baseline - label.lastBaseline) <= MAX_LABEL_DISTANCE_EMS * fontSize &&
     (heading.blockIndex === label.blockIndex + 1 || heading.startsPage);
   if (!isAdjacent) return false;
-  // The word "Chapter" may have a line of its own, above the number.
-  if (getDivisionKind(label.title) === 'chapter') return true;
+  // "Chapter" and "Two" may each have a line of their own.
+  if (getDivisionKind(label.title) === 'chapter' || isNumberWord(label.title)) return true;
 
   if (label.numbering?.text !== label.title) return false;
   if (heading.numbering && isSectionNumber(heading.numbering)) return false;
@@ -43,6 +45,8 @@ function isLabelOf(label: Heading, heading: Heading): boolean {
     label.style.fontSize >= MIN_BARE_NUMBER_SIZE_RATIO * heading.style.fontSize &&
     heading.numbering?.text !== heading.title &&
     // A letter of a glossary or an index is not the number of its first term.
-    (label.numbering.style !== 'A' || label.style.fontName === heading.style.fontName)
+    (label.numbering.style !== 'A' ||
+      label.style.fontName === heading.style.fontName ||
+      label.style.fontSize >= MIN_ORNAMENT_SIZE_RATIO * heading.style.fontSize)
   );
 }

@@ -1,4 +1,8 @@
-import { isBookMatterTitle, isContentsHeading } from '../../outlineText/vocabulary';
+import {
+  createTermMatcher,
+  isBookMatterTitle,
+  isContentsHeading,
+} from '../../outlineText/vocabulary';
 import type { Task } from '../../Task';
 import { getFraction, groupBy, isMajority, mapInSlices } from '../../collections';
 import { isDisplaySize, isLargerThanBody } from '../pages/findBodyStyle';
@@ -21,6 +25,12 @@ const MIN_LABEL_COUNT = 5;
 /** Labels that make up this fraction of a style divide the sections under its other titles. */
 const MIN_SUBORDINATE_LABEL_FRACTION = 0.3;
 
+const isAdmonition = createTermMatcher(`
+  note, tip, hint, important, caution, warning, danger, attention, notice, hinweis, tipp, wichtig,
+  achtung, vorsicht, warnung, anmerkung, remarque, astuce, avertissement, nota, sugerencia,
+  importante, aviso, advertencia, atención, dica, atenção, attenzione, suggerimento, примечание,
+  внимание, важно, 注意, 警告, 提示, 注記, 重要`);
+
 /** Gives each heading of `group` the rating of its style, unless its wording or position differs. */
 export function rateGroupMembers(
   group: StyleGroup,
@@ -39,7 +49,7 @@ export function rateGroupMembers(
   const isLabelStyle = isMajority(headings, isLabel) && context.higherLevels.length > 1;
   const hasPageOpeners = opensPages(headings);
   const isLarge = isLargerThanBody(style, context.body);
-  const needsNumber = !isLarge && isNumberedStyle(innerHeadings, context);
+  const hasNumbers = isNumberedStyle(innerHeadings, context);
   const usualLefts = new Set(
     innerHeadings
       .filter(({ textIndent }) => textIndent !== null)
@@ -55,11 +65,18 @@ export function rateGroupMembers(
     );
   }
 
+  /** The author's name on the cover is often set like the title of a chapter. */
+  function mayLackNumber(heading: Heading): boolean {
+    const isOnCover = heading.pageNumber === 1 && isOnTitlePage(heading, context);
+    return isBookMatterTitle(heading.title) || (isLarge && !isOnCover);
+  }
+
   function getConfidence(heading: Heading): Confidence {
     if (isHeadingByWording(heading, context)) return 'likely';
     if (isLabel(heading) && !isLarge) return 'unlikely';
+    if (isAdmonition(heading.title) && !hasPageOpeners) return 'unlikely';
     if (styleConfidence !== 'likely') return styleConfidence;
-    if (needsNumber && !isNumbered(heading)) return 'possible';
+    if (hasNumbers && !isNumbered(heading) && !mayLackNumber(heading)) return 'possible';
     if (isLabelStyle && isLabel(heading)) return 'possible';
     return hasHeadingPosition(heading) ? 'likely' : 'possible';
   }

@@ -1,7 +1,7 @@
 import type { Task } from '../../Task';
 import { filterInSlices } from '../../collections';
 import { type BodyStyle, isLargerThanBody } from '../pages/findBodyStyle';
-import { hasLetter } from '../titleText';
+import { hasLetter, hasWord } from '../titleText';
 import { compareProminence } from './compareProminence';
 import { findNumberedHeadings } from './findNumberedHeadings';
 import { groupHeadingsByStyle } from './groupHeadingsByStyle';
@@ -46,13 +46,14 @@ export async function rateHeadings(
   return titles.map((heading) => ratings.get(heading)).filter((rated) => rated !== undefined);
 }
 
-/** Excludes the letters that divide an index, drop capitals, stray numbers and paragraph numbers. */
-function isTitle(
-  { key, numbering, style }: Heading,
-  isNumbered: boolean,
-  body: BodyStyle,
-): boolean {
-  if (key.length > 1 && hasLetter(key)) return true;
-  if (!isNumbered || numbering?.style === 'A') return false;
-  return numbering?.kind !== 'decimal' || isLargerThanBody(style, body);
+/** Excludes the letters that divide an index, drop capitals, formulas and stray numbers. */
+function isTitle(heading: Heading, isNumbered: boolean, body: BodyStyle): boolean {
+  const { title, numbering, style } = heading;
+  if (hasWord(title)) return true;
+  if (numbering?.text !== title) {
+    return hasLetter(title) && (isNumbered || numbering?.kind === 'decimal');
+  }
+  if (!isNumbered || numbering.style === 'A') return false;
+  if (numbering.kind === 'decimal') return isLargerThanBody(style, body);
+  return heading.startsPage || style.isCentered || style.isBold;
 }

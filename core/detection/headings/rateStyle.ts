@@ -40,7 +40,7 @@ export function rateStyle(group: StyleGroup, context: RatingContext): Confidence
   const isOnOnePage = headings[0]?.pageNumber === headings.at(-1)?.pageNumber && pageCount > 2;
   if (isCode || isOnOnePage) return 'unlikely';
   if (higherLevels.length > 0 && isMajority(headings, isSentence)) {
-    return isPlain(style, body) ? 'unlikely' : 'possible';
+    return style.isBold && !body.isBold ? 'possible' : 'unlikely';
   }
 
   const introducesText =
@@ -51,7 +51,8 @@ export function rateStyle(group: StyleGroup, context: RatingContext): Confidence
       ? 'likely'
       : 'possible';
   }
-  if (!introducesText && !(isDisplay && opensPages(headings))) return 'unlikely';
+  if (!introducesText && !(isLargerThanBody(style, body) && opensPages(headings)))
+    return 'unlikely';
   if (isPlain(style, body) && !style.isUpperCase) return 'unlikely';
   if (higherLevels.length === 0) return 'likely';
 
@@ -77,7 +78,9 @@ function rateSubheadingStyle({ style, headings }: StyleGroup, context: RatingCon
     (hasHeadingFont && higherLevels.length <= MAX_LEVELS_ABOVE_HEADING_FONT) ||
     (isBold && higherLevels.length <= MAX_LEVELS_ABOVE_BOLD) ||
     ((isBold || style.isUpperCase) && needsAnotherLevel(context));
-  return isLikely ? 'likely' : 'possible';
+  if (isLikely) return 'likely';
+  // Another font alone marks formulas, quotations and words in another script.
+  return isBold || style.isUpperCase || hasHeadingFont ? 'possible' : 'unlikely';
 }
 
 export function hasLongSections(sectionCount: number, pageCount: number): boolean {

@@ -5,6 +5,7 @@ import { mapInSlices } from '../../collections';
 import { isUpperCase } from '../../text';
 import { alignIndents } from '../contents/alignIndents';
 import { createEntryRelation } from '../contents/createEntryRelation';
+import { hasTarget } from '../contents/rowTargets';
 import type { ContentsEntry, MatchedEntry } from '../contents/types';
 import type { Location } from '../location/types';
 import { assignLevels } from '../nesting';
@@ -22,13 +23,11 @@ export async function buildContentsSections(
   body: BodyStyle,
   task: Task,
 ): Promise<Section[]> {
-  const locatedEntries = entries
-    .map((entry, index) => {
-      const location = locations[index] ?? null;
-      return { entry, location, heading: location?.match?.heading };
-    })
-    .filter(isSection);
-  const items = await alignIndents(locatedEntries, task);
+  const locatedEntries = entries.map((entry, index) => {
+    const location = locations[index] ?? null;
+    return { entry, location, heading: location?.match?.heading };
+  });
+  const items = await alignIndents(removeTrailingPages(locatedEntries).filter(isSection), task);
   const levels = await assignLevels(items, createEntryRelation(items, body), task);
   const detectedEntries = await mapInSlices(items, task, (item, index) => ({
     level: levels[index] ?? 1,
@@ -43,6 +42,14 @@ export async function buildContentsSections(
     const match = items[index]?.location?.match;
     return { entry, baseline: match?.baseline, heading: match?.heading };
   });
+}
+
+/** A table after the contents can pass for more entries, but has no dots and names no heading. */
+function removeTrailingPages(items: readonly LocatedEntry[]): LocatedEntry[] {
+  const lastItem = items.findLast(
+    ({ entry, location }) => entry.hasDots || (hasTarget(entry) && location?.match?.heading),
+  );
+  return items.filter(({ entry }) => entry.pageNumber <= (lastItem?.entry.pageNumber ?? Infinity));
 }
 
 /** Other text on a contents page, such as an author or a summary, has no page and is no heading. */

@@ -10,8 +10,8 @@ import { insertHeadings } from './insertHeadings';
 import type { Section, UnlistedHeading } from './types';
 
 /**
- * Adds the headings that the contents omit. The author chose the depth of the contents, so deeper
- * headings are only offered, unless the listed sections are too long to navigate by.
+ * Adds the likely headings that the contents omit. The author chose the depth of the contents, so
+ * deeper headings are only offered, unless the listed sections are too long to navigate by.
  */
 export async function extendContentsSections(
   sections: readonly Section[],
@@ -20,7 +20,9 @@ export async function extendContentsSections(
   pageCount: number,
   task: Task,
 ): Promise<Section[]> {
-  const unlistedHeadings = await findUnlistedHeadings(sections, ratedHeadings, task);
+  const unlistedHeadings = (await findUnlistedHeadings(sections, ratedHeadings, task)).filter(
+    ({ confidence }) => confidence === 'likely',
+  );
   const firstPageNumber = sections.find(({ entry }) => entry.pageNumber)?.entry.pageNumber ?? 0;
   const contentsHeading = unlistedHeadings.find(({ heading }) =>
     isContentsHeading(heading.title),
@@ -29,14 +31,7 @@ export async function extendContentsSections(
     hasLongSections(sections.length, pageCount) || sections.every(({ entry }) => entry.level === 1);
   const neededGroups = findNeededGroups(unlistedHeadings, sections.length, pageCount, body);
 
-  function isPreselected({
-    heading,
-    group,
-    confidence,
-    isNumbered,
-    styleLevel,
-  }: UnlistedHeading): boolean {
-    if (confidence !== 'likely') return false;
+  function isPreselected({ heading, group, isNumbered, styleLevel }: UnlistedHeading): boolean {
     if (isContentsHeading(heading.title)) return heading === contentsHeading;
     if (heading.pageNumber < firstPageNumber) return isBookMatterTitle(heading.title);
     const hasListedStyle =
@@ -53,9 +48,7 @@ function findNeededGroups(
   pageCount: number,
   body: BodyStyle,
 ): Set<StyleGroup> {
-  const largeHeadings = unlistedHeadings.filter(
-    ({ confidence, group }) => confidence === 'likely' && isLargerThanBody(group.style, body),
-  );
+  const largeHeadings = unlistedHeadings.filter(({ group }) => isLargerThanBody(group.style, body));
   const headingsByGroup = [...groupBy(largeHeadings, ({ group }) => group)].sort(
     ([first], [second]) => compareProminence(second.style, first.style, body),
   );

@@ -113,6 +113,8 @@ function findNearbyLines(
 
 function isRepeated({ text }: MarginLine, nearbyLines: readonly NearbyLine[]): boolean {
   const pattern = text.replace(DIGITS, '');
+  // A bare number may be a line number, beside a heading. Page numbers are found by their sequence.
+  if (pattern === '') return false;
   const repetitions = nearbyLines.filter(({ line }) => line.text.replace(DIGITS, '') === pattern);
   return repetitions.length >= MIN_REPETITION_COUNT;
 }

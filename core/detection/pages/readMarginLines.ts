@@ -14,8 +14,8 @@ export interface MarginLine {
 
 /** A small text block on large paper leaves its footer this far from the edge. */
 const MARGIN_HEIGHT_FRACTION = 0.22;
-/** A header has up to two rows, or a left, a middle and a right part. */
-const MAX_LINES_PER_MARGIN = 3;
+/** A footer may give the title, version, copyright and date a row each. */
+const MAX_LINES_PER_MARGIN = 5;
 
 const WORD_SEPARATORS = /[\s|/()[\]•·]+/;
 const SURROUNDING_DASHES = /^[-–—第]+|[-–—页頁.]+$/g;

@@ -35,6 +35,7 @@ export async function readLinks(
       right: Math.max(corner.e, oppositeCorner.e),
       bottom: Math.max(corner.f, oppositeCorner.f),
       targetPageNumber: destination.pageNumber,
+      targetTop: destination.top,
     });
   }
   return links;

@@ -37,6 +37,8 @@ export interface PageLink {
   right: number;
   bottom: number;
   targetPageNumber: number;
+  /** Tells apart the destinations on one page. */
+  targetTop?: number;
 }
 
 /** The text of an open PDF, read one page at a time. Page numbers are 1-based. */

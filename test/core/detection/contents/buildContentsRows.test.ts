@@ -75,4 +75,11 @@ describe('buildContentsRows', () => {
       { title: 'الموج', printedPage: 5, indent: rows[0].indent + 20 },
     ]);
   });
+
+  it('ignores the link of a citation in running text', () => {
+    const page = buildPage([{ text: 'The banks move north each year [4]', y: 100 }]);
+    const link = { left: 225, right: 240, top: 90, bottom: 102, targetPageNumber: 30 };
+
+    expect(buildContentsRows(page, [link])).toMatchObject([{ linkedPageNumber: null }]);
+  });
 });

@@ -89,4 +89,33 @@ describe('findContents', () => {
 
     expect(await findHeadingTitles([contentsPage, ...CHAPTERS])).toEqual(['Contents', ...TITLES]);
   });
+
+  it('continues past a footer that ends in a year', async () => {
+    const firstPage = [...createContentsPage(ROWS), { text: 'Printed in\t1998', y: 700 }];
+    const pages = [firstPage, [{ text: 'Reefs ........ 5' }], ...CHAPTERS, createSection('Reefs')];
+
+    expect(await findEntryTitles(pages)).toEqual(expect.arrayContaining(['Tides', 'Reefs']));
+  });
+
+  it('ignores a table whose cells end in "x", which is also a roman page', async () => {
+    const table = [1, 2, 3, 4].map(() => ({ text: 'Tides\tx' }));
+
+    expect(await findEntryTitles([...CHAPTERS, table])).toEqual([]);
+  });
+
+  it('ignores the cells of a diagram under the label "Index"', async () => {
+    const diagram = ['Index', 'a\t1', 'b\t2', 'c\t3'].map((text) => ({ text }));
+
+    expect(await findEntryTitles([diagram, ...CHAPTERS])).toEqual([]);
+  });
+
+  it('does not take the heading "Index" for the first entry', async () => {
+    expect(await findEntryTitles([[createHeading('Index'), ...ROWS], ...CHAPTERS])).toEqual(TITLES);
+  });
+
+  it('reads a page number that has a dot after it', async () => {
+    const rows = ROWS.map(({ text }) => `${text.replace('\t', ' ........ ')}.`);
+
+    expect(await findEntryTitles([createContentsPage(rows), ...CHAPTERS])).toEqual(TITLES);
+  });
 });

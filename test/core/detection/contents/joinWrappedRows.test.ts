@@ -1,6 +1,6 @@
 import { buildContentsRows } from '@/core/detection/contents/buildContentsRows';
 import { joinWrappedRows } from '@/core/detection/contents/joinWrappedRows';
-import { buildPage } from '@/test/fixtures/documentText';
+import { buildLinks, buildPage } from '@/test/fixtures/documentText';
 
 const LONG_TITLE = 'A survey of the banks and channels of the northern coast since';
 
@@ -30,5 +30,14 @@ describe('joinWrappedRows', () => {
 
   it('does not join a numbered title to the full line above it', () => {
     expect(joinTitles(LONG_TITLE, '3.1 Dunes\t5')).toEqual([LONG_TITLE, '3.1 Dunes']);
+  });
+
+  it('keeps apart two rows that link to different positions on one page', () => {
+    const lines = [
+      { text: LONG_TITLE, linkedPage: 5, linkedTop: 700 },
+      { text: 'Dunes', linkedPage: 5, linkedTop: 300 },
+    ];
+
+    expect(joinWrappedRows(buildContentsRows(buildPage(lines), buildLinks(lines)))).toHaveLength(2);
   });
 });

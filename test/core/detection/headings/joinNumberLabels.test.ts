@@ -33,4 +33,19 @@ describe('joinNumberLabels', () => {
 
     expect(headings).toMatchObject([{ title: 'Chapter 3' }, { title: '3.1 Ebb' }]);
   });
+
+  it('joins a number in words to its title', () => {
+    const headings = joinLines(createHeading('TWO', 14), createHeading('Tides', 24));
+
+    expect(headings).toMatchObject([{ title: 'TWO Tides' }]);
+  });
+
+  it('joins an ornamental letter in another font to its title', () => {
+    const headings = joinLines(
+      createHeading('A', 72, { font: 'Sans' }),
+      createHeading('Tables', 18),
+    );
+
+    expect(headings).toMatchObject([{ title: 'A Tables' }]);
+  });
 });

@@ -22,7 +22,10 @@ async function findTitles(pages, confidence = 'likely') {
 
 describe('rateHeadings', () => {
   it.each([
-    ['a recurring label', () => createSection('Note', 10)],
+    ['a recurring label', () => createSection('Returns', 10)],
+    ['a large admonition', () => createSection('Warning', 14)],
+    ['a theorem', (_, number) => createSection(`Lemma ${number} (Ebb)`, 10)],
+    ['a formula', (_, number) => createSection(`δ(n, ${number}) > k`, 13)],
     ['a defined term', (title) => [createHeading(`show${title}`, 10), createParagraph({ x: 110 })]],
     ['a label in a figure', (title) => [createHeading(`Old ${title}`, 14, { x: 400, y: 500 })]],
     ['a letter of an index', (_, number) => createSection('ABCDEFG'[number], 14)],
@@ -76,5 +79,23 @@ describe('rateHeadings', () => {
     ]);
 
     expect(await findTitles(pages)).toEqual(['1', '2', '3']);
+  });
+
+  it('does not accept the author on the cover in the style of the numbered chapters', async () => {
+    const titles = CHAPTERS.map((title, index) => `${index + 1} ${title}`);
+    const pages = ['The Harbour Office', ...titles].map((title) => createSection(title));
+
+    expect(await findTitles(pages)).toEqual(titles);
+  });
+
+  it('accepts the bold lines of a double-spaced manuscript, which have no extra space', async () => {
+    const paragraph = createParagraph({ gap: 11 });
+    const pages = CHAPTERS.map((title) => [
+      paragraph,
+      createHeading(title, 10, { gap: 11 }),
+      paragraph,
+    ]);
+
+    expect(await findTitles(pages)).toEqual(CHAPTERS);
   });
 });

@@ -99,4 +99,17 @@ describe('buildContentsSections', () => {
       { title: 'A map', printedPage: 5, pageNumber: 6, isPreselected: true },
     ]);
   });
+
+  it('keeps an unnumbered chapter beside the chapters whose numbers hang in the margin', async () => {
+    const rows = ['*1 Tides\t1', '*2 Ebb\t2', '*3 Waves\t3', '  *Swell\t4'];
+
+    expect(await detectLevels(rows, uniformChapters)).toEqual([1, 1, 1, 1]);
+  });
+
+  it('leaves out a table on the page after the contents', async () => {
+    const rows = ['Tides\t1', 'Ebb\t2', 'Waves\t3', 'Swell\t4'];
+    const table = ['Gauges\t4', 'Buoys\t4', 'Beacons\t4'].map((text) => ({ text }));
+
+    expect(await detectLevels(rows, [table, ...uniformChapters])).toHaveLength(4);
+  });
 });

@@ -50,4 +50,16 @@ describe('extendContentsSections', () => {
       '  Ebb @2',
     ]);
   });
+
+  it('does not offer doubtful headings beside the contents', async () => {
+    const titles = ['Tides', 'Waves', 'Dunes'];
+    const contentsPage = createContentsPage(titles.map((title, index) => `${title}\t${index + 1}`));
+    const chapters = titles.map((title) => [
+      createSection(title),
+      createSection(`Large ${title}`, 14),
+      createSection(`Small ${title}`, 10, { font: 'Sans' }),
+    ]);
+
+    expect(await findEntry([contentsPage, ...chapters], 'Small Waves')).toBeUndefined();
+  });
 });

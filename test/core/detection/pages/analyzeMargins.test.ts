@@ -57,4 +57,14 @@ describe('analyzeMargins', () => {
 
     expect(await findTitles(pages)).toEqual(['Tides', 'Aims', 'Waves', 'Aims', 'Dunes', 'Aims']);
   });
+
+  it('keeps a heading that has a line number beside it', async () => {
+    const titles = ['Tides', 'Waves', 'Dunes'];
+    const pages = titles.map((title, index) => [
+      createSection(title, 18, { y: 100 }),
+      { text: String(1 + 30 * index), x: 20, y: 100, size: 8 },
+    ]);
+
+    expect(await findTitles(pages)).toEqual(titles);
+  });
 });
