@@ -5,22 +5,24 @@ import { getListLevels } from './getListLevels';
 import { joinChapterNumbers } from './joinChapterNumbers';
 import { type ListLine, readListLines } from './listLine';
 import { readLeadingPages } from './readLeadingPages';
+import { readPublisherList } from './readPublisherList';
 import { resolvePageForms } from './resolvePageForms';
 import { restoreTitleNumbers } from './restoreTitleNumbers';
 import { joinWrappedTitles } from './wrappedTitles';
 
 /** Reads a contents list as it is printed, typed or recognized from a picture. */
 export function parseList(sourceLines: readonly SourceLine[]): ParsedOutline {
-  const allLines = readListLines(sourceLines);
+  const { lines: allLines, authorLines } = readPublisherList(readListLines(sourceLines));
   const headerLines = findHeaderLines(allLines);
   const lines = allLines.filter((line) => !headerLines.has(line));
+  const skippedLines = [...headerLines, ...authorLines];
 
   const pageFirstLines = readLeadingPages(lines);
-  if (pageFirstLines) return buildParsedOutline(pageFirstLines, [...headerLines]);
+  if (pageFirstLines) return buildParsedOutline(pageFirstLines, skippedLines);
 
   const resolvedLines = restoreTitleNumbers(joinChapterNumbers(resolvePageForms(lines)));
   const { titleLines, strayLines } = attachPageLines(resolvedLines);
-  return buildParsedOutline(joinWrappedTitles(titleLines), [...headerLines, ...strayLines]);
+  return buildParsedOutline(joinWrappedTitles(titleLines), [...skippedLines, ...strayLines]);
 }
 
 function buildParsedOutline(

@@ -1,8 +1,9 @@
+import { findMode, isMajority } from '../../collections';
 import { MAX_OUTLINE_LEVEL } from '../../limits';
-import { isMajority } from '../../collections';
+import { isOnlyNumbering, parseNumbering } from '../parseNumbering';
 import { splitTitleAndPage } from '../splitTitleAndPage';
 import type { SourceLine } from '../types';
-import { createTermMatcher } from '../vocabulary';
+import { isAlternativeTitleName, isLevelName, isPageName, isTitleName } from './columnNames';
 import { getCell, readRows, type TableRow } from './readRows';
 import { parseInteger, parsePageCell } from './tableCells';
 
@@ -12,26 +13,13 @@ export interface TableLayout {
   titleIndex: number;
   pageIndex: number | null;
   levelIndex: number | null;
+  /** A column of section numbers, which are the start of the titles. */
+  numberIndex?: number;
 }
 
 const DELIMITERS = ['\t', ',', ';', '|'];
 const SAMPLE_LINE_COUNT = 30;
 const SAMPLE_LINE_LENGTH = 2000;
-
-const isTitleName = createTermMatcher(`
-  title, titles, titel, titre, título, titolo, tytuł, название, заголовок, العنوان, 标题, 標題,
-  タイトル, 제목, bookmark, heading, song title, chapter title, section title, bookmark title`);
-/** These name the title column only in a table without one of the names above. */
-const isAlternativeTitleName = createTermMatcher(`
-  name, nom, nombre, song, song name, tune, piece, document, description, topic, text, entry,
-  chapter, section, kapitel, chapitre, capítulo`);
-const isPageName = createTermMatcher(`
-  page, pages, page(s), p, pp, pg, page number, page no, page #, page range, pdf page, start,
-  start page, first page, from, seite, seiten, página, páginas, strona, страница, стр, الصفحة, 页,
-  页码, 頁, 頁碼, ページ, 쪽, 페이지`);
-const isLevelName = createTermMatcher(`
-  level, depth, indent, ebene, niveau, nivel, livello, poziom, уровень, المستوى, 级别, 层级, 階層,
-  レベル, 수준`);
 
 /** Returns the delimiter and columns if the first lines are a table, or else null. */
 export function findTableLayout(lines: readonly SourceLine[]): TableLayout | null {
@@ -44,7 +32,7 @@ export function findTableLayout(lines: readonly SourceLine[]): TableLayout | nul
     rows: sampleLines.flatMap((line) => readRows([line], delimiter)),
   }));
 
-  for (const findLayout of [findHeaderLayout, findLevelLayout, findIndexLayout]) {
+  for (const findLayout of [findHeaderLayout, findLevelLayout, findIndexLayout, findNumberLayout]) {
     for (const { delimiter, rows } of samples) {
       const layout = findLayout(rows, delimiter);
       if (layout) return layout;
@@ -55,20 +43,48 @@ export function findTableLayout(lines: readonly SourceLine[]): TableLayout | nul
 
 /** A row of column names, possibly below a title row. */
 function findHeaderLayout(rows: readonly TableRow[], delimiter: string): TableLayout | null {
-  for (const header of rows) {
+  for (const [headerIndex, header] of rows.entries()) {
+    const dataRows = rows.slice(headerIndex + 1);
+    const pageIndex = toColumnIndex(header.cells.findIndex(isPageName));
     const titleIndex =
       toColumnIndex(header.cells.findIndex(isTitleName)) ??
-      toColumnIndex(header.cells.findLastIndex(isAlternativeTitleName));
-    const pageIndex = toColumnIndex(header.cells.findIndex(isPageName));
+      toColumnIndex(header.cells.findLastIndex(isAlternativeTitleName)) ??
+      guessTitleColumn(dataRows, pageIndex);
     const levelIndex = toColumnIndex(header.cells.findIndex(isLevelName));
     if (titleIndex === null || (pageIndex === null && levelIndex === null)) continue;
 
     // "Chapter<tab>Page" heads a list in which tabs also indent, or follow a number.
     const isTabbedList = delimiter === '\t' && header.cells.length === 2 && pageIndex === 1;
     if (isTabbedList && rows.some((row) => row.cells.length > 2)) return null;
-    return { delimiter, header, titleIndex, pageIndex, levelIndex };
+    const layout = { delimiter, header, titleIndex, pageIndex, levelIndex };
+    const numberIndex = titleIndex - 1;
+    const isUnused = numberIndex !== pageIndex && numberIndex !== levelIndex;
+    return isUnused && hasSectionNumbers(dataRows, numberIndex)
+      ? { ...layout, numberIndex }
+      : layout;
   }
   return null;
+}
+
+/** Under a name such as "Recipe" or "Exhibit", the titles are the column with the most letters. */
+function guessTitleColumn(dataRows: readonly TableRow[], pageIndex: number | null): number | null {
+  if (pageIndex === null || !isMajority(dataRows, (row) => hasPageAt(row, pageIndex))) return null;
+  const cells = dataRows
+    .flatMap((row) => row.cells.map((text, columnIndex) => ({ text, columnIndex })))
+    .filter(({ columnIndex }) => columnIndex !== pageIndex);
+  const countLetters = ({ text }: { text: string }): number => text.match(/\p{L}/gu)?.length ?? 0;
+  const titleIndex = findMode(cells, ({ columnIndex }) => columnIndex, countLetters) ?? null;
+  const pagedRows = dataRows.filter((row) => hasPageAt(row, pageIndex));
+  return pagedRows.every((row) => getCell(row, titleIndex) !== '') ? titleIndex : null;
+}
+
+/** Numbers such as "1" and "1.1" carry the hierarchy, unlike row numbers. */
+function hasSectionNumbers(dataRows: readonly TableRow[], columnIndex: number): boolean {
+  const cells = dataRows.map((row) => getCell(row, columnIndex));
+  return (
+    isMajority(cells, isOnlyNumbering) &&
+    cells.some((cell) => parseNumbering(cell)?.kind === 'decimal' && parseInteger(cell) === null)
+  );
 }
 
 /** Rows of level, title and page. Levels repeat, unlike chapter numbers. */
@@ -87,6 +103,14 @@ function findIndexLayout(rows: readonly TableRow[], delimiter: string): TableLay
   const dataRows = rows.filter((row) => !isCommentRow(row));
   if (!isMajority(dataRows, (row) => isIndexRow(row, delimiter))) return null;
   return { delimiter, header: null, titleIndex: 0, pageIndex: 1, levelIndex: null };
+}
+
+/** Rows of section number, title and page. With tabs they are a list, whose titles may wrap. */
+function findNumberLayout(rows: readonly TableRow[], delimiter: string): TableLayout | null {
+  const isNumberedRow = (row: TableRow): boolean =>
+    row.cells.length === 3 && isOnlyNumbering(getCell(row, 0)) && hasPageAt(row, 2);
+  if (delimiter === '\t' || !isMajority(rows, isNumberedRow)) return null;
+  return { delimiter, header: null, titleIndex: 1, pageIndex: 2, levelIndex: null, numberIndex: 0 };
 }
 
 function isIndexRow(row: TableRow, delimiter: string): boolean {

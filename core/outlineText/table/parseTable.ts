@@ -85,7 +85,9 @@ function checkRow(row: TableRow, { header }: TableLayout): void {
 
 function readTitle(row: TableRow, layout: TableLayout): string {
   const cellLines = getCell(row, layout.titleIndex).split('\n');
-  return unescapeFormula(cellLines.map((line) => line.trim()).join(' '));
+  const title = unescapeFormula(cellLines.map((line) => line.trim()).join(' '));
+  const sectionNumber = getCell(row, layout.numberIndex ?? null);
+  return sectionNumber === '' ? title : `${sectionNumber} ${title}`;
 }
 
 function readLevels(rows: readonly TableRow[], layout: TableLayout): number[] {

@@ -79,4 +79,18 @@ describe('a table without levels', () => {
   it('does not take a column of chapter numbers for levels', () => {
     expect(parseLines(['1\tSeas\t4', '2\tLakes\t9'])).toEqual(['1 Seas @4', '2 Lakes @9']);
   });
+
+  it.each([
+    ['with a header', ['No.;Title;Page', '1;Seas;4', '1.1;Tides;9']],
+    ['without a header', ['1,Seas,4', '1.1,Tides,9']],
+  ])('takes them from a column of section numbers %s', (_, lines) => {
+    expect(parseLines(lines)).toEqual(['1 Seas @4', '  1.1 Tides @9']);
+  });
+
+  it('finds the titles under a column name that it does not know', () => {
+    expect(parseLines(['No.,Exhibit,Pages', '1,Letter,1-4', '2,Reply,5'])).toEqual([
+      'Letter @1',
+      'Reply @5',
+    ]);
+  });
 });
