@@ -18,6 +18,8 @@ const HEADER_EXTRAS =
   /^(?:[ivxl]+|\d+)[ |•·■–—-]+|[ |•·■]+[ivx]*$|[ ,(–—-]+(?:continued|cont['’]?d?\.?|suite|fortsetzung)\)?$/gi;
 /** A left-hand page of the front matter has its number before the book's title. */
 const LEFT_RUNNING_HEADER = /^(?:iv|vi|viii|x{1,2}(?:ii|iv|vi|viii)?) \P{Ll}/u;
+/** The footer "5 / 119" or "Page 5 of 119". */
+const PAGE_COUNTER = /^(?:Page |Seite |P[aá]gina )?\d{1,4} ?(?:\/|of|von|de|sur|di) ?\d{1,4}$/u;
 
 const isPageHeading = createTermMatcher(`
   page, pages, page no, seite, página, pág, стр, chapter page, chap page, section page`);
@@ -38,14 +40,15 @@ export function findHeaderLines(lines: readonly ListLine[]): Set<ListLine> {
   const headings = findContentsHeadings(lines, usesLeaders);
   const topLines = findLinesAboveHeading(lines, headings, entryLines);
   const runningHeaders = new Set([
-    ...topLines.map(getHeaderText),
+    ...topLines.map(getHeaderKey),
     ...findRepeatedTexts(lines, entryLines),
   ]);
 
   function isHeader(line: ListLine, index: number): boolean {
     if (headings.has(line) || index < topLines.length) return true;
+    if (canFindRunningHeaders && PAGE_COUNTER.test(line.text)) return true;
     if (entryLines.has(line) || isPageLine(line)) return false;
-    if (canFindRunningHeaders && runningHeaders.has(getHeaderText(line))) return true;
+    if (canFindRunningHeaders && runningHeaders.has(getHeaderKey(line))) return true;
     if (hasPage(line)) return false;
     if (canFindRunningHeaders && LEFT_RUNNING_HEADER.test(line.title)) return true;
     return isColumnHeading(line) || (index === 0 && isIndexHeading(line.title));
@@ -109,7 +112,7 @@ function findRepeatedTexts(
     if (entryLines.has(line) || parseNumbering(line.title) || canCompleteEntry(lines[index + 1])) {
       return;
     }
-    const text = getHeaderText(line);
+    const text = getHeaderKey(line);
     if (text.length >= MIN_REPEATED_HEADER_LENGTH) counts.set(text, (counts.get(text) ?? 0) + 1);
   });
   return [...counts].filter(([, count]) => count > 1).map(([text]) => text);
@@ -121,4 +124,9 @@ function isColumnHeading(line: ListLine): boolean {
 
 function getHeaderText({ title }: ListLine): string {
   return title.slice(0, MAX_HEADER_LENGTH).replace(HEADER_EXTRAS, '');
+}
+
+/** A footer may have its page number in the middle. */
+function getHeaderKey(line: ListLine): string {
+  return getHeaderText(line).replace(/ \d+ /g, ' ');
 }

@@ -2,8 +2,8 @@ const HEADING_MARKER = /^(#{1,6})\s/;
 const CLOSING_HEADING_MARKER = / #{1,6}$/;
 const BULLET = /^(?:[-*+–—·]\s|[•◦▪▫‣⁃●○■□►▸])(?:\[[ xX]\]\s)?/;
 const MARKDOWN_SYNTAX = /^(?:#{1,6}|[-*+])\s|\*\*|\]\(/;
-/** A horizontal rule or a heading's underline. */
-const DECORATION = /^[-=*_~#\s]*$/;
+/** A horizontal rule, a heading's underline or a stray leader dot. */
+const DECORATION = /^[-=*_~#.\s]*$/;
 
 // The bounded quantifiers keep the time linear on a line of unmatched markers.
 const LINK = /\[([^[\]]{1,300})\]\([^()]{0,500}\)/g;

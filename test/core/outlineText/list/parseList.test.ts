@@ -82,6 +82,19 @@ describe('headers', () => {
     expect(parseLines(['Cover', 'Contents', 'Seas'])).toEqual(['Cover @none', 'Seas @none']);
   });
 
+  it.each(['5 / 119', 'Page 5 of 119', '.'])('skips the line "%s"', (line) => {
+    expect(parseLines(['Seas ... 1', line, 'Lakes ... 9'])).toEqual(['Seas @1', 'Lakes @9']);
+  });
+
+  it('skips a footer that has its page number in the middle', () => {
+    const [first, second] = [1, 2].map((page) => `Harbour Office ${page} Cold Waters`);
+
+    expect(parseLines(['1 Seas ... 1', first, '2 Lakes ... 9', second])).toEqual([
+      '1 Seas @1',
+      '2 Lakes @9',
+    ]);
+  });
+
   it('skips a footer that repeats', () => {
     const footer = 'The Cold Waters Handbook, Revised';
     const lines = ['1 Seas ... 1', `${footer} v`, '2 Lakes ... 9', `${footer} vii`];
