@@ -1,4 +1,5 @@
-const COMBINING_MARKS = /\p{M}/gu;
+/** Accents, and the optional vowels of Hebrew and Arabic. In other scripts a mark changes the word. */
+const OPTIONAL_MARKS = /[\u0300-\u036f\u0591-\u05c7\u064b-\u065f]/g;
 
 /** Cuts `text` to `maxLength` code points, so that no surrogate pair is split. */
 export function truncateCodePoints(text: string, maxLength: number): string {
@@ -12,7 +13,7 @@ export function truncateCodePoints(text: string, maxLength: number): string {
 /** Returns `text` without letter case and accents, for comparison in a search. */
 export function foldForSearch(text: string): string {
   // Upper case maps both Greek sigmas to one letter, and "ß" to "SS".
-  return text.normalize('NFKD').replace(COMBINING_MARKS, '').toUpperCase();
+  return text.normalize('NFKD').replace(OPTIONAL_MARKS, '').toUpperCase();
 }
 
 export function isUpperCase(text: string): boolean {
