@@ -62,7 +62,7 @@ function isWrapped(row: ColumnRow, next: ColumnRow): boolean {
     row.linkedPageNumber !== null &&
     next.linkedPageNumber !== null &&
     (row.linkedPageNumber !== next.linkedPageNumber || row.linkedTop !== next.linkedTop);
-  if (hasOwnLink || startsNumberedTitle(next.title)) return false;
+  if (row.hasDots || hasOwnLink || startsNumberedTitle(next.title)) return false;
 
   // Of the numbered entries, only a part may lack a page.
   const numbering = parseNumbering(row.title);

@@ -1,26 +1,23 @@
 import type { TextLine } from '../../pdf/text/types';
 import { hasLetter } from '../titleText';
 
-const MISREAD_DOTS = /^\P{L}*(?:[a-z]{1,2}|[cnost]?e{2,}[cenost]*)\P{L}*$/u;
-const LEADER_EVIDENCE = /\.\s?\.|\be{2,}\b/;
-const PAGE_NUMBER = /^\d{1,4}$/;
-const TRAILING_DOTS = /\.+$/;
+const MISREAD_DOTS = /^\P{L}*(?:[a-z]{1,2}|[cnost]?e{2,}[cenost]*|[ceo]+)\P{L}*$/u;
+/** Dots, or a run of the letters that dots are mistaken for that no word has. */
+const LEADER_START = /\.\s?\.|\be{2,}\b|\b(?=[a-z]{12})[a-z]*(?:[ces]{7}|sss[ces])/;
+const PAGE_NUMBER_END = /(?<!\d)\d{1,4}$/;
 
 /** Text recognition reads leader dots as "2... ee eee". Returns `line` with plain dots instead. */
 export function repairLeaders(line: TextLine): TextLine {
-  const words = line.text.split(' ');
-  const titleLength = words.findLastIndex(isTitleWord) + 1;
-  if (
-    titleLength === 0 ||
-    titleLength === words.length ||
-    !LEADER_EVIDENCE.test(words.slice(titleLength - 1).join(' '))
-  ) {
-    return line;
-  }
+  const leaderIndex = line.text.search(LEADER_START);
+  if (leaderIndex === -1) return line;
+  const words = line.text.slice(0, leaderIndex).split(' ');
+  const title = words
+    .slice(0, words.findLastIndex(isTitleWord) + 1)
+    .join(' ')
+    .replace(/\.$/, '');
+  if (title === '') return line;
 
-  const title = words.slice(0, titleLength).join(' ').replace(TRAILING_DOTS, '');
-  const lastWord = words.at(-1) ?? '';
-  const text = `${title} ..... ${PAGE_NUMBER.test(lastWord) ? lastWord : ''}`.trim();
+  const text = `${title} ..... ${PAGE_NUMBER_END.exec(line.text)?.[0] ?? ''}`.trim();
   return { ...line, text, spans: [{ ...line, text }] };
 }
 

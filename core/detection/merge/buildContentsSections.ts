@@ -36,7 +36,8 @@ export async function buildContentsSections(
     destinationTop: item.location?.match?.destinationTop,
     printedPage: item.entry.printedPage,
     needsReview: !item.location?.match,
-    isPreselected: true,
+    // In a scan, a title that is not on its page was probably misread.
+    isPreselected: !body.isRecognized || Boolean(item.location?.match),
   }));
   return inheritDescendantPages(detectedEntries).map((entry, index) => {
     const match = items[index]?.location?.match;
