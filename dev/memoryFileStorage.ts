@@ -7,7 +7,7 @@ export interface MemoryFileStorage extends FileStorage {
   writeFile: (path: string, bytes: Uint8Array) => void;
 }
 
-export interface MemoryFileStorageOptions {
+interface MemoryFileStorageOptions {
   readExternalFile: (uri: string) => Promise<Uint8Array>;
   initialFiles?: readonly [path: string, bytes: Uint8Array<ArrayBuffer>][];
   /** Called after each change of a file. `bytes` is null after a deletion. */

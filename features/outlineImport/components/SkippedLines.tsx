@@ -19,7 +19,7 @@ export function SkippedLines(): ReactElement | null {
   const hiddenCount = source.skippedLines.length - MAX_DISPLAYED_LINE_COUNT;
   return (
     <Card style={styles.card}>
-      <AppText variant="labelStrong">Left out as headers or comments</AppText>
+      <AppText variant="labelStrong">Lines that were left out</AppText>
       {source.skippedLines.slice(0, MAX_DISPLAYED_LINE_COUNT).map((line, index) => (
         <AppText key={index} variant="label" color="textSecondary" numberOfLines={1}>
           {normalizeTitle(line)}
