@@ -16,6 +16,8 @@ const TYPICAL_WIDTH_EM = 0.5;
 const MIN_MEAN_WIDTH_EM = 0.2;
 const MAX_MEAN_WIDTH_EM = 1.3;
 
+const DINGBAT_PATTERN = /^[\u2460-\u27bf]$/;
+
 /** Loads a Type 1, TrueType or Type 3 font, in which each byte is a glyph. */
 export async function loadSimpleFont(
   reader: PdfReader,
@@ -39,8 +41,10 @@ export async function loadSimpleFont(
   const style = getFontStyle(reader, descriptor, fontName, widths);
 
   function loadGlyph(code: number): Glyph {
-    const text =
-      normalizeGlyphText(getMappedText(toUnicode, code)) ?? normalizeGlyphText(encoding[code]);
+    const mappedText = normalizeGlyphText(getMappedText(toUnicode, code));
+    // Ghostscript takes the name "a66" of TeX's bitmap "B" for a name in Zapf Dingbats.
+    const isMapped = mappedText !== undefined && !(isType3 && DINGBAT_PATTERN.test(mappedText));
+    const text = isMapped ? mappedText : (normalizeGlyphText(encoding[code]) ?? mappedText);
     const width = widths.length > 0 ? widths[code - firstCode] : getStandardWidth(style, text);
     return createGlyph(text, width ?? missingWidth, code === 0x20);
   }

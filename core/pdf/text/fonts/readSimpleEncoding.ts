@@ -24,8 +24,9 @@ export async function readSimpleEncoding(
   const differences = reader.getArray(reader.getDict(font, 'Encoding'), 'Differences') ?? [];
   const isType3 = reader.getName(font, 'Subtype') === 'Type3';
   for (const [code, glyphName] of listDifferences(reader, differences)) {
-    // pdfTeX names each glyph of a bitmap font after its code.
-    const isTexBitmap = isType3 && glyphName === `a${code}`;
+    // pdfTeX and dvipdfm name each glyph of a bitmap font after its code.
+    const codeNames = [`a${code}`, `x${code.toString(16)}`];
+    const isTexBitmap = isType3 && codeNames.includes(glyphName.toLowerCase());
     encoding[code] = isTexBitmap ? getTexBitmapText(code) : getGlyphNameText(glyphName);
   }
   return encoding;

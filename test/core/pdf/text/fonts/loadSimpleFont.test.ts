@@ -77,4 +77,18 @@ describe('loadSimpleFont', () => {
 
     expect(lines[0].fontName).not.toBe(lines[1].fontName);
   });
+
+  it('reads the hexadecimal glyph names of a TeX bitmap font', async () => {
+    const entries = '/Subtype/Type3/Encoding<</Differences[74/x4a]>>';
+
+    expect(await showString(entries, '(J)')).toMatchObject([{ text: 'J' }]);
+  });
+
+  it('ignores a /ToUnicode that maps a TeX bitmap font to dingbats', async () => {
+    const entries = '/Subtype/Type3/Encoding<</Differences[66/a66]>>/ToUnicode 10 0 R';
+
+    const lines = await showString(entries, '(B)', 'beginbfchar <42> <2747> endbfchar');
+
+    expect(lines).toMatchObject([{ text: 'B' }]);
+  });
 });
