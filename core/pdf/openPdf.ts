@@ -1,6 +1,7 @@
 import type { Task } from '../Task';
 import { BufferedSource } from './BufferedSource';
 import type { ByteSource } from './ByteSource';
+import { checkDeclaredPageCount } from './pageTree';
 import { DamagedPdfError, EncryptedPdfError } from './pdfErrors';
 import { PdfReader } from './PdfReader';
 import { checkXref } from './xref/checkXref';
@@ -16,8 +17,10 @@ export async function openPdf(byteSource: ByteSource, task: Task): Promise<PdfRe
   try {
     const xref = readXref(source);
     if (xref.hasTrailerKey('Encrypt')) throw new EncryptedPdfError();
-    await checkXref(source, xref, task);
     const reader = new PdfReader(source, xref);
+    // Checking the xref of a file that is past the limit would take seconds.
+    checkDeclaredPageCount(reader);
+    await checkXref(source, xref, task);
     if (reader.hasPageTree()) return reader;
   } catch (error) {
     if (!(error instanceof DamagedPdfError)) throw error;
