@@ -27,7 +27,7 @@ export const isContentsHeading = createTermMatcher(`
   spis treści, obsah, tartalom, tartalomjegyzék, cuprins, sadržaj, içindekiler, daftar isi,
   mục lục, содержание, оглавление, зміст, съдържание, περιεχόμενα, תוכן, תוכן העניינים,
   תוכן עניינים, المحتويات, فهرس المحتويات, جدول المحتويات, فهرست مطالب, विषय सूची, अनुक्रम,
-  अनुक्रमणिका, সূচিপত্র, สารบัญ, 目录, 目錄, 目次, もくじ, 목차, 차례`);
+  अनुक्रमणिका, সূচিপত্র, πίνακας περιεχομένων, สารบัญ, 目录, 目錄, 目次, もくじ, 목차, 차례`);
 
 /** These words head the contents in some languages and documents, and name the index in others. */
 export const isIndexHeading = createTermMatcher('index, índice, الفهرس, فهرس, فهرست');

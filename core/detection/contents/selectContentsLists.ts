@@ -11,8 +11,10 @@ import type { ContentsEntry, ContentsList } from './types';
 const MIN_CONFIRMED_FRACTION = 0.3;
 const MIN_ENTRY_COUNT = 3;
 const MIN_PAGED_FRACTION = 0.5;
-/** The subentries of an index may ascend, but its main entries do not. */
-const MAX_BACKWARD_FRACTION = 0.08;
+/** Up to this fraction of steps back, a list counts as ordered by page or by title. */
+const MAX_UNORDERED_FRACTION = 0.08;
+/** Fewer titles may be in alphabetical order by chance. */
+const MIN_SORTED_COUNT = 8;
 
 /** Returns the entries of the lists that are contents, the most complete list first. */
 export async function selectContentsLists(
@@ -54,15 +56,16 @@ function trimSurroundingText(rows: readonly ContentsEntry[]): ContentsEntry[] {
   return rows.slice(firstIndex, rows.findLastIndex(hasTarget) + 1);
 }
 
-/** The contents of a reference work are alphabetical too, but their pages never step back. */
 function isIndex(entries: readonly ContentsEntry[], list: ContentsList): boolean {
   const backwardFraction = getBackwardFraction(entries);
-  if (!list.hasContentsHeading && backwardFraction > MAX_BACKWARD_FRACTION) return true;
   const unsortedFraction = getFraction(
     entries,
     ({ wordsKey }, index) => wordsKey.charAt(0) < (entries[index - 1]?.wordsKey.charAt(0) ?? ''),
   );
-  return backwardFraction > unsortedFraction;
+  if (backwardFraction > unsortedFraction) return true;
+  // The contents of a reference work are alphabetical too, but they say that they are contents.
+  const isSorted = entries.length >= MIN_SORTED_COUNT && unsortedFraction <= MAX_UNORDERED_FRACTION;
+  return !list.hasContentsHeading && (isSorted || backwardFraction > MAX_UNORDERED_FRACTION);
 }
 
 /** A table whose cells end in "x" points to one page, so each heading counts once. */
