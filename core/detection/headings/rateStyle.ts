@@ -51,8 +51,9 @@ export function rateStyle(group: StyleGroup, context: RatingContext): Confidence
       ? 'likely'
       : 'possible';
   }
-  if (!introducesText && !(isLargerThanBody(style, body) && opensPages(headings)))
+  if (!introducesText && !(isLargerThanBody(style, body) && opensPages(headings))) {
     return 'unlikely';
+  }
   if (isPlain(style, body) && !style.isUpperCase) return 'unlikely';
   if (higherLevels.length === 0) return 'likely';
 
