@@ -10,8 +10,8 @@ export async function createBrowserServices(): Promise<ExpoServices> {
   const storage = await createBrowserStorage(readPickedFile);
 
   function downloadStoredFile(path: string): Promise<void> {
-    downloadFile(path.slice(path.lastIndexOf('/') + 1), storage.readFile(path));
-    return Promise.resolve();
+    const fileName = path.slice(path.lastIndexOf('/') + 1);
+    return Promise.resolve().then(() => downloadFile(fileName, storage.readFile(path)));
   }
 
   return {
