@@ -20,9 +20,7 @@ const isCaptionWord = createTermMatcher(`
   illustration, abbildung, abb, tabelle, beispiel, tableau, exemple, figura, tabla, cuadro, ejemplo,
   tabella, esempio, tabela, quadro, exemplo, figuur, tabel, figur, tabell, rysunek, rys, obrázek,
   tabulka, şekil, tablo, gambar, hình, bảng, рисунок, рис, таблица, таблиця, листинг, пример, σχήμα,
-  πίνακας, איור, טבלה, شكل, الشكل, جدول, الجدول, 图, 圖, 図, 表, 例, 그림, 표`);
-
-const isStatementWord = createTermMatcher(`
+  πίνακας, איור, טבלה, شكل, الشكل, جدول, الجدول, 图, 圖, 図, 表, 例, 그림, 표,
   theorem, lemma, corollary, proposition, definition, claim, remark, box, satz, korollar, théorème,
   lemme, corollaire, teorema, lema, corolario, definición, definizione, теорема, лемма, определение,
   定理, 引理, 定义, 定義`);
@@ -43,7 +41,7 @@ export function hasDotLeader(text: string): boolean {
 export function isCaption(text: string): boolean {
   const match = WORD_AND_NUMBER.exec(text);
   const word = match?.[1] ?? match?.[2];
-  return word !== undefined && (isCaptionWord(word) || isStatementWord(word));
+  return word !== undefined && isCaptionWord(word);
 }
 
 /** PostScript-based producers print the hyphen of a page such as "A-1" as a minus sign. */

@@ -1,4 +1,4 @@
-import type { Numbering } from './parseNumbering';
+import { isSectionOf, type Numbering } from './parseNumbering';
 import { resolveNumberings } from './resolveNumberings';
 import { isBookMatterTitle, isChapterMatterTitle, isInterludeWord } from './vocabulary';
 
@@ -112,7 +112,7 @@ function countAncestors(path: Numbering[], numbering: Numbering, next?: Numberin
   // An appendix is inside a part only if that part has no chapters.
   if (isAppendix(numbering)) return path.at(-1)?.kind === 'part' ? path.length : 0;
   // The detailed contents may follow the appendices of the brief contents.
-  const hasSections = next?.kind === 'decimal' && next.counter === numbering.counter;
+  const hasSections = isSectionOf(next, numbering);
   const isChapter = numbering.kind === 'chapter' || (numbering.kind === 'other' && hasSections);
   if (isChapter && path[0] && isAppendix(path[0])) return 0;
 

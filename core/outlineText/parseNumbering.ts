@@ -62,6 +62,11 @@ export function isOnlyNumbering(text: string): boolean {
   return parseNumbering(text)?.text === text;
 }
 
+/** Whether `section` is numbered within `chapter`, as "2.1" is within "2". */
+export function isSectionOf(section: Numbering | null | undefined, chapter: Numbering): boolean {
+  return section?.kind === 'decimal' && section.counter === chapter.counter;
+}
+
 /** "1.2.3", "A.1", "Section 1.2", and "1-2" as Japanese books have it. */
 function parseDecimalNumbering(title: string): Numbering | null {
   const [text, word, counter = '', tail = ''] = DECIMAL.exec(title) ?? [];

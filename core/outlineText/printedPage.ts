@@ -50,3 +50,7 @@ export function getPageOrdinal(printedPage: PrintedPage): PageOrdinal | null {
   const value = parseDigits(digits);
   return value === null ? null : { sequence: `prefix:${prefix.toUpperCase()}`, value };
 }
+
+export function getOrdinalKey({ sequence, value }: PageOrdinal): string {
+  return `${sequence} ${value}`;
+}

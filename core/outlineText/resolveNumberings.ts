@@ -1,5 +1,5 @@
 import { parseDigits, parseRomanNumeral } from './numerals';
-import { type Numbering, parseNumbering } from './parseNumbering';
+import { isSectionOf, type Numbering, parseNumbering } from './parseNumbering';
 
 /** Without punctuation, a counter may be a title's first word: "12 Angry Men", "A Long Road". */
 const BARE_STYLES = new Set(['1', 'A', 'I']);
@@ -53,8 +53,7 @@ function findSequenceMembers(numberings: readonly Numbering[]): Set<Numbering> {
     if (predecessor) members.add(predecessor).add(numbering);
     latestByValue.set(`${numbering.style}:${value}`, numbering);
 
-    const next = numberings[index + 1];
-    const hasSections = next?.kind === 'decimal' && next.counter === numbering.counter;
+    const hasSections = isSectionOf(numberings[index + 1], numbering);
     if (hasSections || numbering.counter === '1') members.add(numbering);
   });
   return members;

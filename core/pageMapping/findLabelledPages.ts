@@ -1,5 +1,5 @@
 import { appendToGroup } from '../collections';
-import { getPageOrdinal, type PageOrdinal } from '../outlineText/printedPage';
+import { getOrdinalKey, getPageOrdinal, type PageOrdinal } from '../outlineText/printedPage';
 
 /** Covers and inserts are often labelled "1", "2", which must not hide the book's own page 1. */
 const MIN_MAIN_RANGE_LENGTH = 10;
@@ -43,8 +43,4 @@ function indexPageLabels(pageLabels: readonly string[]): Map<string, number[]> {
     appendToGroup(pagesByKey, getOrdinalKey(ordinal), pageNumber);
   }
   return pagesByKey;
-}
-
-function getOrdinalKey({ sequence, value }: PageOrdinal): string {
-  return `${sequence} ${value}`;
 }

@@ -1,5 +1,10 @@
 import type { TextLine, TextSpan } from '../../pdf/text/types';
-import { type BodyStyle, compareSizes, isLargerThanBody } from '../pages/findBodyStyle';
+import {
+  type BodyStyle,
+  compareSizes,
+  isBolderThanBody,
+  isLargerThanBody,
+} from '../pages/findBodyStyle';
 import { startsNumberedTitle } from '../sectionNumbers';
 
 /** Consecutive lines in one size and weight: a paragraph, or a heading with its wrapped lines. */
@@ -52,7 +57,7 @@ function getLeadingFont(line: TextLine): TextSpan {
 
 function continuesBlock({ lastLine, font }: TextBlock, line: TextLine, body: BodyStyle): boolean {
   const isLarge = isLargerThanBody(font, body);
-  const isEmphasized = isLarge || (lastLine.isBold && !body.isBold);
+  const isEmphasized = isLarge || isBolderThanBody(lastLine, body);
   const maxSpacing = Math.max(
     body.lineSpacing * LINE_SPACING_TOLERANCE,
     isLarge ? MAX_HEADING_LINE_SPACING_EMS : 0,

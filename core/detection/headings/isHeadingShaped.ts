@@ -1,7 +1,12 @@
 import { isOnlyNumbering, parseNumbering } from '../../outlineText/parseNumbering';
 import type { TextLine, TextSpan } from '../../pdf/text/types';
 import { isUpperCase } from '../../text';
-import { type BodyStyle, isDisplaySize, isLargerThanBody } from '../pages/findBodyStyle';
+import {
+  type BodyStyle,
+  isBolderThanBody,
+  isDisplaySize,
+  isLargerThanBody,
+} from '../pages/findBodyStyle';
 import { hasDotLeader, hasLetter, isCaption, splitIntoCells } from '../titleText';
 import { LINE_SPACING_TOLERANCE, overlapsHorizontally, type TextBlock } from './buildTextBlocks';
 
@@ -50,7 +55,7 @@ function isEmphasizedLine(line: TextLine, body: BodyStyle): boolean {
 function isEmphasizedSpan(span: TextSpan, body: BodyStyle): boolean {
   return (
     isLargerThanBody(span, body) ||
-    (span.isBold && !body.isBold) ||
+    isBolderThanBody(span, body) ||
     (span.fontName !== body.fontName && !span.isMonospace)
   );
 }

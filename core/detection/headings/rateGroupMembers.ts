@@ -5,7 +5,7 @@ import {
 } from '../../outlineText/vocabulary';
 import type { Task } from '../../Task';
 import { getFraction, groupBy, isMajority, mapInSlices } from '../../collections';
-import { isDisplaySize, isLargerThanBody } from '../pages/findBodyStyle';
+import { isBolderThanBody, isDisplaySize, isLargerThanBody } from '../pages/findBodyStyle';
 import { isNamedDivision } from '../sectionNumbers';
 import { hasLetter } from '../titleText';
 import {
@@ -105,7 +105,7 @@ function isHeadingByWording(heading: Heading, context: RatingContext): boolean {
   const { title, numbering, style } = heading;
   const { body, numberedHeadings } = context;
   if (numbering?.kind === 'decimal') {
-    const isEmphasized = isLargerThanBody(style, body) || (style.isBold && !body.isBold);
+    const isEmphasized = isLargerThanBody(style, body) || isBolderThanBody(style, body);
     return isEmphasized && numberedHeadings.has(heading) && hasLetter(title);
   }
   if (!isDisplaySize(style, body) || !heading.startsPage) return false;

@@ -1,5 +1,10 @@
 import { getFraction, isMajority } from '../../collections';
-import { type BodyStyle, isDisplaySize, isLargerThanBody } from '../pages/findBodyStyle';
+import {
+  type BodyStyle,
+  isBolderThanBody,
+  isDisplaySize,
+  isLargerThanBody,
+} from '../pages/findBodyStyle';
 import { isSectionNumber } from '../sectionNumbers';
 import type { Confidence, Heading, HeadingStyle, StyleGroup } from './types';
 
@@ -40,7 +45,7 @@ export function rateStyle(group: StyleGroup, context: RatingContext): Confidence
   const isOnOnePage = headings[0]?.pageNumber === headings.at(-1)?.pageNumber && pageCount > 2;
   if (isCode || isOnOnePage) return 'unlikely';
   if (higherLevels.length > 0 && isMajority(headings, isSentence)) {
-    return style.isBold && !body.isBold ? 'possible' : 'unlikely';
+    return isBolderThanBody(style, body) ? 'possible' : 'unlikely';
   }
 
   const introducesText =
@@ -68,7 +73,7 @@ function rateSubheadingStyle({ style, headings }: StyleGroup, context: RatingCon
     indents,
     (indent) => indent >= MIN_TEXT_INDENT_EMS && indent <= MAX_TEXT_INDENT_EMS,
   );
-  const isBold = style.isBold && !body.isBold;
+  const isBold = isBolderThanBody(style, body);
   if (isLargerThanBody(style, body) && (isBold || isAligned)) return 'likely';
   if (!isAligned && !style.isCentered) return 'unlikely';
 

@@ -1,4 +1,4 @@
-import type { PageOrdinal } from '../../outlineText/printedPage';
+import { getOrdinalKey, type PageOrdinal } from '../../outlineText/printedPage';
 import type { Task } from '../../Task';
 import { appendToGroup, forEachInSlices } from '../../collections';
 
@@ -18,13 +18,14 @@ export async function indexPageOrdinals(
   const pagesByOrdinal = new Map<string, number[]>();
   await forEachInSlices(ordinals, task, (ordinal, pageIndex) => {
     if (ordinal) {
-      appendToGroup(pagesByOrdinal, `${ordinal.sequence} ${ordinal.value}`, pageIndex + 1);
+      appendToGroup(pagesByOrdinal, getOrdinalKey(ordinal), pageIndex + 1);
     }
   });
 
   return ({ sequence, value }, firstPageNumber) => {
     const pages = NEIGHBOUR_DISTANCES.flatMap((distance) => {
-      const neighbourPages = pagesByOrdinal.get(`${sequence} ${value + distance}`) ?? [];
+      const neighbourKey = getOrdinalKey({ sequence, value: value + distance });
+      const neighbourPages = pagesByOrdinal.get(neighbourKey) ?? [];
       return neighbourPages.map((page) => page - distance);
     });
     const laterPages = pages.filter((page) => page >= firstPageNumber);

@@ -48,7 +48,7 @@ export async function buildContentsSections(
 /** A table after the contents can pass for more entries, but has no dots and names no heading. */
 function removeTrailingPages(items: readonly LocatedEntry[]): LocatedEntry[] {
   const lastItem = items.findLast(
-    ({ entry, location }) => entry.hasDots || (hasTarget(entry) && location?.match?.heading),
+    ({ entry, heading }) => entry.hasDots || (hasTarget(entry) && heading !== undefined),
   );
   return items.filter(({ entry }) => entry.pageNumber <= (lastItem?.entry.pageNumber ?? Infinity));
 }

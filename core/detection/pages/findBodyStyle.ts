@@ -59,6 +59,10 @@ export function isLargerThanBody(font: { fontSize: number }, body: BodyStyle): b
   return compareSizes(font.fontSize, body.fontSize, body) > 0;
 }
 
+export function isBolderThanBody(font: { isBold: boolean }, body: BodyStyle): boolean {
+  return font.isBold && !body.isBold;
+}
+
 /** Whether size alone sets text in `font` apart from the body. */
 export function isDisplaySize(font: { fontSize: number }, body: BodyStyle): boolean {
   return font.fontSize >= DISPLAY_SIZE_RATIO * body.fontSize && isLargerThanBody(font, body);

@@ -1,4 +1,4 @@
-import { isMajority } from '../../collections';
+import { groupBy, isMajority } from '../../collections';
 import { parseNumbering } from '../parseNumbering';
 import {
   createTermMatcher,
@@ -107,15 +107,13 @@ function findRepeatedTexts(
   lines: readonly ListLine[],
   entryLines: ReadonlySet<ListLine>,
 ): string[] {
-  const counts = new Map<string, number>();
-  lines.forEach((line, index) => {
-    if (entryLines.has(line) || parseNumbering(line.title) || canCompleteEntry(lines[index + 1])) {
-      return;
-    }
-    const text = getHeaderKey(line);
-    if (text.length >= MIN_REPEATED_HEADER_LENGTH) counts.set(text, (counts.get(text) ?? 0) + 1);
-  });
-  return [...counts].filter(([, count]) => count > 1).map(([text]) => text);
+  const candidateLines = lines.filter(
+    (line, index) =>
+      !entryLines.has(line) && !parseNumbering(line.title) && !canCompleteEntry(lines[index + 1]),
+  );
+  return [...groupBy(candidateLines, getHeaderKey)]
+    .filter(([text, group]) => text.length >= MIN_REPEATED_HEADER_LENGTH && group.length > 1)
+    .map(([text]) => text);
 }
 
 function isColumnHeading(line: ListLine): boolean {

@@ -24,9 +24,7 @@ export async function readSimpleEncoding(
   const differences = reader.getArray(reader.getDict(font, 'Encoding'), 'Differences') ?? [];
   const isType3 = reader.getName(font, 'Subtype') === 'Type3';
   for (const [code, glyphName] of listDifferences(reader, differences)) {
-    // pdfTeX and dvipdfm name each glyph of a bitmap font after its code.
-    const codeNames = [`a${code}`, `x${code.toString(16)}`];
-    const isTexBitmap = isType3 && codeNames.includes(glyphName.toLowerCase());
+    const isTexBitmap = isType3 && isNamedAfterCode(glyphName, code);
     encoding[code] = isTexBitmap ? getTexBitmapText(code) : getGlyphNameText(glyphName);
   }
   return encoding;
@@ -74,6 +72,11 @@ function listDifferences(reader: PdfReader, differences: PDFObject[]): Map<numbe
     else if (code >= 0 && code <= 0xff) glyphNames.set(code++, glyphName);
   }
   return glyphNames;
+}
+
+/** pdfTeX and dvipdfm name each glyph of a bitmap font after its code. */
+function isNamedAfterCode(glyphName: string, code: number): boolean {
+  return [`a${code}`, `x${code.toString(16)}`].includes(glyphName.toLowerCase());
 }
 
 /** The codes above 126 depend on an encoding that the PDF does not name. */
