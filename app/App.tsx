@@ -10,10 +10,10 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { ErrorBoundary } from '@/components/ErrorBoundary';
-import { ErrorState } from '@/components/ErrorState';
-import { Screen } from '@/components/Screen';
-import { ToastHost } from '@/components/ToastHost';
+import { ErrorBoundary } from '@/components/feedback/ErrorBoundary';
+import { ErrorState } from '@/components/feedback/ErrorState';
+import { ToastHost } from '@/components/feedback/ToastHost';
+import { Screen } from '@/components/layout/Screen';
 import { ServicesContext } from '@/hooks/useServices';
 import type { Services } from '@/services/types';
 

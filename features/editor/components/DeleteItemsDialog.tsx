@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Dialog } from '@/components/Dialog';
+import { Dialog } from '@/components/modals/Dialog';
 import { countWithDescendants, getNodeAt, getSubtreeRanges } from '@/core/outline/outlineQueries';
 import type { Outline } from '@/core/outline/types';
 import { useEditorActions, useEditorStore } from '@/hooks/useEditorStore';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
-import { Button } from '@/components/Button';
+import { Button } from '@/components/controls/Button';
 import { useEditorActions } from '@/hooks/useEditorStore';
 
 export function DoneButton(): ReactElement {

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
-import { AppText } from '@/components/AppText';
-import { Icon } from '@/components/Icon';
+import { AppText } from '@/components/display/AppText';
+import { Icon } from '@/components/display/Icon';
 import { BORDER_WIDTH, BRAND, RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { formatCount, formatTitle } from '@/utils/formatText';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '@/components/Banner';
-import { HeaderButton } from '@/components/HeaderButton';
-import { ScreenHeader } from '@/components/ScreenHeader';
+import { HeaderButton } from '@/components/controls/HeaderButton';
+import { Banner } from '@/components/feedback/Banner';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { SPACING } from '@/constants/theme';
 import { getValidationState } from '@/core/outline/validateOutline';
 import { useAppNavigation } from '@/hooks/useAppNavigation';

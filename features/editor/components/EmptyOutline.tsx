@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
-import { EmptyState } from '@/components/EmptyState';
-import { Icon } from '@/components/Icon';
-import { IconTile } from '@/components/IconTile';
-import { SpringPressable } from '@/components/SpringPressable';
+import { SpringPressable } from '@/components/controls/SpringPressable';
+import { AppText } from '@/components/display/AppText';
+import { Icon } from '@/components/display/Icon';
+import { IconTile } from '@/components/display/IconTile';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { Card } from '@/components/layout/Card';
 import { BRAND, SPACING } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useEditorActions } from '@/hooks/useEditorStore';

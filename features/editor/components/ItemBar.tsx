@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
+import { AppText } from '@/components/display/AppText';
 import { SPACING } from '@/constants/theme';
 
 import { BottomBar } from './BottomBar';

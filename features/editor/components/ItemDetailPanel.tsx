@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { PagePreview } from '@/components/PagePreview';
-import { PageStepper } from '@/components/PageStepper';
+import { Button } from '@/components/controls/Button';
+import { AppText } from '@/components/display/AppText';
+import { PageStepper } from '@/components/fields/PageStepper';
+import { PagePreview } from '@/components/pages/PagePreview';
 import { SPACING } from '@/constants/theme';
 import { setItemPage } from '@/core/outline/editItems';
 import { findNode } from '@/core/outline/outlineQueries';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/Button';
+import { Button } from '@/components/controls/Button';
 import { setItemPage } from '@/core/outline/editItems';
 import type { Outline, OutlineNode } from '@/core/outline/types';
 import { useEditorActions, useEditorStore } from '@/hooks/useEditorStore';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { IconButton } from '@/components/IconButton';
-import { SearchField } from '@/components/SearchField';
+import { Button } from '@/components/controls/Button';
+import { IconButton } from '@/components/controls/IconButton';
+import { AppText } from '@/components/display/AppText';
+import { SearchField } from '@/components/fields/SearchField';
 import { getMaxLevel } from '@/core/outline/outlineQueries';
 import type { Outline } from '@/core/outline/types';
 import { useEditorActions, useEditorStore } from '@/hooks/useEditorStore';

@@ -3,7 +3,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { EmptyState } from '@/components/EmptyState';
+import { EmptyState } from '@/components/feedback/EmptyState';
 import { mapFirstIssueByItem } from '@/core/outline/validateOutline';
 import { listMatchingRows, listVisibleRows, type VisibleRow } from '@/core/outline/visibleRows';
 import { useEditorStore } from '@/hooks/useEditorStore';

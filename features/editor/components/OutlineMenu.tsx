@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 
-import { ErrorDialog } from '@/components/ErrorDialog';
-import { IconButton } from '@/components/IconButton';
-import { MenuSheet, type MenuAction } from '@/components/MenuSheet';
-import { ProgressDialog } from '@/components/ProgressDialog';
+import { IconButton } from '@/components/controls/IconButton';
+import { ErrorDialog } from '@/components/modals/ErrorDialog';
+import { MenuSheet, type MenuAction } from '@/components/modals/MenuSheet';
+import { ProgressDialog } from '@/components/modals/ProgressDialog';
 import { setAllCollapsed } from '@/core/outline/collapseItems';
 import { sortByPage } from '@/core/outline/sortByPage';
 import { formatOutlineText } from '@/core/outlineText/formatOutlineText';

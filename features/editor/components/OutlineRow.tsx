@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { CheckMark } from '@/components/CheckMark';
-import { Icon, ICON_BY_TONE } from '@/components/Icon';
-import { IconButton } from '@/components/IconButton';
-import { SpringPressable } from '@/components/SpringPressable';
+import { CheckMark } from '@/components/controls/CheckMark';
+import { IconButton } from '@/components/controls/IconButton';
+import { SpringPressable } from '@/components/controls/SpringPressable';
+import { AppText } from '@/components/display/AppText';
+import { Icon, ICON_BY_TONE } from '@/components/display/Icon';
 import { DISABLED_OPACITY, MIN_TARGET_SIZE, SPACING } from '@/constants/theme';
 import type { IssueSeverity, OutlineNode } from '@/core/outline/types';
 import { useEditorActions, useEditorStore } from '@/hooks/useEditorStore';

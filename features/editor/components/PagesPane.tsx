@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DocumentViewer } from '@/components/DocumentViewer';
-import { PageIndicator } from '@/components/PageIndicator';
+import { DocumentViewer } from '@/components/pages/DocumentViewer';
+import { PageIndicator } from '@/components/pages/PageIndicator';
 import { useEditorActions, useEditorStore, useOpenDraft } from '@/hooks/useEditorStore';
 import { useLayout } from '@/hooks/useLayout';
 import { useViewerPdfPath } from '@/hooks/useViewerPdfPath';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SegmentedControl } from '@/components/SegmentedControl';
+import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { SPACING } from '@/constants/theme';
 import { useEditorActions, useEditorStore } from '@/hooks/useEditorStore';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { IconButton } from '@/components/IconButton';
+import { Button } from '@/components/controls/Button';
+import { IconButton } from '@/components/controls/IconButton';
 import { useEditorActions } from '@/hooks/useEditorStore';
 import { formatPageReference, formatTitle } from '@/utils/formatText';
 

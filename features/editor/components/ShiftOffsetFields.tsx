@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { NumberStepper } from '@/components/NumberStepper';
-import { PageFrame } from '@/components/PageFrame';
+import { Button } from '@/components/controls/Button';
+import { AppText } from '@/components/display/AppText';
+import { NumberStepper } from '@/components/fields/NumberStepper';
+import { PageFrame } from '@/components/pages/PageFrame';
 import { SPACING } from '@/constants/theme';
 import { useEditorStore } from '@/hooks/useEditorStore';
 import { formatTitle } from '@/utils/formatText';

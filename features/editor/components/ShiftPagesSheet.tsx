@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
-import { ChoiceRow } from '@/components/ChoiceRow';
-import { Sheet } from '@/components/Sheet';
+import { Button } from '@/components/controls/Button';
+import { ChoiceRow } from '@/components/controls/ChoiceRow';
+import { Banner } from '@/components/feedback/Banner';
+import { Sheet } from '@/components/modals/Sheet';
 import { shiftPages } from '@/core/outline/shiftPages';
 import { isPageInRange } from '@/core/outline/validateOutline';
 import { useEditorActions, useEditorStore, useOpenDraft } from '@/hooks/useEditorStore';

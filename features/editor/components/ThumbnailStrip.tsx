@@ -2,9 +2,9 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { PageFrame } from '@/components/PageFrame';
-import { SpringPressable } from '@/components/SpringPressable';
+import { SpringPressable } from '@/components/controls/SpringPressable';
+import { AppText } from '@/components/display/AppText';
+import { PageFrame } from '@/components/pages/PageFrame';
 import { SPACING } from '@/constants/theme';
 import { useEditorActions, useEditorStore, useOpenDraft } from '@/hooks/useEditorStore';
 

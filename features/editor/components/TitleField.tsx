@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { TextField } from '@/components/TextField';
+import { TextField } from '@/components/fields/TextField';
 import { MAX_TITLE_LENGTH } from '@/core/limits';
 import { setItemTitle } from '@/core/outline/editItems';
 import { normalizeTitle } from '@/core/outline/normalizeTitle';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { Chip } from '@/components/Chip';
-import { Icon } from '@/components/Icon';
+import { Chip } from '@/components/controls/Chip';
+import { Icon } from '@/components/display/Icon';
 import { SPACING } from '@/constants/theme';
 import { setItemHeading } from '@/core/outline/editItems';
 import type { OutlineNode } from '@/core/outline/types';

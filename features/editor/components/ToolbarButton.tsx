@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Icon, type IconName } from '@/components/Icon';
-import { SpringPressable, type SpringPressableProps } from '@/components/SpringPressable';
+import { SpringPressable, type SpringPressableProps } from '@/components/controls/SpringPressable';
+import { AppText } from '@/components/display/AppText';
+import { Icon, type IconName } from '@/components/display/Icon';
 import { MIN_TARGET_SIZE, type ColorName } from '@/constants/theme';
 
 interface ToolbarButtonProps extends Omit<SpringPressableProps, 'children'> {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { IconButton } from '@/components/IconButton';
+import { IconButton } from '@/components/controls/IconButton';
 import { useEditorActions, useEditorStore } from '@/hooks/useEditorStore';
 
 export function UndoButtons(): ReactElement {

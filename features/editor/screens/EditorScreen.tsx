@@ -1,8 +1,8 @@
 import { useLayoutEffect, type ReactElement } from 'react';
 
-import { ErrorState } from '@/components/ErrorState';
-import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
+import { ErrorState } from '@/components/feedback/ErrorState';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { useEditorActions, useEditorStore } from '@/hooks/useEditorStore';
 import type { RouteProps } from '@/types/navigation';
 

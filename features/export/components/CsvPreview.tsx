@@ -2,9 +2,9 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
-import { ErrorState } from '@/components/ErrorState';
+import { AppText } from '@/components/display/AppText';
+import { ErrorState } from '@/components/feedback/ErrorState';
+import { Card } from '@/components/layout/Card';
 import { SPACING } from '@/constants/theme';
 import { useServices } from '@/hooks/useServices';
 

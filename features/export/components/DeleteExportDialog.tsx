@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Dialog } from '@/components/Dialog';
+import { Dialog } from '@/components/modals/Dialog';
 
 import type { DeletionTarget } from '../hooks/useExportHistory';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card } from '@/components/Card';
-import { ChoiceRow } from '@/components/ChoiceRow';
+import { ChoiceRow } from '@/components/controls/ChoiceRow';
+import { Card } from '@/components/layout/Card';
 import { SPACING } from '@/constants/theme';
 import type { DestinationMode } from '@/core/outline/types';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Banner } from '@/components/Banner';
+import { Banner } from '@/components/feedback/Banner';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useEditorStore, useOpenDraft } from '@/hooks/useEditorStore';
 import { formatCount } from '@/utils/formatText';

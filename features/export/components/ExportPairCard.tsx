@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card } from '@/components/Card';
+import { Card } from '@/components/layout/Card';
 import { SPACING } from '@/constants/theme';
 import { useLibraryStore } from '@/hooks/useStores';
 import { formatDayAndTime } from '@/utils/formatDate';

@@ -1,8 +1,8 @@
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '@/components/IconButton';
-import { SpringPressable } from '@/components/SpringPressable';
+import { IconButton } from '@/components/controls/IconButton';
+import { SpringPressable } from '@/components/controls/SpringPressable';
 import type { ExportRecord } from '@/services/exports/exportRepository';
 
 import { describeExport } from '../describeExport';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { AppText } from '@/components/AppText';
-import { TextField } from '@/components/TextField';
+import { AppText } from '@/components/display/AppText';
+import { TextField } from '@/components/fields/TextField';
 
 import { Section } from './Section';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { FileTile } from '@/components/FileTile';
+import { AppText } from '@/components/display/AppText';
+import { FileTile } from '@/components/display/FileTile';
 import { SPACING } from '@/constants/theme';
 import type { ExportRecord } from '@/services/exports/exportRepository';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
+import { AppText } from '@/components/display/AppText';
+import { Card } from '@/components/layout/Card';
 import { SPACING, type ColorName } from '@/constants/theme';
 import { getMaxLevel } from '@/core/outline/outlineQueries';
 import { useEditorStore } from '@/hooks/useEditorStore';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
-import { DocumentViewer } from '@/components/DocumentViewer';
-import { PageIndicator } from '@/components/PageIndicator';
+import { DocumentViewer } from '@/components/pages/DocumentViewer';
+import { PageIndicator } from '@/components/pages/PageIndicator';
 
 export function PdfPreview({ path }: { path: string }): ReactElement {
   const [pageCount, setPageCount] = useState<number | null>(null);

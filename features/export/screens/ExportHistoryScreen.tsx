@@ -2,12 +2,12 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '@/components/Banner';
-import { EmptyState } from '@/components/EmptyState';
-import { ErrorDialog } from '@/components/ErrorDialog';
-import { MenuSheet, type MenuAction } from '@/components/MenuSheet';
-import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
+import { Banner } from '@/components/feedback/Banner';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { ErrorDialog } from '@/components/modals/ErrorDialog';
+import { MenuSheet, type MenuAction } from '@/components/modals/MenuSheet';
 import { SPACING } from '@/constants/theme';
 import type { UserFacingError } from '@/core/errors';
 import { useLibraryStore } from '@/hooks/useStores';

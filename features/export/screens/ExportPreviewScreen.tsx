@@ -1,11 +1,11 @@
 import { useRef, useState, type ReactElement } from 'react';
 import type { View } from 'react-native';
 
-import { ErrorDialog } from '@/components/ErrorDialog';
-import { ErrorState } from '@/components/ErrorState';
-import { HeaderButton } from '@/components/HeaderButton';
-import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
+import { HeaderButton } from '@/components/controls/HeaderButton';
+import { ErrorState } from '@/components/feedback/ErrorState';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { ErrorDialog } from '@/components/modals/ErrorDialog';
 import type { UserFacingError } from '@/core/errors';
 import { useLayout } from '@/hooks/useLayout';
 import { useServices } from '@/hooks/useServices';

@@ -1,13 +1,13 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { Dialog } from '@/components/Dialog';
-import { ErrorDialog } from '@/components/ErrorDialog';
-import { ProgressDialog } from '@/components/ProgressDialog';
-import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
+import { Button } from '@/components/controls/Button';
+import { Card } from '@/components/layout/Card';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { Dialog } from '@/components/modals/Dialog';
+import { ErrorDialog } from '@/components/modals/ErrorDialog';
+import { ProgressDialog } from '@/components/modals/ProgressDialog';
 import { SPACING } from '@/constants/theme';
 import { countIssues } from '@/core/outline/validateOutline';
 import { useEditorStore, useOpenDraft } from '@/hooks/useEditorStore';

@@ -2,10 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import appConfig from '@/app.json';
-import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { Icon, type IconName } from '@/components/Icon';
-import { Sheet } from '@/components/Sheet';
+import { Button } from '@/components/controls/Button';
+import { AppText } from '@/components/display/AppText';
+import { Icon, type IconName } from '@/components/display/Icon';
+import { Sheet } from '@/components/modals/Sheet';
 import { SPACING } from '@/constants/theme';
 
 const NOTES: { icon: IconName; title: string; body: string }[] = [

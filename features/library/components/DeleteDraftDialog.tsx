@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { ChoiceRow } from '@/components/ChoiceRow';
-import { Dialog } from '@/components/Dialog';
-import { ErrorDialog } from '@/components/ErrorDialog';
+import { ChoiceRow } from '@/components/controls/ChoiceRow';
+import { Dialog } from '@/components/modals/Dialog';
+import { ErrorDialog } from '@/components/modals/ErrorDialog';
 import { formatFileSize } from '@/utils/formatFileSize';
 import { formatCount } from '@/utils/formatText';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Banner } from '@/components/Banner';
+import { AppText } from '@/components/display/AppText';
+import { Banner } from '@/components/feedback/Banner';
 import { SPACING } from '@/constants/theme';
 import { useLibraryStore } from '@/hooks/useStores';
 import { formatCount, formatNumber } from '@/utils/formatText';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { FileTile } from '@/components/FileTile';
-import { IconButton } from '@/components/IconButton';
-import { SpringPressable } from '@/components/SpringPressable';
-import { StatusBadge } from '@/components/StatusBadge';
+import { IconButton } from '@/components/controls/IconButton';
+import { SpringPressable } from '@/components/controls/SpringPressable';
+import { AppText } from '@/components/display/AppText';
+import { FileTile } from '@/components/display/FileTile';
+import { StatusBadge } from '@/components/display/StatusBadge';
 import { SPACING, type StatusTone } from '@/constants/theme';
 import type { ValidationState } from '@/core/outline/types';
 import type { Draft } from '@/services/drafts/draftSchema';

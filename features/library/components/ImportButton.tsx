@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/Button';
+import { Button } from '@/components/controls/Button';
 
 import { useImportControls } from '../hooks/useImportControls';
 

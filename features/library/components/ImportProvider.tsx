@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { Dialog } from '@/components/Dialog';
-import { ProgressDialog } from '@/components/ProgressDialog';
+import { Dialog } from '@/components/modals/Dialog';
+import { ProgressDialog } from '@/components/modals/ProgressDialog';
 
 import { useFileImport } from '../hooks/useFileImport';
 import { ImportControlsContext } from '../hooks/useImportControls';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { HeaderButton } from '@/components/HeaderButton';
-import { ScreenHeader } from '@/components/ScreenHeader';
-import { SearchField } from '@/components/SearchField';
+import { HeaderButton } from '@/components/controls/HeaderButton';
+import { SearchField } from '@/components/fields/SearchField';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLayout } from '@/hooks/useLayout';
 

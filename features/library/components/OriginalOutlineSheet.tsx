@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { Sheet } from '@/components/Sheet';
+import { Button } from '@/components/controls/Button';
+import { AppText } from '@/components/display/AppText';
+import { Sheet } from '@/components/modals/Sheet';
 import { formatCount } from '@/utils/formatText';
 
 import type { FileImport } from '../hooks/useFileImport';

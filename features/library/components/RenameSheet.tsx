@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 
-import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { Dialog } from '@/components/Dialog';
-import { Sheet } from '@/components/Sheet';
-import { TextField } from '@/components/TextField';
+import { Button } from '@/components/controls/Button';
+import { AppText } from '@/components/display/AppText';
+import { TextField } from '@/components/fields/TextField';
+import { Dialog } from '@/components/modals/Dialog';
+import { Sheet } from '@/components/modals/Sheet';
 import { normalizeTitle } from '@/core/outline/normalizeTitle';
 import { useLibraryStore } from '@/hooks/useStores';
 import type { Draft } from '@/services/drafts/draftSchema';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Banner } from '@/components/Banner';
+import { Banner } from '@/components/feedback/Banner';
 import { useEditorActions, useEditorStore } from '@/hooks/useEditorStore';
 
 /** Reports a failed autosave after the user has left the Editor. */

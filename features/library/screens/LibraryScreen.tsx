@@ -2,9 +2,9 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
-import { EmptyState } from '@/components/EmptyState';
-import { MenuSheet, type MenuAction } from '@/components/MenuSheet';
-import { Screen } from '@/components/Screen';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { Screen } from '@/components/layout/Screen';
+import { MenuSheet, type MenuAction } from '@/components/modals/MenuSheet';
 import { foldForSearch } from '@/core/text';
 import { useLayout } from '@/hooks/useLayout';
 import { useLibraryStore } from '@/hooks/useStores';

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
-import { Button } from '@/components/Button';
-import { ErrorDialog } from '@/components/ErrorDialog';
-import { MenuSheet } from '@/components/MenuSheet';
+import { Button } from '@/components/controls/Button';
+import { ErrorDialog } from '@/components/modals/ErrorDialog';
+import { MenuSheet } from '@/components/modals/MenuSheet';
 import { toUserFacingError, type UserFacingError } from '@/core/errors';
 import { useEditorStore } from '@/hooks/useEditorStore';
 import { formatCount } from '@/utils/formatText';

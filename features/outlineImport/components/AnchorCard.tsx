@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
-import { PagePreview } from '@/components/PagePreview';
+import { AppText } from '@/components/display/AppText';
+import { Card } from '@/components/layout/Card';
+import { PagePreview } from '@/components/pages/PagePreview';
 import { SPACING } from '@/constants/theme';
 import { truncateCodePoints } from '@/core/text';
 import { useLayout } from '@/hooks/useLayout';

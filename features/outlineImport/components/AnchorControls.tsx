@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '@/components/IconButton';
-import { PageStepper } from '@/components/PageStepper';
+import { IconButton } from '@/components/controls/IconButton';
+import { PageStepper } from '@/components/fields/PageStepper';
 import { useOpenDraft } from '@/hooks/useEditorStore';
 
 import { useReviewStore } from '../hooks/useReviewStore';

@@ -1,7 +1,7 @@
 import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
-import { Dialog } from '@/components/Dialog';
+import { Dialog } from '@/components/modals/Dialog';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 
 interface DiscardGuardProps {

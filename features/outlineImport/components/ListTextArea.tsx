@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Banner } from '@/components/Banner';
-import { Card } from '@/components/Card';
-import { TextField } from '@/components/TextField';
+import { AppText } from '@/components/display/AppText';
+import { Banner } from '@/components/feedback/Banner';
+import { TextField } from '@/components/fields/TextField';
+import { Card } from '@/components/layout/Card';
 import { RADIUS, SPACING, TYPOGRAPHY } from '@/constants/theme';
 import { truncateCodePoints } from '@/core/text';
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { CheckMark } from '@/components/CheckMark';
-import { Chip } from '@/components/Chip';
-import { SpringPressable } from '@/components/SpringPressable';
+import { CheckMark } from '@/components/controls/CheckMark';
+import { Chip } from '@/components/controls/Chip';
+import { SpringPressable } from '@/components/controls/SpringPressable';
+import { AppText } from '@/components/display/AppText';
 import { MIN_TARGET_SIZE, SPACING } from '@/constants/theme';
 
 import { useReviewStore } from '../hooks/useReviewStore';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { HeaderButton } from '@/components/HeaderButton';
-import { ScreenHeader } from '@/components/ScreenHeader';
+import { HeaderButton } from '@/components/controls/HeaderButton';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { ReviewState } from '@/stores/reviewStore';
 import { formatCount } from '@/utils/formatText';

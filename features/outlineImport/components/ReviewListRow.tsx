@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { CheckMark } from '@/components/CheckMark';
-import { Icon } from '@/components/Icon';
-import { SpringPressable } from '@/components/SpringPressable';
+import { CheckMark } from '@/components/controls/CheckMark';
+import { SpringPressable } from '@/components/controls/SpringPressable';
+import { AppText } from '@/components/display/AppText';
+import { Icon } from '@/components/display/Icon';
 import { MIN_TARGET_SIZE, SPACING } from '@/constants/theme';
 import { MAX_OUTLINE_LEVEL } from '@/core/limits';
 import { normalizeTitle } from '@/core/outline/normalizeTitle';

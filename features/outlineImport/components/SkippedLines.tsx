@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
+import { AppText } from '@/components/display/AppText';
+import { Card } from '@/components/layout/Card';
 import { SPACING } from '@/constants/theme';
 import { normalizeTitle } from '@/core/outline/normalizeTitle';
 import { formatCount } from '@/utils/formatText';

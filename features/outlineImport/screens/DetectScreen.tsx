@@ -1,11 +1,11 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
-import { TaskProgressView } from '@/components/TaskProgressView';
+import { Button } from '@/components/controls/Button';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { TaskProgressView } from '@/components/feedback/TaskProgressView';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { useOpenDraft } from '@/hooks/useEditorStore';
 import type { RouteProps } from '@/types/navigation';
 

@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
-import { Dialog } from '@/components/Dialog';
-import { ErrorDialog } from '@/components/ErrorDialog';
-import { HeaderButton } from '@/components/HeaderButton';
-import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
-import { TaskProgressView } from '@/components/TaskProgressView';
+import { Button } from '@/components/controls/Button';
+import { HeaderButton } from '@/components/controls/HeaderButton';
+import { Banner } from '@/components/feedback/Banner';
+import { TaskProgressView } from '@/components/feedback/TaskProgressView';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { Dialog } from '@/components/modals/Dialog';
+import { ErrorDialog } from '@/components/modals/ErrorDialog';
 import { SPACING } from '@/constants/theme';
 import { toUserFacingError, type UserFacingError } from '@/core/errors';
 import { parseOutlineText } from '@/core/outlineText/parseOutlineText';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Screen } from '@/components/Screen';
+import { Screen } from '@/components/layout/Screen';
 import { SPACING } from '@/constants/theme';
 import { MAX_OUTLINE_LEVEL } from '@/core/limits';
 import { getMaxLevel } from '@/core/outline/outlineQueries';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { Icon, ICON_BY_TONE } from '@/components/Icon';
-import { SpringPressable } from '@/components/SpringPressable';
-import { StatusBadge } from '@/components/StatusBadge';
+import { Button } from '@/components/controls/Button';
+import { SpringPressable } from '@/components/controls/SpringPressable';
+import { AppText } from '@/components/display/AppText';
+import { Icon, ICON_BY_TONE } from '@/components/display/Icon';
+import { StatusBadge } from '@/components/display/StatusBadge';
 import { BORDER_WIDTH, RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { formatCount } from '@/utils/formatText';

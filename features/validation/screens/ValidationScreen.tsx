@@ -2,11 +2,11 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
+import { Button } from '@/components/controls/Button';
+import { AppText } from '@/components/display/AppText';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { SPACING } from '@/constants/theme';
 import { countIssues } from '@/core/outline/validateOutline';
 import { useEditorActions, useEditorStore, useOpenDraft } from '@/hooks/useEditorStore';

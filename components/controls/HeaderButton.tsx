@@ -10,8 +10,8 @@ import {
   type StatusTone,
 } from '@/constants/theme';
 
-import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { AppText } from '../display/AppText';
+import { Icon, type IconName } from '../display/Icon';
 import { SpringPressable, type SpringPressableProps } from './SpringPressable';
 
 const MAX_BADGE_COUNT = 99;

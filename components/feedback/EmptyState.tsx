@@ -4,8 +4,8 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { RADIUS, SPACING, type StatusTone } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
-import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { AppText } from '../display/AppText';
+import { Icon, type IconName } from '../display/Icon';
 
 /** In a lower window the tile would push the action out of view. */
 const MIN_WINDOW_HEIGHT_FOR_TILE = 600;

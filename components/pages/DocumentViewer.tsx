@@ -5,8 +5,8 @@ import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
 import { useViewerPosition } from '@/hooks/useViewerPosition';
 
-import { ErrorBoundary } from './ErrorBoundary';
-import { ErrorState } from './ErrorState';
+import { ErrorBoundary } from '../feedback/ErrorBoundary';
+import { ErrorState } from '../feedback/ErrorState';
 
 const VIEWER_ERROR = {
   summary: 'These pages can’t be shown',

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { MIN_TARGET_SIZE, SPACING } from '@/constants/theme';
 
-import { Icon } from './Icon';
-import { IconButton } from './IconButton';
+import { IconButton } from '../controls/IconButton';
+import { Icon } from '../display/Icon';
 import { TextField } from './TextField';
 
 interface SearchFieldProps {

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { MIN_TARGET_SIZE, RADIUS, type StatusTone } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
-import { AppText } from './AppText';
-import { Icon, ICON_BY_TONE } from './Icon';
-import { SpringPressable } from './SpringPressable';
+import { SpringPressable } from '../controls/SpringPressable';
+import { AppText } from '../display/AppText';
+import { Icon, ICON_BY_TONE } from '../display/Icon';
 
 interface BannerProps {
   /** `primary` is neutral information. */

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { MIN_TARGET_SIZE, SPACING } from '@/constants/theme';
 
-import { AppText } from './AppText';
+import { AppText } from '../display/AppText';
 import { CheckMark } from './CheckMark';
 import { SpringPressable } from './SpringPressable';
 

@@ -8,7 +8,7 @@ import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
 import { useViewerPdfPath } from '@/hooks/useViewerPdfPath';
 
-import { AppText } from './AppText';
+import { AppText } from '../display/AppText';
 
 /** Width divided by height, between A4 and US Letter. */
 const PAGE_ASPECT_RATIO = 0.74;

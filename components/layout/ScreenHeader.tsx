@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { BRAND, RADIUS, SPACING } from '@/constants/theme';
 import { useLayout } from '@/hooks/useLayout';
 
-import { AppText } from './AppText';
-import { HeaderButton } from './HeaderButton';
+import { HeaderButton } from '../controls/HeaderButton';
+import { AppText } from '../display/AppText';
 
 interface ScreenHeaderProps {
   title: string;

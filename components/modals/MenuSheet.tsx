@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 
-import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { SpringPressable } from '../controls/SpringPressable';
+import { AppText } from '../display/AppText';
+import { Icon, type IconName } from '../display/Icon';
 import { Sheet } from './Sheet';
-import { SpringPressable } from './SpringPressable';
 
 export interface MenuAction {
   icon: IconName;

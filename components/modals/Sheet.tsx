@@ -5,9 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useLayout } from '@/hooks/useLayout';
 
-import { AppText } from './AppText';
-import { Card } from './Card';
-import { IconButton } from './IconButton';
+import { IconButton } from '../controls/IconButton';
+import { AppText } from '../display/AppText';
+import { Card } from '../layout/Card';
 import { ModalOverlay, type ModalVisibilityProps } from './ModalOverlay';
 
 interface SheetProps extends ModalVisibilityProps {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Icon } from './Icon';
+import { Icon } from '../display/Icon';
 
 const ICONS_BY_ROLE = {
   checkbox: { checked: 'check-box', unchecked: 'check-box-outline-blank' },

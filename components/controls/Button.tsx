@@ -12,8 +12,8 @@ import {
 } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
-import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { AppText } from '../display/AppText';
+import { Icon, type IconName } from '../display/Icon';
 import { SpringPressable, type SpringPressableProps } from './SpringPressable';
 
 type ButtonVariant = 'primary' | 'outlined' | 'danger' | 'plain';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
-import { AppText } from './AppText';
+import { AppText } from '../display/AppText';
 import { SpringPressable, type SpringPressableProps } from './SpringPressable';
 
 interface ChipProps extends Omit<SpringPressableProps, 'children' | 'style'> {

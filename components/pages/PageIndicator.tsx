@@ -7,8 +7,8 @@ import { useShowToast } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
 import { parseTypedInteger } from '@/utils/parseTypedInteger';
 
-import { AppText } from './AppText';
-import { TextField } from './TextField';
+import { AppText } from '../display/AppText';
+import { TextField } from '../fields/TextField';
 
 interface PageIndicatorProps {
   pageNumber: number;

@@ -3,9 +3,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/theme';
 
-import { AppText } from './AppText';
-import { Button } from './Button';
-import { Card } from './Card';
+import { Button } from '../controls/Button';
+import { AppText } from '../display/AppText';
+import { Card } from '../layout/Card';
 import { ModalOverlay, type ModalVisibilityProps } from './ModalOverlay';
 
 interface DialogProps extends ModalVisibilityProps {

@@ -5,7 +5,7 @@ import { BORDER_WIDTH, MIN_TARGET_SIZE, TYPOGRAPHY } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { parseTypedInteger } from '@/utils/parseTypedInteger';
 
-import { IconButton } from './IconButton';
+import { IconButton } from '../controls/IconButton';
 import { TextField } from './TextField';
 
 /** The iOS number pads have no minus key. */

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import type { TaskController } from '@/hooks/useTask';
 
+import { TaskProgressView } from '../feedback/TaskProgressView';
 import { Dialog } from './Dialog';
-import { TaskProgressView } from './TaskProgressView';
 
 interface ProgressDialogProps {
   title: string;

@@ -3,12 +3,12 @@ import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'rea
 
 import { SPACING } from '@/constants/theme';
 
-import { AppText } from './AppText';
-import { Card } from './Card';
-import { IconButton } from './IconButton';
-import { ModalOverlay } from './ModalOverlay';
+import { IconButton } from '../controls/IconButton';
+import { SpringPressable } from '../controls/SpringPressable';
+import { AppText } from '../display/AppText';
+import { Card } from '../layout/Card';
+import { ModalOverlay } from '../modals/ModalOverlay';
 import { PageFrame } from './PageFrame';
-import { SpringPressable } from './SpringPressable';
 
 const MAX_ENLARGED_WIDTH = 600;
 

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { MIN_TARGET_SIZE, RADIUS, type ColorName } from '@/constants/theme';
 
-import { Icon, type IconName } from './Icon';
+import { Icon, type IconName } from '../display/Icon';
 import { SpringPressable, type SpringPressableProps } from './SpringPressable';
 
 interface IconButtonProps extends Omit<SpringPressableProps, 'children'> {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { UserFacingError } from '@/core/errors';
 
-import { Button } from './Button';
+import { Button } from '../controls/Button';
 import { EmptyState } from './EmptyState';
 
 interface ErrorStateProps {

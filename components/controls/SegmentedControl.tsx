@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { BORDER_WIDTH, MIN_TARGET_SIZE, RADIUS } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
-import { AppText } from './AppText';
+import { AppText } from '../display/AppText';
 import { SpringPressable } from './SpringPressable';
 
 const TRACK_PADDING = 3;

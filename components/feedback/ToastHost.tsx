@@ -8,9 +8,9 @@ import { BRAND, MIN_TARGET_SIZE, RADIUS, SPACING } from '@/constants/theme';
 import { useStores } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
 
-import { AppText } from './AppText';
-import { Icon, ICON_BY_TONE } from './Icon';
-import { SpringPressable } from './SpringPressable';
+import { SpringPressable } from '../controls/SpringPressable';
+import { AppText } from '../display/AppText';
+import { Icon, ICON_BY_TONE } from '../display/Icon';
 
 const TOAST_DURATION_MS = 3000;
 const BOTTOM_CONTROLS_HEIGHT = 84;

@@ -6,7 +6,7 @@ import type { TaskProgress, TaskStage } from '@/core/Task';
 import { useTheme } from '@/hooks/useTheme';
 import { formatNumber } from '@/utils/formatText';
 
-import { AppText } from './AppText';
+import { AppText } from '../display/AppText';
 
 const LABEL_BY_STAGE: Record<TaskStage, string> = {
   copying: 'Copying the file',
