@@ -32,7 +32,8 @@ export interface TaskOptions {
 export class Task {
   private readonly options: TaskOptions;
   private stage: TaskStage | null = null;
-  private sliceStartTime = Date.now();
+  /** From the monotonic clock: with `Date.now`, setting the time back would stop the yielding. */
+  private sliceStartTime = performance.now();
 
   constructor(options: TaskOptions = {}) {
     this.options = options;
@@ -45,7 +46,7 @@ export class Task {
   }
 
   isYieldDue(): boolean {
-    return Date.now() - this.sliceStartTime >= TIME_SLICE_MS;
+    return performance.now() - this.sliceStartTime >= TIME_SLICE_MS;
   }
 
   async yieldToEventLoop(counts?: TaskProgress['counts']): Promise<void> {
@@ -53,7 +54,7 @@ export class Task {
       this.options.onProgress?.({ stage: this.stage, counts });
     }
     await new Promise((resolve) => setTimeout(resolve, 0));
-    this.sliceStartTime = Date.now();
+    this.sliceStartTime = performance.now();
     this.throwIfCancelled();
   }
 

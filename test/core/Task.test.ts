@@ -16,6 +16,16 @@ describe('Task', () => {
     expect(task.isYieldDue()).toBe(expected);
   });
 
+  it('is due to yield after the system time is set back', () => {
+    jest.useFakeTimers();
+    const task = new Task();
+
+    jest.setSystemTime(Date.now() - 3_600_000);
+    jest.advanceTimersByTime(30);
+
+    expect(task.isYieldDue()).toBe(true);
+  });
+
   it('reports counts with the current stage', async () => {
     const onProgress = jest.fn();
     const task = new Task({ onProgress });
