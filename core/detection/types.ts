@@ -1,7 +1,10 @@
-import type { OutlineEntry } from '@/core/outline/types';
 import type { PrintedPage } from '@/core/outlineText/types';
 
-export interface DetectedEntry extends OutlineEntry {
+export interface DetectedEntry {
+  level: number;
+  title: string;
+  pageNumber: number | null;
+  destinationTop?: number;
   printedPage: PrintedPage;
   /** The title was not found on `pageNumber`, or the line may not be a heading. */
   needsReview: boolean;

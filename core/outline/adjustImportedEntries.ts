@@ -16,7 +16,7 @@ export function adjustImportedEntries(rawEntries: readonly OutlineEntry[]): {
   const entries = inheritDescendantPages(rawEntries).map((entry, index): OutlineEntry => {
     const level = Math.min(entry.level, MAX_OUTLINE_LEVEL);
     const title = normalizeTitle(entry.title);
-    const hadNoPage = rawEntries[index]?.pageNumber === null;
+    const hadNoPage = rawEntries[index]?.target.kind === 'none';
     if (hadNoPage || level !== entry.level || title !== entry.title.trim()) adjustedCount += 1;
     const keepsChildren = level < MAX_OUTLINE_LEVEL && hasChildren(rawEntries, index);
     return { ...entry, level, title, collapsed: entry.collapsed === true && keepsChildren };

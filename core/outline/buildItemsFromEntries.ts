@@ -1,4 +1,5 @@
 import { MAX_OUTLINE_LEVEL } from '../limits';
+import { copyBookmark } from './bookmark';
 import { normalizeTitle } from './normalizeTitle';
 import { relinkOutline } from './relinkOutline';
 import type { OutlineEntry, OutlineNode } from './types';
@@ -18,15 +19,14 @@ export function buildItemsFromEntries(
     const hasLevelJump = entry.level > (ancestorLevels.at(-1) ?? 0) + 1;
     ancestorLevels.push(entry.level);
     return {
+      ...copyBookmark(entry),
       id: createId(),
       draftId,
       parentId: null,
       position: 0,
       level: Math.min(ancestorLevels.length, MAX_OUTLINE_LEVEL),
       title: normalizeTitle(entry.title),
-      pageNumber: entry.pageNumber,
       collapsed: entry.collapsed ?? false,
-      destinationTop: entry.destinationTop,
       hasLevelJump: hasLevelJump ? true : undefined,
     };
   });

@@ -20,22 +20,8 @@ export function buildOutline(items: readonly OutlineItem[]): Outline {
 }
 
 export function toStoredItems(outline: Outline): OutlineItem[] {
-  return outline.map(copyItem);
-}
-
-/** Names each member, which drops `level` and is several times faster than a rest pattern. */
-function copyItem(item: OutlineItem): OutlineItem {
-  return {
-    id: item.id,
-    draftId: item.draftId,
-    parentId: item.parentId,
-    position: item.position,
-    title: item.title,
-    pageNumber: item.pageNumber,
-    collapsed: item.collapsed,
-    destinationTop: item.destinationTop,
-    hasLevelJump: item.hasLevelJump,
-  };
+  // JSON omits an undefined member, and a rest pattern is several times slower.
+  return outline.map((node) => ({ ...node, level: undefined }));
 }
 
 function listReachableNodes(items: readonly OutlineItem[]): OutlineNode[] {
@@ -53,7 +39,7 @@ function listReachableNodes(items: readonly OutlineItem[]): OutlineNode[] {
     // Each group is visited once, even if a damaged file repeats an ID.
     childrenByParentId.delete(parentId);
     children.sort((first, second) => first.position - second.position).reverse();
-    for (const child of children) stack.push(Object.assign(copyItem(child), { level }));
+    for (const child of children) stack.push({ ...child, level });
   }
 
   const nodes: OutlineNode[] = [];

@@ -1,5 +1,6 @@
 import { UserFacingError } from '../errors';
 import { MAX_OUTLINE_ITEM_COUNT, MAX_OUTLINE_LEVEL } from '../limits';
+import { createPageTarget, getPageNumber, getPagePosition, setTargetPage } from './bookmark';
 import { normalizeTitle } from './normalizeTitle';
 import { getItemIndex, getNodeAt, getSubtreeRange, getSubtreeRanges } from './outlineQueries';
 import { relinkOutline } from './relinkOutline';
@@ -34,8 +35,9 @@ export function insertItemByPage(
   siblingId: string | null,
   node: OutlineNode,
 ): Outline {
-  const pageNumber = node.pageNumber ?? Infinity;
-  const index = outline.findLastIndex((other) => (other.pageNumber ?? Infinity) <= pageNumber) + 1;
+  const pageNumber = getPageNumber(node) ?? Infinity;
+  const index =
+    outline.findLastIndex((other) => (getPageNumber(other) ?? Infinity) <= pageNumber) + 1;
   if (siblingId !== null) {
     const { end } = getSubtreeRange(outline, getItemIndex(outline, siblingId));
     if (end === index) return insertItemAfter(outline, siblingId, node);
@@ -77,17 +79,21 @@ export function setItemTitle(outline: Outline, itemId: string, text: string): Ou
 export function setItemPage(outline: Outline, itemId: string, pageNumber: number): Outline {
   const index = getItemIndex(outline, itemId);
   const node = getNodeAt(outline, index);
-  if (pageNumber === node.pageNumber) return outline;
-  return outline.with(index, { ...node, pageNumber, destinationTop: undefined });
+  if (pageNumber === getPageNumber(node)) return outline;
+  return outline.with(index, setTargetPage(node, pageNumber));
 }
 
 /** Titles the item after a heading on its page, and points it at that heading. */
 export function setItemHeading(
   outline: Outline,
   itemId: string,
-  { title, destinationTop }: Pick<OutlineNode, 'title' | 'destinationTop'>,
+  { title, destinationTop }: { title: string; destinationTop?: number },
 ): Outline {
   const index = getItemIndex(outline, itemId);
   const node = getNodeAt(outline, index);
-  return outline.with(index, { ...node, title: normalizeTitle(title), destinationTop });
+  // An imported position is kept, because the user chose only a title.
+  const target = getPagePosition(node)?.originalEntries
+    ? node.target
+    : createPageTarget(getPageNumber(node), destinationTop);
+  return outline.with(index, { ...node, title: normalizeTitle(title), target });
 }

@@ -1,3 +1,4 @@
+import { getPageNumber } from './bookmark';
 import { escapeFormula } from './formulaEscape';
 import type { OutlineEntry } from './types';
 
@@ -8,7 +9,9 @@ const PATH_SEPARATOR = ' > ';
 /** Formats depth-first `entries` as the CSV index: RFC 4180, with a byte order mark. */
 export function formatCsv(entries: readonly OutlineEntry[]): string {
   const ancestorTitles: string[] = [];
-  const rows = entries.map(({ level, title, pageNumber }) => {
+  const rows = entries.map((entry) => {
+    const { level, title } = entry;
+    const pageNumber = getPageNumber(entry);
     ancestorTitles.length = level - 1;
     const path = ancestorTitles.join(PATH_SEPARATOR);
     ancestorTitles.push(title);

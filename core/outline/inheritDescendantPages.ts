@@ -1,6 +1,7 @@
+import { setTargetPage } from './bookmark';
 import type { OutlineEntry } from './types';
 
-/** Gives each entry without a page the page of its first descendant that has one. */
+/** Gives each entry without a target the page of its first descendant that has one. */
 export function inheritDescendantPages<Entry extends OutlineEntry>(
   entries: readonly Entry[],
 ): Entry[] {
@@ -10,16 +11,16 @@ export function inheritDescendantPages<Entry extends OutlineEntry>(
     while ((ancestorsWithoutPage.at(-1)?.level ?? -Infinity) >= entry.level) {
       ancestorsWithoutPage.pop();
     }
-    if (entry.pageNumber === null) {
+    if (entry.target.kind === 'none') {
       ancestorsWithoutPage.push(entry);
-    } else {
+    } else if (entry.target.kind === 'page') {
       for (const ancestor of ancestorsWithoutPage.splice(0)) {
-        inheritedPages.set(ancestor, entry.pageNumber);
+        inheritedPages.set(ancestor, entry.target.pageNumber);
       }
     }
   }
   return entries.map((entry) => {
     const pageNumber = inheritedPages.get(entry);
-    return pageNumber === undefined ? entry : { ...entry, pageNumber, destinationTop: undefined };
+    return pageNumber === undefined ? entry : setTargetPage(entry, pageNumber);
   });
 }

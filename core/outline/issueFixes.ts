@@ -1,3 +1,4 @@
+import { getPageNumber, getPagePosition } from './bookmark';
 import { deleteItems } from './editItems';
 import { inheritDescendantPages } from './inheritDescendantPages';
 import { hasChildren } from './outlineQueries';
@@ -41,10 +42,11 @@ function removeUntitledLeaves(outline: Outline): Outline {
 function removeExactDuplicates(outline: Outline): Outline {
   const seenKeys = new Set<string>();
   const duplicateIds = new Set<string>();
-  outline.forEach(({ id, parentId, pageNumber, destinationTop, title }, index) => {
+  outline.forEach((node, index) => {
+    const pageNumber = getPageNumber(node);
     if (pageNumber === null) return;
-    const key = [parentId, pageNumber, destinationTop, title].join('\n');
-    if (seenKeys.has(key) && !hasChildren(outline, index)) duplicateIds.add(id);
+    const key = [node.parentId, pageNumber, getPagePosition(node)?.top, node.title].join('\n');
+    if (seenKeys.has(key) && !hasChildren(outline, index)) duplicateIds.add(node.id);
     seenKeys.add(key);
   });
   return deleteItems(outline, duplicateIds);

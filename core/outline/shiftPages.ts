@@ -1,3 +1,4 @@
+import { setTargetPage } from './bookmark';
 import type { Outline } from './types';
 
 /**
@@ -11,8 +12,8 @@ export function shiftPages(
 ): Outline {
   if (offset === 0) return outline;
   return outline.map((node) =>
-    node.pageNumber !== null && itemIds.has(node.id)
-      ? { ...node, pageNumber: node.pageNumber + offset, destinationTop: undefined }
+    node.target.kind === 'page' && itemIds.has(node.id)
+      ? setTargetPage(node, node.target.pageNumber + offset)
       : node,
   );
 }

@@ -1,3 +1,4 @@
+import { getPageNumber } from './bookmark';
 import { getSubtreeRange, getNodeAt, type SubtreeRange } from './outlineQueries';
 import { relinkOutline } from './relinkOutline';
 import type { Outline, OutlineNode } from './types';
@@ -32,10 +33,10 @@ function listSiblings(outline: Outline, rangeStart: number, rangeEnd: number): S
 
 function sortSiblings(siblings: Sibling[]): Sibling[] {
   const descending = siblings
-    .filter(({ node }) => node.pageNumber !== null)
-    .sort((first, second) => (first.node.pageNumber ?? 0) - (second.node.pageNumber ?? 0))
+    .filter(({ node }) => node.target.kind === 'page')
+    .sort((first, second) => (getPageNumber(first.node) ?? 0) - (getPageNumber(second.node) ?? 0))
     .reverse();
   return siblings.map((sibling) =>
-    sibling.node.pageNumber === null ? sibling : (descending.pop() ?? sibling),
+    sibling.node.target.kind === 'page' ? (descending.pop() ?? sibling) : sibling,
   );
 }

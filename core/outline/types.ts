@@ -1,16 +1,13 @@
+import type { Bookmark } from './bookmark';
+
 /** One bookmark, as stored. */
-export interface OutlineItem {
+export interface OutlineItem extends Bookmark {
   id: string;
   draftId: string;
   parentId: string | null;
   /** 0-based order among siblings. */
   position: number;
-  title: string;
-  /** 1-based physical page, or null for an item without a page in this document. */
-  pageNumber: number | null;
   collapsed: boolean;
-  /** See `OutlineEntry.destinationTop`. Cleared when `pageNumber` changes. */
-  destinationTop?: number;
   /** The item's parent was missing in its source. Cleared by a move or a hierarchy repair. */
   hasLevelJump?: boolean;
 }
@@ -27,13 +24,9 @@ export interface OutlineNode extends OutlineItem {
 export type Outline = readonly OutlineNode[];
 
 /** A bookmark without identity, in a depth-first list: the common output of every outline source. */
-export interface OutlineEntry {
+export interface OutlineEntry extends Bookmark {
   level: number;
-  title: string;
-  pageNumber: number | null;
   collapsed?: boolean;
-  /** The heading's upper edge: a y coordinate in the page's default user space, as in `/XYZ`. */
-  destinationTop?: number;
 }
 
 export type IssueKind =

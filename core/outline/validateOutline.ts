@@ -1,3 +1,4 @@
+import { getPageNumber } from './bookmark';
 import type {
   IssueKind,
   IssueSeverity,
@@ -29,15 +30,16 @@ export function validateOutline(outline: Outline, pageCount: number): Validation
   const siblingTitlesByLevel: Set<string>[] = [];
   let previousPageNumber = -Infinity;
   for (const node of outline) {
-    const { pageNumber, level } = node;
+    const { level } = node;
+    const pageNumber = getPageNumber(node);
     const titleKey = node.title.trim().toLowerCase();
     if (node.position === 0) siblingTitlesByLevel[level] = new Set();
     const siblingTitles = siblingTitlesByLevel[level];
 
     if (titleKey === '') reportIssue(node, 'missingTitle', 'Needs a title');
-    if (pageNumber === null) {
+    if (node.target.kind === 'none') {
       reportIssue(node, 'pageOutOfRange', 'Has no page yet');
-    } else if (!isPageInRange(pageNumber, pageCount)) {
+    } else if (pageNumber !== null && !isPageInRange(pageNumber, pageCount)) {
       reportIssue(node, 'pageOutOfRange', `Page ${pageNumber} is outside 1–${pageCount}`);
     }
     if (node.hasLevelJump) reportIssue(node, 'brokenHierarchy', 'Its parent item is missing');

@@ -1,4 +1,3 @@
-import type { OutlineEntry } from '../outline/types';
 import type { PrintedPage } from '../outlineText/types';
 
 /**
@@ -12,7 +11,11 @@ import type { PrintedPage } from '../outlineText/types';
  */
 export type PageBasis = 'title' | 'label' | 'estimate' | 'none' | 'anchor' | 'anchorOffset';
 
-export interface MappedEntry extends OutlineEntry {
+export interface MappedEntry {
+  level: number;
+  title: string;
+  pageNumber: number | null;
+  destinationTop?: number;
   printedPage: PrintedPage;
   basis: PageBasis;
 }

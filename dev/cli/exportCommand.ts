@@ -4,6 +4,7 @@ import { resolve } from 'node:path';
 
 import { z } from 'zod';
 
+import { createPageTarget } from '@/core/outline/bookmark';
 import { saveDraftEntries } from '@/services/drafts/saveDraftEntries';
 import { exportDraft } from '@/services/exports/exportDraft';
 import type { ExportRecord } from '@/services/exports/exportRepository';
@@ -34,7 +35,11 @@ export async function runExportCommand(
     JSON.parse(readFileSync(outlinePath, 'utf8')),
   );
   const { draft } = await importPdfFile(storage, pdfPath);
-  saveDraftEntries({ storage, createId: randomUUID }, draft, outline);
+  const entries = outline.map((entry) => ({
+    ...entry,
+    target: createPageTarget(entry.pageNumber, entry.destinationTop),
+  }));
+  saveDraftEntries({ storage, createId: randomUUID }, draft, entries);
 
   const startTime = performance.now();
   const { pdfRecord, csvRecord } = await exportDraft(

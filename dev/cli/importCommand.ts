@@ -4,6 +4,7 @@ import { basename } from 'node:path';
 
 import { UserFacingError } from '@/core/errors';
 import { MAX_OUTLINE_ITEM_COUNT } from '@/core/limits';
+import { getPageNumber } from '@/core/outline/bookmark';
 import { buildOutline } from '@/core/outline/buildOutline';
 import { readItems } from '@/services/drafts/draftRepository';
 import { importPdf } from '@/services/drafts/importPdf';
@@ -28,11 +29,11 @@ export async function runImportCommand(
 
   return {
     pageCount: draft.pageCount,
-    outline: outline.map(({ level, title, pageNumber, collapsed }) => ({
-      level,
-      title,
-      pageNumber,
-      collapsed,
+    outline: outline.map((node) => ({
+      level: node.level,
+      title: node.title,
+      pageNumber: getPageNumber(node),
+      collapsed: node.collapsed,
     })),
     elapsedMs,
   };

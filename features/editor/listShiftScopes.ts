@@ -1,8 +1,9 @@
+import type { PageTarget } from '@/core/outline/bookmark';
 import type { OutlineNode } from '@/core/outline/types';
 import { getTargetIds } from '@/stores/editor/commandActions';
 import type { EditorState } from '@/stores/editor/editorState';
 
-type NodeWithPage = OutlineNode & { pageNumber: number };
+type NodeWithPage = OutlineNode & { target: PageTarget };
 
 interface ShiftScope {
   label: string;
@@ -32,5 +33,5 @@ export function listShiftScopes(
 }
 
 function hasPage(node: OutlineNode): node is NodeWithPage {
-  return node.pageNumber !== null;
+  return node.target.kind === 'page';
 }

@@ -1,3 +1,4 @@
+import { getPageNumber } from '@/core/outline/bookmark';
 import type { IssueSeverity, OutlineNode } from '@/core/outline/types';
 import type { EditorActions } from '@/stores/createStores';
 import { formatPageReference, formatTitle } from '@/utils/formatText';
@@ -27,7 +28,7 @@ export function describeRow(
   const parts = [
     formatTitle(node.title),
     `level ${node.level}`,
-    formatPageReference(node.pageNumber),
+    formatPageReference(getPageNumber(node)),
   ];
   if (issueSeverity !== undefined) parts.push(`${issueSeverity}: ${issueMessage}`);
   return parts.join(', ');

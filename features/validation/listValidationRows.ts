@@ -1,3 +1,4 @@
+import { getPageNumber } from '@/core/outline/bookmark';
 import { fixIssues } from '@/core/outline/issueFixes';
 import type {
   IssueKind,
@@ -90,7 +91,7 @@ function describeIssue(
   parent: OutlineNode | undefined,
 ): { title: string; description: string } {
   const location = parent ? `In ${formatTitle(parent.title)}` : 'At the top level';
-  const titleWithPage = `${formatTitle(node.title)}, ${formatPageReference(node.pageNumber)}`;
+  const titleWithPage = `${formatTitle(node.title)}, ${formatPageReference(getPageNumber(node))}`;
   switch (kind) {
     case 'missingTitle':
       return { title: titleWithPage, description: location };

@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import type { OutlineItem } from '@/core/outline/types';
 
+import { bookmarkSchema } from './bookmarkSchema';
+
 export const draftSchema = z.object({
   id: z.string(),
   name: z.string(),
@@ -23,16 +25,12 @@ export const draftSchema = z.object({
 export type Draft = z.infer<typeof draftSchema>;
 
 /** Checks types only. A wrong value, such as page 0, is a validation issue that the user can fix. */
-const outlineItemSchema: z.ZodType<OutlineItem> = z.object({
+const outlineItemSchema: z.ZodType<OutlineItem> = bookmarkSchema.extend({
   id: z.string(),
   draftId: z.string(),
   parentId: z.string().nullable(),
   position: z.number(),
-  title: z.string(),
-  pageNumber: z.number().nullable(),
   collapsed: z.boolean(),
-  // JSON stores a non-finite coordinate as null, which must not make the outline unreadable.
-  destinationTop: z.number().optional().catch(undefined),
   hasLevelJump: z.boolean().optional(),
 });
 

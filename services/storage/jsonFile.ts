@@ -2,9 +2,10 @@ import { z } from 'zod';
 
 import type { FileStorage } from '@/services/types';
 
+import { migrateFormat1 } from './migrateFormat1';
 import { recoverFiles, replaceFiles } from './saveProtocol';
 
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 
 const versionSchema = z.object({ formatVersion: z.int().min(1) });
 
@@ -30,7 +31,9 @@ export function readJsonFile<T>(
 
   try {
     const value: unknown = JSON.parse(storage.readText(path));
-    if (versionSchema.parse(value).formatVersion === FORMAT_VERSION) return schema.parse(value);
+    const { formatVersion } = versionSchema.parse(value);
+    if (formatVersion === 1) return schema.parse(migrateFormat1(value));
+    if (formatVersion === FORMAT_VERSION) return schema.parse(value);
   } catch (error) {
     throw new CorruptFileError(path, 'invalidContent', error);
   }

@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand';
 
 import { UserFacingError } from '@/core/errors';
+import { createPageTarget } from '@/core/outline/bookmark';
 import {
   deleteItems,
   insertChildItem,
@@ -123,7 +124,7 @@ function createEmptyNode(id: string, draftId: string, pageNumber: number): Outli
     position: 0,
     level: 1,
     title: '',
-    pageNumber,
+    target: createPageTarget(pageNumber),
     collapsed: false,
   };
 }

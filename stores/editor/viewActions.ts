@@ -39,7 +39,8 @@ export function createViewActions(store: EditorStore): ViewActions {
 
   function findValidPage(itemId: string): number | null {
     const { outline, draft } = getState();
-    const pageNumber = findNode(outline, itemId)?.pageNumber ?? 0;
+    const target = findNode(outline, itemId)?.target;
+    const pageNumber = target?.kind === 'page' ? target.pageNumber : 0;
     return isPageInRange(pageNumber, draft?.pageCount ?? 0) ? pageNumber : null;
   }
 

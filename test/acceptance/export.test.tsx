@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildPdf } from '@/test/fixtures/pdfFixtures';
-import { buildEntries, formatTreeWithPages } from '@/test/support/outlineLines';
+import { buildEntries, formatTree } from '@/test/support/outlineLines';
 import { readOutlineWithPdfJs } from '@/test/support/readWithPdfJs';
 import { pressControl, renderEditor, typeText } from '@/test/support/renderApp';
 
@@ -10,7 +10,8 @@ import { exportFromEditor } from './exportFromEditor';
 const CSV_HEADER = '\uFEFFlevel,title,page,path\r\n';
 
 function readBookmarks(storage, path) {
-  return formatTreeWithPages(readOutlineWithPdfJs(storage.readFile(path)));
+  const entries = readOutlineWithPdfJs(storage.readFile(path));
+  return formatTree(entries).map((line, index) => `${line} @${entries[index].pageNumber}`);
 }
 
 function readUtf8(storage, path) {

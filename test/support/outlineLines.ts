@@ -1,13 +1,16 @@
+import { createPageTarget, getPageNumber } from '@/core/outline/bookmark';
 import { buildItemsFromEntries } from '@/core/outline/buildItemsFromEntries';
+
+const WEB_LINK = { kind: 'link', linkKind: 'web', address: 'https://example.org/' };
 
 /** Parses lines such as "  Tides @12": two spaces per level, then a title and an optional page. */
 export function buildEntries(lines) {
   return lines.map((line) => {
-    const [, indent, title, page = '1'] = /^( *)(.*?)(?: ?@(-?\d+|none))?$/.exec(line);
+    const [, indent, title, page = '1'] = /^( *)(.*?)(?: ?@(-?\d+|none|link))?$/.exec(line);
     return {
       level: indent.length / 2 + 1,
       title,
-      pageNumber: page === 'none' ? null : Number(page),
+      target: page === 'link' ? WEB_LINK : createPageTarget(page === 'none' ? null : Number(page)),
     };
   });
 }
@@ -28,6 +31,6 @@ export function formatTree(entries) {
 
 export function formatTreeWithPages(entries) {
   return formatTree(entries).map(
-    (line, index) => `${line} @${entries[index].pageNumber ?? 'none'}`,
+    (line, index) => `${line} @${getPageNumber(entries[index]) ?? entries[index].target.kind}`,
   );
 }

@@ -1,5 +1,6 @@
 // Runs the PDF engine on files that are strings with one character per byte.
 
+import { createPageTarget } from '@/core/outline/bookmark';
 import type { DestinationMode, OutlineEntry } from '@/core/outline/types';
 import type { ByteSource } from '@/core/pdf/ByteSource';
 import { inspectPdf, openIndexedPdf, type InspectedPdf } from '@/core/pdf/PdfIndex';
@@ -9,8 +10,8 @@ import { Task } from '@/core/Task';
 import { toBytes, toText } from '@/test/fixtures/pdfBuilder';
 
 export const NEW_ENTRIES: readonly OutlineEntry[] = [
-  { level: 1, title: 'New chapter', pageNumber: 1 },
-  { level: 2, title: 'New section 章', pageNumber: 1 },
+  { level: 1, title: 'New chapter', target: createPageTarget(1) },
+  { level: 2, title: 'New section 章', target: createPageTarget(1) },
 ];
 
 export function toByteSource(file: string): ByteSource {

@@ -3,6 +3,7 @@ import assert from 'node:assert';
 import fc from 'fast-check';
 
 import { UserFacingError } from '@/core/errors';
+import { createPageTarget, getPageNumber } from '@/core/outline/bookmark';
 import { LazyStream } from '@/core/pdf/objects/LazyStream';
 import type { InspectedPdf } from '@/core/pdf/PdfIndex';
 import type { PdfReader } from '@/core/pdf/PdfReader';
@@ -164,7 +165,11 @@ async function checkExport(source: InspectedPdf, result: InspectedPdf): Promise<
   assert.ok(result.index.rebuiltXref === null, 'The xref of the export must be correct');
   assert.deepStrictEqual(result.pageRefs, source.pageRefs);
   assert.deepStrictEqual(
-    result.outline.entries.map(({ level, title, pageNumber }) => ({ level, title, pageNumber })),
+    result.outline.entries.map((entry) => ({
+      level: entry.level,
+      title: entry.title,
+      target: createPageTarget(getPageNumber(entry)),
+    })),
     NEW_ENTRIES,
   );
 

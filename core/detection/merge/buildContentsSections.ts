@@ -1,3 +1,4 @@
+import { createPageTarget, getPageNumber } from '../../outline/bookmark';
 import { inheritDescendantPages } from '../../outline/inheritDescendantPages';
 import { normalizeTitle } from '../../outline/normalizeTitle';
 import type { Task } from '../../Task';
@@ -39,7 +40,12 @@ export async function buildContentsSections(
     // In a scan, a title that is not on its page was probably misread.
     isPreselected: !body.isRecognized || Boolean(item.location?.match),
   }));
-  return inheritDescendantPages(detectedEntries).map((entry, index) => {
+  const bookmarks = detectedEntries.map((entry) => ({
+    ...entry,
+    target: createPageTarget(entry.pageNumber),
+  }));
+  return inheritDescendantPages(bookmarks).map(({ target, ...detectedEntry }, index) => {
+    const entry = { ...detectedEntry, pageNumber: getPageNumber({ target }) };
     const match = items[index]?.location?.match;
     return { entry, baseline: match?.baseline, heading: match?.heading };
   });

@@ -1,5 +1,6 @@
 import { numberToString } from 'pdf-lib';
 
+import { getPagePosition } from '../../outline/bookmark';
 import type { DestinationMode, OutlineEntry } from '../../outline/types';
 import { getPageGeometry, type PageGeometry } from '../pageAttributes';
 import { getPageRef } from '../pageTree';
@@ -11,12 +12,13 @@ export function formatDestination(
   entry: OutlineEntry,
   mode: DestinationMode,
 ): string {
-  if (entry.pageNumber === null) throw new RangeError('entry.pageNumber must not be null');
-  const pageRef = getPageRef(pageRefs, entry.pageNumber);
+  const { target } = entry;
+  if (target.kind !== 'page') throw new RangeError(`target.kind must be page, got ${target.kind}`);
+  const pageRef = getPageRef(pageRefs, target.pageNumber);
   if (mode === 'fitPage') return `[${pageRef.tag}/Fit]`;
 
   const geometry = getPageGeometry(reader, reader.resolveDict(pageRef));
-  return `[${pageRef.tag}/XYZ ${formatPosition(geometry, entry.destinationTop)} null]`;
+  return `[${pageRef.tag}/XYZ ${formatPosition(geometry, getPagePosition(entry)?.top)} null]`;
 }
 
 /** Returns `left` and `top`, which are coordinates of the unrotated page. */

@@ -1,6 +1,7 @@
 import { PDFRef, type PDFDict, type PDFObject } from 'pdf-lib';
 
 import { MAX_OUTLINE_ITEM_COUNT } from '../../limits';
+import { createPageTarget } from '../../outline/bookmark';
 import type { OutlineEntry } from '../../outline/types';
 import type { Task } from '../../Task';
 import { DestinationResolver } from '../DestinationResolver';
@@ -63,9 +64,8 @@ export async function readOutline(
       outline.entries.push({
         level,
         title: decodeTextString(reader.getValue(item, 'Title')) ?? '',
-        pageNumber: destination?.pageNumber ?? null,
+        target: createPageTarget(destination?.pageNumber ?? null, destination?.top),
         collapsed: (reader.getNumber(item, 'Count') ?? 0) < 0,
-        destinationTop: destination?.top,
       });
     }
     pendingLinks.push(

@@ -16,7 +16,7 @@ export interface TextSpan {
 /** Consecutive text on one baseline. The font members are those of most of its characters. */
 export interface TextLine extends TextSpan {
   baseline: number;
-  /** See `OutlineEntry.destinationTop`. Absent on a page rotated by 90 or 270 degrees. */
+  /** See `PagePosition.top`. Absent on a page rotated by 90 or 270 degrees. */
   destinationTop?: number;
   /** In reading order, so from right to left in a Hebrew or Arabic line. */
   spans: TextSpan[];

@@ -6,6 +6,7 @@ import { AppText } from '@/components/display/AppText';
 import { PageStepper } from '@/components/fields/PageStepper';
 import { PagePreview } from '@/components/pages/PagePreview';
 import { SPACING } from '@/constants/theme';
+import { getPageNumber } from '@/core/outline/bookmark';
 import { setItemPage } from '@/core/outline/editItems';
 import { findNode } from '@/core/outline/outlineQueries';
 import { useEditorActions, useEditorStore, useOpenDraft } from '@/hooks/useEditorStore';
@@ -40,7 +41,7 @@ export function ItemDetailPanel({ isPinned }: { isPinned: boolean }): ReactEleme
   const stepper = (
     <PageStepper
       key={itemId}
-      value={node.pageNumber}
+      value={getPageNumber(node)}
       pageCount={pageCount}
       onChange={(pageNumber) => changePage(pageNumber, `page:${itemId}`)}
       onBlur={endUndoGroup}
@@ -48,7 +49,7 @@ export function ItemDetailPanel({ isPinned }: { isPinned: boolean }): ReactEleme
   );
   const preview = (
     <PagePreview
-      pageNumber={node.pageNumber}
+      pageNumber={getPageNumber(node)}
       width={!isWide && height >= MIN_WINDOW_HEIGHT_FOR_LARGE_PREVIEW ? 120 : 74}
       enlargedFooter={stepper}
     />

@@ -53,5 +53,5 @@ function listNodesWithoutPage(outline: Outline, selectedId: string | null): Outl
   return outline
     .slice(startIndex)
     .concat(outline.slice(0, startIndex))
-    .filter(({ pageNumber }) => pageNumber === null);
+    .filter(({ target }) => target.kind === 'none');
 }

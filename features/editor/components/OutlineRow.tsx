@@ -7,6 +7,7 @@ import { SpringPressable } from '@/components/controls/SpringPressable';
 import { AppText } from '@/components/display/AppText';
 import { Icon, ICON_BY_TONE } from '@/components/display/Icon';
 import { DISABLED_OPACITY, MIN_TARGET_SIZE, SPACING } from '@/constants/theme';
+import { getPageNumber } from '@/core/outline/bookmark';
 import type { IssueSeverity, OutlineNode } from '@/core/outline/types';
 import { useEditorActions, useEditorStore } from '@/hooks/useEditorStore';
 import { useTheme } from '@/hooks/useTheme';
@@ -100,7 +101,7 @@ export const OutlineRow = memo(function OutlineRow({
           align="right"
           style={styles.page}
         >
-          {node.pageNumber ?? 'No page'}
+          {getPageNumber(node) ?? 'No page'}
         </AppText>
       </SpringPressable>
       {isCollapsible && (

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/display/AppText';
 import { SPACING } from '@/constants/theme';
+import { getPageNumber } from '@/core/outline/bookmark';
 
 import { useSelectedNode } from '../hooks/useSelectedNode';
 import { DoneButton } from './DoneButton';
@@ -19,7 +20,7 @@ export function QuickTitlePanel(): ReactElement | null {
       <TitleSuggestions node={node} />
       <View style={styles.row}>
         <AppText variant="labelStrong" color="textSecondary" maxFontSizeMultiplier={1.3}>
-          p. {node.pageNumber}
+          p. {getPageNumber(node)}
         </AppText>
         <TitleField key={node.id} node={node} />
         <DoneButton />

@@ -3,6 +3,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
 import { IconButton } from '@/components/controls/IconButton';
+import { getPageNumber } from '@/core/outline/bookmark';
 import { useEditorActions } from '@/hooks/useEditorStore';
 import { formatPageReference, formatTitle } from '@/utils/formatText';
 
@@ -19,7 +20,7 @@ export function SelectionBar(): ReactElement {
   const { addItemInPageOrder, openItemDetail } = useEditorActions();
   return (
     <ItemBar
-      caption={node ? `Selected · ${formatPageReference(node.pageNumber)}` : 'Nothing selected'}
+      caption={node ? `Selected · ${formatPageReference(getPageNumber(node))}` : 'Nothing selected'}
       title={node ? formatTitle(node.title) : 'Bookmark this page'}
     >
       <StartsHereButton />

@@ -27,7 +27,7 @@ export function ShiftPagesSheet(): ReactElement {
   const scopes = prompt ? listShiftScopes({ outline, selectedId, checkedIds }) : [];
   const nodes = scopes[scopeIndex]?.nodes ?? [];
   const outsideCount = nodes.filter(
-    (node) => !isPageInRange(node.pageNumber + offset, pageCount),
+    (node) => !isPageInRange(node.target.pageNumber + offset, pageCount),
   ).length;
   const change = `${formatCount(nodes.length, 'item')} by ${offset > 0 ? '+' : ''}${offset}`;
 
@@ -53,7 +53,7 @@ export function ShiftPagesSheet(): ReactElement {
       {nodes[0] ? (
         <ShiftOffsetFields
           title={nodes[0].title}
-          pageNumber={nodes[0].pageNumber}
+          pageNumber={nodes[0].target.pageNumber}
           offset={offset}
           onChange={(value) => setPrompt({ kind: 'shiftPages', offset: value, scopeIndex })}
         />

@@ -10,7 +10,8 @@ import { ToolbarButton } from './ToolbarButton';
 export function StartsHereButton(): ReactElement | null {
   const { setPrompt } = useEditorActions();
   const currentPage = useEditorStore((state) => state.currentPage);
-  const offset = currentPage - (useSelectedNode()?.pageNumber ?? currentPage);
+  const target = useSelectedNode()?.target;
+  const offset = target?.kind === 'page' ? currentPage - target.pageNumber : 0;
   if (offset === 0) return null;
   return (
     <ToolbarButton

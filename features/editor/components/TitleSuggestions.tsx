@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '@/components/controls/Chip';
 import { Icon } from '@/components/display/Icon';
 import { SPACING } from '@/constants/theme';
+import { getPageNumber } from '@/core/outline/bookmark';
 import { setItemHeading } from '@/core/outline/editItems';
 import type { OutlineNode } from '@/core/outline/types';
 import { useEditorActions } from '@/hooks/useEditorStore';
@@ -13,7 +14,7 @@ import { usePageHeadings } from '../hooks/usePageHeadings';
 /** Offers the headings on an untitled item's page as one-tap titles. */
 export function TitleSuggestions({ node }: { node: OutlineNode }): ReactElement | null {
   const { applyEdit } = useEditorActions();
-  const headings = usePageHeadings(node.title === '' ? node.pageNumber : null);
+  const headings = usePageHeadings(node.title === '' ? getPageNumber(node) : null);
   if (headings.length === 0) return null;
   return (
     <ScrollView

@@ -1,3 +1,4 @@
+import { createPageTarget } from '@/core/outline/bookmark';
 import { buildItemsFromEntries } from '@/core/outline/buildItemsFromEntries';
 import { appendItems } from '@/core/outline/editItems';
 import { selectEntries } from '@/core/outlineText/selectEntries';
@@ -25,7 +26,10 @@ export function useApplyReview(): (rows: readonly ReviewRow[], mode: ApplyMode) 
 
   return function applyReview(rows, mode) {
     const entries = selectEntries(
-      rows.map((row) => row.entry),
+      rows.map(({ entry }) => ({
+        ...entry,
+        target: createPageTarget(entry.pageNumber, entry.destinationTop),
+      })),
       (_, index) => rows[index]?.isChecked === true,
     );
     const nodes = buildItemsFromEntries(entries, draftId, createId);

@@ -1,10 +1,11 @@
 import { adjustImportedEntries } from '@/core/outline/adjustImportedEntries';
+import { createPageTarget } from '@/core/outline/bookmark';
 import { buildEntries, formatTreeWithPages } from '@/test/support/outlineLines';
 
 const TEN_LEVELS = Array.from({ length: 10 }, (_, index) => ({
   level: index + 1,
   title: 'T',
-  pageNumber: 1,
+  target: createPageTarget(1),
   collapsed: true,
 }));
 
@@ -18,7 +19,7 @@ describe('adjustImportedEntries', () => {
   it('does not take a page from a sibling', () => {
     const { entries } = adjustImportedEntries(buildEntries(['A @none', 'B @7']));
 
-    expect(entries[0].pageNumber).toBeNull();
+    expect(entries[0].target).toEqual({ kind: 'none' });
   });
 
   it('moves deeper entries to level 8', () => {

@@ -1,3 +1,4 @@
+import { createPageTarget } from '@/core/outline/bookmark';
 import { buildOutline, toStoredItems } from '@/core/outline/buildOutline';
 import { buildItems, formatTree } from '@/test/support/outlineLines';
 
@@ -8,7 +9,7 @@ function buildStoredItems(parentIdById) {
     position,
     draftId: 'draft',
     title: id,
-    pageNumber: 1,
+    target: createPageTarget(1),
     collapsed: false,
   }));
 }

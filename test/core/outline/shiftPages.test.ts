@@ -13,6 +13,6 @@ describe('shiftPages', () => {
   });
 
   it('does not clamp a page', () => {
-    expect(shiftPages(OUTLINE, new Set(['A']), -3)[0].pageNumber).toBe(-2);
+    expect(shiftPages(OUTLINE, new Set(['A']), -3)[0].target.pageNumber).toBe(-2);
   });
 });

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { UserFacingError } from '@/core/errors';
+import { createPageTarget, getPageNumber } from '@/core/outline/bookmark';
 import { formatCsv } from '@/core/outline/formatCsv';
 import { normalizeTitle } from '@/core/outline/normalizeTitle';
 import { formatOutlineText } from '@/core/outlineText/formatOutlineText';
@@ -25,7 +26,9 @@ const outlineArbitrary = fc
     fc.record({
       level: fc.integer({ min: 1, max: 8 }),
       title: textArbitrary.map(normalizeTitle),
-      pageNumber: fc.option(fc.integer({ min: -9, max: 100_000 })),
+      target: fc
+        .option(fc.integer({ min: -9, max: 100_000 }))
+        .map((page) => createPageTarget(page)),
     }),
     { minLength: 1 },
   )
@@ -49,10 +52,10 @@ describe('parseOutlineText', () => {
   ])('reads %s back as the same outline', (_, formatOutline) => {
     const property = fc.property(outlineArbitrary, (entries) => {
       expect(parseOutlineText(formatOutline(entries))).toEqual({
-        entries: entries.map(({ level, title, pageNumber }) => ({
+        entries: entries.map(({ level, title, target }) => ({
           level,
           title,
-          printedPage: pageNumber,
+          printedPage: getPageNumber({ target }),
         })),
         hasPhysicalPages: true,
         skippedLines: [],

@@ -1,3 +1,4 @@
+import { getPageNumber, getPagePosition } from '@/core/outline/bookmark';
 import { assembleBookWithItem, formatCatalog } from '@/test/fixtures/pdfObjects';
 import { inspectFile } from '@/test/support/pdfEngine';
 
@@ -30,7 +31,7 @@ describe('DestinationResolver', () => {
     ['another file', '/A<</S/GoToR/F(other.pdf)/D[0/Fit]>>', null],
     ['no destination', '', null],
   ])('resolves %s', async (_description, itemEntries, expectedPageNumber) => {
-    expect((await readEntry(itemEntries)).pageNumber).toBe(expectedPageNumber);
+    expect(getPageNumber(await readEntry(itemEntries))).toBe(expectedPageNumber);
   });
 
   it.each([
@@ -41,12 +42,12 @@ describe('DestinationResolver', () => {
     ['/FitR 1 2 3 400', 400],
     ['/FitV 300', undefined],
   ])('reads the top of %s', async (view, expectedTop) => {
-    expect((await readEntry(`/Dest[3 0 R${view}]`)).destinationTop).toBe(expectedTop);
+    expect(getPagePosition(await readEntry(`/Dest[3 0 R${view}]`))?.top).toBe(expectedTop);
   });
 
   it('finds a key in a cyclic name tree', async () => {
     const objects = { ...NAMED_OBJECTS, 20: '<</Limits[(a)(z)]/Kids[20 0 R 22 0 R]>>' };
 
-    expect((await readEntry('/Dest(x)', objects)).pageNumber).toBe(3);
+    expect(getPageNumber(await readEntry('/Dest(x)', objects))).toBe(3);
   });
 });

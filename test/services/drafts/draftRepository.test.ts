@@ -1,3 +1,4 @@
+import { createPageTarget, getPageNumber } from '@/core/outline/bookmark';
 import {
   deleteDraft,
   listDrafts,
@@ -23,7 +24,7 @@ describe('saveDraftWithItems', () => {
       buildItem({
         parentId: 'missing',
         collapsed: true,
-        destinationTop: 700.5,
+        target: createPageTarget(1, 700.5),
         hasLevelJump: true,
       }),
     ];
@@ -34,13 +35,17 @@ describe('saveDraftWithItems', () => {
   });
 
   it.each([null, 0, -3, 41, 1e21])('preserves the page number %p', (pageNumber) => {
-    saveDraftWithItems(storage, buildDraft('a'), [buildItem({ pageNumber })]);
+    saveDraftWithItems(storage, buildDraft('a'), [
+      buildItem({ target: createPageTarget(pageNumber) }),
+    ]);
 
-    expect(readItems(storage, 'a')[0].pageNumber).toBe(pageNumber);
+    expect(getPageNumber(readItems(storage, 'a')[0])).toBe(pageNumber);
   });
 
-  it('keeps an item whose destinationTop is not finite', () => {
-    saveDraftWithItems(storage, buildDraft('a'), [buildItem({ destinationTop: Infinity })]);
+  it('keeps an item whose position.top is not finite', () => {
+    saveDraftWithItems(storage, buildDraft('a'), [
+      buildItem({ target: createPageTarget(1, Infinity) }),
+    ]);
 
     expect(readItems(storage, 'a')).toEqual([buildItem()]);
   });
@@ -56,7 +61,7 @@ describe('saveDraft', () => {
   it('does not commit the items of an interrupted save', () => {
     storage.writeText(
       'drafts/a/items.json.tmp',
-      JSON.stringify({ formatVersion: 1, items: [buildItem()] }),
+      JSON.stringify({ formatVersion: 2, items: [buildItem()] }),
     );
 
     saveDraft(storage, buildDraft('a', { name: 'Renamed' }));
@@ -116,7 +121,7 @@ describe('readItems', () => {
   });
 
   it('asks for an update if a newer release wrote the file', () => {
-    storage.writeText('drafts/a/items.json', '{"formatVersion":2,"items":[]}');
+    storage.writeText('drafts/a/items.json', '{"formatVersion":3,"items":[]}');
 
     expect(() => readItems(storage, 'a')).toThrow('Update the app');
   });

@@ -1,5 +1,6 @@
 import { CancelledError } from '@/core/errors';
 import { MAX_OUTLINE_ITEM_COUNT } from '@/core/limits';
+import { createPageTarget } from '@/core/outline/bookmark';
 import { listDrafts } from '@/services/drafts/draftRepository';
 import { importPdf } from '@/services/drafts/importPdf';
 import { getViewerPdfPath, readOriginalOutline } from '@/services/drafts/sourcePdf';
@@ -63,7 +64,7 @@ describe('importPdf', () => {
     const { runImport } = prepareImport(assembleBookWithItem('/Title(A\\r\\nB)/Dest[4 0 R/Fit]'));
 
     expect((await runImport()).originalOutline).toEqual({
-      entries: [{ level: 1, title: 'A B', pageNumber: 2, collapsed: false }],
+      entries: [{ level: 1, title: 'A B', target: createPageTarget(2), collapsed: false }],
       adjustedCount: 1,
       exceedsItemLimit: false,
     });

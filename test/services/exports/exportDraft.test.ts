@@ -1,4 +1,5 @@
 import { CancelledError } from '@/core/errors';
+import { createPageTarget } from '@/core/outline/bookmark';
 import { buildItemsFromEntries } from '@/core/outline/buildItemsFromEntries';
 import { getSourceIndexPath } from '@/services/drafts/draftPaths';
 import { saveDraftWithItems } from '@/services/drafts/draftRepository';
@@ -11,9 +12,9 @@ import { buildPdf } from '@/test/fixtures/pdfFixtures';
 import { readOutlineWithPdfJs } from '@/test/support/readWithPdfJs';
 
 const ENTRIES = [
-  { level: 1, title: 'Part (one) \\', pageNumber: 1 },
-  { level: 2, title: '第一章 📚', pageNumber: 2 },
-  { level: 1, title: 'Index', pageNumber: 3 },
+  { level: 1, title: 'Part (one) \\', target: createPageTarget(1) },
+  { level: 2, title: '第一章 📚', target: createPageTarget(2) },
+  { level: 1, title: 'Index', target: createPageTarget(3) },
 ];
 
 async function createDraft({ entries = ENTRIES, prefix = '' } = {}) {
@@ -21,7 +22,7 @@ async function createDraft({ entries = ENTRIES, prefix = '' } = {}) {
   const services = { storage, createId: createSequentialId };
   const pdf = await buildPdf({
     pageCount: 3,
-    outline: [{ level: 1, title: 'Old', pageNumber: 1 }],
+    outline: [{ level: 1, title: 'Old', target: createPageTarget(1) }],
   });
   const bytes = new Uint8Array(Buffer.concat([Buffer.from(prefix), pdf]));
   const { draft } = await importPdf(services, storage.createExternalFile('Book.pdf', bytes));
@@ -36,7 +37,11 @@ describe('exportDraft', () => {
 
     const { pdfRecord } = await runExport();
 
-    expect(readOutlineWithPdfJs(storage.readFile(pdfRecord.path))).toEqual(ENTRIES);
+    expect(readOutlineWithPdfJs(storage.readFile(pdfRecord.path))).toEqual([
+      { level: 1, title: 'Part (one) \\', pageNumber: 1 },
+      { level: 2, title: '第一章 📚', pageNumber: 2 },
+      { level: 1, title: 'Index', pageNumber: 3 },
+    ]);
   });
 
   it('writes the CSV as UTF-8 with a byte order mark', async () => {
@@ -88,7 +93,9 @@ describe('exportDraft', () => {
   });
 
   it('refuses an outline with errors', async () => {
-    const { runExport } = await createDraft({ entries: [{ level: 1, title: 'A', pageNumber: 4 }] });
+    const { runExport } = await createDraft({
+      entries: [{ level: 1, title: 'A', target: createPageTarget(4) }],
+    });
 
     await expect(runExport()).rejects.toMatchObject({ summary: 'The outline has errors' });
   });

@@ -5,6 +5,7 @@
 
 import { createHash } from 'node:crypto';
 
+import { createPageTarget } from '@/core/outline/bookmark';
 import { updateAppState } from '@/services/appState';
 import {
   deleteDraft,
@@ -57,7 +58,10 @@ beforeAll(async () => {
   // A constant clock makes every run write the same bytes.
   jest.useFakeTimers({ doNotFake: ['setTimeout'] });
   jest.spyOn(console, 'warn').mockImplementation();
-  pdfBytes = await buildPdf({ pageCount: 3, outline: [{ level: 1, title: 'Old', pageNumber: 1 }] });
+  pdfBytes = await buildPdf({
+    pageCount: 3,
+    outline: [{ level: 1, title: 'Old', target: createPageTarget(1) }],
+  });
   for (const draftId of ['a', 'b']) {
     const { draft } = await importBook(initialStorage, draftId);
     saveDraftWithItems(initialStorage, { ...draft, validationState: 'ok' }, [

@@ -15,7 +15,7 @@ describe('writeJsonFile', () => {
   it('adds the format version', () => {
     writeJsonFile(storage, 'a.json', { title: 'A' });
 
-    expect(storage.readText('a.json')).toBe('{"formatVersion":1,"title":"A"}');
+    expect(storage.readText('a.json')).toBe('{"formatVersion":2,"title":"A"}');
   });
 
   it('preserves any string, including a lone surrogate', () => {
@@ -38,7 +38,7 @@ describe('writeJsonFile', () => {
   });
 
   it('does not truncate a temporary file that is the only copy', () => {
-    storage.writeText('a.json.tmp', '{"formatVersion":1,"title":"only copy"}');
+    storage.writeText('a.json.tmp', '{"formatVersion":2,"title":"only copy"}');
     storage.injectFault('diskFull');
 
     expect(() => writeJsonFile(storage, 'a.json', { title: 'new' })).toThrow('ENOSPC');
@@ -53,7 +53,7 @@ describe('readJsonFile', () => {
 
   it('finishes a save whose temporary file is complete', () => {
     writeJsonFile(storage, 'a.json', { title: 'old' });
-    storage.writeText('a.json.tmp', '{"formatVersion":1,"title":"new"}');
+    storage.writeText('a.json.tmp', '{"formatVersion":2,"title":"new"}');
 
     expect(readJsonFile(storage, 'a.json', schema)).toEqual({ title: 'new' });
   });
@@ -69,10 +69,10 @@ describe('readJsonFile', () => {
   it.each([
     ['', 'invalidContent'],
     ['null', 'invalidContent'],
-    ['{"formatVersion":1,"tit', 'invalidContent'],
+    ['{"formatVersion":2,"tit', 'invalidContent'],
     ['{"title":"A"}', 'invalidContent'],
-    ['{"formatVersion":1,"title":5}', 'invalidContent'],
-    ['{"formatVersion":2,"title":"A"}', 'newerVersion'],
+    ['{"formatVersion":2,"title":5}', 'invalidContent'],
+    ['{"formatVersion":3,"title":"A"}', 'newerVersion'],
   ])('reports %j as %s and keeps the file', (text, reason) => {
     storage.writeText('a.json', text);
 

@@ -5,6 +5,7 @@ import { cpSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { createPageTarget } from '@/core/outline/bookmark';
 import { buildOutline } from '@/core/outline/buildOutline';
 import { createNodeFileStorage } from '@/dev/cli/nodeFileStorage';
 import { readAppState } from '@/services/appState';
@@ -44,17 +45,17 @@ describe('storage format 1', () => {
 
   it('reads a valid outline', () => {
     expect(buildOutline(readItems(storage, getDraftId('Handbook')))).toMatchObject([
-      { level: 1, title: 'Introduction', pageNumber: 1, collapsed: false },
-      { level: 1, title: '第一章 📖', pageNumber: 2, collapsed: true },
-      { level: 2, title: 'مقدمة', pageNumber: 3, destinationTop: 700.5 },
-      { level: 1, title: 'Index', pageNumber: 5 },
+      { level: 1, title: 'Introduction', target: createPageTarget(1), collapsed: false },
+      { level: 1, title: '第一章 📖', target: createPageTarget(2), collapsed: true },
+      { level: 2, title: 'مقدمة', target: createPageTarget(3, 700.5) },
+      { level: 1, title: 'Index', target: createPageTarget(5) },
     ]);
   });
 
   it('reads an outline with errors', () => {
     expect(readItems(storage, getDraftId('Unfinished'))).toMatchObject([
-      { title: '', pageNumber: null },
-      { title: 'Past the end', pageNumber: 99, hasLevelJump: true },
+      { title: '', target: createPageTarget(null) },
+      { title: 'Past the end', target: createPageTarget(99), hasLevelJump: true },
     ]);
   });
 

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { createPageTarget, getPageNumber } from '@/core/outline/bookmark';
 import { buildItemsFromEntries } from '@/core/outline/buildItemsFromEntries';
 import { buildOutline, toStoredItems } from '@/core/outline/buildOutline';
 import { setAllCollapsed } from '@/core/outline/collapseItems';
@@ -66,7 +67,7 @@ const entriesArbitrary = fc
     fc.record({
       levelStep: fc.constantFrom(1, 1, 1, 0, 0, -1, -3, 2),
       title: fc.constantFrom('', 'A', 'B', 'C'),
-      pageNumber: fc.option(fc.integer({ min: 1, max: 45 })),
+      target: fc.option(fc.integer({ min: 1, max: 45 })).map((page) => createPageTarget(page)),
     }),
     { maxLength: 25, size: 'max' },
   )
@@ -157,7 +158,7 @@ describe('any command sequence', () => {
 describe('any sequence of moves', () => {
   it('keeps every item with its title and page', async () => {
     const listContent = (outline) =>
-      outline.map(({ id, title, pageNumber }) => `${id} ${title} ${pageNumber}`).sort();
+      outline.map((node) => `${node.id} ${node.title} ${getPageNumber(node)}`).sort();
     await checkSequences(REARRANGING_COMMANDS, ({ getState }, firstOutline) => {
       expect(listContent(getState().outline)).toEqual(listContent(firstOutline));
     });

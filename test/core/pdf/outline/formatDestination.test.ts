@@ -1,14 +1,15 @@
+import { createPageTarget } from '@/core/outline/bookmark';
 import { formatDestination } from '@/core/pdf/outline/formatDestination';
 import { assembleBook, formatPage } from '@/test/fixtures/pdfObjects';
 import { inspectFile } from '@/test/support/pdfEngine';
 
-const ENTRY = { level: 1, title: 'A', pageNumber: 2 };
+const ENTRY = { level: 1, title: 'A', target: createPageTarget(2) };
 
 describe('formatDestination', () => {
   it('ignores destinationTop in the fitPage mode', async () => {
     const pdf = await inspectFile(assembleBook());
 
-    expect(formatDestination(pdf, { ...ENTRY, destinationTop: 500 }, 'fitPage')).toBe(
+    expect(formatDestination(pdf, { ...ENTRY, target: createPageTarget(2, 500) }, 'fitPage')).toBe(
       '[4 0 R/Fit]',
     );
   });
@@ -31,9 +32,13 @@ describe('formatDestination', () => {
     async (_description, pageEntries, destinationTop, expectedPosition) => {
       const pdf = await inspectFile(assembleBook({ 4: formatPage(pageEntries) }));
 
-      expect(formatDestination(pdf, { ...ENTRY, destinationTop }, 'keepZoom')).toBe(
-        `[4 0 R/XYZ ${expectedPosition} null]`,
-      );
+      expect(
+        formatDestination(
+          pdf,
+          { ...ENTRY, target: createPageTarget(2, destinationTop) },
+          'keepZoom',
+        ),
+      ).toBe(`[4 0 R/XYZ ${expectedPosition} null]`);
     },
   );
 });

@@ -1,3 +1,4 @@
+import { createPageTarget } from '@/core/outline/bookmark';
 import {
   assembleBook,
   assembleBookWithItem,
@@ -11,9 +12,9 @@ describe('readOutline', () => {
     const { outline } = await inspectFile(assembleBook());
 
     expect(outline.entries).toEqual([
-      { level: 1, title: 'Old chapter', pageNumber: 1, collapsed: true },
-      { level: 2, title: 'Old section', pageNumber: 2, collapsed: false, destinationTop: 500 },
-      { level: 1, title: 'Old index', pageNumber: 3, collapsed: false },
+      { level: 1, title: 'Old chapter', target: createPageTarget(1), collapsed: true },
+      { level: 2, title: 'Old section', target: createPageTarget(2, 500), collapsed: false },
+      { level: 1, title: 'Old index', target: createPageTarget(3), collapsed: false },
     ]);
   });
 

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { createPageTarget } from '@/core/outline/bookmark';
 import { assembleBook } from '@/test/fixtures/pdfObjects';
 import { exportFile, inspectFile } from '@/test/support/pdfEngine';
 
@@ -8,9 +9,10 @@ const entriesArbitrary = fc
     fc.record({
       level: fc.integer({ min: 1, max: 8 }),
       title: fc.string({ unit: 'grapheme' }),
-      pageNumber: fc.integer({ min: 1, max: 3 }),
+      target: fc
+        .tuple(fc.integer({ min: 1, max: 3 }), fc.nat(800))
+        .map(([pageNumber, top]) => createPageTarget(pageNumber, top)),
       collapsed: fc.boolean(),
-      destinationTop: fc.nat(800),
     }),
     { maxLength: 30, size: 'max' },
   )
@@ -37,7 +39,7 @@ async function exportSampleTree() {
   const entries = [1, 2, 3, 1].map((level, index) => ({
     level,
     title: 'ABCD'[index],
-    pageNumber: 1,
+    target: createPageTarget(1),
     collapsed: level === 2,
   }));
   const { reader } = await inspectFile(await exportFile(assembleBook(), entries));

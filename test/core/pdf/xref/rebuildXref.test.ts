@@ -1,7 +1,7 @@
 import { DamagedPdfError, EncryptedPdfError } from '@/core/pdf/pdfErrors';
 import { appendRevision, formatStream } from '@/test/fixtures/pdfBuilder';
 import { assembleBook, BOOK_TITLES } from '@/test/fixtures/pdfObjects';
-import { exportFile, inspectFile, NEW_ENTRIES, readTitles } from '@/test/support/pdfEngine';
+import { exportFile, inspectFile, readTitles } from '@/test/support/pdfEngine';
 import { readOutlineWithPdfJs } from '@/test/support/readWithPdfJs';
 
 const TABLE_FILE = assembleBook();
@@ -64,7 +64,10 @@ describe('rebuildXref', () => {
   it('gives an export whose compressed pages pdf.js finds', async () => {
     const output = await exportFile(shiftOffsets(STREAM_FILE));
 
-    expect(readOutlineWithPdfJs(Buffer.from(output, 'latin1'))).toEqual(NEW_ENTRIES);
+    expect(readOutlineWithPdfJs(Buffer.from(output, 'latin1'))).toEqual([
+      { level: 1, title: 'New chapter', pageNumber: 1 },
+      { level: 2, title: 'New section 章', pageNumber: 1 },
+    ]);
   });
 
   it('rejects an encrypted file that has lost its trailer', async () => {
