@@ -1,4 +1,4 @@
-import { parseDigits } from '@/core/outlineText/numerals';
+import { parseDigits } from '@/core/numbering/numerals';
 
 /** Parses an optional sign and digits of any script, which number pads type in some locales. */
 export function parseTypedInteger(text: string): number | null {

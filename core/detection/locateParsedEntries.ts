@@ -1,13 +1,13 @@
+import { mapInSlices } from '../collections';
 import { getPageOrdinal } from '../outlineText/printedPage';
 import type { ParsedEntry } from '../outlineText/types';
 import type { DocumentText } from '../pdf/text/types';
 import type { Task } from '../Task';
-import { mapInSlices } from '../collections';
+import { toKeyedTitle } from '../titles/titleMatching';
 import { findContents } from './contents/findContents';
 import { HeadingIndex } from './location/HeadingIndex';
 import { locateEntries } from './location/locateEntries';
 import { scanDocument } from './pages/scanDocument';
-import { toKeyedTitle } from './titleMatching';
 import type { EntryLocation } from './types';
 
 /** Finds the physical pages of a pasted list. Null means that the text gives no evidence. */

@@ -1,5 +1,5 @@
-import { parseDigits, parseRomanNumeral } from '../outlineText/numerals';
-import { type Numbering, parseNumbering } from '../outlineText/parseNumbering';
+import { parseDigits, parseRomanNumeral } from '../numbering/numerals';
+import { type Numbering, parseNumbering } from '../numbering/parseNumbering';
 import { type Relation, toRelation } from './nesting';
 
 const SUBORDINATE_NUMBER = /[.．](\p{Nd}+)/gu;

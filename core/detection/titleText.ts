@@ -1,4 +1,4 @@
-import { createTermMatcher } from '../outlineText/vocabulary';
+import { createTermMatcher } from '../numbering/vocabulary';
 import type { TextLine } from '../pdf/text/types';
 
 /** A gap of this many ems separates table cells; justified word spaces stay below it. */

@@ -1,4 +1,4 @@
-import { parseDigits, parseRomanNumeral } from './numerals';
+import { parseDigits, parseRomanNumeral } from '../numbering/numerals';
 import type { PrintedPage } from './types';
 
 /** Regular expression sources, for the `u` flag. */

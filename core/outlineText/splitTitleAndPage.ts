@@ -1,7 +1,7 @@
-import { parseNumbering } from './parseNumbering';
+import { parseNumbering } from '../numbering/parseNumbering';
+import { getDivisionKind, isBookMatterTitle, isContentsHeading } from '../numbering/vocabulary';
 import { PAGE_PATTERNS, parsePrintedPage } from './printedPage';
 import type { PrintedPage } from './types';
-import { getDivisionKind, isBookMatterTitle, isContentsHeading } from './vocabulary';
 
 export interface TitleAndPage {
   /** Empty if the line holds only a page. */

@@ -1,4 +1,4 @@
-import { selectEntries } from '@/core/outlineText/selectEntries';
+import { selectEntries } from '@/core/proposal/selectEntries';
 import { detectDraftOutline } from '@/services/drafts/draftDetection';
 import type { FileStorage } from '@/services/types';
 

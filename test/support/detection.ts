@@ -1,6 +1,6 @@
 import { detectOutline } from '@/core/detection/detectOutline';
 import { scanDocument } from '@/core/detection/pages/scanDocument';
-import { selectEntries } from '@/core/outlineText/selectEntries';
+import { selectEntries } from '@/core/proposal/selectEntries';
 import { Task } from '@/core/Task';
 import { buildDocumentText, type PageOptions } from '@/test/fixtures/documentText';
 

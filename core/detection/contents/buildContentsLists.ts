@@ -1,7 +1,7 @@
-import { createTermMatcher, isContentsHeading, isIndexHeading } from '../../outlineText/vocabulary';
-import type { Task } from '../../Task';
 import { appendToGroup, forEachInSlices, isMajority } from '../../collections';
-import { toKeyedTitle } from '../titleMatching';
+import { createTermMatcher, isContentsHeading, isIndexHeading } from '../../numbering/vocabulary';
+import type { Task } from '../../Task';
+import { toKeyedTitle } from '../../titles/titleMatching';
 import { separateNumbering } from '../titleText';
 import { joinWrappedRows } from './joinWrappedRows';
 import { hasTarget, isBackwardStep } from './rowTargets';

@@ -1,6 +1,6 @@
-import type { Numbering } from '../../outlineText/parseNumbering';
-import { isBookMatterTitle } from '../../outlineText/vocabulary';
 import { getFraction } from '../../collections';
+import type { Numbering } from '../../numbering/parseNumbering';
+import { isBookMatterTitle } from '../../numbering/vocabulary';
 import { type GetRelation, type Relation, toRelation } from '../nesting';
 import { type BodyStyle, compareSizes } from '../pages/findBodyStyle';
 import { getCounters, getRelationByNumbering } from '../sectionNumbers';

@@ -1,4 +1,4 @@
-import { isOnlyNumbering } from '../../outlineText/parseNumbering';
+import { isOnlyNumbering } from '../../numbering/parseNumbering';
 import { parsePrintedPage } from '../../outlineText/printedPage';
 import { splitTitleAndPage } from '../../outlineText/splitTitleAndPage';
 import type { TextLine } from '../../pdf/text/types';

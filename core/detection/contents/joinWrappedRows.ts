@@ -1,6 +1,6 @@
-import { parseNumbering } from '../../outlineText/parseNumbering';
-import { isContentsHeading } from '../../outlineText/vocabulary';
 import { getFraction } from '../../collections';
+import { parseNumbering } from '../../numbering/parseNumbering';
+import { isContentsHeading } from '../../numbering/vocabulary';
 import { startsNumberedTitle } from '../sectionNumbers';
 import { joinWrappedText } from '../titleText';
 import type { ColumnRow } from './types';

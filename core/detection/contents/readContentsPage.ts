@@ -1,4 +1,4 @@
-import { isContentsHeading, isIndexHeading } from '../../outlineText/vocabulary';
+import { isContentsHeading, isIndexHeading } from '../../numbering/vocabulary';
 import type { DocumentText, PageText } from '../../pdf/text/types';
 import { hasLetter } from '../titleText';
 import { buildContentsRows } from './buildContentsRows';

@@ -1,6 +1,6 @@
-import { isContentsHeading } from '../../outlineText/vocabulary';
-import type { Task } from '../../Task';
 import { filterInSlices, forEachInSlices, getFraction, groupBy } from '../../collections';
+import { isContentsHeading } from '../../numbering/vocabulary';
+import type { Task } from '../../Task';
 import type { Heading } from '../headings/types';
 import type { HeadingIndex } from '../location/HeadingIndex';
 import { hasTarget } from './rowTargets';

@@ -1,7 +1,7 @@
 import type { PageOrdinal } from '../../outlineText/printedPage';
 import type { TitleAndPage } from '../../outlineText/splitTitleAndPage';
+import type { KeyedTitle } from '../../titles/titleMatching';
 import type { Heading } from '../headings/types';
-import type { KeyedTitle } from '../titleMatching';
 
 /** One printed line of one column. On a right-to-left page, `left` and `right` are mirrored. */
 export interface ContentsRow extends TitleAndPage {

@@ -1,5 +1,5 @@
-import type { Numbering } from '../../outlineText/parseNumbering';
-import { isBookMatterTitle, isContentsHeading } from '../../outlineText/vocabulary';
+import type { Numbering } from '../../numbering/parseNumbering';
+import { isBookMatterTitle, isContentsHeading } from '../../numbering/vocabulary';
 import { type GetRelation, toRelation } from '../nesting';
 import type { BodyStyle } from '../pages/findBodyStyle';
 import { getRelationByNumbering } from '../sectionNumbers';

@@ -1,7 +1,7 @@
 import type { PageText, TextLine } from '../../pdf/text/types';
 import { isUpperCase } from '../../text';
+import { toKeyedTitle } from '../../titles/titleMatching';
 import { type BodyStyle, isLargerThanBody } from '../pages/findBodyStyle';
-import { toKeyedTitle } from '../titleMatching';
 import { joinWrappedText, separateNumbering } from '../titleText';
 import { buildTextBlocks, type TextBlock } from './buildTextBlocks';
 import { findRunInHeading } from './findRunInHeading';

@@ -1,4 +1,4 @@
-import { parseNumbering } from '../../outlineText/parseNumbering';
+import { parseNumbering } from '../../numbering/parseNumbering';
 import { hasLetter } from '../titleText';
 import type { TextBlock } from './buildTextBlocks';
 

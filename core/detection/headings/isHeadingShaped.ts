@@ -1,4 +1,4 @@
-import { isOnlyNumbering, parseNumbering } from '../../outlineText/parseNumbering';
+import { isOnlyNumbering, parseNumbering } from '../../numbering/parseNumbering';
 import type { TextLine, TextSpan } from '../../pdf/text/types';
 import { isUpperCase } from '../../text';
 import {

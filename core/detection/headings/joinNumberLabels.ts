@@ -1,6 +1,6 @@
-import { getDivisionKind, isNumberWord } from '../../outlineText/vocabulary';
+import { getDivisionKind, isNumberWord } from '../../numbering/vocabulary';
+import { toKeyedTitle } from '../../titles/titleMatching';
 import { isNamedDivision, isSectionNumber } from '../sectionNumbers';
-import { toKeyedTitle } from '../titleMatching';
 import type { Heading } from './types';
 
 /** The distance from a label to its title, in the larger of their font sizes. */

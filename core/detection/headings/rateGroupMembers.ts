@@ -1,10 +1,10 @@
+import { getFraction, groupBy, isMajority, mapInSlices } from '../../collections';
 import {
   createTermMatcher,
   isBookMatterTitle,
   isContentsHeading,
-} from '../../outlineText/vocabulary';
+} from '../../numbering/vocabulary';
 import type { Task } from '../../Task';
-import { getFraction, groupBy, isMajority, mapInSlices } from '../../collections';
 import { isBolderThanBody, isDisplaySize, isLargerThanBody } from '../pages/findBodyStyle';
 import { isNamedDivision } from '../sectionNumbers';
 import { hasLetter } from '../titleText';

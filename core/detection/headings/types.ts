@@ -1,4 +1,4 @@
-import type { KeyedTitle } from '../titleMatching';
+import type { KeyedTitle } from '../../titles/titleMatching';
 
 export interface HeadingStyle {
   fontName: string;

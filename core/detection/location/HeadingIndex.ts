@@ -1,6 +1,6 @@
 import { groupBy } from '../../collections';
+import type { KeyedTitle } from '../../titles/titleMatching';
 import type { Heading } from '../headings/types';
-import type { KeyedTitle } from '../titleMatching';
 
 /** Looks up a document's headings by page and by title. */
 export class HeadingIndex {

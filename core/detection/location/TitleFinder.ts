@@ -1,6 +1,6 @@
+import { findBestMatch, type KeyedTitle, toKeyedTitle } from '../../titles/titleMatching';
 import type { Heading, TextPosition } from '../headings/types';
 import { isRunningLine } from '../pages/analyzeMargins';
-import { findBestMatch, type KeyedTitle, toKeyedTitle } from '../titleMatching';
 import { hasDotLeader } from '../titleText';
 import type { IndexedDocument, TitleMatch } from './types';
 

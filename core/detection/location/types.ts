@@ -1,8 +1,8 @@
 import type { PageOrdinal } from '../../outlineText/printedPage';
 import type { DocumentText } from '../../pdf/text/types';
+import type { KeyedTitle } from '../../titles/titleMatching';
 import type { Heading, TextPosition } from '../headings/types';
 import type { PageMargins } from '../pages/analyzeMargins';
-import type { KeyedTitle } from '../titleMatching';
 import type { HeadingIndex } from './HeadingIndex';
 
 /** What a contents list says about an entry. */

@@ -1,6 +1,6 @@
-import { isBookMatterTitle, isContentsHeading } from '../../outlineText/vocabulary';
-import type { Task } from '../../Task';
 import { groupBy } from '../../collections';
+import { isBookMatterTitle, isContentsHeading } from '../../numbering/vocabulary';
+import type { Task } from '../../Task';
 import { compareProminence } from '../headings/compareProminence';
 import { hasLongSections } from '../headings/rateStyle';
 import type { RatedHeading, StyleGroup } from '../headings/types';

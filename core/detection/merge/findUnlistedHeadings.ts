@@ -1,6 +1,6 @@
-import { isContentsHeading } from '../../outlineText/vocabulary';
-import type { Task } from '../../Task';
 import { findMode, forEachInSlices, groupBy } from '../../collections';
+import { isContentsHeading } from '../../numbering/vocabulary';
+import type { Task } from '../../Task';
 import type { RatedHeading } from '../headings/types';
 import type { Section, UnlistedHeading } from './types';
 

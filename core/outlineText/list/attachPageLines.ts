@@ -1,5 +1,5 @@
 import { UserFacingError } from '../../errors';
-import { isOnlyNumbering, parseNumbering } from '../parseNumbering';
+import { isOnlyNumbering, parseNumbering } from '../../numbering/parseNumbering';
 import { getPageOrder, hasPage, isPageLine, type ListLine } from './listLine';
 import { isSentenceBreak, joinLines } from './wrappedTitles';
 

@@ -1,11 +1,11 @@
 import { groupBy, isMajority } from '../../collections';
-import { parseNumbering } from '../parseNumbering';
+import { parseNumbering } from '../../numbering/parseNumbering';
 import {
   createTermMatcher,
   isBookMatterTitle,
   isContentsHeading,
   isIndexHeading,
-} from '../vocabulary';
+} from '../../numbering/vocabulary';
 import { getPageOrder, hasPage, isPageLine, type ListLine } from './listLine';
 
 const MAX_HEADER_LENGTH = 150;

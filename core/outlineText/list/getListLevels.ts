@@ -1,8 +1,8 @@
+import { getLevelsFromNumbering } from '../../numbering/getLevelsFromNumbering';
+import { parseNumbering } from '../../numbering/parseNumbering';
+import { isBookMatterTitle } from '../../numbering/vocabulary';
 import { isUpperCase } from '../../text';
 import { getLevelsFromIndentation } from '../getLevelsFromIndentation';
-import { getLevelsFromNumbering } from '../getLevelsFromNumbering';
-import { parseNumbering } from '../parseNumbering';
-import { isBookMatterTitle } from '../vocabulary';
 import { hasPage, type ListLine } from './listLine';
 
 const MAX_HEADING_LEVEL = 6;

@@ -1,5 +1,5 @@
-import { parseDigits } from '../numerals';
-import { parseNumbering } from '../parseNumbering';
+import { parseDigits } from '../../numbering/numerals';
+import { parseNumbering } from '../../numbering/parseNumbering';
 import { hasPage, isPageLine, type ListLine } from './listLine';
 
 /**

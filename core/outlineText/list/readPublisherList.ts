@@ -1,5 +1,5 @@
 import { getFraction } from '../../collections';
-import { isOnlyNumbering } from '../parseNumbering';
+import { isOnlyNumbering } from '../../numbering/parseNumbering';
 import { PAGE_PATTERNS, parsePrintedPage } from '../printedPage';
 import type { PrintedPage } from '../types';
 import type { ListLine } from './listLine';

@@ -1,5 +1,5 @@
 import { isMajority } from '../../collections';
-import { isOnlyNumbering } from '../parseNumbering';
+import { isOnlyNumbering } from '../../numbering/parseNumbering';
 import { splitTitleAndPage } from '../splitTitleAndPage';
 import { hasPage, type ListLine } from './listLine';
 

@@ -1,7 +1,7 @@
 import { isMajority } from '../../collections';
-import { isOnlyNumbering, parseNumbering } from '../parseNumbering';
-import { resolveNumberings } from '../resolveNumberings';
-import { isBookMatterTitle, isChapterMatterTitle } from '../vocabulary';
+import { isOnlyNumbering, parseNumbering } from '../../numbering/parseNumbering';
+import { resolveNumberings } from '../../numbering/resolveNumberings';
+import { isBookMatterTitle, isChapterMatterTitle } from '../../numbering/vocabulary';
 import { hasPage, type ListLine } from './listLine';
 
 /** A line wraps only near the right margin, which the widest title approximates. */

@@ -1,4 +1,4 @@
-import { createTermMatcher } from '../vocabulary';
+import { createTermMatcher } from '../../numbering/vocabulary';
 
 export const isTitleName = createTermMatcher(`
   title, titles, titel, titre, título, titolo, tytuł, название, заголовок, العنوان, 标题, 標題,

@@ -1,6 +1,6 @@
 import { findMode, isMajority } from '../../collections';
 import { MAX_OUTLINE_LEVEL } from '../../limits';
-import { isOnlyNumbering, parseNumbering } from '../parseNumbering';
+import { isOnlyNumbering, parseNumbering } from '../../numbering/parseNumbering';
 import { splitTitleAndPage } from '../splitTitleAndPage';
 import type { SourceLine } from '../types';
 import { isAlternativeTitleName, isLevelName, isPageName, isTitleName } from './columnNames';

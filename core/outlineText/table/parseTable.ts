@@ -1,10 +1,10 @@
+import { isMajority } from '../../collections';
 import { UserFacingError } from '../../errors';
+import { getLevelsFromNumbering } from '../../numbering/getLevelsFromNumbering';
+import { parseNumbering } from '../../numbering/parseNumbering';
 import { unescapeFormula } from '../../outline/formulaEscape';
 import { getLevelsFromIndentation, measureIndent } from '../getLevelsFromIndentation';
-import { getLevelsFromNumbering } from '../getLevelsFromNumbering';
-import { isMajority } from '../../collections';
 import { checkEntryCount } from '../outlineTextLimits';
-import { parseNumbering } from '../parseNumbering';
 import type { ParsedOutline, SourceLine } from '../types';
 import { findTableLayout, isCommentRow, isTitleRow, type TableLayout } from './findTableLayout';
 import { getCell, readRows, type TableRow } from './readRows';

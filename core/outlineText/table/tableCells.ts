@@ -1,6 +1,6 @@
 import { UserFacingError } from '../../errors';
+import { parseDigits } from '../../numbering/numerals';
 import { truncateCodePoints } from '../../text';
-import { parseDigits } from '../numerals';
 import { parsePrintedPage } from '../printedPage';
 import type { PrintedPage } from '../types';
 

@@ -1,7 +1,7 @@
 import { createPageTarget } from '@/core/outline/bookmark';
 import { buildItemsFromEntries } from '@/core/outline/buildItemsFromEntries';
 import { appendItems } from '@/core/outline/editItems';
-import { selectEntries } from '@/core/outlineText/selectEntries';
+import { selectEntries } from '@/core/proposal/selectEntries';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useEditorActions, useOpenDraft } from '@/hooks/useEditorStore';
 import { useServices } from '@/hooks/useServices';

@@ -1,5 +1,5 @@
 import { getRelationByNumbering } from '@/core/detection/sectionNumbers';
-import { parseNumbering } from '@/core/outlineText/parseNumbering';
+import { parseNumbering } from '@/core/numbering/parseNumbering';
 
 describe('getRelationByNumbering', () => {
   it.each([

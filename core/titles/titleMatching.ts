@@ -1,4 +1,4 @@
-import { type Numbering, parseNumbering } from '../outlineText/parseNumbering';
+import { type Numbering, parseNumbering } from '../numbering/parseNumbering';
 import { foldForSearch } from '../text';
 
 const NON_ALPHANUMERIC = /[^\p{L}\p{N}]+/gu;

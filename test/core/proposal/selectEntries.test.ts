@@ -1,4 +1,4 @@
-import { selectEntries } from '@/core/outlineText/selectEntries';
+import { selectEntries } from '@/core/proposal/selectEntries';
 
 import { buildEntries, formatTree } from '../../support/outlineLines';
 

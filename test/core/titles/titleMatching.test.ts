@@ -1,4 +1,4 @@
-import { findBestMatch, toKeyedTitle } from '@/core/detection/titleMatching';
+import { findBestMatch, toKeyedTitle } from '@/core/titles/titleMatching';
 
 function findTitle(title, candidates) {
   return findBestMatch(toKeyedTitle(title), candidates.map(toKeyedTitle))?.title;

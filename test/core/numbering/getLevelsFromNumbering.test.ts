@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { getLevelsFromNumbering } from '@/core/outlineText/getLevelsFromNumbering';
+import { getLevelsFromNumbering } from '@/core/numbering/getLevelsFromNumbering';
 
 /** Removes the indentation of `lines`, then indents them by their computed levels. */
 function reindent(lines) {
