@@ -59,6 +59,9 @@ describe('buildOutlineUpdate', () => {
     const output = await exportFile(file);
 
     expect(output.slice(file.length)).toMatch(/\/Dest\[3 7 R[^]*\n1 2 obj[^]*\/Root 1 2 R/);
-    expect(readOutlineWithPdfJs(Buffer.from(output, 'latin1'))).toEqual(NEW_ENTRIES);
+    expect(readOutlineWithPdfJs(Buffer.from(output, 'latin1'))).toEqual([
+      { level: 1, title: 'New chapter', pageNumber: 1 },
+      { level: 2, title: 'New section 章', pageNumber: 1 },
+    ]);
   });
 });
