@@ -1,5 +1,5 @@
 import { MAX_OUTLINE_ITEM_COUNT } from '@/core/limits';
-import { adjustImportedEntries } from '@/core/outline/adjustImportedEntries';
+import { adjustImportedEntries, type AdjustedEntry } from '@/core/outline/adjustImportedEntries';
 import type { OutlineEntry } from '@/core/outline/types';
 import type { ByteSource } from '@/core/pdf/ByteSource';
 import { readOutline, type PdfOutline } from '@/core/pdf/outline/readOutline';
@@ -15,6 +15,7 @@ import { readSourceIndex, saveSourceIndex } from './sourceIndex';
 export interface OriginalOutline {
   /** Empty if `exceedsItemLimit` is true. */
   entries: OutlineEntry[];
+  adjustedEntries: AdjustedEntry[];
   adjustedCount: number;
   exceedsItemLimit: boolean;
 }
@@ -68,7 +69,8 @@ export function readOriginalOutline(
 
 export function toOriginalOutline(outline: PdfOutline): OriginalOutline {
   const exceedsItemLimit = outline.itemCount > MAX_OUTLINE_ITEM_COUNT;
-  return { ...adjustImportedEntries(exceedsItemLimit ? [] : outline.entries), exceedsItemLimit };
+  const adjusted = adjustImportedEntries(exceedsItemLimit ? [] : outline.entries);
+  return { ...adjusted, adjustedCount: adjusted.adjustedEntries.length, exceedsItemLimit };
 }
 
 /** Exists only for a source that the native viewer cannot open safely. See `importPdf`. */

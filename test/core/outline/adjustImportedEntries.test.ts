@@ -34,9 +34,31 @@ describe('adjustImportedEntries', () => {
     expect(entries.filter(({ collapsed }) => collapsed)).toHaveLength(7);
   });
 
-  it('counts each adjusted entry once, and ignores trimming', () => {
-    const rawEntries = buildEntries(['A\tB @none', 'Trailing  @2', 'C @3']);
+  it.each([
+    ['inheritedPage', ['A @none', '  B @7']],
+    ['noPage', ['A @none']],
+    ['titleNormalized', ['A\tB @1']],
+    ['titleTruncated', [`${'A'.repeat(256)} @1`]],
+  ])('reports the reason %s', (reason, lines) => {
+    const { entries, adjustedEntries } = adjustImportedEntries(buildEntries(lines));
 
-    expect(adjustImportedEntries(rawEntries).adjustedCount).toBe(1);
+    expect(adjustedEntries).toEqual([{ index: 0, title: entries[0].title, reasons: [reason] }]);
+  });
+
+  it('reports each entry that was deeper than level 8', () => {
+    expect(adjustImportedEntries(TEN_LEVELS).adjustedEntries).toEqual([
+      { index: 8, title: 'T', reasons: ['levelLimited'] },
+      { index: 9, title: 'T', reasons: ['levelLimited'] },
+    ]);
+  });
+
+  it('reports an entry once, with all of its reasons', () => {
+    expect(adjustImportedEntries(buildEntries(['A\tB @none'])).adjustedEntries).toEqual([
+      { index: 0, title: 'A B', reasons: ['noPage', 'titleNormalized'] },
+    ]);
+  });
+
+  it('does not report a title that was only trimmed', () => {
+    expect(adjustImportedEntries(buildEntries(['Trailing  @2'])).adjustedEntries).toEqual([]);
   });
 });
