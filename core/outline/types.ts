@@ -45,3 +45,13 @@ export type ValidationState = 'ok' | 'warnings' | 'errors' | 'unchecked';
 
 /** `fitPage` writes `/Fit`; `keepZoom` writes `/XYZ` with a null zoom. */
 export type DestinationMode = 'fitPage' | 'keepZoom';
+
+export interface ExportOptions {
+  destinationMode: DestinationMode;
+  /** An imported item whose page is unchanged keeps its destination, whatever `destinationMode`. */
+  keepsOriginalDestinations: boolean;
+  /** Sets `/PageMode /UseOutlines`. Otherwise the source's page mode stays. */
+  showsOutlineOnOpen: boolean;
+  /** Appends each item's page number to its title in the PDF. */
+  addsPageNumbers: boolean;
+}

@@ -5,6 +5,8 @@ import { resolve } from 'node:path';
 import { z } from 'zod';
 
 import { createPageTarget } from '@/core/outline/bookmark';
+import type { ExportOptions } from '@/core/outline/types';
+import type { Draft } from '@/services/drafts/draftSchema';
 import { saveDraftEntries } from '@/services/drafts/saveDraftEntries';
 import { exportDraft } from '@/services/exports/exportDraft';
 import type { ExportRecord } from '@/services/exports/exportRepository';
@@ -40,11 +42,21 @@ export async function runExportCommand(
     target: createPageTarget(entry.pageNumber, entry.destinationTop),
   }));
   saveDraftEntries({ storage, createId: randomUUID }, draft, entries);
+  const directories = { storageDirectory, outputDirectory };
+  return exportToDirectory(storage, draft, directories, { destinationMode });
+}
 
+/** Exports the saved `draft`, and copies both files out of storage. */
+export async function exportToDirectory(
+  storage: FileStorage,
+  draft: Draft,
+  { storageDirectory, outputDirectory }: { storageDirectory: string; outputDirectory: string },
+  options: Partial<ExportOptions> = {},
+): Promise<object> {
   const startTime = performance.now();
   const { pdfRecord, csvRecord } = await exportDraft(
     { storage, createId: randomUUID },
-    { draftId: draft.id, fileName: `${draft.name} outlined`, destinationMode },
+    { draftId: draft.id, fileName: `${draft.name} outlined`, ...options },
   );
   const elapsedMs = performance.now() - startTime;
 

@@ -7,6 +7,7 @@ import { MAX_OUTLINE_ITEM_COUNT } from '@/core/limits';
 import { getPageNumber } from '@/core/outline/bookmark';
 import { buildOutline } from '@/core/outline/buildOutline';
 import { readItems } from '@/services/drafts/draftRepository';
+import type { Draft } from '@/services/drafts/draftSchema';
 import { importPdf } from '@/services/drafts/importPdf';
 import { saveDraftEntries } from '@/services/drafts/saveDraftEntries';
 import type { FileStorage } from '@/services/types';
@@ -17,12 +18,7 @@ export async function runImportCommand(
   [pdfPath = '']: string[],
 ): Promise<object> {
   const startTime = performance.now();
-  const { draft, originalOutline } = await importPdfFile(storage, pdfPath);
-  if (originalOutline.exceedsItemLimit) {
-    const limit = MAX_OUTLINE_ITEM_COUNT.toLocaleString('en-US');
-    throw new UserFacingError(`This outline has more than ${limit} items`, 'Start empty instead.');
-  }
-  saveDraftEntries({ storage, createId: randomUUID }, draft, originalOutline.entries);
+  const draft = await importWithOutline(storage, pdfPath);
   const elapsedMs = performance.now() - startTime;
 
   const outline = buildOutline(readItems(storage, draft.id));
@@ -37,6 +33,16 @@ export async function runImportCommand(
     })),
     elapsedMs,
   };
+}
+
+/** Throws `UserFacingError` if the PDF's outline is too large to start from. */
+export async function importWithOutline(storage: FileStorage, pdfPath: string): Promise<Draft> {
+  const { draft, originalOutline } = await importPdfFile(storage, pdfPath);
+  if (originalOutline.exceedsItemLimit) {
+    const limit = MAX_OUTLINE_ITEM_COUNT.toLocaleString('en-US');
+    throw new UserFacingError(`This outline has more than ${limit} items`, 'Start empty instead.');
+  }
+  return saveDraftEntries({ storage, createId: randomUUID }, draft, originalOutline.entries);
 }
 
 /** Imports the PDF at a file system path as an empty draft. */

@@ -1,7 +1,7 @@
 import { toUserFacingError, UserFacingError } from '@/core/errors';
 import { buildOutline } from '@/core/outline/buildOutline';
 import { formatCsv } from '@/core/outline/formatCsv';
-import type { DestinationMode, Outline } from '@/core/outline/types';
+import type { ExportOptions, Outline } from '@/core/outline/types';
 import { getValidationState, validateOutline } from '@/core/outline/validateOutline';
 import { buildOutlineUpdate } from '@/core/pdf/update/outlineUpdate';
 import { Task, type TaskOptions } from '@/core/Task';
@@ -19,14 +19,14 @@ import {
   saveExportRecords,
   type ExportRecord,
 } from './exportRepository';
+import { DEFAULT_EXPORT_OPTIONS } from './exportSettings';
 
 const FAILURE_SUMMARY = 'Export failed';
 
-interface ExportRequest {
+interface ExportRequest extends Partial<ExportOptions> {
   draftId: string;
   /** As the user typed it. A timestamp and an extension are added. */
   fileName: string;
-  destinationMode: DestinationMode;
 }
 
 /**
@@ -35,10 +35,11 @@ interface ExportRequest {
  */
 export async function exportDraft(
   { storage, createId }: Pick<Services, 'storage' | 'createId'>,
-  { draftId, fileName, destinationMode }: ExportRequest,
+  { draftId, fileName, ...chosenOptions }: ExportRequest,
   options: TaskOptions = {},
 ): Promise<{ pdfRecord: ExportRecord; csvRecord: ExportRecord }> {
   const task = new Task(options);
+  const exportOptions = { ...DEFAULT_EXPORT_OPTIONS, ...chosenOptions };
   const { draft, outline } = readValidDraft(storage, draftId);
   const pairId = createId();
   const creationDate = new Date();
@@ -70,7 +71,7 @@ export async function exportDraft(
     async run() {
       const pdfSize = await withSourcePdf(storage, draft, task, async (pdf) => {
         task.startStage('writingOutline');
-        const update = await buildOutlineUpdate(pdf, outline, destinationMode, task);
+        const update = await buildOutlineUpdate(pdf, outline, exportOptions.destinationMode, task);
         const paths = { sourcePath: draft.storedPdfPath, destinationPath: getPath('pdf') };
         await writeUpdatedCopy(storage, { pdf, update, ...paths }, task);
         return update.endOffset;
