@@ -6,29 +6,18 @@ import { saveDraft, saveDraftWithItems } from '@/services/drafts/draftRepository
 import type { FileStorage } from '@/services/types';
 
 import type { LibraryState } from '../libraryStore';
+import { createSaveScheduler, type SaveResult, type SaveScheduler } from '../saveScheduler';
 import type { EditorStore } from './editorState';
 
-const AUTOSAVE_DELAY_MS = 500;
-const RETRY_DELAY_MS = 3000;
+export type Autosave = Omit<SaveScheduler, 'scheduleSave'>;
 
-type SaveResult = { isSaved: true } | { isSaved: false; error: unknown };
-
-export interface Autosave {
-  /** Saves now, synchronously. A failure sets `saveStatus` and schedules a retry. */
-  flushChanges: () => SaveResult;
-  cancelScheduledSave: () => void;
-}
-
-/**
- * Saves the open draft 500 ms after its first unsaved change. Later changes do not restart the
- * timer, so a crash during continuous typing also loses at most 500 ms.
- */
+/** Saves the open draft's outline and reading position, and keeps `saveStatus` current. */
 export function startAutosave(
   storage: FileStorage,
   editorStore: EditorStore,
   libraryStore: StoreApi<LibraryState>,
 ): Autosave {
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  const scheduler = createSaveScheduler(writeChanges, handleResult);
   let isOutlineDirty = false;
 
   function writeChanges(): void {
@@ -50,25 +39,16 @@ export function startAutosave(
     libraryStore.getState().upsertDraft(draft);
   }
 
-  function cancelScheduledSave(): void {
-    clearTimeout(timer);
-    timer = undefined;
+  function handleResult({ isSaved }: SaveResult): void {
+    if (!isOutlineDirty) return;
+    isOutlineDirty = !isSaved;
+    editorStore.setState({ saveStatus: isSaved ? 'saved' : 'failed' });
   }
 
   function flushChanges(): SaveResult {
-    cancelScheduledSave();
-    try {
-      writeChanges();
-    } catch (error) {
-      timer = setTimeout(flushChanges, RETRY_DELAY_MS);
-      // An unsaved reading position is retried, but it is no edit and blocks nothing.
-      if (!isOutlineDirty) return { isSaved: true };
-      editorStore.setState({ saveStatus: 'failed' });
-      return { isSaved: false, error };
-    }
-    isOutlineDirty = false;
-    editorStore.setState({ saveStatus: 'saved' });
-    return { isSaved: true };
+    const result = scheduler.flushChanges();
+    // An unsaved reading position is retried, but it is no edit and blocks nothing.
+    return isOutlineDirty ? result : { isSaved: true };
   }
 
   editorStore.subscribe((state, previousState) => {
@@ -77,12 +57,12 @@ export function startAutosave(
     const hasPageChanged = state.currentPage !== previousState.currentPage;
     if (isDraftLoad || !(hasOutlineChanged || hasPageChanged)) return;
 
-    timer ??= setTimeout(flushChanges, AUTOSAVE_DELAY_MS);
+    scheduler.scheduleSave();
     if (hasOutlineChanged && !isOutlineDirty) {
       isOutlineDirty = true;
       editorStore.setState({ saveStatus: 'pending' });
     }
   });
 
-  return { flushChanges, cancelScheduledSave };
+  return { flushChanges, cancelScheduledSave: scheduler.cancelScheduledSave };
 }
