@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import * as draftRepository from '@/services/drafts/draftRepository';
-import type { Draft } from '@/services/drafts/draftSchema';
+import type { Draft, DraftExportOptions } from '@/services/drafts/draftSchema';
 import type { FileStorage } from '@/services/types';
 
 export interface LibraryState {
@@ -12,6 +12,8 @@ export interface LibraryState {
   /** Adds or replaces a draft that is already in storage. */
   upsertDraft: (draft: Draft) => void;
   renameDraft: (draftId: string, name: string) => void;
+  /** Merges `patch` into the draft's options. They apply even if they cannot be stored yet. */
+  setExportOptions: (draftId: string, patch: DraftExportOptions) => void;
   deleteDraft: (draftId: string, options: { deleteExports: boolean }) => void;
 }
 
@@ -32,6 +34,18 @@ export function createLibraryStore(storage: FileStorage): StoreApi<LibraryState>
       const draft = { ...draftRepository.readDraft(storage, draftId), name, updatedAt };
       draftRepository.saveDraft(storage, draft);
       get().upsertDraft(draft);
+    },
+
+    setExportOptions: (draftId, patch) => {
+      const previous = get().drafts.find(({ id }) => id === draftId);
+      if (previous === undefined) throw new Error(`No draft has the ID "${draftId}"`);
+      const draft = { ...previous, exportOptions: { ...previous.exportOptions, ...patch } };
+      get().upsertDraft(draft);
+      try {
+        draftRepository.saveDraft(storage, draft);
+      } catch {
+        // The draft's next save stores them, and an export reports a storage failure itself.
+      }
     },
 
     deleteDraft: (draftId, options) => {

@@ -14,6 +14,8 @@ const exportRecordSchema = z.object({
   id: z.string(),
   /** Null once the draft has been deleted. */
   draftId: z.string().nullable(),
+  /** The draft's name, for display after its deletion. Format 1 did not record it. */
+  documentName: z.string().optional(),
   /** Links the PDF and the CSV that were exported together. */
   pairId: z.string(),
   kind: z.enum(['pdf', 'csv']),
