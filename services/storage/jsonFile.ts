@@ -60,6 +60,30 @@ export function readOrQuarantineJsonFile<T>(
   }
 }
 
+/**
+ * Reads a file that the caller can rebuild and overwrite. Returns null if it is missing, corrupt,
+ * unreadable or in another format, so a derived file needs no migration.
+ */
+export function readDerivedJsonFile<T>(
+  storage: FileStorage,
+  path: string,
+  schema: z.ZodType<T>,
+): T | null {
+  try {
+    recoverFiles(storage, [path]);
+    const value: unknown = JSON.parse(storage.readText(path));
+    return versionSchema.parse(value).formatVersion === FORMAT_VERSION ? schema.parse(value) : null;
+  } catch {
+    return null;
+  }
+}
+
+/** Also deletes the temporary file of an interrupted save. Needs no free space. */
+export function deleteJsonFile(storage: FileStorage, path: string): void {
+  recoverFiles(storage, [path]);
+  storage.deletePath(path);
+}
+
 export function writeJsonFile(storage: FileStorage, path: string, value: object): void {
   writeJsonFiles(storage, [{ path, value }]);
 }
