@@ -1,21 +1,71 @@
-import { selectEntries } from '@/core/proposal/selectEntries';
-import { detectDraftOutline } from '@/services/drafts/draftDetection';
+import { z } from 'zod';
+
+import { getPageNumber } from '@/core/outline/bookmark';
+import { applyCorrections } from '@/core/proposal/applyCorrections';
+import { getCheckedEntries } from '@/core/proposal/getCheckedEntries';
+import type { Correction, ReviewRow } from '@/core/proposal/types';
+import { findBestMatch, toKeyedTitle } from '@/core/titles/titleMatching';
+import type { Draft } from '@/services/drafts/draftSchema';
+import { findSimilarEntries, proposeFromHeadings } from '@/services/proposals/proposeFromHeadings';
 import type { FileStorage } from '@/services/types';
 
 import { importPdfFile } from './importCommand';
+import { readJsonArgument } from './readJsonArgument';
 
-/** Imports `FILE.pdf` and returns the detected entries that the Review screen preselects. */
+const userActionSchema = z.discriminatedUnion('kind', [
+  z.object({
+    kind: z.enum(['include', 'exclude']),
+    pageNumber: z.int().nullable(),
+    title: z.string(),
+  }),
+  z.object({ kind: z.literal('maxLevel'), level: z.int().min(1) }),
+]);
+const correctionsFileSchema = z.object({ corrections: z.array(userActionSchema) });
+
+/** Imports `FILE.pdf` and returns the rows that are checked in Review after the corrections. */
 export async function runDetectCommand(
   storage: FileStorage,
-  [pdfPath = '']: string[],
+  [pdfPath = '', correctionsPath]: string[],
 ): Promise<object> {
+  const actions = correctionsPath
+    ? readJsonArgument(correctionsPath, correctionsFileSchema).corrections
+    : [];
   const { draft } = await importPdfFile(storage, pdfPath);
   const startTime = performance.now();
-  const { entries } = await detectDraftOutline(storage, draft, {});
-  const elapsedMs = performance.now() - startTime;
+  const proposal = await proposeFromHeadings(storage, draft, {});
+  const corrections: Correction[] = [];
+  const getRows = (): readonly ReviewRow[] =>
+    proposal ? applyCorrections(proposal, corrections, draft.pageCount).rows : [];
+  for (const action of actions) {
+    const correction = await toCorrection(storage, draft, action, getRows());
+    if (correction) corrections.push(correction);
+  }
+  const outline = getCheckedEntries(getRows()).map((entry) => ({
+    level: entry.level,
+    title: entry.title,
+    pageNumber: getPageNumber(entry),
+    collapsed: false,
+  }));
+  return { outline, elapsedMs: performance.now() - startTime };
+}
 
-  const outline = selectEntries(entries, (entry) => entry.isPreselected).map(
-    ({ level, title, pageNumber }) => ({ level, title, pageNumber, collapsed: false }),
-  );
-  return { outline, elapsedMs };
+/** Resolves to null if the action names no line or row of its page. */
+async function toCorrection(
+  storage: FileStorage,
+  draft: Draft,
+  action: z.infer<typeof userActionSchema>,
+  rows: readonly ReviewRow[],
+): Promise<Correction | null> {
+  if (action.kind === 'maxLevel') return action;
+  const { pageNumber, title } = action;
+  if (action.kind === 'include') {
+    if (pageNumber === null) return null;
+    const similar = await findSimilarEntries(storage, draft, { pageNumber, title }, {});
+    return similar && { kind: 'include', ...similar };
+  }
+  const candidates = rows
+    .filter((row) => row.isChecked && row.page.pageNumber === pageNumber)
+    .map(({ entry }) => ({ ...toKeyedTitle(entry.title), groupId: entry.groupId }));
+  const match = findBestMatch(toKeyedTitle(title), candidates);
+  return match ? { kind: 'checkGroup', groupId: match.groupId, isChecked: false } : null;
 }

@@ -10,6 +10,7 @@ import type { FileStorage } from '@/services/types';
 import { runDetectCommand } from './detectCommand';
 import { runExportCommand } from './exportCommand';
 import { runImportCommand } from './importCommand';
+import { runMapCommand } from './mapCommand';
 import { createNodeFileStorage } from './nodeFileStorage';
 import { runParseCommand } from './parseCommand';
 
@@ -27,12 +28,16 @@ const COMMANDS: Command[] = [
     run: runExportCommand,
   },
   { name: 'parse', parameters: ['FILE'], run: runParseCommand },
+  { name: 'map', parameters: ['FILE.pdf', 'LIST', 'ANCHORS.json'], run: runMapCommand },
   { name: 'detect', parameters: ['FILE.pdf'], run: runDetectCommand },
+  { name: 'detect', parameters: ['FILE.pdf', 'CORRECTIONS.json'], run: runDetectCommand },
 ];
 
 async function runCommand([commandName, ...args]: string[]): Promise<object> {
-  const command = COMMANDS.find(({ name }) => name === commandName);
-  if (command?.parameters.length !== args.length) {
+  const command = COMMANDS.find(
+    ({ name, parameters }) => name === commandName && parameters.length === args.length,
+  );
+  if (command === undefined) {
     const usages = COMMANDS.map(({ name, parameters }) => [name, ...parameters].join(' '));
     throw new Error(`Usage: cli.cjs ${usages.join(' | ')}`);
   }
