@@ -8,6 +8,7 @@ import { UserFacingError } from '@/core/errors';
 import type { FileStorage } from '@/services/types';
 
 import { runDetectCommand } from './detectCommand';
+import { runEditCommand } from './editCommand';
 import { runExportCommand } from './exportCommand';
 import { runImportCommand } from './importCommand';
 import { runMapCommand } from './mapCommand';
@@ -27,6 +28,7 @@ const COMMANDS: Command[] = [
     parameters: ['FILE.pdf', 'OUTLINE.json', 'OUTPUT_DIRECTORY'],
     run: runExportCommand,
   },
+  { name: 'edit', parameters: ['FILE.pdf', 'EDITS.json', 'OUTPUT_DIRECTORY'], run: runEditCommand },
   { name: 'parse', parameters: ['FILE'], run: runParseCommand },
   { name: 'map', parameters: ['FILE.pdf', 'LIST', 'ANCHORS.json'], run: runMapCommand },
   { name: 'detect', parameters: ['FILE.pdf'], run: runDetectCommand },
