@@ -1,7 +1,8 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import * as draftRepository from '@/services/drafts/draftRepository';
-import type { Draft, DraftExportOptions } from '@/services/drafts/draftSchema';
+import type { Draft } from '@/services/drafts/draftSchema';
+import type { ExportSettings } from '@/services/exports/exportSettings';
 import type { FileStorage } from '@/services/types';
 
 export interface LibraryState {
@@ -12,8 +13,8 @@ export interface LibraryState {
   /** Adds or replaces a draft that is already in storage. */
   upsertDraft: (draft: Draft) => void;
   renameDraft: (draftId: string, name: string) => void;
-  /** Merges `patch` into the draft's options. They apply even if they cannot be stored yet. */
-  setExportOptions: (draftId: string, patch: DraftExportOptions) => void;
+  /** Merges `patch` into the draft's settings. They apply even if they cannot be stored yet. */
+  setExportSettings: (draftId: string, patch: ExportSettings) => void;
   deleteDraft: (draftId: string, options: { deleteExports: boolean }) => void;
 }
 
@@ -36,10 +37,10 @@ export function createLibraryStore(storage: FileStorage): StoreApi<LibraryState>
       get().upsertDraft(draft);
     },
 
-    setExportOptions: (draftId, patch) => {
+    setExportSettings: (draftId, patch) => {
       const previous = get().drafts.find(({ id }) => id === draftId);
       if (previous === undefined) throw new Error(`No draft has the ID "${draftId}"`);
-      const draft = { ...previous, exportOptions: { ...previous.exportOptions, ...patch } };
+      const draft = { ...previous, exportSettings: { ...previous.exportSettings, ...patch } };
       get().upsertDraft(draft);
       try {
         draftRepository.saveDraft(storage, draft);

@@ -1,17 +1,9 @@
 import { z } from 'zod';
 
 import type { OutlineItem } from '@/core/outline/types';
+import { exportSettingsSchema } from '@/services/exports/exportSettings';
 
 import { bookmarkSchema } from './bookmarkSchema';
-
-/** The user's choices on the Export screen. An absent option has its default value. */
-const exportOptionsSchema = z.object({
-  destinationMode: z.enum(['original', 'fitPage', 'keepZoom']).optional(),
-  showsBookmarksOnOpen: z.boolean().optional(),
-  addsPageNumbersToTitles: z.boolean().optional(),
-});
-
-export type DraftExportOptions = z.infer<typeof exportOptionsSchema>;
 
 export const draftSchema = z.object({
   id: z.string(),
@@ -29,7 +21,7 @@ export const draftSchema = z.object({
   /** With `itemCount`, a summary of items.json, so that the Library reads no items. */
   validationState: z.enum(['ok', 'warnings', 'errors', 'unchecked']),
   itemCount: z.int(),
-  exportOptions: exportOptionsSchema.optional(),
+  exportSettings: exportSettingsSchema.optional(),
 });
 
 export type Draft = z.infer<typeof draftSchema>;

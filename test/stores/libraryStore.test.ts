@@ -2,29 +2,29 @@ import { readDraft } from '@/services/drafts/draftRepository';
 
 import { openEditorStore } from './editor/openEditorStore';
 
-describe('setExportOptions', () => {
-  it('stores each option beside the earlier ones, without changing the edit time', async () => {
+describe('setExportSettings', () => {
+  it('stores each setting beside the earlier ones, without changing the edit time', async () => {
     const { storage, stores, draft } = await openEditorStore(['A']);
-    const { setExportOptions } = stores.library.getState();
+    const { setExportSettings } = stores.library.getState();
 
-    setExportOptions(draft.id, { destinationMode: 'keepZoom' });
-    setExportOptions(draft.id, { showsBookmarksOnOpen: true });
+    setExportSettings(draft.id, { destinationMode: 'keepZoom' });
+    setExportSettings(draft.id, { showsOutlineOnOpen: true });
 
     expect(readDraft(storage, draft.id)).toEqual({
       ...draft,
-      exportOptions: { destinationMode: 'keepZoom', showsBookmarksOnOpen: true },
+      exportSettings: { destinationMode: 'keepZoom', showsOutlineOnOpen: true },
     });
   });
 
-  it('stores an option that was set on a full disk with the next autosave', async () => {
+  it('stores a setting that was set on a full disk with the next autosave', async () => {
     const { storage, stores, draft, actions, setFirstTitle } = await openEditorStore(['A']);
     storage.injectFault('diskFull');
-    stores.library.getState().setExportOptions(draft.id, { addsPageNumbersToTitles: true });
+    stores.library.getState().setExportSettings(draft.id, { addsPageNumbers: true });
     storage.clearFault();
 
     setFirstTitle('B');
     actions.flushChanges();
 
-    expect(readDraft(storage, draft.id).exportOptions).toEqual({ addsPageNumbersToTitles: true });
+    expect(readDraft(storage, draft.id).exportSettings).toEqual({ addsPageNumbers: true });
   });
 });
