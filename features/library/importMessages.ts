@@ -23,6 +23,12 @@ export const OUTLINE_NOT_SAVED_MESSAGE: ImportMessage = {
   closeLabel: 'OK',
 };
 
+export const OUTLINE_NOT_CLEARED_MESSAGE: ImportMessage = {
+  title: 'The existing bookmarks were kept',
+  body: 'The empty outline couldn’t be saved. Free up some storage, then delete the bookmarks in the editor.',
+  closeLabel: 'OK',
+};
+
 export function describeLargeFile(fileName: string, byteCount: number): ImportMessage {
   return {
     title: 'Import this large PDF?',

@@ -12,6 +12,7 @@ import {
   describeAdjustments,
   describeLargeFile,
   ITEM_LIMIT_MESSAGE,
+  OUTLINE_NOT_CLEARED_MESSAGE,
   OUTLINE_NOT_SAVED_MESSAGE,
   type ImportMessage,
 } from '../importMessages';
@@ -39,10 +40,18 @@ export function useFileImport(): FileImport {
     return messagePrompt.requestAnswer(describeLargeFile(name, size));
   }
 
+  async function clearOutline(draft: Draft): Promise<void> {
+    try {
+      upsertDraft(saveDraftEntries(services, draft, []));
+    } catch {
+      await messagePrompt.requestAnswer(OUTLINE_NOT_CLEARED_MESSAGE);
+    }
+  }
+
   async function offerOriginalOutline(draft: Draft, outline: OriginalOutline): Promise<void> {
     const { entries, adjustedCount } = outline;
     const offer = { draftName: draft.name, itemCount: entries.length };
-    if (!(await outlinePrompt.requestAnswer(offer))) return;
+    if (!(await outlinePrompt.requestAnswer(offer))) return clearOutline(draft);
     try {
       upsertDraft(saveDraftEntries(services, draft, entries));
     } catch {
