@@ -8,10 +8,6 @@ const LETTER = /\p{L}/u;
 /** Unlike the variables of a formula. One letter of a script without case can be a word. */
 const WORD = /[\p{L}\p{M}]{3}|\p{Lo}|\p{Lu}{2}/u;
 const DOT_LEADER = /(?:[.·…] ?){5}/;
-const HYPHENATED_WORD_END = /\p{L}[-\u00ad‐]$/u;
-const LOWER_CASE_START = /^\p{Ll}/u;
-/** Chinese, Japanese and Thai have no spaces between words. */
-const UNSPACED_CHARACTERS = /^[\u0e00-\u0e7f\u3000-\u30ff\u3400-\u9fff\uff00-\uffef]{2}$/;
 const UNSPACED_NUMBER = /^\d+\.[\d.]*(?=\p{Lu}\p{L}|[\p{Lo}「])/u;
 const WORD_AND_NUMBER = /^(\p{L}{1,12})\.?\s?(?:[A-Z][-–.]?)?\p{Nd}|^(\p{L}{3,12}) [IVX]+\b/u;
 
@@ -52,15 +48,6 @@ export function normalizeMinusSigns(text: string): string {
 /** Restores the space after a section number that is set off only by a margin. */
 export function separateNumbering(title: string): string {
   return title.replace(UNSPACED_NUMBER, '$& ');
-}
-
-/** Joins two lines of one title, and undoes the hyphenation between them. */
-export function joinWrappedText(first: string, second: string): string {
-  if (HYPHENATED_WORD_END.test(first)) {
-    return LOWER_CASE_START.test(second) ? first.slice(0, -1) + second : first + second;
-  }
-  const isUnspaced = UNSPACED_CHARACTERS.test(first.slice(-1) + second.charAt(0));
-  return isUnspaced ? first + second : `${first} ${second}`;
 }
 
 export interface Cell {

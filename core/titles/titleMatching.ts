@@ -1,47 +1,71 @@
 import { type Numbering, parseNumbering } from '../numbering/parseNumbering';
 import { foldForSearch } from '../text';
 
-const NON_ALPHANUMERIC = /[^\p{L}\p{N}]+/gu;
+const NON_ASCII = /[^ -~]/;
+/** Every character but letters, digits and the dot between two digits, as in "1.11" and "1.1.1". */
+const IGNORED_CHARACTERS = /[^\p{L}\p{N}.]+|\.(?!\p{N})|(?<!\p{N})\./gu;
+/** The same for upper-case ASCII text, on which Unicode classes are several times as slow. */
+const IGNORED_ASCII_CHARACTERS = /[^A-Z\d.]+|\.(?!\d)|(?<!\d)\./g;
+const SUBTITLE_PUNCTUATION = /[:：;,，.。?!(（[–—]| - /g;
+const SPACE_BEFORE_CAPITAL = / (?!\p{Ll})/gu;
 
-/** A shorter key is too likely to start an unrelated title. */
-const MIN_PREFIX_LENGTH = 8;
-/** Allows about one misrecognized or reworded character in ten. */
-const MIN_BIGRAM_SIMILARITY = 0.75;
+/** A shorter key often starts an unrelated title: "Color" and "Color Space Checking". */
+const MIN_UNPUNCTUATED_PREFIX_LENGTH = 8;
+/** A key of this length identifies its title, wherever it was cut off. */
+const MIN_TRUNCATED_LENGTH = 24;
+/** Allows about one misrecognized or reworded character in seven. */
+const MIN_SIMILARITY = 0.75;
+/** With equal numbers, half of the words suffice: "2.1 Tidcs" matches "2.1 Tides". */
+const MIN_NUMBERED_SIMILARITY = 0.5;
+
+/** A similarity, which is at most 1, ranks below the first three and above `labelOnly`. */
+const MATCH_SCORES = { identical: 4, sameWords: 3, omittedSubtitle: 2, labelOnly: 0.25, none: 0 };
 
 /** A title with the forms by which it is compared. */
 export interface KeyedTitle {
   title: string;
   numbering: Numbering | null;
-  /** The title's letters and digits, without case and accents. */
+  /** See `toTitleKey`. */
   key: string;
   /** `key` without the numbering, unless the title has nothing else. */
   wordsKey: string;
 }
 
-function toTextKey(text: string): string {
-  return foldForSearch(text).replace(NON_ALPHANUMERIC, '');
+/** Returns the letters and numbers of `text`, without case and accents: "1.2TIDES". */
+export function toTitleKey(text: string): string {
+  return NON_ASCII.test(text)
+    ? foldForSearch(text).replace(IGNORED_CHARACTERS, '')
+    : text.toUpperCase().replace(IGNORED_ASCII_CHARACTERS, '');
 }
 
 export function toKeyedTitle(title: string): KeyedTitle {
   const numbering = parseNumbering(title);
-  const key = toTextKey(title);
-  const wordsKey = numbering ? key.slice(toTextKey(numbering.text).length) : key;
+  const key = toTitleKey(title);
+  const wordsKey = numbering ? key.slice(toTitleKey(numbering.text).length) : key;
   return { title, numbering, key, wordsKey: wordsKey || key };
 }
 
-/** Returns the first identical candidate, or else the first with the same words or similar ones. */
+/** Returns the candidate that is most like `title`, if any matches. The first one wins a tie. */
 export function findBestMatch<Candidate extends KeyedTitle>(
   title: KeyedTitle,
   candidates: readonly Candidate[],
 ): Candidate | undefined {
-  return (
-    candidates.find((candidate) => candidate.key === title.key) ??
-    candidates.find((candidate) => hasSameWords(title, candidate)) ??
-    candidates.find((candidate) => isSimilarTitle(title, candidate))
-  );
+  let bestCandidate: Candidate | undefined;
+  let bestScore = MATCH_SCORES.none;
+  for (const candidate of candidates) {
+    const score = scoreMatch(title, candidate);
+    if (score === MATCH_SCORES.identical) return candidate;
+    if (score > bestScore) {
+      bestCandidate = candidate;
+      bestScore = score;
+    }
+  }
+  return bestCandidate;
 }
 
-function hasSameWords(first: KeyedTitle, second: KeyedTitle): boolean {
+/** Whether two titles are equal apart from their numbering: "3 Dunes" and "Chapter 3: DUNES". */
+export function hasSameWords(first: KeyedTitle, second: KeyedTitle): boolean {
+  // In "A Long Road" and "2 A Long Road", only the first "A" is taken for numbering.
   return (
     first.wordsKey === second.wordsKey ||
     first.wordsKey === second.key ||
@@ -49,31 +73,64 @@ function hasSameWords(first: KeyedTitle, second: KeyedTitle): boolean {
   );
 }
 
-function isSimilarTitle(first: KeyedTitle, second: KeyedTitle): boolean {
-  if (first.numbering?.kind === 'decimal' && second.numbering?.kind === 'decimal') {
-    return toTextKey(first.numbering.text) === toTextKey(second.numbering.text);
+function scoreMatch(first: KeyedTitle, second: KeyedTitle): number {
+  if (first.key === '' || second.key === '') return MATCH_SCORES.none;
+  if (first.key === second.key) return MATCH_SCORES.identical;
+  if (hasSameWords(first, second)) return MATCH_SCORES.sameWords;
+
+  const isSameNumber = hasSameNumber(first, second);
+  if (isOnlyLabel(first) || isOnlyLabel(second)) {
+    return isSameNumber ? MATCH_SCORES.labelOnly : MATCH_SCORES.none;
   }
+  const areSections = first.numbering?.kind === 'decimal' && second.numbering?.kind === 'decimal';
+  if (areSections && !isSameNumber) return MATCH_SCORES.none;
+  if (omitsSubtitle(first, second) || omitsSubtitle(second, first)) {
+    return MATCH_SCORES.omittedSubtitle;
+  }
+  const minSimilarity = isSameNumber ? MIN_NUMBERED_SIMILARITY : MIN_SIMILARITY;
+  return getSimilarity(first.wordsKey, second.wordsKey, minSimilarity);
+}
+
+function hasSameNumber(first: KeyedTitle, second: KeyedTitle): boolean {
+  if (first.numbering === null || second.numbering === null) return false;
+  return toTitleKey(first.numbering.text) === toTitleKey(second.numbering.text);
+}
+
+/** "Chapter 4" and "2.1" are labels. A bare "4" is not, because it may be a page or a table cell. */
+function isOnlyLabel({ title, numbering, key }: KeyedTitle): boolean {
+  return numbering?.text === title && !Number.isInteger(Number(key));
+}
+
+/** Whether `long` is `short` and then a subtitle: "Dunes" and "Dunes: a field guide". */
+function omitsSubtitle(short: KeyedTitle, long: KeyedTitle): boolean {
+  const prefix = short.wordsKey;
+  if (!long.wordsKey.startsWith(prefix)) return false;
+  if (prefix.length >= MIN_TRUNCATED_LENGTH) return true;
+
+  const words = long.title.slice(long.numbering?.text.length ?? 0);
+  const endsAt = (separator: RegExp): boolean =>
+    [...words.matchAll(separator)].some(
+      ({ index }) => toTitleKey(words.slice(0, index)) === prefix,
+    );
   return (
-    isAbbreviation(first, second) ||
-    isAbbreviation(second, first) ||
-    getBigramSimilarity(first.wordsKey, second.wordsKey) >= MIN_BIGRAM_SIMILARITY
+    endsAt(SUBTITLE_PUNCTUATION) ||
+    (prefix.length >= MIN_UNPUNCTUATED_PREFIX_LENGTH && endsAt(SPACE_BEFORE_CAPITAL))
   );
 }
 
-/** A contents entry may omit a subtitle, and a heading may be only "Chapter 4". */
-function isAbbreviation(short: KeyedTitle, long: KeyedTitle): boolean {
-  if (short.numbering?.text === short.title) {
-    return short.numbering.kind !== 'other' && toTextKey(long.numbering?.text ?? '') === short.key;
-  }
-  return short.wordsKey.length >= MIN_PREFIX_LENGTH && long.wordsKey.startsWith(short.wordsKey);
-}
+/**
+ * Returns the Dice coefficient of the keys' character pairs, or 0 if it is below `minimum`. The first
+ * and the last character each count as a pair.
+ */
+function getSimilarity(first: string, second: string, minimum: number): number {
+  if (first.length > second.length) return getSimilarity(second, first, minimum);
+  const meanPairCount = (first.length + second.length) / 2 + 1;
+  if (first.length + 1 < minimum * meanPairCount) return 0;
 
-/** Returns the Dice coefficient of the two sets of character pairs, from 0 to 1. */
-function getBigramSimilarity(first: string, second: string): number {
-  const [short, long] = first.length < second.length ? [first, second] : [second, first];
-  let sharedCount = 0;
-  for (let index = 0; index < short.length - 1; index += 1) {
-    if (long.includes(short.slice(index, index + 2))) sharedCount += 1;
+  let sharedCount = Number(first[0] === second[0]) + Number(first.at(-1) === second.at(-1));
+  for (let index = 0; index < first.length - 1; index += 1) {
+    if (second.includes(first.slice(index, index + 2))) sharedCount += 1;
   }
-  return sharedCount === 0 ? 0 : (2 * sharedCount) / (short.length + long.length - 2);
+  const similarity = sharedCount / meanPairCount;
+  return similarity >= minimum ? similarity : 0;
 }

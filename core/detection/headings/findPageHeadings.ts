@@ -1,8 +1,9 @@
 import type { PageText, TextLine } from '../../pdf/text/types';
 import { isUpperCase } from '../../text';
+import { joinWrappedText } from '../../titles/joinWrappedText';
 import { toKeyedTitle } from '../../titles/titleMatching';
 import { type BodyStyle, isLargerThanBody } from '../pages/findBodyStyle';
-import { joinWrappedText, separateNumbering } from '../titleText';
+import { separateNumbering } from '../titleText';
 import { buildTextBlocks, type TextBlock } from './buildTextBlocks';
 import { findRunInHeading } from './findRunInHeading';
 import { isHeadingShaped } from './isHeadingShaped';

@@ -2,6 +2,7 @@ import { isMajority } from '../../collections';
 import { isOnlyNumbering, parseNumbering } from '../../numbering/parseNumbering';
 import { resolveNumberings } from '../../numbering/resolveNumberings';
 import { isBookMatterTitle, isChapterMatterTitle } from '../../numbering/vocabulary';
+import { joinWrappedText } from '../../titles/joinWrappedText';
 import { hasPage, type ListLine } from './listLine';
 
 /** A line wraps only near the right margin, which the widest title approximates. */
@@ -12,7 +13,6 @@ const LAST_WORD_LENGTH = 8;
 
 const LOWER_CASE_START = /^\p{Ll}(?!\p{Lu})/u;
 const WIDE_CHARACTERS = /[\u2E80-\uD7A3\uFF01-\uFF60]/g;
-const HYPHENATED_END = /\p{L}-$/u;
 /** Punctuation, articles, conjunctions and prepositions that rarely end a title. */
 const OPEN_END = new RegExp(
   '(?:[,，、&]|\\p{L}-| (?:and|or|of|the|an?|its|their|in|into|on|at|by|to|for|from|with|und|' +
@@ -65,11 +65,9 @@ export function joinLines(
     const previous = lines[index - 1];
     const entry = entries.at(-1);
     if (entry && previous && isContinuation(previous, line, index)) {
-      const separator =
-        previous.title === '' || HYPHENATED_END.test(previous.title.slice(-2)) ? '' : ' ';
       entries[entries.length - 1] = {
         ...entry,
-        title: entry.title + separator + line.title,
+        title: joinWrappedText(entry.title, line.title),
         printedPage: entry.printedPage ?? line.printedPage,
       };
     } else {

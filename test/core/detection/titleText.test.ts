@@ -1,15 +1,4 @@
-import { isCaption, joinWrappedText, separateNumbering } from '@/core/detection/titleText';
-
-describe('joinWrappedText', () => {
-  it.each([
-    ['Tides of the', 'north', 'Tides of the north'],
-    ['Coastal sedi-', 'ments', 'Coastal sediments'],
-    ['The Anglo-', 'Dutch survey', 'The Anglo-Dutch survey'],
-    ['潮汐と', '海流', '潮汐と海流'],
-  ])('joins "%s" and "%s"', (first, second, expected) => {
-    expect(joinWrappedText(first, second)).toBe(expected);
-  });
-});
+import { isCaption, separateNumbering } from '@/core/detection/titleText';
 
 describe('isCaption', () => {
   it.each(['Figure 3. Dunes', 'Abb. 2: Watt', 'Table A-1', 'TABLE IV', '图3 潮汐'])(

@@ -122,8 +122,10 @@ describe('wrapped titles', () => {
     expect(parseLines(lines)).toEqual(['Seas @1', `${start} ${end} @4`, 'Index @9']);
   });
 
-  it('adds no space after a hyphen', () => {
-    expect(parseLines(['The Deep-', 'Sea Floor ... 4'])).toEqual(['The Deep-Sea Floor @4']);
+  it('undoes the hyphenation of a wrapped word', () => {
+    expect(parseLines(['In inter-', 'national waters ... 4'])).toEqual([
+      'In international waters @4',
+    ]);
   });
 
   it('keeps a part without a page apart from its chapters', () => {
