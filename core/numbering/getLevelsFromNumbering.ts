@@ -1,4 +1,5 @@
-import { isSectionOf, type Numbering } from './parseNumbering';
+import type { Numbering } from './parseNumbering';
+import { getRelationByNumbering, isAppendix, isPart, isSectionOf } from './relations';
 import { resolveNumberings } from './resolveNumberings';
 import { isBookMatterTitle, isChapterMatterTitle, isInterludeWord } from './vocabulary';
 
@@ -12,8 +13,9 @@ interface NumberedTitle {
 }
 
 const FIRST_SECTION = /\.0?1\.?$/;
-const UNNUMBERED_PART: Numbering = { text: '', style: 'part', kind: 'part', counter: '' };
-const UNNUMBERED_CHAPTER: Numbering = { text: '', style: 'chapter', kind: 'chapter', counter: '' };
+const NO_NUMBER = { text: '', isNamed: true, counter: '', counters: [] };
+const UNNUMBERED_PART: Numbering = { ...NO_NUMBER, style: 'part', kind: 'part' };
+const UNNUMBERED_CHAPTER: Numbering = { ...NO_NUMBER, style: 'chapter', kind: 'chapter' };
 
 /**
  * Returns a 1-based level for each title, without level jumps. A numbering style nests under the
@@ -116,28 +118,12 @@ function countAncestors(path: Numbering[], numbering: Numbering, next?: Numberin
   const isChapter = numbering.kind === 'chapter' || (numbering.kind === 'other' && hasSections);
   if (isChapter && path[0] && isAppendix(path[0])) return 0;
 
-  // Parts may start after an introductory chapter. Consecutive parts divide that chapter instead.
-  const startsParts = isPart(numbering) && next?.style !== numbering.style;
+  // Consecutive parts divide the current chapter. Example: "Chapter 1", "Part 1", "Part 2".
+  if (isPart(numbering) && next?.style === numbering.style) return path.length;
   const closedIndex = path.findIndex(
-    (open) => (startsParts && !isPart(open)) || closesSection(numbering, open),
+    (open) => getRelationByNumbering(open, numbering) === 'outside',
   );
   return closedIndex === -1 ? path.length : closedIndex;
-}
-
-/** Handles a list that starts inside a chapter, or omits a level: "2.1.1", "2.2", "3". */
-function closesSection(numbering: Numbering, open: Numbering): boolean {
-  if (open.kind !== 'decimal') return false;
-  if (numbering.kind === 'decimal') return numbering.style < open.style;
-  return numbering.kind === 'chapter' || Number(numbering.counter) > Number(open.counter);
-}
-
-/** LaTeX prints parts as "I" and appendices as "A", without a word or punctuation. */
-function isPart({ kind, style }: Numbering): boolean {
-  return kind === 'part' || style === 'I';
-}
-
-function isAppendix({ kind, style }: Numbering): boolean {
-  return kind === 'appendix' || style === 'A';
 }
 
 function getChapterLevel(path: readonly Numbering[]): number {
@@ -156,13 +142,13 @@ function removeBackMatter(
   innerTitleCounts: ReadonlyMap<string, number>,
 ): readonly string[] {
   const seenTitles = new Set<string>();
-  const hasFreeTitles =
+  const allowsUnnumberedSections =
     lastTitle.isPart || hasUnnumberedSections(innerTitleCounts, new Set(titles));
   const backMatterIndex = titles.findIndex((title) => {
     const isRecurring = innerTitleCounts.has(title) && !seenTitles.has(title);
     seenTitles.add(title);
     if (isRecurring || isChapterMatterTitle(title)) return false;
-    return !hasFreeTitles || isBookMatterTitle(title);
+    return !allowsUnnumberedSections || isBookMatterTitle(title);
   });
   return backMatterIndex === -1 ? titles : titles.slice(0, backMatterIndex);
 }

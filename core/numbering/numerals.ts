@@ -1,6 +1,8 @@
 const ASCII_DIGITS = /^[0-9]+$/;
 const DECIMAL_DIGIT = /^\p{Nd}$/u;
 const ROMAN_NUMERAL = /^(?=.)m{0,3}(?:c[md]|d?c{0,3})(?:x[cl]|l?x{0,3})(?:i[xv]|v?i{0,3})$/;
+const CJK_DIGITS = '〇一二三四五六七八九';
+const CJK_POWERS_OF_TEN = '十百千';
 const ROMAN_DIGIT_VALUES: Record<string, number> = {
   i: 1,
   v: 5,
@@ -38,4 +40,23 @@ export function parseRomanNumeral(text: string): number | null {
     (sum, value, index) => (value < (digitValues[index + 1] ?? 0) ? sum - value : sum + value),
     0,
   );
+}
+
+/** Returns the value of a Chinese or Japanese numeral, such as 105 for "一百零五", or else null. */
+export function parseCjkNumeral(text: string): number | null {
+  let sum = 0;
+  let pendingDigits = 0;
+  for (const character of text.replace('零', '〇').replace('两', '二')) {
+    const digit = CJK_DIGITS.indexOf(character);
+    const exponent = CJK_POWERS_OF_TEN.indexOf(character) + 1;
+    if (digit !== -1) {
+      pendingDigits = pendingDigits * 10 + digit;
+    } else if (exponent > 0) {
+      sum += (pendingDigits || 1) * 10 ** exponent;
+      pendingDigits = 0;
+    } else {
+      return null;
+    }
+  }
+  return text === '' ? null : sum + pendingDigits;
 }

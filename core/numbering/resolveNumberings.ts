@@ -1,12 +1,12 @@
-import { parseDigits, parseRomanNumeral } from './numerals';
-import { isSectionOf, type Numbering, parseNumbering } from './parseNumbering';
+import { getLetterValue, type Numbering, parseNumbering } from './parseNumbering';
+import { isSectionOf } from './relations';
 
 /** Without punctuation, a counter may be a title's first word: "12 Angry Men", "A Long Road". */
 const BARE_STYLES = new Set(['1', 'A', 'I']);
 
 /** Returns each title's numbering, or null, using its neighbours where one title is ambiguous. */
 export function resolveNumberings(titles: readonly string[]): (Numbering | null)[] {
-  const numberings = resolveRomanLetters(removeRepeatedChapters(titles.map(parseNumbering)));
+  const numberings = resolveLetters(removeRepeatedChapters(titles.map(parseNumbering)));
   const sequenceMembers = findSequenceMembers(numberings.filter((item) => item !== null));
   return numberings.map((numbering) =>
     numbering && BARE_STYLES.has(numbering.style) && !sequenceMembers.has(numbering)
@@ -15,7 +15,26 @@ export function resolveNumberings(titles: readonly string[]): (Numbering | null)
   );
 }
 
-/** "Chapter 1 Review" refers to the current chapter and does not start one. */
+/**
+ * A roman numeral of one letter becomes that letter if the preceding letter was the last counter in
+ * its style. Example: "I." after "H." is the ninth letter.
+ */
+export function resolveLetters(numberings: readonly (Numbering | null)[]): (Numbering | null)[] {
+  const lastValueByStyle = new Map<string, number>();
+  return numberings.map((numbering) => {
+    const value = numbering?.counters.length === 1 ? getLetterValue(numbering.counter) : 0;
+    if (!numbering || value === 0) return numbering;
+    const { isNamed, style } = numbering;
+    const letterStyle = isNamed ? style : style.replace('I', 'A').replace('i', 'a');
+    const isLetter =
+      numbering.counters[0] === value || lastValueByStyle.get(letterStyle) === value - 1;
+    if (!isLetter) return numbering;
+    lastValueByStyle.set(letterStyle, value);
+    return { ...numbering, style: letterStyle, counters: [value] };
+  });
+}
+
+/** A title that repeats the current chapter's number is unnumbered. Example: "Chapter 1 Review". */
 function removeRepeatedChapters(numberings: (Numbering | null)[]): (Numbering | null)[] {
   let chapterCounter: string | null = null;
   return numberings.map((numbering) => {
@@ -27,28 +46,15 @@ function removeRepeatedChapters(numberings: (Numbering | null)[]): (Numbering | 
   });
 }
 
-/** "I." is a letter after "H.", and a roman numeral otherwise. */
-function resolveRomanLetters(numberings: (Numbering | null)[]): (Numbering | null)[] {
-  const lastCounters = new Map<string, string>();
-  return numberings.map((numbering) => {
-    if (numbering?.kind !== 'other' || numbering.counter.length > 1) return numbering;
-    const letterStyle = numbering.style.replace(/\bI\b/, 'A').replace(/\bi\b/, 'a');
-    const previousLetter = String.fromCharCode(numbering.counter.charCodeAt(0) - 1);
-    const style = lastCounters.get(letterStyle) === previousLetter ? letterStyle : numbering.style;
-    lastCounters.set(style, numbering.counter);
-    return { ...numbering, style };
-  });
-}
-
 /** Finds the bare counters that have a predecessor, a successor or sections such as "A.1". */
 function findSequenceMembers(numberings: readonly Numbering[]): Set<Numbering> {
   const members = new Set<Numbering>();
   const latestByValue = new Map<string, Numbering>();
   numberings.forEach((numbering, index) => {
+    const value = numbering.counters[0] ?? 0;
     if (numbering.kind === 'decimal') latestByValue.set(`1:${numbering.counter}`, numbering);
     if (!BARE_STYLES.has(numbering.style)) return;
 
-    const value = getCounterValue(numbering);
     const predecessor = latestByValue.get(`${numbering.style}:${value - 1}`);
     if (predecessor) members.add(predecessor).add(numbering);
     latestByValue.set(`${numbering.style}:${value}`, numbering);
@@ -57,9 +63,4 @@ function findSequenceMembers(numberings: readonly Numbering[]): Set<Numbering> {
     if (hasSections || numbering.counter === '1') members.add(numbering);
   });
   return members;
-}
-
-function getCounterValue({ style, counter }: Numbering): number {
-  if (style === 'A') return counter.charCodeAt(0);
-  return parseDigits(counter) ?? parseRomanNumeral(counter) ?? 0;
 }

@@ -61,20 +61,6 @@ export const isInterludeWord = createTermMatcher(
   'interlude, intermezzo, intermission, interludio, zwischenspiel, интерлюдия',
 );
 
-export const isNumberWord = createTermMatcher(`
-  one, two, three, four, five, six, seven, eight, nine, ten, eleven, twelve, thirteen, fourteen,
-  fifteen, sixteen, seventeen, eighteen, nineteen, twenty, thirty, forty, fifty, sixty, seventy,
-  eighty, ninety, first, second, third, fourth, fifth, sixth, seventh, eighth, ninth, tenth, eins,
-  zwei, drei, vier, fünf, sechs, erster, zweiter, dritter, vierter, fünfter, sechster, erstes,
-  zweites, drittes, viertes, fünftes, sechstes, siebtes, achtes, neuntes, zehntes, un, deux, trois,
-  quatre, cinq, premier, première, deuxième, seconde, troisième, quatrième, cinquième, sixième,
-  uno, dos, tres, cuatro, cinco, primero, primera, segundo, segunda, tercero, tercera, cuarto,
-  cuarta, quinto, quinta, sexto, sexta, primeiro, primeira, terceiro, terceira, primo, prima,
-  secondo, seconda, terzo, terza, quarto, quarta, een, twee, drie, eerste, tweede, derde, первая,
-  вторая, третья, четвёртая, пятая, шестая, седьмая, восьмая, девятая, десятая, الأول, الثاني,
-  الثالث, الرابع, الخامس, السادس, السابع, الثامن, التاسع, العاشر, الحادي, اول, دوم, سوم, چهارم,
-  پنجم, ششم, هفتم, هشتم, نهم, دهم`);
-
 const DIVISION_WORDS: [DivisionKind, string][] = [
   [
     'part',
@@ -95,8 +81,9 @@ const DIVISION_WORDS: [DivisionKind, string][] = [
   ],
   [
     'other',
-    `section subsection subchapter subpart title article rule lesson lecture module week day act
-     scene § abschnitt unterabschnitt artikel titel lektion titre leçon sección título artículo
+    `section sec subsection subchapter subpart title subtitle division article art rule lesson
+     lecture module week day act scene 分编 分編 조 관 หมวด ส่วนที่ มาตรา mục điều άρθρο المادة ماده
+     § abschnitt unterabschnitt artikel titel lektion titre leçon sección título artículo
      lección tema seção sezione lezione раздел статья урок المبحث المطلب الدرس 节 節 条 條 款 项 項
      课 課 讲 講 話 절 과`,
   ],

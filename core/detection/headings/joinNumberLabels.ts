@@ -1,4 +1,5 @@
-import { getDivisionKind, isNumberWord } from '../../numbering/vocabulary';
+import { parseNumberWord } from '../../numbering/numberWords';
+import { getDivisionKind } from '../../numbering/vocabulary';
 import { toKeyedTitle } from '../../titles/titleMatching';
 import { isNamedDivision, isSectionNumber } from '../sectionNumbers';
 import type { Heading } from './types';
@@ -36,7 +37,7 @@ function isLabelOf(label: Heading, heading: Heading): boolean {
     (heading.blockIndex === label.blockIndex + 1 || heading.startsPage);
   if (!isAdjacent) return false;
   // "Chapter" and "Two" may each have a line of their own.
-  if (getDivisionKind(label.title) === 'chapter' || isNumberWord(label.title)) return true;
+  if (getDivisionKind(label.title) === 'chapter' || parseNumberWord(label.title)) return true;
 
   if (label.numbering?.text !== label.title) return false;
   if (heading.numbering && isSectionNumber(heading.numbering)) return false;
