@@ -1,7 +1,9 @@
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_500Medium_Italic } from '@expo-google-fonts/inter/500Medium_Italic';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
+import { Inter_800ExtraBold_Italic } from '@expo-google-fonts/inter/800ExtraBold_Italic';
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
@@ -23,9 +25,11 @@ import { SystemThemeProvider } from './SystemThemeProvider';
 
 const FONTS = {
   Inter_500Medium,
+  Inter_500Medium_Italic,
   Inter_600SemiBold,
   Inter_700Bold,
   Inter_800ExtraBold,
+  Inter_800ExtraBold_Italic,
   ...MaterialIcons.font,
 };
 
