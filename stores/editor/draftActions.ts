@@ -1,3 +1,5 @@
+import type { StoreApi } from 'zustand';
+
 import { toUserFacingError, UserFacingError } from '@/core/errors';
 import { buildOutline } from '@/core/outline/buildOutline';
 import { validateOutline } from '@/core/outline/validateOutline';
@@ -5,6 +7,7 @@ import { readAppState, updateAppState } from '@/services/appState';
 import { readDraft, readItems } from '@/services/drafts/draftRepository';
 import type { FileStorage } from '@/services/types';
 
+import type { LibraryState } from '../libraryStore';
 import type { Autosave } from './autosave';
 import { INITIAL_EDITOR_STATE, type EditorStore } from './editorState';
 
@@ -19,10 +22,12 @@ export function createDraftActions(
   storage: FileStorage,
   store: EditorStore,
   autosave: Autosave,
+  libraryStore?: StoreApi<LibraryState>,
 ): DraftActions {
   function loadDraft(draftId: string): void {
     const draft = readDraft(storage, draftId);
     const outline = buildOutline(readItems(storage, draftId));
+    libraryStore?.getState().upsertDraft(draft);
     store.setState({
       ...INITIAL_EDITOR_STATE,
       draft,
