@@ -9,6 +9,11 @@ export function formatCount(count: number, noun: string): string {
   return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
 }
 
+/** Returns "+2", "0" or "-2". */
+export function formatOffset(offset: number): string {
+  return `${offset > 0 ? '+' : ''}${offset}`;
+}
+
 export function formatTitle(title: string): string {
   return title.trim() === '' ? 'Untitled' : title;
 }

@@ -10,6 +10,8 @@ import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-na
 
 import { DISABLED_OPACITY } from '@/constants/theme';
 
+import { useDoubleTapGuard } from './useDoubleTapGuard';
+
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 const PRESS_SPRING = { damping: 20, stiffness: 340, mass: 0.8 };
 
@@ -21,6 +23,8 @@ export interface SpringPressableProps extends Omit<
   onPress: () => void;
   /** A full-width row shrinks less than a button. */
   isRow?: boolean;
+  /** Acts on every tap, however fast, as a stepper must. Otherwise a double tap is one press. */
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -28,11 +32,13 @@ export interface SpringPressableProps extends Omit<
 /** The base of every control: a button that springs to a smaller scale while it is pressed. */
 export function SpringPressable({
   isRow = false,
+  isRepeatable = false,
   onPress,
   disabled,
   style,
   ...pressableProps
 }: SpringPressableProps): ReactElement {
+  const guard = useDoubleTapGuard(onPress, isRepeatable);
   const scale = useSharedValue(1);
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   return (
@@ -40,8 +46,11 @@ export function SpringPressable({
       role="button"
       {...pressableProps}
       disabled={disabled}
-      onPress={() => onPress()}
-      onPressIn={() => scale.set(withSpring(isRow ? 0.98 : 0.96, PRESS_SPRING))}
+      onPress={guard.onPress}
+      onPressIn={(event) => {
+        guard.onPressIn(event);
+        scale.set(withSpring(isRow ? 0.98 : 0.96, PRESS_SPRING));
+      }}
       onPressOut={() => scale.set(withSpring(1, PRESS_SPRING))}
       style={[style, disabled && { opacity: DISABLED_OPACITY }, animatedStyle]}
     />

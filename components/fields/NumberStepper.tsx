@@ -1,70 +1,35 @@
-import { useState, type ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { BORDER_WIDTH, MIN_TARGET_SIZE, TYPOGRAPHY } from '@/constants/theme';
+import { BORDER_WIDTH } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
-import { parseTypedInteger } from '@/utils/parseTypedInteger';
 
 import { IconButton } from '../controls/IconButton';
-import { TextField } from './TextField';
+import { NumberField, type NumberFieldProps } from './NumberField';
 
-/** The iOS number pads have no minus key. */
-const SIGNED_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
-
-interface TypedInput {
-  text: string;
-  value: number | null;
-  /** Deleting "56" passes through "5", so text that is no number restores this value. */
-  valueBeforeTyping: number | null;
-}
-
-export interface NumberStepperProps {
-  label: string;
+export interface NumberStepperProps extends Omit<NumberFieldProps, 'style'> {
   decrementLabel: string;
   incrementLabel: string;
-  value: number | null;
-  /** The buttons stop at the bounds. A typed value outside them is reported unchanged. */
-  min: number;
-  max: number;
-  onChange: (value: number) => void;
-  onBlur?: () => void;
 }
 
+/** A number field between two buttons, which stop at `min` and `max`. */
 export function NumberStepper({
-  label,
   decrementLabel,
   incrementLabel,
-  value,
-  min,
-  max,
-  onChange,
-  onBlur,
+  ...fieldProps
 }: NumberStepperProps): ReactElement {
+  const { value, min, max, onChange } = fieldProps;
   const { colors } = useTheme();
-  // Typed text, such as "" or "-", is displayed until `value` changes by other means.
-  const [typed, setTyped] = useState<TypedInput | null>(null);
   const buttonStyle = [styles.button, { backgroundColor: colors.card, borderColor: colors.border }];
 
-  function handleChangeText(text: string): void {
-    const valueBeforeTyping = typed?.value === value ? typed.valueBeforeTyping : value;
-    const typedValue = parseTypedInteger(text) ?? valueBeforeTyping;
-    setTyped({ text, value: typedValue ?? value, valueBeforeTyping });
-    if (typedValue !== null) onChange(typedValue);
-  }
-
   function handleStep(step: number): void {
-    setTyped(null);
     onChange(Math.min(Math.max((value ?? 0) + step, min), max));
-  }
-
-  function handleBlur(): void {
-    setTyped(null);
-    onBlur?.();
   }
 
   return (
     <View style={styles.row}>
       <IconButton
+        isRepeatable
         icon="remove"
         color="text"
         label={decrementLabel}
@@ -72,20 +37,9 @@ export function NumberStepper({
         onPress={() => handleStep(-1)}
         style={buttonStyle}
       />
-      <TextField
-        label={label}
-        value={typed?.value === value ? typed.text : String(value ?? '')}
-        placeholder="–"
-        hasError={value !== null && (value < min || value > max)}
-        onChangeText={handleChangeText}
-        onBlur={handleBlur}
-        keyboardType={min < 0 ? SIGNED_KEYBOARD_TYPE : 'number-pad'}
-        returnKeyType="done"
-        maxLength={7}
-        selectTextOnFocus
-        style={styles.input}
-      />
+      <NumberField {...fieldProps} style={styles.field} />
       <IconButton
+        isRepeatable
         icon="add"
         color="text"
         label={incrementLabel}
@@ -100,12 +54,5 @@ export function NumberStepper({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   button: { borderWidth: BORDER_WIDTH },
-  input: {
-    ...TYPOGRAPHY.bodyBold,
-    flex: 1,
-    width: MIN_TARGET_SIZE,
-    minHeight: MIN_TARGET_SIZE,
-    paddingHorizontal: 0,
-    textAlign: 'center',
-  },
+  field: { flex: 1 },
 });

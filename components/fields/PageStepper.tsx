@@ -2,7 +2,10 @@ import type { ReactElement } from 'react';
 
 import { NumberStepper, type NumberStepperProps } from './NumberStepper';
 
-interface PageStepperProps extends Pick<NumberStepperProps, 'value' | 'onChange' | 'onBlur'> {
+interface PageStepperProps extends Pick<
+  NumberStepperProps,
+  'value' | 'onChange' | 'onClear' | 'onBlur'
+> {
   pageCount: number;
 }
 

@@ -6,6 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BRAND, SPACING } from '@/constants/theme';
 import { useModalPresentation } from '@/hooks/useModalPresentation';
 
+import { useDoubleTapGuard } from '../controls/useDoubleTapGuard';
+
 export interface ModalVisibilityProps {
   isVisible: boolean;
   /** The user pressed the scrim, a close button or Android's Back. */
@@ -31,6 +33,7 @@ export function ModalOverlay({
 }: ModalOverlayProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { attemptCount, ...presentation } = useModalPresentation(isVisible, onClosed);
+  const scrimHandlers = useDoubleTapGuard(onClose);
   // The last content stays during the fade-out, when its owner has already cleared its state.
   const [content, setContent] = useState<ReactNode>(null);
   if (isVisible && content !== children) setContent(children);
@@ -63,7 +66,7 @@ export function ModalOverlay({
           ]}
         >
           {closesOnScrimPress && (
-            <Pressable accessible={false} onPress={onClose} style={StyleSheet.absoluteFill} />
+            <Pressable accessible={false} {...scrimHandlers} style={StyleSheet.absoluteFill} />
           )}
           {content}
         </View>

@@ -3,6 +3,7 @@ import { MAX_OUTLINE_ITEM_COUNT, MAX_OUTLINE_LEVEL } from '../limits';
 import { createPageTarget, getPageNumber, getPagePosition, setTargetPage } from './bookmark';
 import { normalizeTitle } from './normalizeTitle';
 import { getItemIndex, getNodeAt, getSubtreeRange, getSubtreeRanges } from './outlineQueries';
+import { createPageEndFinder } from './pageOrder';
 import { relinkOutline } from './relinkOutline';
 import type { Outline, OutlineNode } from './types';
 
@@ -35,9 +36,7 @@ export function insertItemByPage(
   siblingId: string | null,
   node: OutlineNode,
 ): Outline {
-  const pageNumber = getPageNumber(node) ?? Infinity;
-  const index =
-    outline.findLastIndex((other) => (getPageNumber(other) ?? Infinity) <= pageNumber) + 1;
+  const index = createPageEndFinder(outline)(getPageNumber(node) ?? Infinity);
   if (siblingId !== null) {
     const { end } = getSubtreeRange(outline, getItemIndex(outline, siblingId));
     if (end === index) return insertItemAfter(outline, siblingId, node);
@@ -75,11 +74,12 @@ export function setItemTitle(outline: Outline, itemId: string, text: string): Ou
   return title === node.title ? outline : outline.with(index, { ...node, title });
 }
 
-/** Keeps a `pageNumber` outside the document, which validation then reports. */
-export function setItemPage(outline: Outline, itemId: string, pageNumber: number): Outline {
+/** Keeps a `pageNumber` that is null or outside the document, which validation then reports. */
+export function setItemPage(outline: Outline, itemId: string, pageNumber: number | null): Outline {
   const index = getItemIndex(outline, itemId);
   const node = getNodeAt(outline, index);
   if (pageNumber === getPageNumber(node)) return outline;
+  if (pageNumber === null) return outline.with(index, { ...node, target: { kind: 'none' } });
   return outline.with(index, setTargetPage(node, pageNumber));
 }
 

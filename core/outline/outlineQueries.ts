@@ -78,6 +78,15 @@ export function getAncestors(outline: Outline, index: number): OutlineNode[] {
   return ancestors;
 }
 
+/** Returns each entry's 1-based depth, if its parent is the nearest preceding shallower entry. */
+export function getDepths(entries: readonly { level: number }[]): number[] {
+  const pathLevels: number[] = [];
+  return entries.map(({ level }) => {
+    while ((pathLevels.at(-1) ?? -Infinity) >= level) pathLevels.pop();
+    return pathLevels.push(level);
+  });
+}
+
 export function getMaxLevel(entries: readonly { level: number }[]): number {
   return entries.reduce((maxLevel, { level }) => (level > maxLevel ? level : maxLevel), 0);
 }

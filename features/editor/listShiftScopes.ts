@@ -1,7 +1,7 @@
 import type { PageTarget } from '@/core/outline/bookmark';
 import type { OutlineNode } from '@/core/outline/types';
-import { getTargetIds } from '@/stores/editor/commandActions';
 import type { EditorState } from '@/stores/editor/editorState';
+import { getTargetIds } from '@/stores/editor/selectors';
 
 type NodeWithPage = OutlineNode & { target: PageTarget };
 

@@ -9,46 +9,24 @@ import type {
 } from '@/core/outline/types';
 import { formatPageReference, formatTitle } from '@/utils/formatText';
 
-export interface IssueFix {
-  label: string;
-  toastMessage: string;
-  outline: Outline;
-}
-
 /** The groups as one flat list, so that thousands of issues can be virtualized. */
 export type ValidationRow = { key: string; isLastInGroup: boolean } & (
   | { type: 'group'; title: string; severity: IssueSeverity; issueCount: number }
-  | { type: 'fix'; fix: IssueFix }
+  | { type: 'fix'; kind: IssueKind; label: string }
   | { type: 'issue'; itemId: string; title: string; description: string }
 );
 
 /** In display order: errors first. */
-const GROUPS: { kind: IssueKind; title: string; fix: Omit<IssueFix, 'outline'> }[] = [
-  {
-    kind: 'missingTitle',
-    title: 'Missing title',
-    fix: { label: 'Remove untitled items', toastMessage: 'Removed untitled items' },
-  },
+const GROUPS: { kind: IssueKind; title: string; fixLabel: string }[] = [
+  { kind: 'missingTitle', title: 'Missing title', fixLabel: 'Remove untitled bookmarks' },
   {
     kind: 'pageOutOfRange',
     title: 'Page out of range',
-    fix: { label: 'Start headings at their first section', toastMessage: 'Gave headings a page' },
+    fixLabel: 'Start headings at their first section',
   },
-  {
-    kind: 'brokenHierarchy',
-    title: 'Broken hierarchy',
-    fix: { label: 'Repair hierarchy', toastMessage: 'Repaired the hierarchy' },
-  },
-  {
-    kind: 'backwardOrder',
-    title: 'Backward page order',
-    fix: { label: 'Sort by page', toastMessage: 'Sorted by page' },
-  },
-  {
-    kind: 'duplicateTitle',
-    title: 'Repeated title',
-    fix: { label: 'Remove exact repeats', toastMessage: 'Removed exact repeats' },
-  },
+  { kind: 'brokenHierarchy', title: 'Broken hierarchy', fixLabel: 'Repair hierarchy' },
+  { kind: 'backwardOrder', title: 'Backward page order', fixLabel: 'Sort by page' },
+  { kind: 'duplicateTitle', title: 'Repeated title', fixLabel: 'Remove exact repeats' },
 ];
 
 export function listValidationRows(
@@ -58,17 +36,15 @@ export function listValidationRows(
 ): ValidationRow[] {
   const nodesById = new Map<string | null, OutlineNode>(outline.map((node) => [node.id, node]));
   const rows: ValidationRow[] = [];
-  for (const { kind, title, fix } of GROUPS) {
+  for (const { kind, title, fixLabel } of GROUPS) {
     const groupIssues = issues.filter((issue) => issue.kind === kind);
     const severity = groupIssues[0]?.severity;
     if (severity === undefined) continue;
 
     const issueCount = groupIssues.length;
     rows.push({ type: 'group', key: kind, isLastInGroup: false, title, severity, issueCount });
-    const fixedOutline = fixIssues(outline, kind, pageCount);
-    if (fixedOutline !== null) {
-      const key = `${kind}:fix`;
-      rows.push({ type: 'fix', key, isLastInGroup: false, fix: { ...fix, outline: fixedOutline } });
+    if (fixIssues(outline, kind, pageCount) !== null) {
+      rows.push({ type: 'fix', key: `${kind}:fix`, isLastInGroup: false, kind, label: fixLabel });
     }
     groupIssues.forEach((issue, index) => {
       const node = nodesById.get(issue.itemId);

@@ -9,17 +9,21 @@ import {
   insertItemByPage,
 } from '@/core/outline/editItems';
 import { indentItems, outdentItems } from '@/core/outline/indentItems';
-import { moveItemDown, moveItemUp } from '@/core/outline/moveItems';
+import { moveItemDown, moveItemUp, moveSubtree, type MoveTarget } from '@/core/outline/moveItems';
 import { countWithDescendants } from '@/core/outline/outlineQueries';
 import type { Outline, OutlineNode } from '@/core/outline/types';
 import { formatCount } from '@/utils/formatText';
 
 import type { ToastState } from '../toastStore';
+import { createBulkActions, type BulkActions } from './bulkActions';
 import type { EditActions } from './editActions';
-import type { EditorState, EditorStore } from './editorState';
+import type { EditorStore } from './editorState';
+import { createEntryActions, type EntryActions } from './entryActions';
+import { createFieldActions, type FieldActions } from './fieldActions';
+import { getTargetIds } from './selectors';
 
 /** The toolbar's commands. They apply to the items that `getTargetIds` returns. */
-export interface CommandActions {
+export interface CommandActions extends FieldActions, BulkActions, EntryActions {
   addItem: () => void;
   addChildItem: () => void;
   /** Adds an item where the current page belongs, even if the selection is elsewhere. */
@@ -28,17 +32,10 @@ export interface CommandActions {
   outdentTargets: () => void;
   moveSelectedUp: () => void;
   moveSelectedDown: () => void;
+  moveItem: (itemId: string, target: MoveTarget) => void;
   /** Deletes a single item at once, and prompts before it deletes more. */
   requestDelete: () => void;
   confirmDelete: (itemIds: ReadonlySet<string>) => void;
-}
-
-/** Returns the checked items in multi-select mode, and otherwise the selected item, if any. */
-export function getTargetIds({
-  checkedIds,
-  selectedId,
-}: Pick<EditorState, 'checkedIds' | 'selectedId'>): ReadonlySet<string> {
-  return checkedIds ?? new Set(selectedId === null ? [] : [selectedId]);
 }
 
 export function createCommandActions(
@@ -103,7 +100,13 @@ export function createCommandActions(
     }
   }
 
+  const context = { store, applyEdit, showToast: toastStore.getState().showToast, createId };
   return {
+    ...createFieldActions(context),
+    ...createBulkActions(context),
+    ...createEntryActions(context),
+    moveItem: (itemId, target) =>
+      applyEdit((outline) => moveSubtree(outline, itemId, target), { selectedId: itemId }),
     addItem: () => insertNewItem(insertItemAfter),
     addChildItem: () => insertNewItem(insertChildItem),
     addItemInPageOrder: () => insertNewItem(insertItemByPage),

@@ -19,6 +19,14 @@ interface EditOptions {
   toastMessage?: string;
 }
 
+/** What a group of named commands needs. */
+export interface CommandContext {
+  store: EditorStore;
+  applyEdit: EditActions['applyEdit'];
+  showToast: ToastState['showToast'];
+  createId: () => string;
+}
+
 export interface EditActions {
   /** Applies `edit` as one undo step. Returns false, and adds no step, if it changes nothing. */
   applyEdit: (edit: (outline: Outline) => Outline, options?: EditOptions) => boolean;

@@ -3,8 +3,8 @@ import { canIndent, canOutdent } from '@/core/outline/indentItems';
 import { canMoveDown, canMoveUp } from '@/core/outline/moveItems';
 import { findNode } from '@/core/outline/outlineQueries';
 
-import { getTargetIds } from './commandActions';
 import type { EditorState } from './editorState';
+import { getTargetIds } from './selectors';
 
 type CommandName = 'addChild' | 'indent' | 'outdent' | 'moveUp' | 'moveDown' | 'delete';
 

@@ -51,6 +51,20 @@ export async function pressControl(label) {
   await act(async () => fireEvent.press(control));
 }
 
+export async function pressControls(labels) {
+  for (const label of labels) await pressControl(label);
+}
+
+let touchTimestamp = 0;
+
+/** Presses a control with a touch at `pageY`, which starts `delayMs` after the previous touch. */
+export async function tapControl(label, { delayMs = 1000, pageY = 0 } = {}) {
+  touchTimestamp += delayMs;
+  const nativeEvent = { timestamp: touchTimestamp, pageX: 0, pageY };
+  fireEvent(await screen.findByLabelText(label), 'pressIn', { nativeEvent });
+  await pressControl(label);
+}
+
 export async function typeText(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }

@@ -7,7 +7,6 @@ import { PageStepper } from '@/components/fields/PageStepper';
 import { PagePreview } from '@/components/pages/PagePreview';
 import { SPACING } from '@/constants/theme';
 import { getPageNumber } from '@/core/outline/bookmark';
-import { setItemPage } from '@/core/outline/editItems';
 import { findNode } from '@/core/outline/outlineQueries';
 import { useEditorActions, useEditorStore, useOpenDraft } from '@/hooks/useEditorStore';
 import { useLayout } from '@/hooks/useLayout';
@@ -26,24 +25,21 @@ export function ItemDetailPanel({ isPinned }: { isPinned: boolean }): ReactEleme
   const { height } = useWindowDimensions();
   const { isSplit, isShort } = useLayout();
   const { pageCount } = useOpenDraft();
-  const { applyEdit, endUndoGroup } = useEditorActions();
+  const { setItemPage, setItemToCurrentPage, endUndoGroup } = useEditorActions();
   const node = useSelectedNode();
   const outline = useEditorStore((state) => state.outline);
   const currentPage = useEditorStore((state) => state.currentPage);
   if (node === undefined) return null;
 
   const itemId = node.id;
-  function changePage(pageNumber: number, undoGroupKey?: string): void {
-    applyEdit((current) => setItemPage(current, itemId, pageNumber), { undoGroupKey });
-  }
-
   const isWide = isSplit || isShort;
   const stepper = (
     <PageStepper
       key={itemId}
       value={getPageNumber(node)}
       pageCount={pageCount}
-      onChange={(pageNumber) => changePage(pageNumber, `page:${itemId}`)}
+      onChange={(pageNumber) => setItemPage(itemId, pageNumber)}
+      onClear={() => setItemPage(itemId, null)}
       onBlur={endUndoGroup}
     />
   );
@@ -61,7 +57,7 @@ export function ItemDetailPanel({ isPinned }: { isPinned: boolean }): ReactEleme
       icon={isWide ? undefined : 'my-location'}
       variant="outlined"
       size="small"
-      onPress={() => changePage(currentPage)}
+      onPress={() => setItemToCurrentPage(itemId)}
     />
   );
 

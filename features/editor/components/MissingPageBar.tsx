@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/controls/Button';
-import { setItemPage } from '@/core/outline/editItems';
 import type { Outline, OutlineNode } from '@/core/outline/types';
 import { useEditorActions, useEditorStore } from '@/hooks/useEditorStore';
 import { formatNumber, formatTitle } from '@/utils/formatText';
@@ -10,10 +9,9 @@ import { ItemBar } from './ItemBar';
 
 /** Offers each item that has no page in turn, so that the user can page through the book once. */
 export function MissingPageBar(): ReactElement | null {
-  const { applyEdit, selectItem } = useEditorActions();
+  const { setItemToCurrentPage, selectItem } = useEditorActions();
   const outline = useEditorStore((state) => state.outline);
   const selectedId = useEditorStore((state) => state.selectedId);
-  const currentPage = useEditorStore((state) => state.currentPage);
   const pendingNodes = listNodesWithoutPage(outline, selectedId);
   const [node, nextNode] = pendingNodes;
   if (node === undefined) return null;
@@ -23,6 +21,7 @@ export function MissingPageBar(): ReactElement | null {
     <ItemBar caption={`No page · ${formatNumber(pendingNodes.length)} left`} title={title}>
       {nextNode && (
         <Button
+          isRepeatable
           label="Skip"
           variant="plain"
           size="medium"
@@ -34,11 +33,7 @@ export function MissingPageBar(): ReactElement | null {
         aria-label={`${title} starts here`}
         variant="outlined"
         size="medium"
-        onPress={() =>
-          applyEdit((current) => setItemPage(current, node.id, currentPage), {
-            selectedId: node.id,
-          })
-        }
+        onPress={() => setItemToCurrentPage(node.id)}
       />
     </ItemBar>
   );

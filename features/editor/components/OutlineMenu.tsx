@@ -4,8 +4,6 @@ import { IconButton } from '@/components/controls/IconButton';
 import { ErrorDialog } from '@/components/modals/ErrorDialog';
 import { MenuSheet, type MenuAction } from '@/components/modals/MenuSheet';
 import { ProgressDialog } from '@/components/modals/ProgressDialog';
-import { setAllCollapsed } from '@/core/outline/collapseItems';
-import { sortByPage } from '@/core/outline/sortByPage';
 import { formatOutlineText } from '@/core/outlineText/formatOutlineText';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useEditorActions, useEditorStore, useOpenDraft } from '@/hooks/useEditorStore';
@@ -20,22 +18,11 @@ export function OutlineMenu(): ReactElement {
   const draft = useOpenDraft();
   const { clipboard } = useServices();
   const { editor } = useStores();
-  const { applyEdit, setCheckedIds, setPrompt } = useEditorActions();
+  const { sortByPage, setAllCollapsed, setCheckedIds, setPrompt } = useEditorActions();
   const hasItems = useEditorStore((state) => state.outline.length > 0);
   const showToast = useShowToast();
   const restoration = useRestoreOriginalOutline();
   const [isVisible, setIsVisible] = useState(false);
-
-  function handleSort(): void {
-    const hasChanged = applyEdit(sortByPage, { toastMessage: 'Sorted by page' });
-    if (!hasChanged) showToast({ message: 'Already in page order' });
-  }
-
-  function handleSetAllCollapsed(collapsed: boolean): void {
-    applyEdit((outline) => setAllCollapsed(outline, collapsed), {
-      toastMessage: collapsed ? 'Collapsed all' : 'Expanded all',
-    });
-  }
 
   function handleCopy(): void {
     const { outline } = editor.getState();
@@ -52,9 +39,9 @@ export function OutlineMenu(): ReactElement {
       onPress: () => setPrompt({ kind: 'shiftPages', offset: 0 }),
     },
     { icon: 'checklist', label: 'Select items', onPress: () => setCheckedIds(new Set()) },
-    { icon: 'unfold-more', label: 'Expand all', onPress: () => handleSetAllCollapsed(false) },
-    { icon: 'unfold-less', label: 'Collapse all', onPress: () => handleSetAllCollapsed(true) },
-    { icon: 'sort', label: 'Sort by page', onPress: handleSort },
+    { icon: 'unfold-more', label: 'Expand all', onPress: () => setAllCollapsed(false) },
+    { icon: 'unfold-less', label: 'Collapse all', onPress: () => setAllCollapsed(true) },
+    { icon: 'sort', label: 'Sort by page', onPress: sortByPage },
     { icon: 'content-copy', label: 'Copy outline as text', onPress: handleCopy },
   ];
   const restoreAction: MenuAction = {

@@ -35,12 +35,14 @@ export function OutlineToolbar(): ReactElement {
         </>
       )}
       <ToolbarButton
+        isRepeatable
         icon="format-indent-decrease"
         label="Outdent"
         disabled={!isEnabled.outdent}
         onPress={actions.outdentTargets}
       />
       <ToolbarButton
+        isRepeatable
         icon="format-indent-increase"
         label="Indent"
         disabled={!isEnabled.indent}
@@ -56,6 +58,7 @@ export function OutlineToolbar(): ReactElement {
       ) : (
         <>
           <ToolbarButton
+            isRepeatable
             icon="arrow-upward"
             label="Up"
             aria-label="Move up"
@@ -63,6 +66,7 @@ export function OutlineToolbar(): ReactElement {
             onPress={actions.moveSelectedUp}
           />
           <ToolbarButton
+            isRepeatable
             icon="arrow-downward"
             label="Down"
             aria-label="Move down"

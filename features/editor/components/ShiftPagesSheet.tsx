@@ -5,17 +5,16 @@ import { Button } from '@/components/controls/Button';
 import { ChoiceRow } from '@/components/controls/ChoiceRow';
 import { Banner } from '@/components/feedback/Banner';
 import { Sheet } from '@/components/modals/Sheet';
-import { shiftPages } from '@/core/outline/shiftPages';
 import { isPageInRange } from '@/core/outline/validateOutline';
 import { useEditorActions, useEditorStore, useOpenDraft } from '@/hooks/useEditorStore';
-import { formatCount } from '@/utils/formatText';
+import { formatCount, formatOffset } from '@/utils/formatText';
 
 import { listShiftScopes } from '../listShiftScopes';
 import { ShiftOffsetFields } from './ShiftOffsetFields';
 
 export function ShiftPagesSheet(): ReactElement {
   const { pageCount } = useOpenDraft();
-  const { applyEdit, setPrompt } = useEditorActions();
+  const { shiftPages, setPrompt } = useEditorActions();
   const prompt = useEditorStore((state) =>
     state.prompt?.kind === 'shiftPages' ? state.prompt : null,
   );
@@ -29,14 +28,12 @@ export function ShiftPagesSheet(): ReactElement {
   const outsideCount = nodes.filter(
     (node) => !isPageInRange(node.target.pageNumber + offset, pageCount),
   ).length;
-  const change = `${formatCount(nodes.length, 'item')} by ${offset > 0 ? '+' : ''}${offset}`;
+  const change = `${formatCount(nodes.length, 'bookmark')} by ${formatOffset(offset)}`;
 
   function handleShift(): void {
     const itemIds = new Set(nodes.map(({ id }) => id));
     setPrompt(null);
-    applyEdit((current) => shiftPages(current, itemIds, offset), {
-      toastMessage: `Shifted ${change}`,
-    });
+    shiftPages(itemIds, offset);
   }
 
   return (
@@ -58,12 +55,12 @@ export function ShiftPagesSheet(): ReactElement {
           onChange={(value) => setPrompt({ kind: 'shiftPages', offset: value, scopeIndex })}
         />
       ) : (
-        <Banner tone="primary" message="These items have no pages yet. Set them in Pages." />
+        <Banner tone="primary" message="These bookmarks have no pages yet. Set them in Pages." />
       )}
       {offset !== 0 && outsideCount > 0 && (
         <Banner
           tone="warning"
-          message={`${formatCount(outsideCount, 'item')} would be outside pages 1–${pageCount}.`}
+          message={`${formatCount(outsideCount, 'bookmark')} would be outside pages 1–${pageCount}.`}
         />
       )}
       <View role="radiogroup">

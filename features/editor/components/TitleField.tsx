@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 
 import { TextField } from '@/components/fields/TextField';
 import { MAX_TITLE_LENGTH } from '@/core/limits';
-import { setItemTitle } from '@/core/outline/editItems';
 import { normalizeTitle } from '@/core/outline/normalizeTitle';
 import type { OutlineNode } from '@/core/outline/types';
 import { truncateCodePoints } from '@/core/text';
@@ -12,7 +11,7 @@ import { useShowToast } from '@/hooks/useStores';
 
 /** Give it the item's ID as its key, so that a new item mounts a new, focused field. */
 export function TitleField({ node }: { node: OutlineNode }): ReactElement {
-  const { applyEdit, endUndoGroup, closeItemDetail } = useEditorActions();
+  const { setItemTitle, endUndoGroup, closeItemDetail } = useEditorActions();
   const isNewItem = useEditorStore((state) => state.detailMode === 'newItem');
   const showToast = useShowToast();
   // The stored title is trimmed, so the field keeps the typed text with its trailing space.
@@ -21,9 +20,7 @@ export function TitleField({ node }: { node: OutlineNode }): ReactElement {
   function handleChangeText(text: string): void {
     const allowedText = truncateCodePoints(text, MAX_TITLE_LENGTH);
     setTypedText(allowedText);
-    applyEdit((outline) => setItemTitle(outline, node.id, allowedText), {
-      undoGroupKey: `title:${node.id}`,
-    });
+    setItemTitle(node.id, allowedText);
     if (allowedText !== text) {
       const message = `A title can have at most ${MAX_TITLE_LENGTH} characters`;
       showToast({ message, isWarning: true });

@@ -5,7 +5,6 @@ import { Chip } from '@/components/controls/Chip';
 import { Icon } from '@/components/display/Icon';
 import { SPACING } from '@/constants/theme';
 import { getPageNumber } from '@/core/outline/bookmark';
-import { setItemHeading } from '@/core/outline/editItems';
 import type { OutlineNode } from '@/core/outline/types';
 import { useEditorActions } from '@/hooks/useEditorStore';
 
@@ -13,7 +12,7 @@ import { usePageHeadings } from '../hooks/usePageHeadings';
 
 /** Offers the headings on an untitled item's page as one-tap titles. */
 export function TitleSuggestions({ node }: { node: OutlineNode }): ReactElement | null {
-  const { applyEdit } = useEditorActions();
+  const { setItemHeading } = useEditorActions();
   const headings = usePageHeadings(node.title === '' ? getPageNumber(node) : null);
   if (headings.length === 0) return null;
   return (
@@ -29,7 +28,7 @@ export function TitleSuggestions({ node }: { node: OutlineNode }): ReactElement 
           key={index}
           label={heading.title}
           aria-label={`Use title ${heading.title}`}
-          onPress={() => applyEdit((outline) => setItemHeading(outline, node.id, heading))}
+          onPress={() => setItemHeading(node.id, heading)}
         />
       ))}
     </ScrollView>

@@ -9,8 +9,22 @@ export function UndoButtons(): ReactElement {
   const { undo, redo } = useEditorActions();
   return (
     <>
-      <IconButton icon="undo" label="Undo" color="text" disabled={!canUndo} onPress={undo} />
-      <IconButton icon="redo" label="Redo" color="text" disabled={!canRedo} onPress={redo} />
+      <IconButton
+        isRepeatable
+        icon="undo"
+        label="Undo"
+        color="text"
+        disabled={!canUndo}
+        onPress={undo}
+      />
+      <IconButton
+        isRepeatable
+        icon="redo"
+        label="Redo"
+        color="text"
+        disabled={!canRedo}
+        onPress={redo}
+      />
     </>
   );
 }

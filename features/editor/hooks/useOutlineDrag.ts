@@ -4,7 +4,6 @@ import type { PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
 import { findDropTarget, type DropTarget } from '@/core/outline/findDropTarget';
-import { moveSubtree } from '@/core/outline/moveItems';
 import { getSubtreeRange, type SubtreeRange } from '@/core/outline/outlineQueries';
 import type { Outline, OutlineNode } from '@/core/outline/types';
 import { listVisibleRows, type VisibleRow } from '@/core/outline/visibleRows';
@@ -94,10 +93,7 @@ export function useOutlineDrag({
     // A second finger can run a command during the drag, which makes the drag's indexes stale.
     if (current?.outline !== editor.getState().outline) return;
     const target = findTarget(current, y, translationX);
-    if (target === null) return;
-    const selectedId = current.node.id;
-    editorActions.selectItem(selectedId);
-    editorActions.applyEdit((outline) => moveSubtree(outline, selectedId, target), { selectedId });
+    if (target !== null) editorActions.moveItem(current.node.id, target);
   }
 
   const { gesture, pointerY, translationX } = useLongPressPan({

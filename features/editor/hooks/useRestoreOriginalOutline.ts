@@ -1,13 +1,11 @@
 import { useState } from 'react';
 
 import { toUserFacingError, type UserFacingError } from '@/core/errors';
-import { buildItemsFromEntries } from '@/core/outline/buildItemsFromEntries';
 import { createItemLimitError } from '@/core/outline/editItems';
 import { useEditorActions, useOpenDraft } from '@/hooks/useEditorStore';
 import { useServices } from '@/hooks/useServices';
 import { useTask, type TaskController } from '@/hooks/useTask';
 import { readOriginalOutline } from '@/services/drafts/sourcePdf';
-import { formatCount } from '@/utils/formatText';
 
 interface OutlineRestoration {
   task: TaskController;
@@ -18,9 +16,9 @@ interface OutlineRestoration {
 }
 
 export function useRestoreOriginalOutline(): OutlineRestoration {
-  const { storage, createId } = useServices();
+  const { storage } = useServices();
   const draft = useOpenDraft();
-  const { applyEdit } = useEditorActions();
+  const { restoreEntries } = useEditorActions();
   const task = useTask();
   const [error, setError] = useState<UserFacingError | null>(null);
 
@@ -32,8 +30,7 @@ export function useRestoreOriginalOutline(): OutlineRestoration {
     } else if (outcome.value.exceedsItemLimit) {
       setError(createItemLimitError());
     } else {
-      const nodes = buildItemsFromEntries(outcome.value.entries, draft.id, createId);
-      applyEdit(() => nodes, { toastMessage: `Restored ${formatCount(nodes.length, 'item')}` });
+      restoreEntries(outcome.value.entries);
     }
   }
 

@@ -7,15 +7,16 @@ import { AppText } from '@/components/display/AppText';
 import { Icon, ICON_BY_TONE } from '@/components/display/Icon';
 import { StatusBadge } from '@/components/display/StatusBadge';
 import { BORDER_WIDTH, RADIUS, SPACING } from '@/constants/theme';
+import type { IssueKind } from '@/core/outline/types';
 import { useTheme } from '@/hooks/useTheme';
 import { formatCount } from '@/utils/formatText';
 
-import type { IssueFix, ValidationRow } from '../listValidationRows';
+import type { ValidationRow } from '../listValidationRows';
 
 interface ValidationListRowProps {
   row: ValidationRow;
   onOpenItem: (itemId: string) => void;
-  onFix: (fix: IssueFix) => void;
+  onFix: (kind: IssueKind) => void;
 }
 
 /** One row of a group. The first and the last row draw the corners of the group's container. */
@@ -45,18 +46,18 @@ export function ValidationListRow({
       )}
       {row.type === 'fix' && (
         <Button
-          label={row.fix.label}
+          label={row.label}
           icon="auto-fix-high"
           variant="plain"
           size="small"
-          onPress={() => onFix(row.fix)}
+          onPress={() => onFix(row.kind)}
         />
       )}
       {row.type === 'issue' && (
         <SpringPressable
           isRow
           aria-label={`${row.title}. ${row.description}`}
-          accessibilityHint="Opens the item in the editor"
+          accessibilityHint="Opens the bookmark in the editor"
           onPress={() => onOpenItem(row.itemId)}
           style={styles.content}
         >

@@ -14,11 +14,11 @@ import type { RouteProps } from '@/types/navigation';
 import { formatCount } from '@/utils/formatText';
 
 import { ValidationListRow } from '../components/ValidationListRow';
-import { listValidationRows, type IssueFix } from '../listValidationRows';
+import { listValidationRows } from '../listValidationRows';
 
 export function ValidationScreen({ navigation }: RouteProps<'Validation'>): ReactElement {
   const { id: draftId, name, pageCount } = useOpenDraft();
-  const { applyEdit, revealItem } = useEditorActions();
+  const { fixIssues, revealItem } = useEditorActions();
   const outline = useEditorStore((state) => state.outline);
   const issues = useEditorStore((state) => state.issues);
   const errorCount = countIssues(issues, 'error');
@@ -29,10 +29,6 @@ export function ValidationScreen({ navigation }: RouteProps<'Validation'>): Reac
     revealItem(itemId);
     // Export can be between this screen and the Editor.
     navigation.popTo('Editor', { draftId });
-  }
-
-  function handleFix(fix: IssueFix): void {
-    applyEdit(() => fix.outline, { toastMessage: fix.toastMessage });
   }
 
   return (
@@ -62,7 +58,7 @@ export function ValidationScreen({ navigation }: RouteProps<'Validation'>): Reac
         <FlashList
           data={listValidationRows(outline, issues, pageCount)}
           renderItem={({ item }) => (
-            <ValidationListRow row={item} onOpenItem={handleOpenItem} onFix={handleFix} />
+            <ValidationListRow row={item} onOpenItem={handleOpenItem} onFix={fixIssues} />
           )}
           keyExtractor={(row) => row.key}
           getItemType={(row) => row.type}

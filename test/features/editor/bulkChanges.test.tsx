@@ -2,14 +2,16 @@ import { screen } from '@testing-library/react-native';
 
 import { buildPdf } from '@/test/fixtures/pdfFixtures';
 import { buildEntries } from '@/test/support/outlineLines';
-import { getOutlineRows, pressControl, renderEditor, typeText } from '@/test/support/renderApp';
+import {
+  getOutlineRows,
+  pressControl,
+  pressControls,
+  renderEditor,
+  typeText,
+} from '@/test/support/renderApp';
 
 const LINES = ['A @3', '  A1 @4', '  A2 @5', 'C @20', 'B @10'];
 const MULTI_SELECT = ['Outline menu', 'Select items'];
-
-async function pressControls(labels) {
-  for (const label of labels) await pressControl(label);
-}
 
 describe.each([
   {
@@ -24,7 +26,7 @@ describe.each([
   },
   {
     name: 'shifting a multi-selection',
-    labels: [...MULTI_SELECT, /^A,/, 'Shift pages', 'One page earlier', 'Shift 3 items by -1'],
+    labels: [...MULTI_SELECT, /^A,/, 'Shift pages', 'One page earlier', 'Shift 3 bookmarks by -1'],
     expectedRows: ['A @2', '  A1 @3', '  A2 @4', 'C @20', 'B @10'],
   },
   {
@@ -40,7 +42,7 @@ describe.each([
       'Shift pages',
       'The whole outline',
       'One page later',
-      'Shift 5 items by +1',
+      'Shift 5 bookmarks by +1',
     ],
     expectedRows: ['A @4', '  A1 @5', '  A2 @6', 'C @21', 'B @11'],
   },
@@ -84,7 +86,7 @@ describe('Shift pages', () => {
 
     await pressControl(/^A2,/);
     pageRenderer.scrollToPage(7);
-    await pressControls(['Selected item starts here', 'Shift 3 items by +2']);
+    await pressControls(['Selected item starts here', 'Shift 3 bookmarks by +2']);
 
     await pressControl('Outline');
     expect(getOutlineRows()).toEqual(['A @3', '  A1 @4', '  A2 @7', 'C @22', 'B @12']);
@@ -95,7 +97,7 @@ describe('Shift pages', () => {
     await pressControls(['Outline menu', 'Shift pages']);
     await typeText('Pages to shift by', '-5');
 
-    await pressControl('Shift 1 item by -5');
+    await pressControl('Shift 1 bookmark by -5');
 
     expect(
       screen.getByLabelText('A, level 1, page -2, error: Page -2 is outside 1–40'),

@@ -11,7 +11,7 @@ import { moveSubtree } from '@/core/outline/moveItems';
 import { shiftPages } from '@/core/outline/shiftPages';
 import { sortByPage } from '@/core/outline/sortByPage';
 import { listVisibleRows } from '@/core/outline/visibleRows';
-import { getTargetIds } from '@/stores/editor/commandActions';
+import { getTargetIds } from '@/stores/editor/selectors';
 import { createSequentialId } from '@/test/fakes/createSequentialId';
 
 import { openEditorStore } from './openEditorStore';
