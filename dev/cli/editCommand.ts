@@ -1,5 +1,3 @@
-import { readFileSync } from 'node:fs';
-
 import { z } from 'zod';
 
 import { buildOutline, toStoredItems } from '@/core/outline/buildOutline';
@@ -11,6 +9,7 @@ import type { FileStorage } from '@/services/types';
 
 import { exportToDirectory } from './exportCommand';
 import { importWithOutline } from './importCommand';
+import { readJsonArgument } from './readJsonArgument';
 
 const editSchema = z.object({
   index: z.int().min(0),
@@ -26,7 +25,7 @@ export async function runEditCommand(
   [pdfPath = '', editsPath = '', outputDirectory = '']: string[],
   storageDirectory: string,
 ): Promise<object> {
-  const { edits } = editsFileSchema.parse(JSON.parse(readFileSync(editsPath, 'utf8')));
+  const { edits } = readJsonArgument(editsPath, editsFileSchema);
   const draft = await importWithOutline(storage, pdfPath);
   const outline = edits.reduce(applyEdit, buildOutline(readItems(storage, draft.id)));
   saveDraftWithItems(storage, draft, toStoredItems(outline));

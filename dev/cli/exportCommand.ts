@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { cpSync, readFileSync } from 'node:fs';
+import { cpSync } from 'node:fs';
 import { resolve } from 'node:path';
 
 import { z } from 'zod';
@@ -13,6 +13,7 @@ import type { ExportRecord } from '@/services/exports/exportRepository';
 import type { FileStorage } from '@/services/types';
 
 import { importPdfFile } from './importCommand';
+import { readJsonArgument } from './readJsonArgument';
 
 const outlineFileSchema = z.object({
   outline: z.array(
@@ -33,9 +34,7 @@ export async function runExportCommand(
   [pdfPath = '', outlinePath = '', outputDirectory = '']: string[],
   storageDirectory: string,
 ): Promise<object> {
-  const { outline, destinationMode } = outlineFileSchema.parse(
-    JSON.parse(readFileSync(outlinePath, 'utf8')),
-  );
+  const { outline, destinationMode } = readJsonArgument(outlinePath, outlineFileSchema);
   const { draft } = await importPdfFile(storage, pdfPath);
   const entries = outline.map((entry) => ({
     ...entry,

@@ -9,7 +9,6 @@ import { buildOutline } from '@/core/outline/buildOutline';
 import { readItems } from '@/services/drafts/draftRepository';
 import type { Draft } from '@/services/drafts/draftSchema';
 import { importPdf } from '@/services/drafts/importPdf';
-import { saveDraftEntries } from '@/services/drafts/saveDraftEntries';
 import type { FileStorage } from '@/services/types';
 
 /** Imports `FILE.pdf` with "Start from existing outline". */
@@ -42,10 +41,10 @@ export async function importWithOutline(storage: FileStorage, pdfPath: string): 
     const limit = MAX_OUTLINE_ITEM_COUNT.toLocaleString('en-US');
     throw new UserFacingError(`This outline has more than ${limit} items`, 'Start empty instead.');
   }
-  return saveDraftEntries({ storage, createId: randomUUID }, draft, originalOutline.entries);
+  return draft;
 }
 
-/** Imports the PDF at a file system path as an empty draft. */
+/** Imports the PDF at a file system path. */
 export function importPdfFile(storage: FileStorage, pdfPath: string): ReturnType<typeof importPdf> {
   return importPdf(
     { storage, createId: randomUUID },

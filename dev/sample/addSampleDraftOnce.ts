@@ -1,7 +1,3 @@
-import { buildItemsFromEntries } from '@/core/outline/buildItemsFromEntries';
-import { toStoredItems } from '@/core/outline/buildOutline';
-import { getValidationState, validateOutline } from '@/core/outline/validateOutline';
-import { saveDraftWithItems } from '@/services/drafts/draftRepository';
 import { importPdf } from '@/services/drafts/importPdf';
 import type { FileStorage, Services } from '@/services/types';
 
@@ -33,14 +29,6 @@ export async function addSampleDraftOnce({
     size: bytes.length,
     release: () => storage.deletePath(STAGING_PATH),
   };
-  const { draft, originalOutline } = await importPdf(
-    { storage: importStorage, createId },
-    file,
-    {},
-  );
-
-  const outline = buildItemsFromEntries(originalOutline.entries, draft.id, createId);
-  const validationState = getValidationState(validateOutline(outline, draft.pageCount));
-  saveDraftWithItems(storage, { ...draft, validationState }, toStoredItems(outline));
+  await importPdf({ storage: importStorage, createId }, file);
   storage.writeText(MARKER_PATH, '');
 }

@@ -5,11 +5,12 @@ import { buildOutlineUpdate } from '@/core/pdf/update/outlineUpdate';
 import { Task, type TaskOptions } from '@/core/Task';
 import { truncateCodePoints } from '@/core/text';
 import { runFileOperation } from '@/services/runFileOperation';
-import type { ExternalFile, FileStorage, Services } from '@/services/types';
+import type { ExternalFile, Services } from '@/services/types';
 
 import { getSourcePdfPath } from './draftPaths';
-import { deleteDraft, saveDraftWithItems } from './draftRepository';
+import { deleteDraft } from './draftRepository';
 import type { Draft } from './draftSchema';
+import { saveDraftEntries } from './saveDraftEntries';
 import { saveSourceIndex } from './sourceIndex';
 import {
   getViewerCopyPath,
@@ -24,27 +25,31 @@ const MAX_VIEWER_OUTLINE_LEVEL = 100;
 /** The native viewers search only this far for `%PDF`. */
 const MAX_VIEWER_HEADER_OFFSET = 1000;
 
+type ImportServices = Pick<Services, 'storage' | 'createId'>;
+
 interface ImportResult {
   draft: Draft;
   originalOutline: OriginalOutline;
 }
 
 /**
- * Copies `file` into storage and saves a draft without items. Always releases `file`. Throws
- * `UserFacingError` or `CancelledError`, and then nothing is saved.
+ * Copies `file` into storage and saves a draft with the PDF's own outline, so that the app can end
+ * before the user chooses how to start. Always releases `file`. Throws `UserFacingError` or
+ * `CancelledError`, and then nothing is saved.
  */
 export async function importPdf(
-  { storage, createId }: Pick<Services, 'storage' | 'createId'>,
+  services: ImportServices,
   file: ExternalFile,
   options: TaskOptions = {},
 ): Promise<ImportResult> {
+  const { storage, createId } = services;
   const draftId = createId();
   try {
     return await runFileOperation(storage, {
       failureSummary: 'Import failed',
       outputPath: getSourcePdfPath(draftId),
       outputByteCount: file.size ?? 0,
-      run: () => createDraft(storage, draftId, file, new Task(options)),
+      run: () => createDraft(services, draftId, file, new Task(options)),
       deletePartialFiles: () => deleteDraft(storage, draftId, { deleteExports: false }),
     });
   } finally {
@@ -53,11 +58,12 @@ export async function importPdf(
 }
 
 async function createDraft(
-  storage: FileStorage,
+  services: ImportServices,
   draftId: string,
   file: ExternalFile,
   task: Task,
 ): Promise<ImportResult> {
+  const { storage } = services;
   const sourcePath = getSourcePdfPath(draftId);
   task.startStage('copying');
   await storage.copyExternalFile(file.uri, sourcePath);
@@ -70,28 +76,37 @@ async function createDraft(
       await writeUpdatedCopy(storage, { pdf, update, sourcePath, destinationPath }, task);
     }
     const originalOutline = toOriginalOutline(pdf.outline);
-
-    const now = new Date().toISOString();
-    const draft: Draft = {
-      id: draftId,
-      name: getDraftName(file.name),
-      sourceFileName: file.name,
-      storedPdfPath: sourcePath,
-      pageCount: pdf.pageRefs.length,
-      fileSize: source.size,
-      hadOriginalOutline: pdf.outline.itemCount > 0,
-      isSigned: pdf.isSigned,
-      createdAt: now,
-      updatedAt: now,
-      lastViewedPage: 1,
-      validationState: 'unchecked',
-      itemCount: 0,
-    };
     task.throwIfCancelled();
     saveSourceIndex(storage, draftId, pdf.index);
-    saveDraftWithItems(storage, draft, []);
+    const emptyDraft = createDraftRecord(draftId, file.name, pdf, source.size);
+    const draft = saveDraftEntries(services, emptyDraft, originalOutline.entries);
     return { draft, originalOutline };
   });
+}
+
+/** Describes `pdf` as a draft without items. */
+export function createDraftRecord(
+  draftId: string,
+  fileName: string,
+  pdf: InspectedPdf,
+  fileSize: number,
+): Draft {
+  const now = new Date().toISOString();
+  return {
+    id: draftId,
+    name: getDraftName(fileName),
+    sourceFileName: fileName,
+    storedPdfPath: getSourcePdfPath(draftId),
+    pageCount: pdf.pageRefs.length,
+    fileSize,
+    hadOriginalOutline: pdf.outline.itemCount > 0,
+    isSigned: pdf.isSigned,
+    createdAt: now,
+    updatedAt: now,
+    lastViewedPage: 1,
+    validationState: 'unchecked',
+    itemCount: 0,
+  };
 }
 
 function needsViewerCopy({ outline, reader }: InspectedPdf): boolean {

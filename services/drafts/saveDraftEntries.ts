@@ -14,8 +14,11 @@ export function saveDraftEntries(
   entries: readonly OutlineEntry[],
 ): Draft {
   const outline = buildItemsFromEntries(entries, draft.id, createId);
-  const validationState = getValidationState(validateOutline(outline, draft.pageCount));
-  const updatedDraft = { ...draft, validationState, itemCount: outline.length };
+  const validationState =
+    outline.length === 0
+      ? 'unchecked'
+      : getValidationState(validateOutline(outline, draft.pageCount));
+  const updatedDraft: Draft = { ...draft, validationState, itemCount: outline.length };
   saveDraftWithItems(storage, updatedDraft, toStoredItems(outline));
   return updatedDraft;
 }

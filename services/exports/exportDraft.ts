@@ -53,6 +53,7 @@ export async function exportDraft(
     return {
       id: createId(),
       draftId,
+      documentName: draft.name,
       pairId,
       kind,
       fileName: `${baseName}.${kind}`,

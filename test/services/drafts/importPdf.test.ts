@@ -1,13 +1,13 @@
 import { CancelledError } from '@/core/errors';
 import { MAX_OUTLINE_ITEM_COUNT } from '@/core/limits';
 import { createPageTarget } from '@/core/outline/bookmark';
-import { listDrafts } from '@/services/drafts/draftRepository';
+import { listDrafts, readItems } from '@/services/drafts/draftRepository';
 import { importPdf } from '@/services/drafts/importPdf';
 import { getViewerPdfPath, readOriginalOutline } from '@/services/drafts/sourcePdf';
 import { createFakeStorage } from '@/test/fakes/createFakeStorage';
 import { createSequentialId } from '@/test/fakes/createSequentialId';
 import { toBytes, toText } from '@/test/fixtures/pdfBuilder';
-import { assembleBook, assembleBookWithItem } from '@/test/fixtures/pdfObjects';
+import { assembleBook, assembleBookWithItem, BOOK_TITLES } from '@/test/fixtures/pdfObjects';
 import { inspectFile } from '@/test/support/pdfEngine';
 
 jest.mock('@/core/limits', () => ({
@@ -33,7 +33,7 @@ function assembleItemChain(itemCount, linkKey) {
 }
 
 describe('importPdf', () => {
-  it('saves an empty draft that describes the file', async () => {
+  it('saves a draft that describes the file', async () => {
     const { storage, file, runImport } = prepareImport();
 
     const { draft } = await runImport();
@@ -43,7 +43,7 @@ describe('importPdf', () => {
         ...draft,
         name: 'Book',
         pageCount: 3,
-        itemCount: 0,
+        itemCount: 3,
         fileSize: file.size,
         hadOriginalOutline: true,
         isSigned: false,
@@ -58,6 +58,14 @@ describe('importPdf', () => {
     const { draft } = await prepareImport(assembleBook(), fileName).runImport();
 
     expect(draft.name).toBe(expectedName);
+  });
+
+  it('saves the original outline before the user chooses how to start', async () => {
+    const { storage, runImport } = prepareImport();
+
+    const { draft } = await runImport();
+
+    expect(readItems(storage, draft.id).map((item) => item.title)).toEqual(BOOK_TITLES);
   });
 
   it('returns the adjusted original outline', async () => {
