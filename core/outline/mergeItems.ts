@@ -6,7 +6,7 @@ import { appendItems } from './editItems';
 import { getPageAndTitleKey, matchItems } from './matchItems';
 import { findNode, getDepths, getNodeAt } from './outlineQueries';
 import { createPageEndFinder } from './pageOrder';
-import type { Outline, OutlineNode } from './types';
+import type { Outline, OutlineEntry, OutlineNode } from './types';
 
 interface Insertion {
   /** The new item, on the level that it would have in the outline. */
@@ -45,7 +45,7 @@ export function mergeItems(outline: Outline, newNodes: Outline, exampleId: strin
 }
 
 /** A duplicate is on the same page, with the same words or, if it was renamed, the same top. */
-function findDuplicates(outline: Outline, newNodes: Outline): Map<OutlineNode, OutlineNode> {
+function findDuplicates(outline: Outline, newNodes: Outline): Map<OutlineEntry, OutlineNode> {
   const newPageNumbers = new Set(newNodes.map(getPageNumber));
   const candidates = outline.filter((node) => newPageNumbers.has(getPageNumber(node)));
   return matchItems(newNodes, candidates, [
