@@ -1,3 +1,4 @@
+import { omitLineNumbers } from '@/core/pageText/omitLineNumbers';
 import { openDocumentText } from '@/core/pdf/text/openDocumentText';
 import type { DocumentText } from '@/core/pdf/text/types';
 import type { Task } from '@/core/Task';
@@ -14,6 +15,6 @@ export function withDraftText<T>(
   read: (text: DocumentText) => Promise<T>,
 ): Promise<T> {
   return withSourcePdf(storage, draft, task, async ({ reader, pageRefs }) =>
-    read(await openDocumentText(reader, pageRefs, task)),
+    read(omitLineNumbers(await openDocumentText(reader, pageRefs, task))),
   );
 }

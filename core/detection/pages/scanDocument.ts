@@ -9,7 +9,6 @@ import { joinNumberLabels } from '../headings/joinNumberLabels';
 import type { Heading, TextPosition } from '../headings/types';
 import { analyzeMargins, isRunningLine, type PageMargins } from './analyzeMargins';
 import { type BodyStyle, findBodyStyle } from './findBodyStyle';
-import { hasLineNumbers, removeLineNumbers } from './lineNumbers';
 import { type MarginLine, readMarginLines } from './readMarginLines';
 
 /** All that is kept of a document's text. Running headers are already removed. */
@@ -32,7 +31,6 @@ export async function scanDocument(text: DocumentText, task: Task): Promise<Docu
   task.startStage('readingText');
   const samplePages = await readSamplePages(text, task);
   const body = findBodyStyle([...samplePages.values()]);
-  const isLineNumbered = hasLineNumbers([...samplePages.values()]);
 
   let hasText = false;
   const marginLinesByPage: MarginLine[][] = [];
@@ -43,8 +41,7 @@ export async function scanDocument(text: DocumentText, task: Task): Promise<Docu
       const completed = pageNumber - 1 + samplePages.size;
       await task.yieldToEventLoop({ completed, total: text.pageCount });
     }
-    const rawPage = samplePages.get(pageNumber) ?? (await text.readPageText(pageNumber));
-    const page = isLineNumbered ? removeLineNumbers(rawPage) : rawPage;
+    const page = samplePages.get(pageNumber) ?? (await text.readPageText(pageNumber));
     samplePages.delete(pageNumber);
     hasText ||= page.lines.length > 0;
     marginLinesByPage.push(readMarginLines(page));

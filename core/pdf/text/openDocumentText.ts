@@ -6,8 +6,10 @@ import { DestinationResolver } from '../DestinationResolver';
 import { getPageGeometry } from '../pageAttributes';
 import { getPageRef } from '../pageTree';
 import type { PdfReader } from '../PdfReader';
+import { isOcrLayer } from './content/ocrLayer';
 import { PageContentReader } from './content/PageContentReader';
 import { ResourceCache } from './content/ResourceCache';
+import { HeadingTags } from './HeadingTags';
 import { assembleLines } from './layout/assembleLines';
 import type { TextRun } from './layout/types';
 import { formatPageLabels, readLabelRanges } from './pageLabels';
@@ -26,6 +28,7 @@ export async function openDocumentText(
 ): Promise<DocumentText> {
   const labelRanges = await readLabelRanges(reader, task);
   const resourceCache = new ResourceCache(reader, task);
+  const headingTags = new HeadingTags(reader, task);
   let destinationResolver: DestinationResolver | undefined;
   let loadedPageCount = 0;
 
@@ -38,13 +41,14 @@ export async function openDocumentText(
     const page = loadPage(pageNumber);
     const view = getPageView(getPageGeometry(reader, page));
     const contentReader = new PageContentReader(reader, resourceCache, task);
-    const runs = await contentReader.readRuns(page, view.matrix);
+    const { runs, images } = await contentReader.readContent(page, view.matrix);
+    const isOcr = isOcrLayer(runs, images, view.width * view.height);
     const visibleRuns = runs.filter((run) => isOnPage(run, view));
-    const lines = await assembleLines(visibleRuns, task);
+    const lines = await assembleLines(visibleRuns, await headingTags.createLookup(page), task);
     for (const line of lines) {
       line.destinationTop = toUserSpaceY(view, Math.max(line.baseline - line.fontSize, 0));
     }
-    return { pageNumber, width: view.width, height: view.height, lines };
+    return { pageNumber, width: view.width, height: view.height, isOcr, lines };
   }
 
   async function readPageLinks(pageNumber: number): Promise<PageLink[]> {

@@ -2,7 +2,7 @@ import type { Task } from '@/core/Task';
 
 import { decodeTextString } from '../objects/textString';
 import type { PdfReader } from '../PdfReader';
-import { listTreeNodes } from '../treeNodes';
+import { readNumberTree } from './numberTree';
 
 /** Consecutive pages that are numbered in one style (ISO 32000-1, 12.4.2). */
 interface LabelRange {
@@ -27,20 +27,16 @@ const ROMAN_DIGITS = [
 export async function readLabelRanges(reader: PdfReader, task: Task): Promise<LabelRange[]> {
   const root = reader.getValue(reader.getCatalog(), 'PageLabels');
   const ranges: LabelRange[] = [];
-  for (const node of await listTreeNodes(reader, [root], task)) {
-    const keysAndValues = reader.getArray(node, 'Nums') ?? [];
-    for (let index = 0; index < keysAndValues.length; index += 2) {
-      if (task.isYieldDue()) await task.yieldToEventLoop();
-      const firstPageIndex = reader.resolveNumber(keysAndValues[index]) ?? -1;
-      const label = reader.resolveDict(keysAndValues[index + 1]);
-      if (label === undefined || !Number.isInteger(firstPageIndex) || firstPageIndex < 0) continue;
-      ranges.push({
-        firstPageIndex,
-        style: reader.getName(label, 'S'),
-        prefix: decodeTextString(reader.getValue(label, 'P'))?.slice(0, MAX_PREFIX_LENGTH) ?? '',
-        firstNumber: Math.trunc(reader.getNumber(label, 'St') ?? 1),
-      });
-    }
+  for (const [firstPageIndex, value] of await readNumberTree(reader, root, task)) {
+    if (task.isYieldDue()) await task.yieldToEventLoop();
+    const label = reader.resolveDict(value);
+    if (label === undefined) continue;
+    ranges.push({
+      firstPageIndex,
+      style: reader.getName(label, 'S'),
+      prefix: decodeTextString(reader.getValue(label, 'P'))?.slice(0, MAX_PREFIX_LENGTH) ?? '',
+      firstNumber: Math.trunc(reader.getNumber(label, 'St') ?? 1),
+    });
   }
   return ranges;
 }

@@ -1,6 +1,6 @@
 // Coordinates are in points from the top left corner of the page as displayed, after /Rotate.
 
-/** A part of a line in one font and size, without a wide gap. */
+/** A part of a line in one font, size and colour, without a wide gap. */
 export interface TextSpan {
   text: string;
   left: number;
@@ -11,13 +11,17 @@ export interface TextSpan {
   isBold: boolean;
   isItalic: boolean;
   isMonospace: boolean;
+  /** The fill colour as 0xRRGGBB, so 0 is black. It is approximate outside RGB and grey. */
+  color: number;
 }
 
-/** Consecutive text on one baseline. The font members are those of most of its characters. */
+/** Consecutive text on one baseline. The font and colour are those of most of its characters. */
 export interface TextLine extends TextSpan {
   baseline: number;
   /** See `PagePosition.top`. Absent on a page rotated by 90 or 270 degrees. */
   destinationTop?: number;
+  /** 1 to 6 if the line is tagged H1 to H6. Some producers also tag body text so. */
+  headingLevel?: number;
   /** In reading order, so from right to left in a Hebrew or Arabic line. */
   spans: TextSpan[];
 }
@@ -26,6 +30,8 @@ export interface PageText {
   pageNumber: number;
   width: number;
   height: number;
+  /** The text is the OCR layer of a scan, so its fonts, sizes and positions are estimates. */
+  isOcr: boolean;
   /** In content stream order. */
   lines: TextLine[];
 }

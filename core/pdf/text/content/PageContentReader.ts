@@ -3,6 +3,7 @@ import { mergeUint8Arrays, type PDFDict } from 'pdf-lib';
 import { MAX_DECODED_STREAM_BYTES } from '@/core/limits';
 import type { Task } from '@/core/Task';
 
+import type { LazyStream } from '../../objects/LazyStream';
 import { getPageResources } from '../../pageAttributes';
 import type { PdfReader } from '../../PdfReader';
 import type { TextFont } from '../fonts/types';
@@ -12,6 +13,7 @@ import { type Matrix, multiplyMatrices, toMatrix } from '../matrix';
 import { readStreamOrEmpty } from '../readStreamOrEmpty';
 import { ContentLexer } from './ContentLexer';
 import { createGraphicsState, type GraphicsState } from './graphicsState';
+import { describeImage, type PaintedImage } from './ocrLayer';
 import type { ResourceCache } from './ResourceCache';
 import { findInlineImageEnd, findPathEnd, findShapeEnd } from './skipGraphics';
 import { TextInterpreter } from './TextInterpreter';
@@ -20,6 +22,7 @@ import type { Operand } from './tokens';
 // Forms that each paint several others multiply, so their depth and their count are limited.
 const MAX_FORM_DEPTH = 16;
 const MAX_FORM_COUNT = 5000;
+const MAX_IMAGE_COUNT = 5000;
 
 /** Reading the clock after each operator would cost more than most operators. */
 const YIELD_CHECK_INTERVAL_BYTES = 8192;
@@ -27,12 +30,18 @@ const INLINE_IMAGE_SCAN_BYTES = 65_536;
 
 const LINE_FEED = Uint8Array.of(0x0a);
 
-/** Collects the text runs of one page from its content streams and the forms that they paint. */
+export interface PageContent {
+  runs: TextRun[];
+  images: PaintedImage[];
+}
+
+/** Collects the text runs and images of one page from its content streams and the forms that they paint. */
 export class PageContentReader {
   private readonly reader: PdfReader;
   private readonly cache: ResourceCache;
   private readonly task: Task;
   private readonly collector = new RunCollector();
+  private readonly images: PaintedImage[] = [];
   /** The data offsets of the forms being painted, outermost first. */
   private readonly openForms: number[] = [];
   private formCount = 0;
@@ -44,15 +53,15 @@ export class PageContentReader {
     this.task = task;
   }
 
-  async readRuns(page: PDFDict | undefined, pageMatrix: Matrix): Promise<TextRun[]> {
+  async readContent(page: PDFDict | undefined, pageMatrix: Matrix): Promise<PageContent> {
     const resources = getPageResources(this.reader, page);
-    const content = await this.readPageContent(page);
+    const content = await this.readContentStreams(page);
     await this.interpretContent(content, resources, createGraphicsState(pageMatrix));
-    return this.collector.runs;
+    return { runs: this.collector.runs, images: this.images };
   }
 
   /** The streams are joined because an operator and its operands can be in different ones. */
-  private async readPageContent(page: PDFDict | undefined): Promise<Uint8Array> {
+  private async readContentStreams(page: PDFDict | undefined): Promise<Uint8Array> {
     const parts: Uint8Array[] = [];
     for (const stream of this.reader.getList(page, 'Contents')) {
       const part = await readStreamOrEmpty(this.reader, stream, this.task);
@@ -65,7 +74,7 @@ export class PageContentReader {
     return mergeUint8Arrays(parts.flatMap((part) => [part, LINE_FEED]));
   }
 
-  /** Returns whether the content has a text object or paints a form that can have one. */
+  /** Returns whether the content, or a form that it paints, can have text or images. */
   private async interpretContent(
     content: Uint8Array,
     resources: PDFDict | undefined,
@@ -74,7 +83,7 @@ export class PageContentReader {
     const lexer = new ContentLexer(content);
     const interpreter = new TextInterpreter(initialState, this.collector);
     const fontsByName = new Map<Operand | undefined, TextFont | null>();
-    let canShowText = false;
+    let hasTextOrImage = false;
     let nextCheckOffset = 0;
 
     for (let operator = lexer.readOperator(); operator !== null; operator = lexer.readOperator()) {
@@ -91,11 +100,19 @@ export class PageContentReader {
         }
         interpreter.setFont(fontsByName.get(name) ?? null, operands[1]);
       } else if (operator === 'Do') {
-        if (await this.paintForm(resources, operands[0], interpreter.state)) canShowText = true;
+        if (await this.paintXObject(resources, operands[0], interpreter.state)) {
+          hasTextOrImage = true;
+        }
+      } else if (operator === 'cs') {
+        interpreter.state.spotColor = this.cache.getSpotColor(resources, operands[0]);
+        interpreter.state.fillColor = interpreter.state.spotColor ?? 0;
+      } else if (operator === 'gs') {
+        const { state } = interpreter;
+        state.fillAlpha = this.cache.getFillAlpha(resources, operands[0]) ?? state.fillAlpha;
       } else if (operator === 'ID') {
         lexer.offset = await this.skipInlineImage(content, lexer.offset);
       } else {
-        if (operator === 'BT') canShowText = true;
+        if (operator === 'BT') hasTextOrImage = true;
         interpreter.executeOperator(operator, operands);
       }
 
@@ -105,18 +122,32 @@ export class PageContentReader {
         nextCheckOffset = lexer.offset + YIELD_CHECK_INTERVAL_BYTES;
       }
     }
-    return canShowText;
+    return hasTextOrImage;
   }
 
-  /** Returns whether the XObject is a form that can have text. */
-  private async paintForm(
+  /** Returns whether the XObject is an image, or a form that can have text or images. */
+  private async paintXObject(
     resources: PDFDict | undefined,
     name: Operand | undefined,
     state: GraphicsState,
   ): Promise<boolean> {
+    const xObject = this.cache.getXObject(resources, name);
+    if (xObject === undefined) return false;
+    if (this.reader.getName(xObject.dict, 'Subtype') === 'Form') {
+      return this.paintForm(xObject, resources, state);
+    }
+    if (this.images.length < MAX_IMAGE_COUNT) {
+      this.images.push(describeImage(this.reader, xObject.dict, state, this.collector.runs.length));
+    }
+    return true;
+  }
+
+  private async paintForm(
+    form: LazyStream,
+    resources: PDFDict | undefined,
+    state: GraphicsState,
+  ): Promise<boolean> {
     const { reader, openForms } = this;
-    const form = this.cache.getTextForm(resources, name);
-    if (form === undefined) return false;
     const isWithinLimits =
       openForms.length < MAX_FORM_DEPTH &&
       this.formCount < MAX_FORM_COUNT &&
@@ -129,10 +160,13 @@ export class PageContentReader {
     const matrix = multiplyMatrices(toMatrix(reader.getNumbers(form.dict, 'Matrix')), state.matrix);
     const formResources = reader.getDict(form.dict, 'Resources') ?? resources;
     openForms.push(form.dataOffset);
-    const canShowText = await this.interpretContent(content, formResources, { ...state, matrix });
+    const hasTextOrImage = await this.interpretContent(content, formResources, {
+      ...state,
+      matrix,
+    });
     openForms.pop();
-    if (!canShowText) this.cache.addTextlessForm(form);
-    return canShowText;
+    if (!hasTextOrImage) this.cache.addPathOnlyForm(form);
+    return hasTextOrImage;
   }
 
   private async skipInlineImage(content: Uint8Array, dataOffset: number): Promise<number> {

@@ -7,6 +7,7 @@ import type { PdfReader } from '../../PdfReader';
 import { loadCompositeFont } from '../fonts/loadCompositeFont';
 import { loadSimpleFont } from '../fonts/loadSimpleFont';
 import type { TextFont } from '../fonts/types';
+import { readSpotColor } from './colors';
 import type { Operand } from './tokens';
 
 /** A book uses a few dozen fonts, but a PDF merged from single pages has new ones on each page. */
@@ -22,7 +23,7 @@ export class ResourceCache {
   /** In order of last use. */
   private readonly fonts = new Map<PDFObject, TextFont | null>();
   /** Data offsets of forms, such as a logo on every page, that need not be read again. */
-  private readonly textlessForms = new Set<number>();
+  private readonly pathOnlyForms = new Set<number>();
 
   constructor(reader: PdfReader, task: Task) {
     this.reader = reader;
@@ -45,18 +46,29 @@ export class ResourceCache {
     return font;
   }
 
-  /** Returns undefined for an image, whose data is never read, and for a form without text. */
-  getTextForm(resources: PDFDict | undefined, name?: Operand): LazyStream | undefined {
+  /** Returns an image or a form. Returns undefined for a form without text or images. */
+  getXObject(resources: PDFDict | undefined, name?: Operand): LazyStream | undefined {
     const xObject = this.reader.resolve(this.findResource(resources, 'XObject', name));
-    const isTextForm =
-      xObject instanceof LazyStream &&
-      this.reader.getName(xObject.dict, 'Subtype') === 'Form' &&
-      !this.textlessForms.has(xObject.dataOffset);
-    return isTextForm ? xObject : undefined;
+    const isRelevant = xObject instanceof LazyStream && !this.pathOnlyForms.has(xObject.dataOffset);
+    return isRelevant ? xObject : undefined;
   }
 
-  addTextlessForm(form: LazyStream): void {
-    this.textlessForms.add(form.dataOffset);
+  addPathOnlyForm(form: LazyStream): void {
+    this.pathOnlyForms.add(form.dataOffset);
+  }
+
+  /** See `GraphicsState.spotColor`. */
+  getSpotColor(resources: PDFDict | undefined, name?: Operand): number | null {
+    return readSpotColor(this.reader, this.findResource(resources, 'ColorSpace', name));
+  }
+
+  /** Returns undefined if the named graphics state leaves the fill alpha unchanged. */
+  getFillAlpha(resources: PDFDict | undefined, name?: Operand): number | undefined {
+    const { reader } = this;
+    return reader.getNumber(
+      reader.resolveDict(this.findResource(resources, 'ExtGState', name)),
+      'ca',
+    );
   }
 
   private findResource(

@@ -9,14 +9,15 @@ import {
   translateMatrix,
 } from '../matrix';
 import { getActualText, replaceGlyphTexts } from './actualText';
+import { applyTint, toColor } from './colors';
 import type { Operand } from './tokens';
 import type { GraphicsState } from './graphicsState';
 
 /** About 5 degrees: a skewed scan is level enough, and a diagonal watermark is not. */
 const MAX_BASELINE_SLOPE = 0.09;
 const MAX_FONT_SIZE = 10_000;
-/** Bounds the memory of a stream that saves states without restoring them. */
-const MAX_SAVED_STATE_COUNT = 10_000;
+/** Bounds the memory of a stream that repeats q without Q, or BDC without EMC. */
+const MAX_NESTING_DEPTH = 10_000;
 
 /** Executes the operators that position and show text (ISO 32000-1, 9.3 and 9.4). */
 export class TextInterpreter {
@@ -28,6 +29,8 @@ export class TextInterpreter {
   private lineOffset = 0;
   /** What the glyphs stand for until the marked content ends. */
   private actualText: string | null = null;
+  /** The /MCID that applies in each open marked-content sequence, outermost first. */
+  private readonly markedContentIds: (number | undefined)[] = [];
 
   constructor(state: GraphicsState, collector: RunCollector) {
     this.state = state;
@@ -52,7 +55,7 @@ export class TextInterpreter {
         this.startLine(IDENTITY_MATRIX);
         break;
       case 'q':
-        if (this.savedStates.length < MAX_SAVED_STATE_COUNT) this.savedStates.push({ ...state });
+        if (this.savedStates.length < MAX_NESTING_DEPTH) this.savedStates.push({ ...state });
         break;
       case 'Q':
         this.state = this.savedStates.pop() ?? state;
@@ -74,10 +77,12 @@ export class TextInterpreter {
         this.moveLine(0, -state.leading);
         break;
       case 'BDC':
-        this.actualText ??= getActualText(operands);
+      case 'BMC':
+        this.beginMarkedContent(operands);
         break;
       case 'EMC':
         this.actualText = null;
+        this.markedContentIds.pop();
         break;
       case 'TL':
         state.leading = toNumber(operands[0]);
@@ -89,7 +94,19 @@ export class TextInterpreter {
         state.rise = toNumber(operands[0]);
         break;
       case 'Tr':
-        state.isStroked = operands[0] === 2 || operands[0] === 6;
+        state.renderMode = toNumber(operands[0]);
+        break;
+      case 'g':
+      case 'rg':
+      case 'k':
+        state.fillColor = toColor(operands);
+        break;
+      case 'sc':
+      case 'scn':
+        state.fillColor =
+          state.spotColor === null
+            ? toColor(operands)
+            : applyTint(state.spotColor, toNumber(operands[0]));
         break;
       case "'":
         this.moveLine(0, -state.leading);
@@ -106,6 +123,16 @@ export class TextInterpreter {
   setFont(font: TextFont | null, fontSize: Operand | undefined): void {
     this.state.font = font;
     this.state.fontSize = toNumber(fontSize);
+  }
+
+  private beginMarkedContent(operands: Operand[]): void {
+    const { markedContentIds } = this;
+    this.actualText ??= getActualText(operands);
+    if (markedContentIds.length >= MAX_NESTING_DEPTH) return;
+    const keyIndex = operands.indexOf('/MCID');
+    markedContentIds.push(
+      keyIndex < 0 ? markedContentIds.at(-1) : toNumber(operands[keyIndex + 1]),
+    );
   }
 
   private startLine(lineMatrix: Matrix): void {
@@ -134,7 +161,10 @@ export class TextInterpreter {
       baseline: f,
       fontSize,
       style: font.style,
-      isBold: font.style.isBold || state.isStroked,
+      isBold: font.style.isBold || state.renderMode === 2 || state.renderMode === 6,
+      color: state.fillColor,
+      isInvisible: state.renderMode === 3 || state.fillAlpha === 0,
+      markedContentId: this.markedContentIds.at(-1),
       emWidth,
       characterSpacing: scale * state.characterSpacing,
       wordSpacing: scale * state.wordSpacing,

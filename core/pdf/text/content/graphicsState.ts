@@ -12,8 +12,13 @@ export interface GraphicsState {
   horizontalScale: number;
   leading: number;
   rise: number;
-  /** Glyphs are filled and stroked, which simulates bold. */
-  isStroked: boolean;
+  /** ISO 32000-1, Table 106. */
+  renderMode: number;
+  /** See `TextSpan.color`. */
+  fillColor: number;
+  /** The colour at full tint if the fill colour space is a Separation, and otherwise null. */
+  spotColor: number | null;
+  fillAlpha: number;
 }
 
 export function createGraphicsState(matrix: Matrix): GraphicsState {
@@ -26,6 +31,9 @@ export function createGraphicsState(matrix: Matrix): GraphicsState {
     horizontalScale: 1,
     leading: 0,
     rise: 0,
-    isStroked: false,
+    renderMode: 0,
+    fillColor: 0,
+    spotColor: null,
+    fillAlpha: 1,
   };
 }

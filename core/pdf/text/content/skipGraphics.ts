@@ -6,7 +6,7 @@ const MAX_PATH_SCAN_BYTES = 262_144;
 const IS_NUMBER_OR_WHITESPACE = buildByteSet(`0123456789.-${WHITESPACE_CHARACTERS}`);
 
 /** The one-letter operators that build, style or paint a path (ISO 32000-1, Table 51). */
-const IS_PATH_OPERATOR = buildByteSet('mlcvyhSsfFBbnWwJjMigGkK');
+const IS_PATH_OPERATOR = buildByteSet('mlcvyhSsfFBbnWwJjMiGK');
 
 /** Starts a string or a comment, or occurs in q, Q, Do, ID, EMC or a text operator. */
 const IS_TEXT_RELEVANT = buildByteSet('(%qQoIET');

@@ -4,7 +4,7 @@ import type { TextRun } from './types';
 import { MIN_SPAN_GAP_EM, MIN_WORD_GAP_EM } from './wordGaps';
 
 /** How one operator shows its glyphs. Lengths are in points on the page. */
-interface GlyphFormat extends Pick<TextRun, 'baseline' | 'fontSize' | 'style' | 'isBold'> {
+interface GlyphFormat extends Omit<TextRun, 'text' | 'left' | 'right' | 'hasLeadingSpace'> {
   emWidth: number;
   characterSpacing: number;
   wordSpacing: number;
@@ -72,6 +72,8 @@ export class RunCollector {
     const continuesRun =
       run?.style === format.style &&
       run.fontSize === format.fontSize &&
+      run.isInvisible === format.isInvisible &&
+      run.color === format.color &&
       this.format?.isBold === format.isBold &&
       Math.abs(run.baseline - format.baseline) < MAX_BASELINE_DRIFT_EM * run.fontSize;
     if (!continuesRun) this.openRun = null;
@@ -83,12 +85,24 @@ export class RunCollector {
     { text, kind }: Glyph,
     left: number,
     right: number,
-    { baseline, fontSize, style, isBold }: GlyphFormat,
+    { baseline, fontSize, style, isBold, color, isInvisible, markedContentId }: GlyphFormat,
     lastGlyph: Glyph | undefined,
   ): TextRun | null {
     if (this.runs.length >= MAX_RUN_COUNT) return null;
     const hasLeadingSpace = lastGlyph?.kind === 'space';
-    const run = { text, left, right, baseline, fontSize, style, isBold, hasLeadingSpace };
+    const run = {
+      text,
+      left,
+      right,
+      baseline,
+      fontSize,
+      style,
+      isBold,
+      color,
+      isInvisible,
+      markedContentId,
+      hasLeadingSpace,
+    };
     this.runs.push(run);
     return kind === 'accent' ? null : run;
   }

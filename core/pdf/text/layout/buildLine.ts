@@ -1,4 +1,7 @@
+import { findMode } from '@/core/collections';
+
 import { UNDECODABLE_CHARACTER } from '../fonts/glyph';
+import type { HeadingLevelLookup } from '../HeadingTags';
 import type { TextLine, TextSpan } from '../types';
 import { hasRightToLeftText, isRightToLeftLine, toLogicalOrder } from './rightToLeft';
 import type { TextRun } from './types';
@@ -13,7 +16,10 @@ const MAX_LINE_LENGTH = 1000;
 const UNDECODABLE_WORD_PATTERN = /[\p{L}\p{N}]\ufffd|\ufffd[\p{L}\p{N}]|\ufffd{3}/u;
 
 /** Joins the runs of one line, given from left to right. Returns null if it is unreadable. */
-export function buildLine(runs: TextRun[]): TextLine | null {
+export function buildLine(
+  runs: TextRun[],
+  getHeadingLevel: HeadingLevelLookup | null,
+): TextLine | null {
   const joinedRuns = joinRuns(runs);
   if (joinedRuns.some(hasUndecodableWord)) return null;
   const spanRuns = removeUndecodableSymbols(joinedRuns);
@@ -30,9 +36,9 @@ export function buildLine(runs: TextRun[]): TextLine | null {
   if (text.length > MAX_LINE_LENGTH) return null;
 
   const spans = spanRuns.map(toSpan);
-  const { fontSize, isBold, baseline } = mainRun;
+  const { fontSize, isBold, baseline, markedContentId } = mainRun;
   const { fontName, isItalic, isMonospace } = mainRun.style;
-  const line = {
+  const line: TextLine = {
     text,
     left,
     right,
@@ -41,9 +47,13 @@ export function buildLine(runs: TextRun[]): TextLine | null {
     isBold,
     isItalic,
     isMonospace,
+    color: findMainColor(spans, mainRun.color),
     baseline,
     spans,
   };
+  const headingLevel =
+    markedContentId === undefined ? undefined : getHeadingLevel?.(markedContentId);
+  if (headingLevel !== undefined) line.headingLevel = headingLevel;
   return hasRightToLeftText(text) ? reorderLine(line) : line;
 }
 
@@ -57,7 +67,7 @@ function joinRuns(runs: TextRun[]): TextRun[] {
     const gapEm = spanRun ? (run.left - spanRun.right) / spanRun.fontSize : 0;
     const hasLeadingSpace =
       previousRun !== undefined && isWordGap(previousRun, run, gapEm, letterSpacingEm);
-    if (spanRun !== undefined && gapEm < MIN_SPAN_GAP_EM && hasSameFormat(spanRun, run)) {
+    if (spanRun?.color === run.color && gapEm < MIN_SPAN_GAP_EM && hasSameFormat(spanRun, run)) {
       spanRun.text += hasLeadingSpace ? ` ${run.text}` : run.text;
       if (run.right > spanRun.right) spanRun.right = run.right;
     } else {
@@ -110,9 +120,20 @@ function findMainRun(runs: TextRun[]): TextRun | undefined {
   ).run;
 }
 
-function toSpan({ text, left, right, fontSize, style, isBold }: TextRun): TextSpan {
+function findMainColor(spans: TextSpan[], likelyColor: number): number {
+  if (spans.every((span) => span.color === likelyColor)) return likelyColor;
+  return (
+    findMode(
+      spans,
+      (span) => span.color,
+      (span) => span.text.length,
+    ) ?? likelyColor
+  );
+}
+
+function toSpan({ text, left, right, fontSize, style, isBold, color }: TextRun): TextSpan {
   const { fontName, isItalic, isMonospace } = style;
-  return { text, left, right, fontSize, fontName, isBold, isItalic, isMonospace };
+  return { text, left, right, fontSize, fontName, isBold, isItalic, isMonospace, color };
 }
 
 function reorderLine(line: TextLine): TextLine {
