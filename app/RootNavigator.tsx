@@ -5,7 +5,14 @@ import { useState, type ReactElement } from 'react';
 import { EditorScreen } from '@/features/editor';
 import { ExportHistoryScreen, ExportPreviewScreen, ExportScreen } from '@/features/export';
 import { ImportProvider, LibraryScreen } from '@/features/library';
-import { DetectScreen, PasteListScreen, ReviewScreen } from '@/features/outlineImport';
+import {
+  DetectScreen,
+  FindSimilarScreen,
+  NewVersionScreen,
+  PasteListScreen,
+  PickHeadingScreen,
+  ReviewScreen,
+} from '@/features/outlineImport';
 import { ValidationScreen } from '@/features/validation';
 import { useServices } from '@/hooks/useServices';
 import { useStores } from '@/hooks/useStores';
@@ -37,6 +44,9 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="PasteList" component={PasteListScreen} />
           <Stack.Screen name="Detect" component={DetectScreen} />
           <Stack.Screen name="Review" component={ReviewScreen} />
+          <Stack.Screen name="PickHeading" component={PickHeadingScreen} />
+          <Stack.Screen name="FindSimilar" component={FindSimilarScreen} />
+          <Stack.Screen name="NewVersion" component={NewVersionScreen} />
           <Stack.Screen name="Export" component={ExportScreen} />
           <Stack.Screen name="ExportHistory" component={ExportHistoryScreen} />
           <Stack.Screen name="ExportPreview" component={ExportPreviewScreen} />

@@ -14,13 +14,20 @@ export function StoresProvider({ children }: { children: ReactNode }): ReactElem
   });
 
   useEffect(() => {
+    const { editorActions, review, previousListText, listText } = stores;
+    const schedulers = [
+      editorActions,
+      review.getState(),
+      previousListText.getState(),
+      listText.getState(),
+    ];
     // Android stops timers in the background, and either system may then end the process.
     const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState !== 'active') stores.editorActions.flushChanges();
+      if (appState !== 'active') schedulers.forEach((scheduler) => scheduler.flushChanges());
     });
     return () => {
       subscription.remove();
-      stores.editorActions.cancelScheduledSave();
+      schedulers.forEach((scheduler) => scheduler.cancelScheduledSave());
     };
   }, [stores]);
 

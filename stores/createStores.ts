@@ -10,16 +10,15 @@ import { INITIAL_EDITOR_STATE, type EditorStore } from './editor/editorState';
 import { createViewActions, type ViewActions } from './editor/viewActions';
 import { createLibraryStore, type LibraryState } from './libraryStore';
 import { createModalQueueStore, type ModalQueueState } from './modalQueueStore';
-import { createReviewStore, type ReviewState } from './reviewStore';
+import { createProposalStores, type ProposalStores } from './proposalStores';
 import { createToastStore, type ToastState } from './toastStore';
 
 export type EditorActions = DraftActions & EditActions & ViewActions & CommandActions & Autosave;
 
-export interface Stores {
+export interface Stores extends ProposalStores {
   library: StoreApi<LibraryState>;
   editor: EditorStore;
   editorActions: EditorActions;
-  review: StoreApi<ReviewState>;
   toast: StoreApi<ToastState>;
   modalQueue: StoreApi<ModalQueueState>;
 }
@@ -38,12 +37,12 @@ export function createStores({
     editor,
     editorActions: {
       ...autosave,
-      ...createDraftActions(storage, editor, autosave),
+      ...createDraftActions(storage, editor, autosave, library),
       ...editActions,
       ...createCommandActions(editor, editActions, toast, createId),
       ...createViewActions(editor),
     },
-    review: createReviewStore(),
+    ...createProposalStores(storage, editor, library),
     toast,
     modalQueue: createModalQueueStore(),
   };

@@ -1,13 +1,17 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-/** The routes above `Editor` without parameters work on the draft in the editor store. */
+/** The routes above `Editor` without a `draftId` work on the draft in the editor store. */
 interface RouteParameters {
   Library: undefined;
   Editor: { draftId: string };
   Validation: undefined;
   PasteList: undefined;
   Detect: undefined;
-  Review: undefined;
+  /** `selectedOrder` is the `ProposalEntry.order` of the row to select. */
+  Review: { selectedOrder?: number } | undefined;
+  PickHeading: undefined;
+  FindSimilar: { itemId: string };
+  NewVersion: { draftId: string; previousDraftId: string };
   Export: undefined;
   /** Without `draftId`, lists the exports of all drafts. */
   ExportHistory: { draftId?: string };

@@ -1,8 +1,9 @@
 import { findReviewFlags } from '../pageMapping/findReviewFlags';
+import { isLinkRow } from './getCheckedEntries';
 import { mapProposalPages } from './mapProposalPages';
 import { getLevelsFromRanks } from './ranks';
 import { type CorrectedEntries, getActiveGroupIds, reduceCorrections } from './reduceCorrections';
-import type { Correction, OutlineProposal, ReviewRow } from './types';
+import type { Correction, GroupedEntries, ReviewRow } from './types';
 
 export interface CorrectedProposal extends CorrectedEntries {
   /** One per entry. */
@@ -13,7 +14,7 @@ export interface CorrectedProposal extends CorrectedEntries {
 
 /** Returns what Review displays after `corrections`, for a document of `pageCount` pages. */
 export function applyCorrections(
-  proposal: OutlineProposal,
+  proposal: GroupedEntries,
   corrections: readonly Correction[],
   pageCount: number,
 ): CorrectedProposal {
@@ -29,11 +30,10 @@ export function applyCorrections(
     isChecked: checkedOrders.has(entry.order),
     flag: undefined,
   }));
-  const flags = findReviewFlags(
-    pages,
-    pageCount,
-    ({ level }, index) => level <= maxLevel && rows[index]?.isChecked === true,
-  );
+  const flags = findReviewFlags(pages, pageCount, (_, index) => {
+    const row = rows[index];
+    return row !== undefined && row.isChecked && row.level <= maxLevel && !isLinkRow(row);
+  });
   rows.forEach((row, index) => {
     row.flag = flags.get(index);
   });

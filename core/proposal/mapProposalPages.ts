@@ -15,3 +15,19 @@ export function mapProposalPages(
   });
   return applyAnchors(guesses, anchors, { canOverrideTitles: false });
 }
+
+/** Counts the later entries that a change of the page of the entry at `order` moves, or could move. */
+export function countMovableRows(
+  corrected: CorrectedEntries,
+  order: number,
+): { followingCount: number; foundCount: number } {
+  const pages = mapProposalPages(corrected, []);
+  const anchorByOrder = new Map(corrected.anchorByOrder).set(order, {
+    pageNumber: -1,
+    movesFoundRows: false,
+  });
+  const movedPages = mapProposalPages({ ...corrected, anchorByOrder }, []).filter(
+    ({ pageNumber }, index) => pageNumber !== pages[index]?.pageNumber,
+  );
+  return { followingCount: movedPages.length - 1, foundCount: 0 };
+}

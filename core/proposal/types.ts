@@ -9,13 +9,13 @@ export type ProposalSource =
   | { kind: 'detection' }
   /** `fileName` is absent for text that was typed or pasted. */
   | { kind: 'list'; fileName?: string }
-  | { kind: 'previousVersion'; draftName: string };
+  | { kind: 'previousVersion' };
 
 /** Entries that the user checks, unchecks or moves together. */
 export interface ProposalGroup {
   id: string;
-  /** `source` is the single group of a list or of a previous version's outline. */
-  description: GroupDescription | { kind: 'source' };
+  /** Null for the single group of a list or of a previous version's outline. */
+  description: GroupDescription | null;
   /** Whether its entries are checked before any correction. */
   isSelected: boolean;
 }
@@ -76,4 +76,10 @@ export interface ReviewRow {
   isChecked: boolean;
   /** Why the user should look at the row. An unchecked row has none. */
   flag: ReviewFlag | undefined;
+}
+
+/** Everything that is saved of a review. */
+export interface Review {
+  proposal: OutlineProposal;
+  corrections: readonly Correction[];
 }

@@ -2,11 +2,15 @@ import { z } from 'zod';
 
 import { getPageNumber } from '@/core/outline/bookmark';
 import { applyCorrections } from '@/core/proposal/applyCorrections';
+import { findEntry } from '@/core/proposal/findEntry';
 import { getCheckedEntries } from '@/core/proposal/getCheckedEntries';
 import type { Correction, ReviewRow } from '@/core/proposal/types';
-import { findBestMatch, toKeyedTitle } from '@/core/titles/titleMatching';
-import type { Draft } from '@/services/drafts/draftSchema';
-import { findSimilarEntries, proposeFromHeadings } from '@/services/proposals/proposeFromHeadings';
+import type { DocumentScan } from '@/services/proposals/detectionAdapter';
+import {
+  findSimilarEntries,
+  proposeFromHeadings,
+  scanDraft,
+} from '@/services/proposals/proposeFromHeadings';
 import type { FileStorage } from '@/services/types';
 
 import { importPdfFile } from './importCommand';
@@ -32,12 +36,13 @@ export async function runDetectCommand(
     : [];
   const { draft } = await importPdfFile(storage, pdfPath);
   const startTime = performance.now();
-  const proposal = await proposeFromHeadings(storage, draft, {});
+  const scan = await scanDraft(storage, draft, {});
+  const proposal = await proposeFromHeadings(scan, {});
   const corrections: Correction[] = [];
   const getRows = (): readonly ReviewRow[] =>
     proposal ? applyCorrections(proposal, corrections, draft.pageCount).rows : [];
   for (const action of actions) {
-    const correction = await toCorrection(storage, draft, action, getRows());
+    const correction = await toCorrection(scan, action, getRows());
     if (correction) corrections.push(correction);
   }
   const outline = getCheckedEntries(getRows()).map((entry) => ({
@@ -51,8 +56,7 @@ export async function runDetectCommand(
 
 /** Resolves to null if the action names no line or row of its page. */
 async function toCorrection(
-  storage: FileStorage,
-  draft: Draft,
+  scan: DocumentScan,
   action: z.infer<typeof userActionSchema>,
   rows: readonly ReviewRow[],
 ): Promise<Correction | null> {
@@ -60,12 +64,10 @@ async function toCorrection(
   const { pageNumber, title } = action;
   if (action.kind === 'include') {
     if (pageNumber === null) return null;
-    const similar = await findSimilarEntries(storage, draft, { pageNumber, title }, {});
+    const similar = await findSimilarEntries(scan, { pageNumber, title }, {});
     return similar && { kind: 'include', ...similar };
   }
-  const candidates = rows
-    .filter((row) => row.isChecked && row.page.pageNumber === pageNumber)
-    .map(({ entry }) => ({ ...toKeyedTitle(entry.title), groupId: entry.groupId }));
-  const match = findBestMatch(toKeyedTitle(title), candidates);
+  const checkedEntries = rows.filter((row) => row.isChecked).map((row) => row.entry);
+  const match = findEntry(checkedEntries, pageNumber, title);
   return match ? { kind: 'checkGroup', groupId: match.groupId, isChecked: false } : null;
 }

@@ -24,7 +24,7 @@ export async function runMapCommand(
   const { anchors } = readJsonArgument(anchorsPath, anchorsFileSchema);
   const list = parseOutlineText(decodeOutlineText(readFileSync(listPath)));
   const { draft } = await importPdfFile(storage, pdfPath);
-  const proposal = await proposeFromList(storage, draft, list, {});
+  const proposal = await proposeFromList(storage, draft, { list, outline: [] }, {});
 
   const corrections = anchors.map(({ index, pageNumber }): Correction => {
     const entry = proposal.entries[index];

@@ -1,27 +1,50 @@
 import { MAX_OUTLINE_LEVEL, MAX_TITLE_LENGTH } from '@/core/limits';
 import type { ReviewFlag } from '@/core/pageMapping/findReviewFlags';
-
-import type { ReviewRow } from './listReviewRows';
+import { getRowTarget } from '@/core/proposal/getCheckedEntries';
+import type { ReviewRow } from '@/core/proposal/types';
 
 /** An unknown offset is the usual start of a review, and needs no warning. */
 type WarningFlag = Exclude<ReviewFlag, 'unknownOffset'>;
 
-const WARNING_BY_FLAG: Record<WarningFlag, string> = {
-  noPage: 'Set its page here, or later in Pages.',
-  pageOutOfRange: 'The PDF has no such page.',
-  backwardOrder: 'It starts before the item above.',
-  unconfirmed: 'Check that it starts on this page.',
-  levelTooDeep: `It will move up to level ${MAX_OUTLINE_LEVEL}, the deepest.`,
-  titleTooLong: `Its title will be cut to ${MAX_TITLE_LENGTH} characters.`,
+const WARNING_BY_FLAG: Record<WarningFlag | 'outOfOrder' | 'offsetChanges' | 'unmatched', string> =
+  {
+    noPage: 'Set its page here, or later in Pages.',
+    pageOutOfRange: 'The PDF has no such page.',
+    backwardOrder: 'Its page is out of order.',
+    outOfOrder: 'Its page is out of order.',
+    offsetChanges: 'Pages are added or missing around here.',
+    unconfirmed: 'Check that it starts on this page.',
+    unmatched: 'Its page wasn’t found in this version.',
+    levelTooDeep: `It will move up to level ${MAX_OUTLINE_LEVEL}, the deepest.`,
+    titleTooLong: `Its title will be cut to ${MAX_TITLE_LENGTH} characters.`,
+  };
+
+const EVIDENCE_BY_BASIS: Partial<Record<string, string>> = {
+  title: 'Found on this page.',
+  samePage: 'It hasn’t moved.',
+  movedPage: 'Its page moved here.',
 };
+
+const VERSION_BASES: readonly string[] = ['samePage', 'movedPage', 'unmatchedPage'];
 
 export function isWarning(flag: ReviewFlag | undefined): flag is WarningFlag {
   return flag !== undefined && flag !== 'unknownOffset';
 }
 
-export function describeRow({ entry, flag }: ReviewRow, hasFollowers: boolean): string {
-  const listing = entry.printedPage === null ? '' : `Listed as page ${entry.printedPage}. `;
-  if (isWarning(flag)) return listing + WARNING_BY_FLAG[flag];
-  if (entry.basis === 'title') return `${listing}Its title was found on this page.`;
-  return listing + (hasFollowers ? 'The items after it move with it.' : 'Only this item moves.');
+/** Returns "Listed as page 7" or "Was on page 7", or null if the source gives no page. */
+export function describeSourcePage({ entry: { guess } }: ReviewRow): string | null {
+  if (guess.printedPage === null) return null;
+  return `${VERSION_BASES.includes(guess.basis) ? 'Was on' : 'Listed as'} page ${guess.printedPage}`;
+}
+
+/** `movesLaterRows` tells whether a change of the row's page also changes later rows. */
+export function describeRow(row: ReviewRow, movesLaterRows: boolean): string {
+  const target = getRowTarget(row);
+  if (target.kind === 'link') return `Opens ${target.address}`;
+  const effect = movesLaterRows ? 'The rows after it move with it.' : 'Only this row moves.';
+  const status = isWarning(row.flag)
+    ? WARNING_BY_FLAG[row.flag]
+    : (EVIDENCE_BY_BASIS[row.page.basis] ?? effect);
+  const sourcePage = describeSourcePage(row);
+  return sourcePage === null ? status : `${sourcePage}. ${status}`;
 }

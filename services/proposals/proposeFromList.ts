@@ -1,6 +1,6 @@
 import { locateParsedEntries } from '@/core/detection/locateParsedEntries';
-import type { ParsedOutline } from '@/core/outlineText/types';
-import { guessPages, type PageEvidence } from '@/core/pageMapping/guessPages';
+import { guessPages } from '@/core/pageMapping/guessPages';
+import { buildListProposal, type ListSource } from '@/core/proposal/listProposal';
 import type { OutlineProposal } from '@/core/proposal/types';
 import { Task, type TaskOptions } from '@/core/Task';
 
@@ -8,30 +8,32 @@ import type { Draft } from '../drafts/draftSchema';
 import { withDraftText } from '../drafts/draftText';
 import type { FileStorage } from '../types';
 
-/** Proposes the entries of `list`, on the pages that the PDF's text and page labels indicate. */
+/** Proposes a list's entries, on the pages that the PDF's text and page labels indicate. */
 export async function proposeFromList(
   storage: FileStorage,
   draft: Draft,
-  list: ParsedOutline,
+  source: ListSource,
   options: TaskOptions,
 ): Promise<OutlineProposal> {
+  const { entries, hasPhysicalPages } = source.list;
   const task = new Task(options);
-  const evidence: PageEvidence = list.hasPhysicalPages
-    ? { hasPhysicalPages: true }
+  const evidence = hasPhysicalPages
+    ? { hasPhysicalPages }
     : await withDraftText(storage, draft, task, async (text) => ({
         pageLabels: text.readPageLabels(),
-        locations: await locateParsedEntries(text, list.entries, task),
+        locations: await locateParsedEntries(text, entries, task),
       }));
-  return {
-    source: { kind: 'list' },
-    skippedLines: list.skippedLines,
-    groups: [{ id: 'source', description: { kind: 'source' }, isSelected: true }],
-    entries: guessPages(list.entries, evidence).map(({ level, title, ...guess }, order) => ({
-      order,
-      groupId: 'source',
-      rank: level,
-      title,
-      guess,
-    })),
-  };
+  return buildListProposal(source, guessPages(entries, evidence));
+}
+
+/** Uses only the PDF's page labels, and the printed numbers if those cannot be read. */
+export async function proposeWithoutSearch(
+  storage: FileStorage,
+  draft: Draft,
+  source: ListSource,
+): Promise<OutlineProposal> {
+  const pageLabels = await withDraftText(storage, draft, new Task(), (text) =>
+    Promise.resolve(text.readPageLabels()),
+  ).catch(() => null);
+  return buildListProposal(source, guessPages(source.list.entries, { pageLabels }));
 }

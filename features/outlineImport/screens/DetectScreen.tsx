@@ -1,79 +1,127 @@
-import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/controls/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
-import { TaskProgressView } from '@/components/feedback/TaskProgressView';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import type { OutlineProposal } from '@/core/proposal/types';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useOpenDraft } from '@/hooks/useEditorStore';
+import { useServices } from '@/hooks/useServices';
+import { useStores } from '@/hooks/useStores';
+import { proposeFromHeadings, scanDraft } from '@/services/proposals/proposeFromHeadings';
 import type { RouteProps } from '@/types/navigation';
 
-import { type DetectionFailure, useDetection } from '../hooks/useDetection';
+import { ButtonColumn } from '../components/ButtonColumn';
+import { ProgressState } from '../components/ProgressState';
+import { ReadFailure } from '../components/ReadFailure';
+import { UnfinishedReviewPrompt } from '../components/UnfinishedReviewPrompt';
+import { useReviewActions } from '../hooks/useReviewActions';
+import { useTaskOnMount } from '../hooks/useTaskOnMount';
 
 export function DetectScreen({ navigation }: RouteProps<'Detect'>): ReactElement {
   const { name } = useOpenDraft();
-  const { task, failure } = useDetection();
-  // Leaving the screen cancels the task.
-  const goBack = (): void => navigation.goBack();
-  const header = <ScreenHeader title="Find chapters" subtitle={name} onBack={goBack} />;
-
-  if (failure) {
-    return (
-      <Screen header={header}>
-        <EmptyState {...describeFailure(failure)}>
-          <Button
-            label="Paste a list"
-            icon="content-paste"
-            onPress={() => navigation.replace('PasteList')}
-          />
-        </EmptyState>
-      </Screen>
-    );
-  }
+  const { review } = useStores();
+  const [isAsking, setIsAsking] = useState(() =>
+    Boolean(review.getState().value?.corrections.length),
+  );
 
   return (
-    <Screen header={header} footer={<Button label="Cancel" variant="outlined" onPress={goBack} />}>
-      <EmptyState
-        icon="auto-awesome"
-        title="Finding chapters"
-        message="Capitula is reading the contents page and the headings, on this device."
-      >
-        <View style={styles.progress}>
-          {task.isProgressVisible && <TaskProgressView progress={task.progress} />}
-        </View>
-      </EmptyState>
+    <Screen
+      header={
+        <ScreenHeader title="Find chapters" subtitle={name} onBack={() => navigation.goBack()} />
+      }
+    >
+      {isAsking ? (
+        <UnfinishedReviewPrompt
+          onResume={() => navigation.replace('Review')}
+          onReplace={() => setIsAsking(false)}
+        />
+      ) : (
+        <Detection />
+      )}
     </Screen>
   );
 }
 
-function describeFailure(failure: DetectionFailure): ComponentProps<typeof EmptyState> {
-  switch (failure.kind) {
-    case 'noText':
-      return {
-        icon: 'document-scanner',
-        title: 'This PDF has no text',
-        message:
-          'Its pages are pictures, as in a scan. Take a screenshot of the contents page and copy its text in your photos app.',
-      };
-    case 'noEntries':
-      return {
-        icon: 'search-off',
-        title: 'No chapters found',
-        message:
-          'Capitula found no contents page, and no headings that stand out from the text. You can paste a list instead.',
-      };
-    case 'error':
-      return {
-        icon: 'error-outline',
-        tone: 'error',
-        title: failure.error.summary,
-        message: failure.error.advice,
-      };
+/** Runs detection, and opens Review if it selects a group. Otherwise offers the other ways. */
+function Detection(): ReactElement | null {
+  const navigation = useAppNavigation();
+  const { storage } = useServices();
+  const draft = useOpenDraft();
+  const { startReview } = useReviewActions();
+
+  function openProposal(proposal: OutlineProposal, routeName: 'Review' | 'PickHeading'): void {
+    startReview(proposal);
+    navigation.replace(routeName);
   }
+
+  const state = useTaskOnMount(
+    async (options) => proposeFromHeadings(await scanDraft(storage, draft, options), options),
+    (proposal) => {
+      if (proposal && hasSelectedGroup(proposal)) openProposal(proposal, 'Review');
+    },
+  );
+
+  if (state.status === 'failed') return <ReadFailure error={state.error} />;
+  if (state.status === 'running') {
+    return (
+      <ProgressState
+        title="Finding chapters"
+        message="Capitula is reading the contents page and the headings, on this device."
+        task={state.task}
+        onCancel={() => navigation.goBack()}
+      />
+    );
+  }
+
+  const proposal = state.value;
+  const listButton = (
+    <Button
+      label="Type or paste a list"
+      icon="edit-note"
+      variant={proposal ? 'outlined' : 'primary'}
+      onPress={() => navigation.replace('PasteList')}
+    />
+  );
+  if (proposal === null) {
+    return (
+      <EmptyState
+        icon="document-scanner"
+        title="This PDF has no text"
+        message="Its pages are pictures, as in a scan. You can type its contents with the page in view, or paste them."
+      >
+        {listButton}
+      </EmptyState>
+    );
+  }
+  if (hasSelectedGroup(proposal)) return null;
+  return (
+    <EmptyState
+      icon="search-off"
+      title="No chapters found"
+      message="Nothing here is clearly a chapter heading. Point out one, and Capitula finds the others like it."
+    >
+      <ButtonColumn>
+        <Button
+          label="Point out a heading"
+          icon="touch-app"
+          onPress={() => openProposal(proposal, 'PickHeading')}
+        />
+        {listButton}
+        {proposal.entries.length > 0 && (
+          <Button
+            label="See possible headings"
+            variant="plain"
+            size="medium"
+            onPress={() => openProposal(proposal, 'Review')}
+          />
+        )}
+      </ButtonColumn>
+    </EmptyState>
+  );
 }
 
-const styles = StyleSheet.create({
-  // The height is reserved, so that the text does not move when the progress appears.
-  progress: { width: '100%', maxWidth: 280, minHeight: 48 },
-});
+function hasSelectedGroup({ groups }: OutlineProposal): boolean {
+  return groups.some((group) => group.isSelected);
+}

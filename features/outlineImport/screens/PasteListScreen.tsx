@@ -1,178 +1,139 @@
 import { useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
+import { useStore } from 'zustand';
 
 import { Button } from '@/components/controls/Button';
-import { HeaderButton } from '@/components/controls/HeaderButton';
-import { Banner } from '@/components/feedback/Banner';
-import { TaskProgressView } from '@/components/feedback/TaskProgressView';
+import { ErrorState } from '@/components/feedback/ErrorState';
 import { Screen } from '@/components/layout/Screen';
-import { ScreenHeader } from '@/components/layout/ScreenHeader';
-import { Dialog } from '@/components/modals/Dialog';
 import { ErrorDialog } from '@/components/modals/ErrorDialog';
-import { SPACING } from '@/constants/theme';
+import { MenuSheet } from '@/components/modals/MenuSheet';
 import { toUserFacingError, type UserFacingError } from '@/core/errors';
 import { parseOutlineText } from '@/core/outlineText/parseOutlineText';
-import { useOpenDraft } from '@/hooks/useEditorStore';
+import type { ParsedOutline } from '@/core/outlineText/types';
+import { isProposalOfList } from '@/core/proposal/listProposal';
 import { useLayout } from '@/hooks/useLayout';
-import { useServices } from '@/hooks/useServices';
+import { useStores } from '@/hooks/useStores';
 import type { RouteProps } from '@/types/navigation';
 
-import { DiscardGuard } from '../components/DiscardGuard';
-import { ListTextArea } from '../components/ListTextArea';
+import { ListEditor } from '../components/list/ListEditor';
+import { ListHeader } from '../components/list/ListHeader';
+import { PagePane } from '../components/page/PagePane';
+import { ProgressState } from '../components/ProgressState';
+import { SaveFailureBanner } from '../components/SaveFailureBanner';
+import { UnfinishedReviewPrompt } from '../components/UnfinishedReviewPrompt';
+import { useDisplayedPage } from '../hooks/useDisplayedPage';
+import { useListInput } from '../hooks/useListInput';
 import { useListReview } from '../hooks/useListReview';
-import { usePastedText } from '../hooks/usePastedText';
-import { useReviewStore } from '../hooks/useReviewStore';
-import { appendText, readClipboardText, readPickedText } from '../listText';
+
+/** In a lower window, the page and the text need the header's space while the keyboard is open. */
+const MIN_WINDOW_HEIGHT_FOR_TYPING_HEADER = 750;
+
+const LOAD_FAILURE = {
+  summary: 'Couldn’t read your list',
+  advice: 'Its text is still on this device.',
+};
 
 export function PasteListScreen({ navigation }: RouteProps<'PasteList'>): ReactElement {
-  const { clipboard, filePicker } = useServices();
-  const { isShort, isKeyboardOpen } = useLayout();
-  const draft = useOpenDraft();
-  const { text, hasSaveFailed, changeText } = usePastedText();
-  const { task, reviewList, skipSearch } = useListReview();
-  const lastReviewedText = useReviewStore(({ source }) =>
-    source.kind === 'list' && source.draftId === draft.id ? source.text : '',
-  );
+  const { height } = useWindowDimensions();
+  const { isKeyboardOpen } = useLayout();
+  const { listText, review } = useStores();
+  const hasLoadFailed = useStore(listText, (state) => state.hasLoadFailed);
   const [error, setError] = useState<UserFacingError | null>(null);
-  const [isReading, setIsReading] = useState(false);
-  const [isConfirmingClear, setIsConfirmingClear] = useState(false);
-
-  function showError(cause: unknown): void {
+  /** The list that would replace a review with corrections. */
+  const [unconfirmedList, setUnconfirmedList] = useState<ParsedOutline | null>(null);
+  const showError = (cause: unknown): void =>
     setError(toUserFacingError(cause, 'Couldn’t read the list'));
+  const page = useDisplayedPage();
+  const input = useListInput(showError);
+  const { task, reviewList, skipSearch } = useListReview();
+
+  function resumeReview(): void {
+    setUnconfirmedList(null);
+    navigation.navigate('Review');
   }
 
-  function addText(pendingText: Promise<string>): void {
-    setIsReading(true);
-    void pendingText
-      .then((addedText) => changeText(appendText(text, addedText)))
-      .catch(showError)
-      .finally(() => setIsReading(false));
+  function startReview(list: ParsedOutline): void {
+    setUnconfirmedList(null);
+    const { text, fileName } = input.incoming;
+    reviewList(list, text === listText.getState().value ? fileName : undefined).catch(showError);
   }
 
-  async function continueToReview(): Promise<void> {
+  function continueWithList(list: ParsedOutline): void {
+    const savedReview = review.getState().value;
+    if (savedReview === null || savedReview.corrections.length === 0) startReview(list);
+    else if (isProposalOfList(savedReview.proposal, list)) resumeReview();
+    else setUnconfirmedList(list);
+  }
+
+  function handleContinue(): void {
     Keyboard.dismiss();
-    await reviewList(text, parseOutlineText(text));
+    try {
+      continueWithList(parseOutlineText(listText.getState().value));
+    } catch (cause) {
+      showError(cause);
+    }
   }
 
-  const header = (
-    <ScreenHeader
-      title="Paste a list"
-      subtitle={draft.name}
-      onBack={() => navigation.goBack()}
-      actions={
-        text !== '' && (
-          <HeaderButton
-            icon="delete-outline"
-            label="Clear text"
-            onPress={() => setIsConfirmingClear(true)}
-          />
-        )
-      }
+  function renderContent(): ReactElement {
+    if (hasLoadFailed) {
+      return <ErrorState error={LOAD_FAILURE} onRetry={() => listText.getState().loadValue()} />;
+    }
+    if (unconfirmedList) {
+      return (
+        <UnfinishedReviewPrompt
+          onResume={resumeReview}
+          onReplace={() => startReview(unconfirmedList)}
+        />
+      );
+    }
+    if (task.isProgressVisible) {
+      return (
+        <ProgressState
+          title="Finding the pages"
+          message="Capitula is looking for each title in the PDF. Skip this to set the pages yourself."
+          task={task}
+          onCancel={task.cancelTask}
+        >
+          <Button label="Skip" onPress={skipSearch} />
+        </ProgressState>
+      );
+    }
+    const pageTextButton = page.lines.length > 0 && (
+      <Button
+        label="Use this page’s text"
+        icon="playlist-add"
+        variant="plain"
+        size="small"
+        onPress={() => input.appendLines(page.lines)}
+      />
+    );
+    return (
+      <PagePane page={page} action={pageTextButton}>
+        <ListEditor onContinue={handleContinue} />
+      </PagePane>
+    );
+  }
+
+  const hasHeader = !isKeyboardOpen || height >= MIN_WINDOW_HEIGHT_FOR_TYPING_HEADER;
+  const header = hasHeader && (
+    <ListHeader
+      isBusy={input.isReading || task.isRunning || hasLoadFailed || unconfirmedList !== null}
+      onPaste={input.pasteText}
+      onChooseFile={input.chooseFile}
     />
   );
-  const continueButton = (
-    <Button
-      label="Continue"
-      disabled={text === '' || task.isRunning}
-      onPress={() => void continueToReview().catch(showError)}
-    />
-  );
-  const sourceButtons = (
-    <View style={isShort ? styles.buttonColumn : styles.buttonRow}>
-      <Button
-        label="Paste"
-        accessibilityHint="Adds the copied text to the end of the list"
-        icon="content-paste"
-        variant="outlined"
-        size="medium"
-        disabled={isReading}
-        onPress={() => addText(readClipboardText(clipboard))}
-        style={!isShort && styles.fill}
-      />
-      <Button
-        label="Choose file"
-        accessibilityHint="Adds a text, Markdown or CSV file to the end of the list"
-        icon="file-open"
-        variant="outlined"
-        size="medium"
-        disabled={isReading}
-        onPress={() => addText(readPickedText(filePicker))}
-        style={!isShort && styles.fill}
-      />
-    </View>
-  );
-  // In landscape, the keyboard leaves room for only a few lines and one button.
-  const isTypingInLandscape = isShort && isKeyboardOpen;
 
   return (
-    <Screen header={!isTypingInLandscape && header} footer={!isShort && continueButton}>
-      <View style={styles.content}>
-        <View style={styles.textColumn}>
-          {hasSaveFailed && (
-            <Banner
-              tone="error"
-              message="This text isn’t saved. Free up some storage."
-              action={{ label: 'Retry', onPress: () => changeText(text) }}
-            />
-          )}
-          {text === '' && lastReviewedText !== '' && !isKeyboardOpen && (
-            <Banner
-              tone="primary"
-              message="Need your last list again?"
-              action={{ label: 'Restore', onPress: () => changeText(lastReviewedText) }}
-            />
-          )}
-          <ListTextArea text={text} onChangeText={changeText} />
-          {!isShort && sourceButtons}
-        </View>
-        {isShort && (
-          <View style={styles.sideColumn}>
-            {!isKeyboardOpen && sourceButtons}
-            {continueButton}
-          </View>
-        )}
-      </View>
-
-      <Dialog
-        isVisible={isConfirmingClear}
-        title="Clear the text?"
-        message="Everything that you pasted or typed here is removed."
-        confirm={{
-          label: 'Clear',
-          isDestructive: true,
-          onPress: () => {
-            changeText('');
-            setIsConfirmingClear(false);
-          },
-        }}
-        onClose={() => setIsConfirmingClear(false)}
+    <Screen isFullWidth header={header}>
+      <SaveFailureBanner storeName="listText" message="This text isn’t saved." />
+      {renderContent()}
+      <MenuSheet
+        isVisible={input.isChoosing}
+        title="The list already has text"
+        actions={input.choices}
+        onClose={input.closeChoice}
       />
-      <Dialog
-        isVisible={task.isProgressVisible}
-        title="Finding the pages"
-        confirm={{ label: 'Skip', onPress: skipSearch }}
-        closesOnScrimPress={false}
-        onClose={task.cancelTask}
-      >
-        <TaskProgressView progress={task.progress} />
-      </Dialog>
       <ErrorDialog error={error} onClose={() => setError(null)} />
-      <DiscardGuard hasChanges={hasSaveFailed} message="The text could not be saved." />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  content: {
-    flex: 1,
-    flexDirection: 'row',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.xs,
-  },
-  textColumn: { flex: 1, gap: SPACING.md },
-  sideColumn: { width: 180, justifyContent: 'space-between', gap: SPACING.sm },
-  buttonRow: { flexDirection: 'row', gap: SPACING.sm },
-  buttonColumn: { gap: SPACING.sm },
-});

@@ -1,62 +1,81 @@
-import type { ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { Screen } from '@/components/layout/Screen';
 import { SPACING } from '@/constants/theme';
-import { MAX_OUTLINE_LEVEL } from '@/core/limits';
-import { getMaxLevel } from '@/core/outline/outlineQueries';
+import { applyCorrections } from '@/core/proposal/applyCorrections';
+import type { Review } from '@/core/proposal/types';
+import { useOpenDraft } from '@/hooks/useEditorStore';
 import { useLayout } from '@/hooks/useLayout';
+import { useStores } from '@/hooks/useStores';
+import type { RouteProps } from '@/types/navigation';
 
-import { AddBookmarksButton } from '../components/AddBookmarksButton';
-import { AnchorCard } from '../components/AnchorCard';
-import { DiscardGuard } from '../components/DiscardGuard';
-import { ReviewFilterBar } from '../components/ReviewFilterBar';
-import { ReviewHeader } from '../components/ReviewHeader';
-import { ReviewList } from '../components/ReviewList';
-import { useReviewRows } from '../hooks/useReviewRows';
-import { useReviewStore } from '../hooks/useReviewStore';
+import { AddBookmarksButton } from '../components/review/AddBookmarksButton';
+import { ReviewFilterBar } from '../components/review/ReviewFilterBar';
+import { ReviewHeader } from '../components/review/ReviewHeader';
+import { ReviewList } from '../components/review/ReviewList';
+import { RowCard } from '../components/review/RowCard';
+import { SaveFailureBanner } from '../components/SaveFailureBanner';
 
-export function ReviewScreen(): ReactElement {
+export function ReviewScreen({ route }: RouteProps<'Review'>): ReactElement | null {
+  const review = useStore(useStores().review, (state) => state.value);
+  const initialOrder = route.params?.selectedOrder;
+  // A finished review is removed just before its screen.
+  return review && <ReviewContent key={initialOrder} review={review} initialOrder={initialOrder} />;
+}
+
+interface ReviewContentProps {
+  review: Review;
+  initialOrder: number | undefined;
+}
+
+function ReviewContent({ review, initialOrder }: ReviewContentProps): ReactElement {
   const { isSplit, isShort, isKeyboardOpen } = useLayout();
-  const { rows, hasFollowers } = useReviewRows();
-  const guesses = useReviewStore((state) => state.guesses);
-  const selectedIndex = useReviewStore((state) => state.selectedIndex);
-  const hasChanges = useReviewStore((state) => state.hasChanges);
+  const { pageCount } = useOpenDraft();
+  const { proposal, corrections } = review;
+  const corrected = useMemo(
+    () => applyCorrections(proposal, corrections, pageCount),
+    [proposal, corrections, pageCount],
+  );
+  const { rows } = corrected;
+  const [chosenOrder, setChosenOrder] = useState(() => initialOrder ?? getStartOrder(review));
+  // If the level limit hides the chosen row, the row above it is selected.
+  const selectedRow = rows.findLast(({ entry }) => entry.order <= chosenOrder) ?? rows[0];
+  const selection = { selectedOrder: selectedRow?.entry.order ?? 0, onSelect: setChosenOrder };
 
   const isWide = isSplit || isShort;
-  const levelCount = Math.min(getMaxLevel(guesses), MAX_OUTLINE_LEVEL);
-  const selectedRow = rows.find((row) => row.entryIndex === selectedIndex);
   const hasRoomForButton = !isKeyboardOpen || (isSplit && !isShort);
   const addButton = hasRoomForButton && <AddBookmarksButton rows={rows} />;
+  const header = <ReviewHeader proposal={proposal} corrected={corrected} {...selection} />;
 
   return (
-    <Screen
-      header={!(isShort && isKeyboardOpen) && <ReviewHeader rows={rows} />}
-      footer={!isWide && addButton}
-    >
+    <Screen header={!(isShort && isKeyboardOpen) && header} footer={!isWide && addButton}>
+      <SaveFailureBanner storeName="review" message="This review isn’t saved." />
       <View style={[styles.fill, isWide && styles.columns]}>
         <View
           style={
             isWide ? styles.sidePanel : [styles.topPanel, !isKeyboardOpen && styles.halfHeight]
           }
         >
-          {selectedRow && <AnchorCard row={selectedRow} hasFollowers={hasFollowers} />}
+          {selectedRow && <RowCard corrected={corrected} row={selectedRow} />}
           {isWide && addButton}
         </View>
         <View style={styles.listPanel}>
-          <ReviewFilterBar
-            levelCount={levelCount}
-            areAllChecked={rows.every((row) => row.isChecked)}
-          />
-          <ReviewList rows={rows} levelCount={levelCount} />
+          <ReviewFilterBar corrected={corrected} />
+          <ReviewList rows={rows} skippedLines={proposal.skippedLines} {...selection} />
         </View>
       </View>
-      <DiscardGuard
-        hasChanges={hasChanges}
-        message="The pages and ticks that you set here will be lost."
-      />
     </Screen>
   );
+}
+
+/** Starts at the last edited row, or else on the first arabic page, where an anchor helps most. */
+function getStartOrder({ proposal, corrections }: Review): number {
+  const start =
+    corrections.findLast((correction) => 'order' in correction) ??
+    proposal.entries.find(({ guess }) => typeof guess.printedPage === 'number');
+  return start?.order ?? -Infinity;
 }
 
 const styles = StyleSheet.create({

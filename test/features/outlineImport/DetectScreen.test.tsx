@@ -34,7 +34,7 @@ describe('DetectScreen', () => {
     await pressControl('Find chapters for me');
 
     await pressControl('Previous page');
-    expect(screen.getByText('Only this item moves.')).toBeOnTheScreen();
+    expect(screen.getByText('Only this row moves.')).toBeOnTheScreen();
     await pressControl('Add 3 bookmarks');
 
     expect(readSavedOutline(app)).toEqual(['1 Open Seas @2', '2 Deep Lakes @6', '3 Polar Ice @10']);
@@ -45,7 +45,7 @@ describe('DetectScreen', () => {
     await pressControl('Find chapters for me');
     expect(await screen.findByText('This PDF has no text')).toBeOnTheScreen();
 
-    await pressControl('Paste a list');
+    await pressControl('Type or paste a list');
 
     expect(await screen.findByLabelText('Contents list')).toBeOnTheScreen();
   });

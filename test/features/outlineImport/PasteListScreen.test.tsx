@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { formatCsv } from '@/core/outline/formatCsv';
 import { readPastedText } from '@/services/drafts/pastedText';
@@ -62,6 +62,7 @@ describe('the list text', () => {
     const app = await openPasteScreen();
     app.storage.injectFault('diskFull');
     await pasteText(app, 'Seas 1');
+    await screen.findByText(/^This text isn’t saved/);
     app.storage.clearFault();
 
     await pressControl('Retry');
@@ -69,20 +70,23 @@ describe('the list text', () => {
     expect(readPastedText(app.storage, app.draft.id)).toBe('Seas 1');
   });
 
-  it('is cleared after a confirmation', async () => {
+  it('can be cleared, and brought back by Undo', async () => {
     await pasteText(await openPasteScreen(), 'Seas 1');
 
     await pressControl('Clear text');
-    await pressControl('Clear');
-
     expect(getListText()).toBe('');
+    await pressControl('Undo: Cleared the list');
+
+    expect(getListText()).toBe('Seas 1');
   });
 
-  it('is cleared once it is in the outline, and can be restored', async () => {
-    await renderEditor();
+  it('is cleared once it is in the outline, and can be restored after a relaunch', async () => {
+    const app = await renderEditor();
     await reviewList(['Seas 1']);
     await pressControl('Add 1 bookmark');
     await pressControl('Undo');
+    await waitFor(() => expect(readSavedOutline(app)).toEqual([]));
+    await relaunchApp(app);
     await pressControl('Paste or import a list');
     expect(getListText()).toBe('');
 
@@ -156,6 +160,6 @@ describe('the search for the pages', () => {
     expect(
       await screen.findByRole('button', { name: 'Continue', disabled: false }),
     ).toBeOnTheScreen();
-    expect(screen.queryByText(/^Review \d/)).toBeNull();
+    expect(screen.queryByText('Review')).toBeNull();
   });
 });

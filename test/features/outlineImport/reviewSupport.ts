@@ -29,7 +29,7 @@ export async function reviewList(lines) {
   await pressControl('Paste or import a list');
   await typeText('Contents list', lines.join('\n'));
   await pressControl('Continue');
-  await screen.findByText(/^Review \d/);
+  await screen.findByText('Review');
 }
 
 export function readSavedOutline({ storage, draft }) {
@@ -53,4 +53,9 @@ export function pauseTasks() {
     spies.forEach((spy) => spy.mockRestore());
     await act(async () => resume());
   };
+}
+
+export async function limitLevels(label) {
+  await pressControl(/^Levels: /);
+  await pressControl(label);
 }

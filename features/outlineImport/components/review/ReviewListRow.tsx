@@ -4,42 +4,60 @@ import { StyleSheet, View } from 'react-native';
 import { CheckMark } from '@/components/controls/CheckMark';
 import { SpringPressable } from '@/components/controls/SpringPressable';
 import { AppText } from '@/components/display/AppText';
-import { Icon } from '@/components/display/Icon';
-import { MIN_TARGET_SIZE, SPACING } from '@/constants/theme';
+import { Icon, type IconName } from '@/components/display/Icon';
+import { MIN_TARGET_SIZE, SPACING, type ColorName } from '@/constants/theme';
 import { MAX_OUTLINE_LEVEL } from '@/core/limits';
 import { normalizeTitle } from '@/core/outline/normalizeTitle';
+import type { PageBasis } from '@/core/pageMapping/types';
+import { isLinkRow } from '@/core/proposal/getCheckedEntries';
+import type { ReviewRow } from '@/core/proposal/types';
 import { useTheme } from '@/hooks/useTheme';
 import { formatPageReference, formatTitle } from '@/utils/formatText';
 
-import { useReviewStore } from '../hooks/useReviewStore';
-import type { ReviewRow } from '../listReviewRows';
+import { describeSourcePage } from '../../describeRow';
+import { useReviewActions } from '../../hooks/useReviewActions';
 
-interface ReviewListRowProps extends ReviewRow {
+interface RowMark {
+  icon: IconName;
+  color: ColorName;
+  label: string;
+}
+
+const FLAG_MARK: RowMark = { icon: 'help-outline', color: 'warning', label: 'needs a look' };
+const MARK_BY_BASIS: Partial<Record<PageBasis | 'movedPage', RowMark>> = {
+  anchor: { icon: 'push-pin', color: 'primary', label: 'set by you' },
+  movedPage: { icon: 'swap-vert', color: 'primary', label: 'moved' },
+};
+
+interface ReviewListRowProps {
+  row: ReviewRow;
+  isSelected: boolean;
   indentWidth: number;
+  onSelect: (order: number) => void;
 }
 
 export const ReviewListRow = memo(function ReviewListRow({
-  entry,
-  entryIndex,
-  isChecked,
-  flag,
+  row,
+  isSelected,
   indentWidth,
+  onSelect,
 }: ReviewListRowProps): ReactElement {
   const { colors } = useTheme();
-  const isSelected = useReviewStore((state) => state.selectedIndex === entryIndex);
-  const selectEntry = useReviewStore((state) => state.selectEntry);
-  const toggleEntry = useReviewStore((state) => state.toggleEntry);
+  const { addCorrection } = useReviewActions();
+  const { entry, level, page, isChecked } = row;
 
   const title = formatTitle(normalizeTitle(entry.title));
   const textColor = isChecked ? 'text' : 'textSecondary';
-  const paddingLeft = SPACING.xs + (Math.min(entry.level, MAX_OUTLINE_LEVEL) - 1) * indentWidth;
+  const paddingLeft = SPACING.xs + (Math.min(level, MAX_OUTLINE_LEVEL) - 1) * indentWidth;
+  const isLink = isLinkRow(row);
+  const hasOtherSourcePage = page.printedPage !== null && page.printedPage !== page.pageNumber;
+  const mark = row.flag ? FLAG_MARK : MARK_BY_BASIS[page.basis];
   const labelParts = [
     title,
-    `level ${entry.level}`,
-    formatPageReference(entry.pageNumber),
-    entry.printedPage !== null && `listed as ${entry.printedPage}`,
-    entry.basis === 'anchor' && 'set by you',
-    flag && 'needs a look',
+    `level ${level}`,
+    isLink ? 'link' : formatPageReference(page.pageNumber),
+    hasOtherSourcePage && describeSourcePage(row)?.toLowerCase(),
+    mark?.label,
   ];
 
   return (
@@ -51,7 +69,9 @@ export const ReviewListRow = memo(function ReviewListRow({
         role="checkbox"
         aria-label={`Include ${title}`}
         aria-checked={isChecked}
-        onPress={() => toggleEntry(entryIndex)}
+        onPress={() =>
+          addCorrection({ kind: 'checkEntries', orders: [entry.order], isChecked: !isChecked })
+        }
         style={styles.checkbox}
       >
         <CheckMark isChecked={isChecked} />
@@ -61,20 +81,19 @@ export const ReviewListRow = memo(function ReviewListRow({
         testID="review-row"
         aria-label={labelParts.filter(Boolean).join(', ')}
         aria-selected={isSelected}
-        onPress={() => selectEntry(entryIndex)}
+        onPress={() => onSelect(entry.order)}
         style={styles.main}
       >
         <AppText
-          variant={entry.level === 1 ? 'bodyBold' : 'body'}
+          variant={level === 1 ? 'bodyBold' : 'body'}
           color={textColor}
           numberOfLines={2}
           style={styles.title}
         >
           {title}
         </AppText>
-        {flag && <Icon name="help-outline" color="warning" size={18} />}
-        {!flag && entry.basis === 'anchor' && <Icon name="push-pin" color="primary" size={16} />}
-        {entry.printedPage !== null && (
+        {mark && <Icon name={mark.icon} color={mark.color} size={18} />}
+        {hasOtherSourcePage && (
           <AppText
             variant="caption"
             color={isSelected ? 'text' : 'textSecondary'}
@@ -82,7 +101,7 @@ export const ReviewListRow = memo(function ReviewListRow({
             maxFontSizeMultiplier={1.4}
             style={styles.printedPage}
           >
-            {entry.printedPage} →
+            {page.printedPage} →
           </AppText>
         )}
         <AppText
@@ -92,7 +111,7 @@ export const ReviewListRow = memo(function ReviewListRow({
           maxFontSizeMultiplier={1.4}
           style={styles.page}
         >
-          {entry.pageNumber ?? 'No page'}
+          {page.pageNumber ?? (isLink ? 'Link' : 'No page')}
         </AppText>
       </SpringPressable>
     </View>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, type TextInputProps } from 'react-native';
 
 import { AppText } from '@/components/display/AppText';
 import { Banner } from '@/components/feedback/Banner';
@@ -9,23 +9,23 @@ import { RADIUS, SPACING, TYPOGRAPHY } from '@/constants/theme';
 import { truncateCodePoints } from '@/core/text';
 
 /** A native text input lays out all of its text on every keystroke. */
-const MAX_EDITABLE_LENGTH = 100_000;
+export const MAX_EDITABLE_LENGTH = 100_000;
 const PREVIEW_LENGTH = 2000;
 
 const PLACEHOLDER = `One title per line, with its page:
+1 First Chapter 1
+1.1 A Section 4
 
-Preface ..... vii
-1 First Chapter ..... 1
-1.1 A Section ..... 4
+Or use the buttons at the top to paste, or to choose a .txt, .md or .csv file.`;
 
-If the contents take several pages, paste them one after another. Or choose a .txt, .md or .csv file.`;
-
-interface ListTextAreaProps {
+interface ListTextAreaProps extends Pick<
+  TextInputProps,
+  'selection' | 'onChangeText' | 'onSelectionChange'
+> {
   text: string;
-  onChangeText: (text: string) => void;
 }
 
-export function ListTextArea({ text, onChangeText }: ListTextAreaProps): ReactElement {
+export function ListTextArea({ text, ...inputProps }: ListTextAreaProps): ReactElement {
   if (text.length > MAX_EDITABLE_LENGTH) {
     return (
       <Card style={styles.area}>
@@ -43,7 +43,7 @@ export function ListTextArea({ text, onChangeText }: ListTextAreaProps): ReactEl
     <TextField
       label="Contents list"
       value={text}
-      onChangeText={onChangeText}
+      {...inputProps}
       placeholder={PLACEHOLDER}
       multiline
       textAlignVertical="top"

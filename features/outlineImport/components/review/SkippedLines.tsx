@@ -7,20 +7,17 @@ import { SPACING } from '@/constants/theme';
 import { normalizeTitle } from '@/core/outline/normalizeTitle';
 import { formatCount } from '@/utils/formatText';
 
-import { useReviewStore } from '../hooks/useReviewStore';
-
 const MAX_DISPLAYED_LINE_COUNT = 30;
 
-/** The lines of the pasted text that did not become entries. */
-export function SkippedLines(): ReactElement | null {
-  const source = useReviewStore((state) => state.source);
-  if (source.kind !== 'list' || source.skippedLines.length === 0) return null;
+/** The lines of a list that did not become entries. */
+export function SkippedLines({ lines }: { lines: readonly string[] }): ReactElement | null {
+  if (lines.length === 0) return null;
 
-  const hiddenCount = source.skippedLines.length - MAX_DISPLAYED_LINE_COUNT;
+  const hiddenCount = lines.length - MAX_DISPLAYED_LINE_COUNT;
   return (
     <Card style={styles.card}>
       <AppText variant="labelStrong">Lines that were left out</AppText>
-      {source.skippedLines.slice(0, MAX_DISPLAYED_LINE_COUNT).map((line, index) => (
+      {lines.slice(0, MAX_DISPLAYED_LINE_COUNT).map((line, index) => (
         <AppText key={index} variant="label" color="textSecondary" numberOfLines={1}>
           {normalizeTitle(line)}
         </AppText>

@@ -1,0 +1,80 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/controls/Button';
+import { Chip } from '@/components/controls/Chip';
+import { Sheet } from '@/components/modals/Sheet';
+import { SPACING } from '@/constants/theme';
+import type { CorrectedProposal } from '@/core/proposal/applyCorrections';
+import { summarizeGroups } from '@/core/proposal/summarizeGroups';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { formatCount } from '@/utils/formatText';
+
+import { GroupRow } from './GroupRow';
+
+interface GroupsChipProps {
+  corrected: CorrectedProposal;
+  checkedCount: number;
+}
+
+/** Counts the heading groups in use, and opens the sheet that lists them. */
+export function GroupsChip({ corrected, checkedCount }: GroupsChipProps): ReactElement | null {
+  const navigation = useAppNavigation();
+  const [isOpen, setIsOpen] = useState(false);
+  const isPickRequestedRef = useRef(false);
+  const summaries = summarizeGroups(corrected);
+  if (summaries.length === 0) return null;
+  const activeCount = summaries.filter((summary) => summary.checkedCount > 0).length;
+
+  function handlePickHeading(): void {
+    isPickRequestedRef.current = true;
+    setIsOpen(false);
+  }
+
+  function handleClosed(): void {
+    if (isPickRequestedRef.current) navigation.navigate('PickHeading');
+    isPickRequestedRef.current = false;
+  }
+
+  return (
+    <>
+      <Chip
+        label={`${activeCount} of ${formatCount(summaries.length, 'group')}`}
+        icon="tune"
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet
+        isVisible={isOpen}
+        title="What should be bookmarked?"
+        footer={
+          <>
+            <Button
+              label="Point out a missing heading"
+              icon="touch-app"
+              variant="plain"
+              size="medium"
+              onPress={handlePickHeading}
+              style={styles.pickButton}
+            />
+            <Button
+              label={`Done · ${formatCount(checkedCount, 'bookmark')}`}
+              onPress={() => setIsOpen(false)}
+            />
+          </>
+        }
+        onClose={() => setIsOpen(false)}
+        onClosed={handleClosed}
+      >
+        <View>
+          {summaries.map((summary) => (
+            <GroupRow key={summary.groupId} corrected={corrected} summary={summary} />
+          ))}
+        </View>
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  pickButton: { alignSelf: 'flex-start', gap: 14, paddingLeft: 2, marginBottom: SPACING.sm },
+});
