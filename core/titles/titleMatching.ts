@@ -27,7 +27,7 @@ export interface KeyedTitle {
   numbering: Numbering | null;
   /** See `toTitleKey`. */
   key: string;
-  /** `key` without the numbering, unless the title has nothing else. */
+  /** `key` without the numbering. For a label alone, its word and value: "ACT4" for "Act IV". */
   wordsKey: string;
 }
 
@@ -41,8 +41,12 @@ export function toTitleKey(text: string): string {
 export function toKeyedTitle(title: string): KeyedTitle {
   const numbering = parseNumbering(title);
   const key = toTitleKey(title);
-  const wordsKey = numbering ? key.slice(toTitleKey(numbering.text).length) : key;
-  return { title, numbering, key, wordsKey: wordsKey || key };
+  if (numbering === null) return { title, numbering, key, wordsKey: key };
+  const wordsKey = key.slice(toTitleKey(numbering.text).length);
+  if (wordsKey !== '') return { title, numbering, key, wordsKey };
+  const isDivision = numbering.isNamed && numbering.kind !== 'decimal';
+  const labelKey = isDivision ? numbering.style + numbering.counters.join('.') : key;
+  return { title, numbering, key, wordsKey: labelKey };
 }
 
 /** Returns the candidate that is most like `title`, if any matches. The first one wins a tie. */
@@ -73,32 +77,53 @@ export function hasSameWords(first: KeyedTitle, second: KeyedTitle): boolean {
   );
 }
 
+/** Whether both titles are numbered, with different numbers: "2.4 Notes" and "1.9 Notes". */
+export function isRenumbered(first: KeyedTitle, second: KeyedTitle): boolean {
+  return (
+    first.key !== second.key &&
+    first.numbering !== null &&
+    first.numbering.style === second.numbering?.style &&
+    !hasSameNumber(first, second)
+  );
+}
+
+/** Whether the title is numbering without words, such as "Chapter 4" or "2.1". */
+export function isOnlyLabel({ title, numbering }: KeyedTitle): boolean {
+  return numbering?.text === title;
+}
+
 function scoreMatch(first: KeyedTitle, second: KeyedTitle): number {
   if (first.key === '' || second.key === '') return MATCH_SCORES.none;
   if (first.key === second.key) return MATCH_SCORES.identical;
   if (hasSameWords(first, second)) return MATCH_SCORES.sameWords;
-
-  const isSameNumber = hasSameNumber(first, second);
   if (isOnlyLabel(first) || isOnlyLabel(second)) {
-    return isSameNumber ? MATCH_SCORES.labelOnly : MATCH_SCORES.none;
+    const isMatch = isLabelOf(first, second) || isLabelOf(second, first);
+    return isMatch ? MATCH_SCORES.labelOnly : MATCH_SCORES.none;
   }
-  const areSections = first.numbering?.kind === 'decimal' && second.numbering?.kind === 'decimal';
-  if (areSections && !isSameNumber) return MATCH_SCORES.none;
+  if (isRenumbered(first, second)) return MATCH_SCORES.none;
   if (omitsSubtitle(first, second) || omitsSubtitle(second, first)) {
     return MATCH_SCORES.omittedSubtitle;
   }
-  const minSimilarity = isSameNumber ? MIN_NUMBERED_SIMILARITY : MIN_SIMILARITY;
+  const minSimilarity = hasSameNumber(first, second) ? MIN_NUMBERED_SIMILARITY : MIN_SIMILARITY;
   return getSimilarity(first.wordsKey, second.wordsKey, minSimilarity);
 }
 
-function hasSameNumber(first: KeyedTitle, second: KeyedTitle): boolean {
-  if (first.numbering === null || second.numbering === null) return false;
-  return toTitleKey(first.numbering.text) === toTitleKey(second.numbering.text);
+/**
+ * Equal counters are the same number if they have one style, or if only one has a word. "Chapter 4"
+ * is "Chapter IV" and "4.", but not "Part 4"; "4." is not "(d)".
+ */
+function hasSameNumber(
+  { numbering: first }: KeyedTitle,
+  { numbering: second }: KeyedTitle,
+): boolean {
+  if (first === null || second === null) return false;
+  const areComparable = first.style === second.style || first.isNamed !== second.isNamed;
+  return areComparable && first.counters.join() === second.counters.join();
 }
 
-/** "Chapter 4" and "2.1" are labels. A bare "4" is not, because it may be a page or a table cell. */
-function isOnlyLabel({ title, numbering, key }: KeyedTitle): boolean {
-  return numbering?.text === title && !Number.isInteger(Number(key));
+/** "Chapter 4" stands for "4 Harbours". A bare "4" does not, because it may be a table cell. */
+function isLabelOf(label: KeyedTitle, title: KeyedTitle): boolean {
+  return isOnlyLabel(label) && label.numbering?.style !== '1' && hasSameNumber(label, title);
 }
 
 /** Whether `long` is `short` and then a subtitle: "Dunes" and "Dunes: a field guide". */

@@ -1,6 +1,6 @@
 import type { Task } from '../../Task';
 import type { Heading } from '../headings/types';
-import { HeadingIndex } from '../location/HeadingIndex';
+import { HeadingIndex } from './HeadingIndex';
 import type { DocumentScan } from '../pages/scanDocument';
 import { buildContentsLists } from './buildContentsLists';
 import { removeContentsRows } from './removeContentsRows';

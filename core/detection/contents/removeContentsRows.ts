@@ -2,7 +2,7 @@ import { filterInSlices, forEachInSlices, getFraction, groupBy } from '../../col
 import { isContentsHeading } from '../../numbering/vocabulary';
 import type { Task } from '../../Task';
 import type { Heading } from '../headings/types';
-import type { HeadingIndex } from '../location/HeadingIndex';
+import type { HeadingIndex } from './HeadingIndex';
 import { hasTarget } from './rowTargets';
 import type { ContentsEntry } from './types';
 

@@ -1,8 +1,8 @@
 import { filterInSlices, getFraction, isMajority, mapInSlices } from '../../collections';
 import type { Task } from '../../Task';
 import { findBestMatch } from '../../titles/titleMatching';
-import { findOffsetsByTitle } from '../location/findOffsetsByTitle';
-import type { HeadingIndex } from '../location/HeadingIndex';
+import { findOffsetsByTitle } from './findOffsetsByTitle';
+import type { HeadingIndex } from './HeadingIndex';
 import { hasWord, isCaption } from '../titleText';
 import { getBackwardFraction, hasTarget } from './rowTargets';
 import type { ContentsEntry, ContentsList } from './types';

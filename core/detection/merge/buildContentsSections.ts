@@ -8,10 +8,16 @@ import { alignIndents } from '../contents/alignIndents';
 import { createEntryRelation } from '../contents/createEntryRelation';
 import { hasTarget } from '../contents/rowTargets';
 import type { ContentsEntry, MatchedEntry } from '../contents/types';
-import type { Location } from '../location/types';
 import { assignLevels } from '../nesting';
 import type { BodyStyle } from '../pages/findBodyStyle';
+import type { ScannedBlock } from '../scanSearchableDocument';
 import type { Section } from './types';
+
+interface Location {
+  pageNumber: number;
+  /** Null if the page is only predicted. */
+  match: ScannedBlock | null;
+}
 
 interface LocatedEntry extends MatchedEntry {
   location: Location | null;

@@ -17,6 +17,8 @@ describe('findBestMatch', () => {
     ['a cut in a long title', 'Why the highest tides of the year arr', LONG_TITLE],
     ['a misread letter in a short, numbered title', '2.1 Tides', '2.1 Tidcs'],
     ['a missing number', '2.1 Tides', 'Tides'],
+    ['another numeral', 'Act 1', 'ACT I'],
+    ['a label in place of a numbered title', '4 Harbours', 'Chapter Four'],
     ['a missing title', 'Chapter 4 Harbours', 'Chapter 4'],
   ])('matches despite %s', (_, title, heading) => {
     expect(findTitle(title, [heading])).toBe(heading);
@@ -44,6 +46,7 @@ describe('findBestMatch', () => {
     ['a short first word', 'Color', 'Color Space Checking'],
     ['the first words of a sentence', 'Coastal dunes', 'Coastal dunes move with the wind'],
     ['another label', 'Chapter 4', 'Chapter 5'],
+    ['the label of another division', 'Chapter 4 Harbours', 'Part 4'],
     ['a bare number', '4 Harbours', '4'],
     ['text without letters or digits', '***', '—'],
   ])('rejects %s', (_, title, heading) => {

@@ -1,7 +1,7 @@
 import type { Task } from '../../Task';
 import { findMode, mapInSlices } from '../../collections';
 import type { HeadingIndex } from './HeadingIndex';
-import type { EntryReference } from './types';
+import type { ContentsEntry } from './types';
 
 /** A title with more occurrences, such as "Exercises", would support any offset. */
 const MAX_OCCURRENCE_COUNT = 4;
@@ -13,7 +13,7 @@ const NEIGHBOUR_COUNT = 5;
  * agree on one. This needs no page numbers in the margins.
  */
 export async function findOffsetsByTitle(
-  entries: readonly EntryReference[],
+  entries: readonly ContentsEntry[],
   headingIndex: HeadingIndex,
   task: Task,
 ): Promise<(number | undefined)[]> {
@@ -32,7 +32,7 @@ export async function findOffsetsByTitle(
   });
 }
 
-function findPossibleOffsets(entry: EntryReference, headingIndex: HeadingIndex): number[] {
+function findPossibleOffsets(entry: ContentsEntry, headingIndex: HeadingIndex): number[] {
   const { ordinal } = entry;
   const headings = headingIndex.findByTitle(entry);
   if (!ordinal || headings.length > MAX_OCCURRENCE_COUNT) return [];
