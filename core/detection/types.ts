@@ -22,11 +22,3 @@ export interface TitleSuggestion {
   title: string;
   destinationTop?: number;
 }
-
-/** The physical page of a contents entry. */
-export interface EntryLocation {
-  pageNumber: number;
-  destinationTop?: number;
-  /** The entry's title is printed on the page. */
-  isConfirmed: boolean;
-}

@@ -1,52 +1,113 @@
 import { getPageOrdinal } from '../outlineText/printedPage';
-import type { Anchors, MappedEntry, PageBasis } from './types';
+import { isFound, moveEntry } from './moveEntry';
+import { inferPageLayout, type PageLayout, projectPage, type ReferencePage } from './pageLayout';
+import type { Anchors, MappedEntry } from './types';
 
-interface ActiveAnchor {
-  offset: number;
-  overridesTitles: boolean;
+/** An anchor that the later entries of its page sequence still follow. */
+interface ActiveAnchor extends ReferencePage {
+  /** The user accepted the guess, so the evidence for later entries stands. */
+  confirmsGuess: boolean;
+  followerIndexes: number[];
 }
 
 /**
- * Puts each anchored entry on its page, and gives its offset to the later entries of the same page
- * sequence, up to the next anchor. The offset also ends at an entry whose title was found, unless
- * the anchor itself corrects such an entry and `canOverrideTitles` is set.
+ * Puts each anchored entry on its page. The later entries of its page sequence follow, up to the next
+ * anchor or the next entry that was found in the text.
  */
-export function applyAnchors(
-  guesses: readonly MappedEntry[],
+export function applyAnchors<Entry extends MappedEntry>(
+  guesses: readonly Entry[],
   anchors: Anchors,
-  { canOverrideTitles }: { canOverrideTitles: boolean },
-): readonly MappedEntry[] {
+): readonly Entry[] {
   if (anchors.size === 0) return guesses;
-  const anchorBySequence = new Map<string, ActiveAnchor>();
+  const entries = shiftFoundEntries(guesses, anchors);
+  const layout = inferAnchoredLayout(guesses, anchors);
+  const activeAnchors = new Map<string, ActiveAnchor>();
+  const uncertainIndexes = new Set<number>();
 
-  return guesses.map((guess, index) => {
-    const ordinal = getPageOrdinal(guess.printedPage);
-    const anchoredPage = anchors.get(index);
-    if (anchoredPage !== undefined) {
-      // An anchor that agrees with its guess keeps the later guesses, whose offset may change.
-      if (ordinal && anchoredPage === guess.pageNumber) {
-        anchorBySequence.delete(ordinal.sequence);
-      } else if (ordinal) {
-        anchorBySequence.set(ordinal.sequence, {
-          offset: anchoredPage - ordinal.value,
-          overridesTitles: canOverrideTitles && guess.basis === 'title',
+  /** If `next` has another offset, the offset changes at one of the entries that followed. */
+  function endActiveAnchor(next: ReferencePage): void {
+    const anchor = activeAnchors.get(next.ordinal.sequence);
+    activeAnchors.delete(next.ordinal.sequence);
+    if (!anchor || projectPage(anchor, next.ordinal, layout) === next.pageNumber) return;
+    for (const index of anchor.followerIndexes) uncertainIndexes.add(index);
+  }
+
+  const anchoredEntries = entries.map((entry, index) => {
+    const ordinal = getPageOrdinal(entry.printedPage);
+    const pageNumber = anchors.get(index)?.pageNumber;
+    if (pageNumber !== undefined) {
+      if (ordinal) {
+        endActiveAnchor({ ordinal, pageNumber });
+        const confirmsGuess = pageNumber === entry.pageNumber;
+        activeAnchors.set(ordinal.sequence, {
+          ordinal,
+          pageNumber,
+          confirmsGuess,
+          followerIndexes: [],
         });
       }
-      return moveEntry(guess, anchoredPage, 'anchor');
+      return moveEntry(entry, pageNumber, 'anchor');
     }
 
-    const anchor = ordinal && anchorBySequence.get(ordinal.sequence);
-    if (!anchor) return guess;
-    if (guess.basis === 'title' && !anchor.overridesTitles) {
-      anchorBySequence.delete(ordinal.sequence);
-      return guess;
+    const anchor = ordinal && activeAnchors.get(ordinal.sequence);
+    if (!anchor) return entry;
+    if (isFound(entry)) {
+      endActiveAnchor({ ordinal, pageNumber: entry.pageNumber ?? 0 });
+      return entry;
     }
-    return moveEntry(guess, ordinal.value + anchor.offset, 'anchorOffset');
+    const projectedPage = projectPage(anchor, ordinal, layout);
+    const keepsGuess = anchor.confirmsGuess && entry.basis !== 'none';
+    if (keepsGuess && (entry.basis === 'label' || projectedPage !== entry.pageNumber)) return entry;
+    anchor.followerIndexes.push(index);
+    return moveEntry(entry, projectedPage, 'anchorOffset');
+  });
+
+  return anchorNegativePages(anchoredEntries, layout).map((entry, index) =>
+    uncertainIndexes.has(index) ? { ...entry, basis: 'uncertainOffset' } : entry,
+  );
+}
+
+/** Moves all entries after a `movesFoundRows` anchor by its distance, up to the next such anchor. */
+function shiftFoundEntries<Entry extends MappedEntry>(
+  guesses: readonly Entry[],
+  anchors: Anchors,
+): Entry[] {
+  let distance = 0;
+  return guesses.map((entry, index) => {
+    if (entry.pageNumber === null) return entry;
+    const anchor = anchors.get(index);
+    if (anchor?.movesFoundRows) distance = anchor.pageNumber - entry.pageNumber;
+    if (distance === 0) return entry;
+    return moveEntry(entry, entry.pageNumber + distance, isFound(entry) ? 'shifted' : entry.basis);
   });
 }
 
-function moveEntry(guess: MappedEntry, pageNumber: number, basis: PageBasis): MappedEntry {
-  const { level, title, printedPage } = guess;
-  const destinationTop = pageNumber === guess.pageNumber ? guess.destinationTop : undefined;
-  return { level, title, printedPage, pageNumber, destinationTop, basis };
+function inferAnchoredLayout(guesses: readonly MappedEntry[], anchors: Anchors): PageLayout {
+  const references = [...anchors]
+    .sort(([firstIndex], [secondIndex]) => firstIndex - secondIndex)
+    .flatMap(([index, { pageNumber }]) => {
+      const ordinal = getPageOrdinal(guesses[index]?.printedPage ?? null);
+      return ordinal ? { ordinal, pageNumber } : [];
+    });
+  return inferPageLayout(references);
+}
+
+/** Page 0 and the negative pages count back from page 1, so they follow the first anchor after them. */
+function anchorNegativePages<Entry extends MappedEntry>(
+  entries: Entry[],
+  layout: PageLayout,
+): Entry[] {
+  const anchorIndex = entries.findIndex(
+    ({ basis, printedPage }) => basis === 'anchor' && typeof printedPage === 'number',
+  );
+  const { printedPage = null, pageNumber = null } = entries[anchorIndex] ?? {};
+  const anchorOrdinal = getPageOrdinal(printedPage);
+  if (anchorOrdinal === null || pageNumber === null) return entries;
+
+  return entries.map((entry, index) => {
+    const ordinal = index < anchorIndex ? getPageOrdinal(entry.printedPage) : null;
+    if (ordinal?.sequence !== 'arabic' || ordinal.value > 0 || isFound(entry)) return entry;
+    const projectedPage = projectPage({ ordinal: anchorOrdinal, pageNumber }, ordinal, layout);
+    return moveEntry(entry, projectedPage, 'anchorOffset');
+  });
 }

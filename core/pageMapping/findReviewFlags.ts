@@ -1,56 +1,79 @@
 import { MAX_OUTLINE_LEVEL, MAX_TITLE_LENGTH } from '../limits';
 import { isPageInRange } from '../outline/validateOutline';
-import { getPageOrdinal } from '../outlineText/printedPage';
 import { truncateCodePoints } from '../text';
-import type { MappedEntry } from './types';
+import { findLongestOrderedSubsequence, isOrderedByPage } from './pageOrder';
+import type { MappedEntry, PageBasis } from './types';
 
 export type ReviewFlag =
   | 'noPage'
   | 'pageOutOfRange'
+  | 'outOfOrder'
   | 'unknownOffset'
-  | 'backwardOrder'
+  | 'offsetChanges'
   | 'unconfirmed'
+  | 'unmatched'
   | 'levelTooDeep'
   | 'titleTooLong';
 
+interface IndexedPage {
+  index: number;
+  pageNumber: number;
+}
+
+const FLAG_BY_BASIS: Partial<Record<PageBasis, ReviewFlag>> = {
+  none: 'unknownOffset',
+  uncertainOffset: 'offsetChanges',
+  estimate: 'unconfirmed',
+  unmatchedPage: 'unmatched',
+};
+
 /** Returns, by entry index, why the user should look at an included entry before adding it. */
-export function findReviewFlags(
-  entries: readonly MappedEntry[],
+export function findReviewFlags<Entry extends MappedEntry>(
+  entries: readonly Entry[],
   pageCount: number,
-  isIncluded: (entry: MappedEntry, index: number) => boolean,
+  isIncluded: (entry: Entry, index: number) => boolean,
 ): Map<number, ReviewFlag> {
   const flags = new Map<number, ReviewFlag>();
-  const seenSequences = new Set<string>();
-  let previousEntry: MappedEntry | undefined;
-
-  /** One anchor corrects a whole sequence, so only its first entry is flagged. */
-  function startsUnknownSequence(entry: MappedEntry): boolean {
-    if (entry.basis !== 'none' && entry.basis !== 'anchor') return false;
-    const ordinal = getPageOrdinal(entry.printedPage);
-    if (ordinal === null || seenSequences.has(ordinal.sequence)) return false;
-    seenSequences.add(ordinal.sequence);
-    return entry.basis === 'none';
-  }
-
-  function findFlag(entry: MappedEntry): ReviewFlag | null {
-    if (entry.pageNumber === null) return 'noPage';
-    if (!isPageInRange(entry.pageNumber, pageCount)) return 'pageOutOfRange';
-    // A page without evidence casts no doubt on one that has some.
-    const isComparable = previousEntry?.basis !== 'none' || entry.basis === 'none';
-    const isBackward = isComparable && entry.pageNumber < (previousEntry?.pageNumber ?? 0);
-    previousEntry = entry;
-    if (startsUnknownSequence(entry)) return 'unknownOffset';
-    if (isBackward) return 'backwardOrder';
-    if (entry.basis === 'estimate') return 'unconfirmed';
-    if (entry.level > MAX_OUTLINE_LEVEL) return 'levelTooDeep';
-    return truncateCodePoints(entry.title, MAX_TITLE_LENGTH) === entry.title
-      ? null
-      : 'titleTooLong';
-  }
-
+  const comparablePages: IndexedPage[] = [];
   entries.forEach((entry, index) => {
-    const flag = isIncluded(entry, index) ? findFlag(entry) : null;
-    if (flag !== null) flags.set(index, flag);
+    if (!isIncluded(entry, index)) return;
+    const flag = findEntryFlag(entry, pageCount);
+    if (flag) flags.set(index, flag);
+    // A page without evidence is not compared. Example: an unmapped "xx" before page 1, anchored at 15.
+    if (entry.pageNumber !== null && flag !== 'pageOutOfRange' && flag !== 'unknownOffset') {
+      comparablePages.push({ index, pageNumber: entry.pageNumber });
+    }
   });
+  for (const { index } of findPagesOutOfOrder(comparablePages)) flags.set(index, 'outOfOrder');
   return flags;
+}
+
+function findEntryFlag(entry: MappedEntry, pageCount: number): ReviewFlag | undefined {
+  const { pageNumber, basis, level, title } = entry;
+  if (pageNumber === null) return 'noPage';
+  if (!isPageInRange(pageNumber, pageCount)) return 'pageOutOfRange';
+  if (FLAG_BY_BASIS[basis]) return FLAG_BY_BASIS[basis];
+  if (level > MAX_OUTLINE_LEVEL) return 'levelTooDeep';
+  return truncateCodePoints(title, MAX_TITLE_LENGTH) === title ? undefined : 'titleTooLong';
+}
+
+/**
+ * Finds the fewest pages whose removal puts the list in order: the 50 of 1, 50, 7, 9. If either of
+ * two could be wrong, as in 1, 50, 7, 60, finds both. An alphabetical list has none.
+ */
+function findPagesOutOfOrder(pages: readonly IndexedPage[]): IndexedPage[] {
+  const pageNumbers = pages.map((page) => page.pageNumber);
+  const isSorted = pageNumbers.every((page, index) => page >= (pageNumbers[index - 1] ?? 0));
+  if (isSorted || !isOrderedByPage(pageNumbers)) return [];
+
+  const ascendingPages = new Set(
+    findLongestOrderedSubsequence(pages, (first, second) => first.pageNumber <= second.pageNumber),
+  );
+  const descendingPages = new Set(
+    findLongestOrderedSubsequence(
+      pages.toReversed(),
+      (first, second) => first.pageNumber >= second.pageNumber,
+    ),
+  );
+  return pages.filter((page) => !ascendingPages.has(page) || !descendingPages.has(page));
 }

@@ -42,8 +42,15 @@ export interface MappedEntry extends MappedPage {
   printedPage: PrintedPage;
 }
 
-/** The physical pages that the user has set, by entry index. */
-export type Anchors = ReadonlyMap<number, number>;
+/** A physical page that the user has set. */
+export interface Anchor {
+  pageNumber: number;
+  /** Later entries move by the same distance, even if their titles were found on their pages. */
+  movesFoundRows: boolean;
+}
+
+/** The anchors by entry index. */
+export type Anchors = ReadonlyMap<number, Anchor>;
 
 /** A heading, or the first line of a paragraph. */
 export interface SearchableBlock {

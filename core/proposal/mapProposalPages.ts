@@ -1,5 +1,5 @@
 import { applyAnchors } from '../pageMapping/applyAnchors';
-import type { MappedEntry } from '../pageMapping/types';
+import type { Anchor, MappedEntry } from '../pageMapping/types';
 import type { CorrectedEntries } from './reduceCorrections';
 
 /** Returns each entry's page after the user's anchors. */
@@ -7,13 +7,13 @@ export function mapProposalPages(
   { entries, anchorByOrder }: CorrectedEntries,
   levels: readonly number[],
 ): readonly MappedEntry[] {
-  const anchors = new Map<number, number>();
+  const anchors = new Map<number, Anchor>();
   const guesses = entries.map(({ order, title, guess }, index) => {
     const anchor = anchorByOrder.get(order);
-    if (anchor) anchors.set(index, anchor.pageNumber);
+    if (anchor) anchors.set(index, anchor);
     return { ...guess, title, level: levels[index] ?? 1 };
   });
-  return applyAnchors(guesses, anchors, { canOverrideTitles: false });
+  return applyAnchors(guesses, anchors);
 }
 
 /** Counts the later entries that a change of the page of the entry at `order` moves, or could move. */

@@ -10,7 +10,6 @@ const WARNING_BY_FLAG: Record<WarningFlag | 'outOfOrder' | 'offsetChanges' | 'un
   {
     noPage: 'Set its page here, or later in Pages.',
     pageOutOfRange: 'The PDF has no such page.',
-    backwardOrder: 'Its page is out of order.',
     outOfOrder: 'Its page is out of order.',
     offsetChanges: 'Pages are added or missing around here.',
     unconfirmed: 'Check that it starts on this page.',

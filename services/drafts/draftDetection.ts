@@ -1,8 +1,6 @@
 import { detectOutline } from '@/core/detection/detectOutline';
-import { locateParsedEntries } from '@/core/detection/locateParsedEntries';
 import { suggestTitles } from '@/core/detection/suggestTitles';
-import type { DetectedOutline, EntryLocation, TitleSuggestion } from '@/core/detection/types';
-import type { ParsedEntry } from '@/core/outlineText/types';
+import type { DetectedOutline, TitleSuggestion } from '@/core/detection/types';
 import { Task, type TaskOptions } from '@/core/Task';
 
 import type { FileStorage } from '../types';
@@ -28,15 +26,4 @@ export function suggestPageTitles(
 ): Promise<TitleSuggestion[]> {
   const task = new Task(options);
   return withDraftText(storage, draft, task, (text) => suggestTitles(text, pageNumber, task));
-}
-
-/** Returns each entry's physical page, or null where the text gives no evidence. Reads every page. */
-export function locateListEntries(
-  storage: FileStorage,
-  draft: Draft,
-  entries: readonly ParsedEntry[],
-  options: TaskOptions,
-): Promise<(EntryLocation | null)[]> {
-  const task = new Task(options);
-  return withDraftText(storage, draft, task, (text) => locateParsedEntries(text, entries, task));
 }

@@ -1,5 +1,6 @@
-import { locateParsedEntries } from '@/core/detection/locateParsedEntries';
-import { guessPages } from '@/core/pageMapping/guessPages';
+import { scanSearchableDocument } from '@/core/detection/scanSearchableDocument';
+import { createDocumentWithoutText } from '@/core/pageMapping/locateEntries';
+import { mapListPages } from '@/core/pageMapping/mapListPages';
 import { buildListProposal, type ListSource } from '@/core/proposal/listProposal';
 import type { OutlineProposal } from '@/core/proposal/types';
 import { Task, type TaskOptions } from '@/core/Task';
@@ -15,15 +16,11 @@ export async function proposeFromList(
   source: ListSource,
   options: TaskOptions,
 ): Promise<OutlineProposal> {
-  const { entries, hasPhysicalPages } = source.list;
   const task = new Task(options);
-  const evidence = hasPhysicalPages
-    ? { hasPhysicalPages }
-    : await withDraftText(storage, draft, task, async (text) => ({
-        pageLabels: text.readPageLabels(),
-        locations: await locateParsedEntries(text, entries, task),
-      }));
-  return buildListProposal(source, guessPages(entries, evidence));
+  const { document } = await withDraftText(storage, draft, task, (text) =>
+    scanSearchableDocument(text, task),
+  );
+  return buildListProposal(source, await mapListPages(source.list, document, task));
 }
 
 /** Uses only the PDF's page labels, and the printed numbers if those cannot be read. */
@@ -35,5 +32,6 @@ export async function proposeWithoutSearch(
   const pageLabels = await withDraftText(storage, draft, new Task(), (text) =>
     Promise.resolve(text.readPageLabels()),
   ).catch(() => null);
-  return buildListProposal(source, guessPages(source.list.entries, { pageLabels }));
+  const document = createDocumentWithoutText(draft.pageCount, pageLabels);
+  return buildListProposal(source, await mapListPages(source.list, document, new Task()));
 }

@@ -1,13 +1,12 @@
 import { z } from 'zod';
 
+import { PAGE_BASES } from '@/core/pageMapping/types';
 import type { Review } from '@/core/proposal/types';
 
 import { bookmarkSchema } from '../drafts/bookmarkSchema';
 import { getDraftDirectory } from '../drafts/draftPaths';
 import { deleteJsonFile, readOrQuarantineJsonFile, writeJsonFile } from '../storage/jsonFile';
 import type { FileStorage } from '../types';
-
-const PAGE_BASES = ['title', 'label', 'estimate', 'none', 'anchor', 'anchorOffset'] as const;
 
 const groupSchema = z.object({
   id: z.string(),

@@ -13,7 +13,8 @@ describe('findReviewFlags', () => {
   it.each([
     ['noPage', { pageNumber: null }],
     ['pageOutOfRange', { pageNumber: 41 }],
-    ['backwardOrder', { pageNumber: 9 }],
+    ['offsetChanges', { basis: 'uncertainOffset' }],
+    ['unmatched', { basis: 'unmatchedPage' }],
     ['unconfirmed', { basis: 'estimate' }],
     ['levelTooDeep', { level: 9 }],
     ['titleTooLong', { title: 'a'.repeat(256) }],
@@ -21,10 +22,27 @@ describe('findReviewFlags', () => {
     expect(getFlags([FOUND_ENTRY, { ...FOUND_ENTRY, ...change }])).toEqual({ 1: flag });
   });
 
-  it('flags only the first entry of each sequence without evidence', () => {
-    const entries = buildGuesses(['i', 'ii', 3, 4].map((page, index) => [page, index + 1]));
+  it('flags every entry without evidence', () => {
+    const entries = buildGuesses([
+      [3, 3],
+      [4, 4],
+    ]);
 
-    expect(getFlags(entries)).toEqual({ 0: 'unknownOffset', 2: 'unknownOffset' });
+    expect(getFlags(entries)).toEqual({ 0: 'unknownOffset', 1: 'unknownOffset' });
+  });
+
+  it.each([
+    ['a page that is too high, and not the one after it', [1, 30, 7, 9], [1]],
+    ['a page that is too low', [5, 9, 2, 20], [2]],
+    ['both pages if either may be wrong', [1, 30, 7, 35], [1, 2]],
+    ['every page after a restart', [10, 20, 30, 1, 5], [3, 4]],
+    ['nothing in a list that is not ordered by page', [30, 4, 22, 9, 35, 2], []],
+  ])('flags as out of order %s', (_, pages, expectedIndexes) => {
+    const flags = getFlags(buildGuesses(pages.map((page) => [page, page, 'label'])));
+
+    expect(flags).toEqual(
+      Object.fromEntries(expectedIndexes.map((index) => [index, 'outOfOrder'])),
+    );
   });
 
   it('does not compare an anchor with a page that has no evidence', () => {
