@@ -16,6 +16,7 @@ import { ErrorBoundary } from '@/components/feedback/ErrorBoundary';
 import { ErrorState } from '@/components/feedback/ErrorState';
 import { ToastHost } from '@/components/feedback/ToastHost';
 import { Screen } from '@/components/layout/Screen';
+import { RecoveryNotice } from '@/features/library';
 import { ServicesContext } from '@/hooks/useServices';
 import type { Services } from '@/services/types';
 
@@ -60,6 +61,7 @@ export function App({ services }: { services: Services }): ReactElement | null {
                   {/* The stores outlive a crash of a screen, so unsaved edits are still saved. */}
                   <ErrorBoundary renderFallback={renderCrashScreen}>
                     <RootNavigator />
+                    <RecoveryNotice />
                     <ToastHost />
                   </ErrorBoundary>
                 </StoresProvider>

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
 import { readOrQuarantineJsonFile, writeJsonFile } from './storage/jsonFile';
-import { recoverFiles } from './storage/saveProtocol';
 import type { FileStorage } from './types';
 
 const APP_STATE_PATH = 'appState.json';
@@ -22,16 +21,21 @@ const DEFAULT_APP_STATE: AppState = {
   destinationMode: 'fitPage',
 };
 
-/** Returns the defaults if the file is missing or corrupt. */
+/** Returns the defaults if the file is missing, corrupt or unreadable. */
 export function readAppState(storage: FileStorage): Readonly<AppState> {
-  return readOrQuarantineJsonFile(storage, APP_STATE_PATH, appStateSchema) ?? DEFAULT_APP_STATE;
+  try {
+    return readStoredState(storage);
+  } catch (error) {
+    console.warn(`Cannot read "${APP_STATE_PATH}"; the defaults apply`, error);
+    return DEFAULT_APP_STATE;
+  }
 }
 
-/** Throws if the write fails, such as on a full disk. */
+/** Throws if the read or the write fails, such as on a full disk. */
 export function updateAppState(storage: FileStorage, patch: Partial<AppState>): void {
-  writeJsonFile(storage, APP_STATE_PATH, { ...readAppState(storage), ...patch });
+  writeJsonFile(storage, APP_STATE_PATH, { ...readStoredState(storage), ...patch });
 }
 
-export function recoverAppState(storage: FileStorage): void {
-  recoverFiles(storage, [APP_STATE_PATH]);
+function readStoredState(storage: FileStorage): AppState {
+  return readOrQuarantineJsonFile(storage, APP_STATE_PATH, appStateSchema) ?? DEFAULT_APP_STATE;
 }

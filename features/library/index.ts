@@ -1,2 +1,3 @@
 export { ImportProvider } from './components/ImportProvider';
+export { RecoveryNotice } from './components/RecoveryNotice';
 export { LibraryScreen } from './screens/LibraryScreen';

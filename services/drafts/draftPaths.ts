@@ -1,11 +1,12 @@
 export const DRAFTS_DIRECTORY = 'drafts';
+export const DRAFT_FILE_NAME = 'draft.json';
 
 export function getDraftDirectory(draftId: string): string {
   return `${DRAFTS_DIRECTORY}/${draftId}`;
 }
 
 export function getDraftFilePath(draftId: string): string {
-  return `${getDraftDirectory(draftId)}/draft.json`;
+  return `${getDraftDirectory(draftId)}/${DRAFT_FILE_NAME}`;
 }
 
 export function getItemsPath(draftId: string): string {
@@ -22,9 +23,4 @@ export function getSourceIndexPath(draftId: string): string {
 
 export function getPastedTextPath(draftId: string): string {
   return `${getDraftDirectory(draftId)}/pastedText.json`;
-}
-
-/** Exists only while a draft is being deleted together with its exports. */
-export function getDeleteExportsMarkerPath(draftId: string): string {
-  return `${getDraftDirectory(draftId)}/deleteExports`;
 }

@@ -1,71 +1,76 @@
-// A draft exists exactly when its draft.json does: an import writes that file last, and a deletion
-// removes it first.
-
 import type { z } from 'zod';
 
-import { UserFacingError } from '@/core/errors';
 import type { OutlineItem } from '@/core/outline/types';
-import { deleteExportsOfDraft } from '@/services/exports/exportRepository';
-import {
-  CorruptFileError,
-  readJsonFile,
-  writeJsonFile,
-  writeJsonFiles,
-} from '@/services/storage/jsonFile';
-import { recoverFiles } from '@/services/storage/saveProtocol';
+import { parseContent, writeJsonFiles } from '@/services/storage/jsonFile';
+import { readJson } from '@/services/storage/readJson';
+import { recoverFiles, type SaveOptions } from '@/services/storage/saveProtocol';
 import type { FileStorage } from '@/services/types';
 
-import {
-  DRAFTS_DIRECTORY,
-  getDeleteExportsMarkerPath,
-  getDraftDirectory,
-  getDraftFilePath,
-  getItemsPath,
-  getPastedTextPath,
-  getSourceIndexPath,
-} from './draftPaths';
+import { deleteDraftDirectory, isDraftDirectory } from './draftDirectory';
+import { DamagedDraftError, toDraftReadError } from './draftErrors';
+import { DRAFTS_DIRECTORY, getDraftDirectory, getDraftFilePath, getItemsPath } from './draftPaths';
 import { type Draft, draftSchema, itemsFileSchema } from './draftSchema';
 
-const OPEN_FAILED_SUMMARY = 'This document can’t be opened';
+const SAVE_OPTIONS: SaveOptions = { keepsGenerations: true };
+
+export interface DraftListing {
+  /** The most recently edited draft is first. */
+  drafts: Draft[];
+  /** The drafts whose draft.json is damaged, unreadable or from a newer release. */
+  corruptDraftIds: string[];
+}
 
 /** Also returns the IDs of imports and deletions that are in progress. */
 export function listDraftIds(storage: FileStorage): string[] {
   return storage.listDirectory(DRAFTS_DIRECTORY);
 }
 
-/** Returns the most recently edited draft first. Reads no items. */
-export function listDrafts(storage: FileStorage): { drafts: Draft[]; corruptDraftIds: string[] } {
+/** True for a damaged draft too. */
+export function hasDraft(storage: FileStorage, draftId: string): boolean {
+  return isDraftDirectory(storage.listDirectory(getDraftDirectory(draftId)));
+}
+
+/** Reads no items. */
+export function listDrafts(storage: FileStorage): DraftListing {
   const drafts: Draft[] = [];
   const corruptDraftIds: string[] = [];
   for (const draftId of listDraftIds(storage)) {
     try {
-      recoverItemsAndDraft(storage, draftId);
-      const draft = readJsonFile(storage, getDraftFilePath(draftId), draftSchema);
+      const draft = readDraftFile(storage, draftId, getDraftFilePath(draftId), draftSchema);
       if (draft !== null) drafts.push(draft);
+      else if (hasDraft(storage, draftId)) corruptDraftIds.push(draftId);
     } catch {
       corruptDraftIds.push(draftId);
     }
   }
-  drafts.sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt));
-  return { drafts, corruptDraftIds };
+  return { drafts: sortDraftsByEditTime(drafts), corruptDraftIds };
 }
 
-/** Throws `UserFacingError` if the file is missing or corrupt. */
+/** Returns the most recently edited draft first. */
+export function sortDraftsByEditTime(drafts: readonly Draft[]): Draft[] {
+  return [...drafts].sort(
+    (first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt),
+  );
+}
+
+/** Throws `DamagedDraftError` or another `UserFacingError`. */
 export function readDraft(storage: FileStorage, draftId: string): Draft {
-  recoverItemsAndDraft(storage, draftId);
-  return readRequiredFile(storage, getDraftFilePath(draftId), draftSchema);
+  const draft = readDraftFile(storage, draftId, getDraftFilePath(draftId), draftSchema);
+  if (draft === null) throw new DamagedDraftError();
+  return draft;
 }
 
-/** Throws `UserFacingError` if the file is missing or corrupt. */
+/** Throws `DamagedDraftError` or another `UserFacingError`. */
 export function readItems(storage: FileStorage, draftId: string): OutlineItem[] {
-  recoverItemsAndDraft(storage, draftId);
-  return readRequiredFile(storage, getItemsPath(draftId), itemsFileSchema).items;
+  const itemsFile = readDraftFile(storage, draftId, getItemsPath(draftId), itemsFileSchema);
+  if (itemsFile === null) throw new DamagedDraftError();
+  return itemsFile.items;
 }
 
 /** Saves a change that leaves the items as they are, such as a new name or last viewed page. */
 export function saveDraft(storage: FileStorage, draft: Draft): void {
-  recoverItemsAndDraft(storage, draft.id);
-  writeJsonFile(storage, getDraftFilePath(draft.id), draft);
+  recoverDraftSave(storage, draft.id);
+  writeJsonFiles(storage, [{ path: getDraftFilePath(draft.id), value: draft }], SAVE_OPTIONS);
 }
 
 /** Creates or updates a draft. Both files change or neither does, so the summary stays correct. */
@@ -74,60 +79,40 @@ export function saveDraftWithItems(
   draft: Draft,
   items: readonly OutlineItem[],
 ): void {
-  writeJsonFiles(storage, [
+  const files = [
     { path: getItemsPath(draft.id), value: { items } },
     { path: getDraftFilePath(draft.id), value: { ...draft, itemCount: items.length } },
-  ]);
+  ];
+  writeJsonFiles(storage, files, SAVE_OPTIONS);
 }
 
-/** Also deletes a corrupt draft. Writes nothing, so it succeeds on a full disk. */
+/** Also deletes a corrupt draft or a failed import. Succeeds on a full disk. */
 export function deleteDraft(
   storage: FileStorage,
   draftId: string,
   options: { deleteExports: boolean },
 ): void {
-  recoverItemsAndDraft(storage, draftId);
-  const draftFilePath = getDraftFilePath(draftId);
-  if (options.deleteExports && storage.getFileSize(draftFilePath) !== null) {
-    // One rename both removes the draft and records the choice for `recoverDraft`.
-    storage.moveFile(draftFilePath, getDeleteExportsMarkerPath(draftId));
-  } else {
-    storage.deletePath(draftFilePath);
-  }
-  deleteRemainingFiles(storage, draftId);
+  recoverDraftSave(storage, draftId);
+  deleteDraftDirectory(storage, draftId, options);
 }
 
-/** Finishes an interrupted save or deletion, and discards an interrupted import. */
-export function recoverDraft(storage: FileStorage, draftId: string): void {
-  recoverItemsAndDraft(storage, draftId);
-  recoverFiles(storage, [getSourceIndexPath(draftId)]);
-  recoverFiles(storage, [getPastedTextPath(draftId)]);
-  if (storage.getFileSize(getDraftFilePath(draftId)) === null) {
-    deleteRemainingFiles(storage, draftId);
-  }
+/** Finishes or discards an interrupted `saveDraft` or `saveDraftWithItems`. */
+export function recoverDraftSave(storage: FileStorage, draftId: string): void {
+  recoverFiles(storage, [getItemsPath(draftId), getDraftFilePath(draftId)], SAVE_OPTIONS);
 }
 
-function recoverItemsAndDraft(storage: FileStorage, draftId: string): void {
-  recoverFiles(storage, [getItemsPath(draftId), getDraftFilePath(draftId)]);
-}
-
-function deleteRemainingFiles(storage: FileStorage, draftId: string): void {
-  if (storage.getFileSize(getDeleteExportsMarkerPath(draftId)) !== null) {
-    deleteExportsOfDraft(storage, draftId);
-  }
-  storage.deletePath(getDraftDirectory(draftId));
-}
-
-function readRequiredFile<T>(storage: FileStorage, path: string, schema: z.ZodType<T>): T {
+/** Returns null if the file is missing. */
+function readDraftFile<T>(
+  storage: FileStorage,
+  draftId: string,
+  path: string,
+  schema: z.ZodType<T>,
+): T | null {
   try {
-    const value = readJsonFile(storage, path, schema);
-    if (value === null) throw new Error(`"${path}" does not exist`);
-    return value;
+    recoverDraftSave(storage, draftId);
+    const content = readJson(storage, path);
+    return content === undefined ? null : parseContent(path, content, schema);
   } catch (error) {
-    const advice =
-      error instanceof CorruptFileError && error.reason === 'newerVersion'
-        ? 'It was saved by a newer version of Capitula. Update the app to open it.'
-        : 'Its saved data is damaged or missing. Your original PDF and your exports are not affected.';
-    throw new UserFacingError(OPEN_FAILED_SUMMARY, advice, { cause: error });
+    throw toDraftReadError(error);
   }
 }

@@ -22,6 +22,8 @@ export const draftSchema = z.object({
   validationState: z.enum(['ok', 'warnings', 'errors', 'unchecked']),
   itemCount: z.int(),
   exportSettings: exportSettingsSchema.optional(),
+  /** What replaced a damaged file. Stored until the user has dismissed its notice. */
+  recoveryNotice: z.enum(['earlierOutline', 'earlierSummary', 'rebuiltSummary']).optional(),
 });
 
 export type Draft = z.infer<typeof draftSchema>;

@@ -1,14 +1,14 @@
-// A pair exists exactly when its exportRecords.json does. That file is written once, last, and is
-// never updated, so that deleting a draft or an export needs no free space.
+// A pair exists exactly when its exportRecords.json does: an export writes that file last, and a
+// deletion removes it first. No deletion has to update it, so none needs free space.
 
 import { z } from 'zod';
 
 import { DRAFTS_DIRECTORY } from '@/services/drafts/draftPaths';
-import { readJsonFile, writeJsonFile } from '@/services/storage/jsonFile';
-import { recoverFiles } from '@/services/storage/saveProtocol';
+import { deleteJsonFile, readJsonFile, writeJsonFile } from '@/services/storage/jsonFile';
 import type { FileStorage } from '@/services/types';
 
 const EXPORTS_DIRECTORY = 'exports';
+const RECORDS_FILE_NAME = 'exportRecords.json';
 
 const exportRecordSchema = z.object({
   id: z.string(),
@@ -78,23 +78,36 @@ export function deleteExport(storage: FileStorage, record: ExportRecord): void {
 
 /** Also deletes a corrupt or incomplete pair. */
 export function deleteExportPair(storage: FileStorage, pairId: string): void {
-  recoverFiles(storage, [getRecordsPath(pairId)]);
-  storage.deletePath(getRecordsPath(pairId));
+  deleteJsonFile(storage, getRecordsPath(pairId));
   storage.deletePath(getExportDirectory(pairId));
 }
 
 /** Keeps corrupt pairs, because their draft is unknown. */
 export function deleteExportsOfDraft(storage: FileStorage, draftId: string): void {
-  const records = readStoredRecords(storage).records.filter((record) => record.draftId === draftId);
-  for (const pairId of new Set(records.map((record) => record.pairId))) {
-    deleteExportPair(storage, pairId);
+  for (const pairId of listPairIdsOfDraft(storage, draftId)) deleteExportPair(storage, pairId);
+}
+
+export function setDocumentNameOfExports(
+  storage: FileStorage,
+  draftId: string,
+  documentName: string,
+): void {
+  for (const pairId of listPairIdsOfDraft(storage, draftId)) {
+    const storedRecords = readPairRecords(storage, pairId);
+    if (storedRecords.every((record) => record.documentName === documentName)) continue;
+    const records = storedRecords.map((record) => ({ ...record, documentName }));
+    writeJsonFile(storage, getRecordsPath(pairId), { records });
   }
 }
 
-/** Discards an interrupted export, and finishes an interrupted deletion. */
-export function recoverExportPair(storage: FileStorage, pairId: string): void {
-  recoverFiles(storage, [getRecordsPath(pairId)]);
-  if (storage.getFileSize(getRecordsPath(pairId)) === null) deleteExportPair(storage, pairId);
+/** Tells a pair, intact or corrupt, from an unfinished export or deletion. */
+export function isExportDirectory(entryNames: readonly string[]): boolean {
+  return entryNames.includes(RECORDS_FILE_NAME);
+}
+
+function listPairIdsOfDraft(storage: FileStorage, draftId: string): Set<string> {
+  const records = readStoredRecords(storage).records.filter((record) => record.draftId === draftId);
+  return new Set(records.map((record) => record.pairId));
 }
 
 function readStoredRecords(storage: FileStorage): ExportListing {
@@ -114,7 +127,7 @@ function readPairRecords(storage: FileStorage, pairId: string): ExportRecord[] {
 }
 
 function getRecordsPath(pairId: string): string {
-  return `${getExportDirectory(pairId)}/exportRecords.json`;
+  return `${getExportDirectory(pairId)}/${RECORDS_FILE_NAME}`;
 }
 
 function hasFile(storage: FileStorage, record: ExportRecord): boolean {

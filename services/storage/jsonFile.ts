@@ -2,38 +2,33 @@ import { z } from 'zod';
 
 import type { FileStorage } from '@/services/types';
 
-import { migrateFormat1 } from './migrateFormat1';
-import { recoverFiles, replaceFiles } from './saveProtocol';
-
-const FORMAT_VERSION = 2;
+import { CorruptFileError, readJson } from './readJson';
+import { recoverFiles, replaceFiles, type SaveOptions } from './saveProtocol';
+import { FORMAT_VERSION, migrateContent } from './storageFormat';
 
 const versionSchema = z.object({ formatVersion: z.int().min(1) });
 
-/** The content of a stored file is invalid, or was written by a newer release. */
-export class CorruptFileError extends Error {
-  override name = 'CorruptFileError';
-  readonly reason: 'invalidContent' | 'newerVersion';
-
-  constructor(path: string, reason: CorruptFileError['reason'], cause?: unknown) {
-    super(`Cannot parse "${path}" as storage format ${FORMAT_VERSION}: ${reason}`, { cause });
-    this.reason = reason;
-  }
-}
-
-/** Returns null if the file is missing. Throws `CorruptFileError`, and keeps the file. */
+/**
+ * Returns null if the file is missing. Throws `CorruptFileError` or the storage's read error, and
+ * keeps the file.
+ */
 export function readJsonFile<T>(
   storage: FileStorage,
   path: string,
   schema: z.ZodType<T>,
 ): T | null {
   recoverFiles(storage, [path]);
-  if (storage.getFileSize(path) === null) return null;
+  const content = readJson(storage, path);
+  return content === undefined ? null : parseContent(path, content, schema);
+}
 
+/** Migrates and validates `content`, which was saved at `path`. Throws `CorruptFileError`. */
+export function parseContent<T>(path: string, content: unknown, schema: z.ZodType<T>): T {
   try {
-    const value: unknown = JSON.parse(storage.readText(path));
-    const { formatVersion } = versionSchema.parse(value);
-    if (formatVersion === 1) return schema.parse(migrateFormat1(value));
-    if (formatVersion === FORMAT_VERSION) return schema.parse(value);
+    const { formatVersion } = versionSchema.parse(content);
+    if (formatVersion <= FORMAT_VERSION) {
+      return schema.parse(migrateContent(path, content, formatVersion));
+    }
   } catch (error) {
     throw new CorruptFileError(path, 'invalidContent', error);
   }
@@ -41,8 +36,8 @@ export function readJsonFile<T>(
 }
 
 /**
- * Reads a file that the app can work without. A corrupt one is renamed to `<path>.corrupt-<n>`,
- * so that the next save does not overwrite it, and is then treated as missing.
+ * Reads a file that the app can work without. A corrupt one is quarantined, and is then treated as
+ * missing. Throws the storage's read error.
  */
 export function readOrQuarantineJsonFile<T>(
   storage: FileStorage,
@@ -53,11 +48,17 @@ export function readOrQuarantineJsonFile<T>(
     return readJsonFile(storage, path, schema);
   } catch (error) {
     if (!(error instanceof CorruptFileError)) throw error;
-    const quarantinePath = findQuarantinePath(storage, path);
-    storage.moveFile(path, quarantinePath);
-    console.warn(`${error.message}. The file was moved to "${quarantinePath}".`);
+    quarantineFile(storage, path);
     return null;
   }
+}
+
+/** Renames a corrupt file, if it exists, to `<path>.corrupt-<n>`, so that no save overwrites it. */
+export function quarantineFile(storage: FileStorage, path: string): void {
+  if (storage.getFileSize(path) === null) return;
+  let suffix = 1;
+  while (storage.getFileSize(`${path}.corrupt-${suffix}`) !== null) suffix += 1;
+  storage.moveFile(path, `${path}.corrupt-${suffix}`);
 }
 
 /**
@@ -71,8 +72,9 @@ export function readDerivedJsonFile<T>(
 ): T | null {
   try {
     recoverFiles(storage, [path]);
-    const value: unknown = JSON.parse(storage.readText(path));
-    return versionSchema.parse(value).formatVersion === FORMAT_VERSION ? schema.parse(value) : null;
+    const content = readJson(storage, path);
+    const isCurrent = versionSchema.safeParse(content).data?.formatVersion === FORMAT_VERSION;
+    return isCurrent ? schema.parse(content) : null;
   } catch {
     return null;
   }
@@ -89,24 +91,17 @@ export function writeJsonFile(storage: FileStorage, path: string, value: object)
 }
 
 /**
- * Replaces all of the files or none. Pass the same paths, in the same order, to `recoverFiles`
- * before reading or writing one of them alone.
+ * Replaces all of the files or none. Pass the same paths, in the same order, and the same `options`
+ * to `recoverFiles` before reading or writing one of them alone.
  */
 export function writeJsonFiles(
   storage: FileStorage,
   files: readonly { path: string; value: object }[],
+  options: SaveOptions = {},
 ): void {
-  replaceFiles(
-    storage,
-    files.map(({ path, value }) => ({
-      path,
-      json: JSON.stringify({ formatVersion: FORMAT_VERSION, ...value }),
-    })),
-  );
-}
-
-function findQuarantinePath(storage: FileStorage, path: string): string {
-  let suffix = 1;
-  while (storage.getFileSize(`${path}.corrupt-${suffix}`) !== null) suffix += 1;
-  return `${path}.corrupt-${suffix}`;
+  const serializedFiles = files.map(({ path, value }) => ({
+    path,
+    json: JSON.stringify({ formatVersion: FORMAT_VERSION, ...value }),
+  }));
+  replaceFiles(storage, serializedFiles, options);
 }

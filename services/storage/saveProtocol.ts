@@ -5,14 +5,25 @@
 
 import type { FileStorage } from '@/services/types';
 
+import { archiveFile, listGenerations } from './generations';
+import { CorruptFileError, readJson } from './readJson';
+
+const TEMPORARY_SUFFIX = '.tmp';
+
+export interface SaveOptions {
+  /** Archives each replaced file as a generation. */
+  keepsGenerations?: boolean;
+}
+
 /** Replaces all of the JSON files or none, even if the disk fills up or the process is killed. */
 export function replaceFiles(
   storage: FileStorage,
   files: readonly { path: string; json: string }[],
+  options: SaveOptions = {},
 ): void {
   const paths = files.map((file) => file.path);
   // After a failed move, a temporary file is the only copy, and writing would truncate it.
-  recoverFiles(storage, paths);
+  recoverFiles(storage, paths, options);
 
   try {
     for (const { path, json } of files) writeVerifiedText(storage, getTemporaryPath(path), json);
@@ -20,29 +31,50 @@ export function replaceFiles(
     for (const path of paths.toReversed()) storage.deletePath(getTemporaryPath(path));
     throw error;
   }
-  for (const path of paths) storage.moveFile(getTemporaryPath(path), path);
+  for (const path of paths) commitFile(storage, path, options);
 }
 
 /** Finishes or discards an interrupted `replaceFiles` of `paths`. Needs no free space. */
-export function recoverFiles(storage: FileStorage, paths: readonly string[]): void {
+export function recoverFiles(
+  storage: FileStorage,
+  paths: readonly string[],
+  options: SaveOptions = {},
+): void {
   const pendingPaths = paths.filter((path) => storage.getFileSize(getTemporaryPath(path)) !== null);
   const completePaths = pendingPaths.filter((path) =>
-    isCompleteJson(readTextLeniently(storage, getTemporaryPath(path))),
+    isCompleteJson(storage, getTemporaryPath(path)),
   );
   const isCommitted = completePaths.at(-1) === paths.at(-1);
 
   for (const path of pendingPaths) {
-    const isOnlyCopy = storage.getFileSize(path) === null;
-    if (completePaths.includes(path) && (isCommitted || isOnlyCopy)) {
-      storage.moveFile(getTemporaryPath(path), path);
+    // After a power loss, a file of a committed save can be incomplete. It is moved all the same,
+    // so that its reader detects and reports the loss.
+    if (isCommitted || (completePaths.includes(path) && !hasAnyVersion(storage, path))) {
+      commitFile(storage, path, options);
     } else {
       storage.deletePath(getTemporaryPath(path));
     }
   }
 }
 
+/** Returns the names of the files that have an interrupted save, from their directory's entries. */
+export function findPendingNames(entryNames: readonly string[]): string[] {
+  return entryNames
+    .filter((name) => name.endsWith(TEMPORARY_SUFFIX))
+    .map((name) => name.slice(0, -TEMPORARY_SUFFIX.length));
+}
+
 function getTemporaryPath(path: string): string {
-  return `${path}.tmp`;
+  return path + TEMPORARY_SUFFIX;
+}
+
+function hasAnyVersion(storage: FileStorage, path: string): boolean {
+  return storage.getFileSize(path) !== null || listGenerations(storage, path).length > 0;
+}
+
+function commitFile(storage: FileStorage, path: string, options: SaveOptions): void {
+  if (options.keepsGenerations) archiveFile(storage, path);
+  storage.moveFile(getTemporaryPath(path), path);
 }
 
 function writeVerifiedText(storage: FileStorage, path: string, text: string): void {
@@ -54,22 +86,12 @@ function writeVerifiedText(storage: FileStorage, path: string, text: string): vo
   }
 }
 
-/** Unlike `readText` on iOS, this accepts a file that ends inside a UTF-8 sequence. */
-function readTextLeniently(storage: FileStorage, path: string): string {
-  const reader = storage.openReader(path);
-  try {
-    return new TextDecoder().decode(reader.readBytes(0, reader.size));
-  } finally {
-    reader.close();
-  }
-}
-
 /** No truncated JSON object parses, so a file that parses was written to its end. */
-function isCompleteJson(text: string): boolean {
+function isCompleteJson(storage: FileStorage, path: string): boolean {
   try {
-    JSON.parse(text);
-    return true;
-  } catch {
-    return false;
+    return readJson(storage, path) !== undefined;
+  } catch (error) {
+    if (error instanceof CorruptFileError) return false;
+    throw error;
   }
 }

@@ -22,7 +22,7 @@ export function startAutosave(
 
   function writeChanges(): void {
     const { draft: openDraft, outline, issues, currentPage } = editorStore.getState();
-    // The Library's record is current after a rename, and absent after a deletion.
+    // The Library's record is current after a rename, and absent only after a deletion.
     const storedDraft = libraryStore.getState().drafts.find(({ id }) => id === openDraft?.id);
     if (storedDraft === undefined) return;
     if (!isOutlineDirty && storedDraft.lastViewedPage === currentPage) return;

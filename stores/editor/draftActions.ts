@@ -4,7 +4,8 @@ import { toUserFacingError, UserFacingError } from '@/core/errors';
 import { buildOutline } from '@/core/outline/buildOutline';
 import { validateOutline } from '@/core/outline/validateOutline';
 import { readAppState, updateAppState } from '@/services/appState';
-import { readDraft, readItems } from '@/services/drafts/draftRepository';
+import { OPEN_FAILED_SUMMARY } from '@/services/drafts/draftErrors';
+import { readOrRestoreDraft, readOrRestoreItems } from '@/services/drafts/restoreDraft';
 import type { FileStorage } from '@/services/types';
 
 import type { LibraryState } from '../libraryStore';
@@ -22,12 +23,12 @@ export function createDraftActions(
   storage: FileStorage,
   store: EditorStore,
   autosave: Autosave,
-  libraryStore?: StoreApi<LibraryState>,
+  libraryStore: StoreApi<LibraryState>,
 ): DraftActions {
   function loadDraft(draftId: string): void {
-    const draft = readDraft(storage, draftId);
-    const outline = buildOutline(readItems(storage, draftId));
-    libraryStore?.getState().upsertDraft(draft);
+    const { draft, items } = readOrRestoreItems(storage, readOrRestoreDraft(storage, draftId));
+    const outline = buildOutline(items);
+    libraryStore.getState().upsertDraft(draft);
     store.setState({
       ...INITIAL_EDITOR_STATE,
       draft,
@@ -50,7 +51,7 @@ export function createDraftActions(
     try {
       loadDraft(draftId);
     } catch (error) {
-      store.setState({ openError: toUserFacingError(error, 'This document can’t be opened') });
+      store.setState({ openError: toUserFacingError(error, OPEN_FAILED_SUMMARY) });
     }
   }
 

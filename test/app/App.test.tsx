@@ -76,10 +76,9 @@ describe('launching', () => {
     services.storage.writeText(itemsPath, '{"items": [');
 
     await renderApp({ services });
-    await screen.findByText('This document can’t be opened');
-    await pressControl('Back');
 
-    expect(services.storage.readText(itemsPath)).toBe('{"items": [');
+    expect(await screen.findByText('“Book” was damaged')).toBeOnTheScreen();
+    expect(services.storage.readText(`${itemsPath}.corrupt-1`)).toBe('{"items": [');
   });
 });
 

@@ -4,6 +4,8 @@ import type { FileStorage } from '@/services/types';
 export type StorageFault = 'diskFull' | 'processKill';
 
 const DEFAULT_FREE_BYTES = 64_000_000_000;
+/** How long written data can stay in memory before it reaches the disk. */
+const WRITEBACK_DELAY_MS = 30_000;
 
 /**
  * An in-memory storage that fails as a device does. Each call is one step or more, and a fault can
@@ -18,6 +20,8 @@ export function createFakeStorage() {
   let stepCount = 0;
   let freeByteCount: number | null = DEFAULT_FREE_BYTES;
   let openHandleCount = 0;
+  const failingReadPaths = new Set<string>();
+  const writeTimesByPath = new Map<string, number | undefined>();
 
   async function readExternalFile(uri: string) {
     const bytes = externalFiles.get(uri);
@@ -42,6 +46,7 @@ export function createFakeStorage() {
   }
 
   function writeFileInSteps(path: string, bytes: Uint8Array) {
+    writeTimesByPath.set(path, Date.now());
     writeInSteps(bytes, (part) => memory.writeFile(path, part));
   }
 
@@ -52,7 +57,11 @@ export function createFakeStorage() {
   const storage: FileStorage = {
     getFileSize: (path) => runStep(() => memory.getFileSize(path)),
     listDirectory: (path) => runStep(() => memory.listDirectory(path)),
-    readText: (path) => runStep(() => memory.readText(path)),
+    readText: (path) =>
+      runStep(() => {
+        if (failingReadPaths.delete(path)) throw new Error('EIO (I/O error)');
+        return memory.readText(path);
+      }),
     writeText: (path, text) => writeFileInSteps(path, new TextEncoder().encode(text)),
     openReader(path) {
       const reader = runStep(() => memory.openReader(path));
@@ -75,6 +84,7 @@ export function createFakeStorage() {
     moveFile(sourcePath, destinationPath) {
       runStep(() => memory.deletePath(destinationPath));
       runStep(() => memory.moveFile(sourcePath, destinationPath));
+      writeTimesByPath.set(destinationPath, writeTimesByPath.get(sourcePath));
     },
     deletePath(path) {
       for (const filePath of memory.listFiles(path)) runStep(() => memory.deletePath(filePath));
@@ -105,6 +115,15 @@ export function createFakeStorage() {
     clearFault() {
       scheduledFault = null;
       activeFault = null;
+    },
+    /** Makes the next `readText` of `path` throw, although the file is intact. */
+    failNextRead: (path: string) => void failingReadPaths.add(path),
+    /** Empties each file that was saved or copied in the last 30 s. Renames and deletions persist. */
+    simulatePowerLoss() {
+      for (const path of memory.listFiles()) {
+        const age = Date.now() - (writeTimesByPath.get(path) ?? 0);
+        if (age < WRITEBACK_DELAY_MS) memory.writeFile(path, new Uint8Array());
+      }
     },
     /** Sets the result of `getFreeSpace` only. Writes still succeed. */
     setFreeSpace(byteCount: number | null) {

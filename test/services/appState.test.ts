@@ -17,8 +17,17 @@ describe('the app state', () => {
     expect(readAppState(storage)).toMatchObject({ destinationMode: 'keepZoom', lastDraftId: 'a' });
   });
 
-  it.each(['corrupt', '{"formatVersion":2}'])('stays usable without overwriting %j', (text) => {
+  it('has its defaults during a read error, and its content afterwards', () => {
     jest.spyOn(console, 'warn').mockImplementation();
+    const storage = createFakeStorage();
+    updateAppState(storage, { lastDraftId: 'a' });
+    storage.failNextRead('appState.json');
+
+    expect(readAppState(storage)).toEqual(DEFAULTS);
+    expect(readAppState(storage).lastDraftId).toBe('a');
+  });
+
+  it.each(['corrupt', '{"formatVersion":2}'])('stays usable without overwriting %j', (text) => {
     const storage = createFakeStorage();
     storage.writeText('appState.json', text);
 

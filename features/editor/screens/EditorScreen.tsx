@@ -4,8 +4,10 @@ import { ErrorState } from '@/components/feedback/ErrorState';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { useEditorActions, useEditorStore } from '@/hooks/useEditorStore';
+import { DamagedDraftError } from '@/services/drafts/draftErrors';
 import type { RouteProps } from '@/types/navigation';
 
+import { DamagedOutline } from '../components/DamagedOutline';
 import { EditorLayout } from '../components/EditorLayout';
 
 export function EditorScreen({ route, navigation }: RouteProps<'Editor'>): ReactElement | null {
@@ -24,7 +26,11 @@ export function EditorScreen({ route, navigation }: RouteProps<'Editor'>): React
   if (openError !== null) {
     return (
       <Screen header={<ScreenHeader title="Editor" onBack={() => navigation.goBack()} />}>
-        <ErrorState error={openError} onRetry={() => openDraft(draftId)} />
+        {openError instanceof DamagedDraftError ? (
+          <DamagedOutline draftId={draftId} />
+        ) : (
+          <ErrorState error={openError} onRetry={() => openDraft(draftId)} />
+        )}
       </Screen>
     );
   }

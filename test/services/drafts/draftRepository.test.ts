@@ -104,6 +104,13 @@ describe('listDrafts', () => {
     expect(listDrafts(storage)).toEqual({ drafts: [buildDraft('a')], corruptDraftIds: ['b'] });
   });
 
+  it('reports a draft that has lost its draft.json', () => {
+    saveDraft(storage, buildDraft('a', { name: 'Renamed' }));
+    storage.deletePath('drafts/a/draft.json');
+
+    expect(listDrafts(storage)).toEqual({ drafts: [], corruptDraftIds: ['a'] });
+  });
+
   it('ignores an import in progress', () => {
     storage.writeText('drafts/b/source.pdf', 'partial');
 
@@ -137,10 +144,10 @@ describe('readItems', () => {
   });
 
   it('restores a temporary file that is the only copy', () => {
-    saveDraftWithItems(storage, buildDraft('a'), [buildItem()]);
-    storage.moveFile('drafts/a/items.json', 'drafts/a/items.json.tmp');
+    saveDraftWithItems(storage, buildDraft('b'), [buildItem()]);
+    storage.moveFile('drafts/b/items.json', 'drafts/b/items.json.tmp');
 
-    expect(readItems(storage, 'a')).toEqual([buildItem()]);
+    expect(readItems(storage, 'b')).toEqual([buildItem()]);
   });
 });
 
@@ -160,6 +167,14 @@ describe('deleteDraft', () => {
     deleteDraft(storage, 'a', { deleteExports: false });
 
     expect(listExports(storage).records.map((record) => record.draftId)).toEqual([null, null]);
+  });
+
+  it.each([undefined, 'Earlier name'])('gives its name to a kept export of %p', (documentName) => {
+    seedExportPair(storage, 'own', { draftId: 'a', documentName });
+
+    deleteDraft(storage, 'a', { deleteExports: false });
+
+    expect(listExports(storage).records[0].documentName).toBe('Book');
   });
 
   it.each([true, false])('deletes a corrupt draft (deleteExports: %p)', (deleteExports) => {

@@ -3,8 +3,6 @@
 // is after a successful run. That excludes a partial file, a changed earlier export and a Library
 // summary that disagrees with its items.
 
-import { createHash } from 'node:crypto';
-
 import { createPageTarget } from '@/core/outline/bookmark';
 import { updateAppState } from '@/services/appState';
 import {
@@ -17,10 +15,13 @@ import { importPdf } from '@/services/drafts/importPdf';
 import { savePastedText } from '@/services/drafts/pastedText';
 import { exportDraft } from '@/services/exports/exportDraft';
 import { deleteExport, listExports } from '@/services/exports/exportRepository';
+import { writeJsonFile } from '@/services/storage/jsonFile';
 import { recoverStorage } from '@/services/storage/recoverStorage';
 import { createFakeStorage } from '@/test/fakes/createFakeStorage';
 import { buildPdf } from '@/test/fixtures/pdfFixtures';
 import { buildItem, seedExportPair } from '@/test/fixtures/storedRecords';
+
+import { createStateClassifier, describeContent, runWithFaultAtEveryStep } from './faultSupport';
 
 const WRITES = {
   import: (storage) => importBook(storage, 'new'),
@@ -40,6 +41,8 @@ const WRITES = {
     );
   },
   'saving pasted text': (storage) => savePastedText(storage, 'a', 'New list'),
+  'saving any other file of a draft': (storage) =>
+    writeJsonFile(storage, 'drafts/a/other.json', { text: 'Other' }),
   'saving the app state': (storage) => updateAppState(storage, { lastDraftId: 'b' }),
 };
 
@@ -70,8 +73,8 @@ beforeAll(async () => {
   }
   savePastedText(initialStorage, 'a', 'Old list');
   updateAppState(initialStorage, { lastDraftId: 'a' });
-  seedExportPair(initialStorage, 'first', { draftId: 'a' });
-  seedExportPair(initialStorage, 'second', { draftId: 'a' });
+  seedExportPair(initialStorage, 'first', { draftId: 'a', documentName: 'Book' });
+  seedExportPair(initialStorage, 'second', { draftId: 'a', documentName: 'Book' });
   seedExportPair(initialStorage, 'other', { draftId: 'b' });
   deleteExportById(initialStorage, 'second-csv');
 });
@@ -90,53 +93,9 @@ function deleteExportById(storage, id) {
   );
 }
 
-function cloneStorage(source) {
-  const storage = createFakeStorage();
-  for (const path of source.listFiles()) storage.writeFile(path, source.readFile(path));
-  return storage;
-}
-
-/** Lists every directory, and every file with a hash of its content. */
-function describeContent(storage) {
-  const directories = [...storage.listDirectory('drafts'), ...storage.listDirectory('exports')];
-  const files = storage
-    .listFiles()
-    .map((path) => `${path} ${createHash('sha1').update(storage.readFile(path)).digest('hex')}`);
-  return [...directories.sort(), ...files].join('\n');
-}
-
-/** Returns a function that maps a storage to "old" or "new", or to its content if it is neither. */
-async function createStateClassifier(operation) {
-  const completedStorage = cloneStorage(initialStorage);
-  await operation(completedStorage);
-  const stateNames = new Map([
-    [describeContent(initialStorage), 'old'],
-    [describeContent(completedStorage), 'new'],
-  ]);
-  return (storage) => stateNames.get(describeContent(storage)) ?? describeContent(storage);
-}
-
-/** Returns one result per step, and a last one for the run that the fault did not reach. */
-async function runWithFaultAtEveryStep(startStorage, operation, fault) {
-  const results = [];
-  for (let stepIndex = 0; ; stepIndex += 1) {
-    const storage = cloneStorage(startStorage);
-    storage.injectFault(fault, stepIndex);
-    let outcome = 'success';
-    try {
-      await operation(storage);
-    } catch {
-      outcome = 'failure';
-    }
-    storage.clearFault();
-    results.push({ storage, outcome });
-    if (storage.getStepCount() <= stepIndex) return results;
-  }
-}
-
 describe.each(Object.entries({ ...WRITES, ...DELETIONS }))('a kill during %s', (_, operation) => {
   it('is recovered to the old or the new state', async () => {
-    const getState = await createStateClassifier(operation);
+    const getState = await createStateClassifier(initialStorage, operation);
     const results = await runWithFaultAtEveryStep(initialStorage, operation, 'processKill');
 
     for (const { storage } of results) recoverStorage(storage);
@@ -147,7 +106,7 @@ describe.each(Object.entries({ ...WRITES, ...DELETIONS }))('a kill during %s', (
   });
 
   it('is also recovered after a second kill during the recovery', async () => {
-    const getState = await createStateClassifier(operation);
+    const getState = await createStateClassifier(initialStorage, operation);
     const firstResults = await runWithFaultAtEveryStep(initialStorage, operation, 'processKill');
     const storagesByContent = new Map(
       firstResults.map(({ storage }) => [describeContent(storage), storage]),
@@ -167,7 +126,7 @@ describe.each(Object.entries({ ...WRITES, ...DELETIONS }))('a kill during %s', (
 
 describe('a full disk', () => {
   async function collectOutcomes(operation) {
-    const getState = await createStateClassifier(operation);
+    const getState = await createStateClassifier(initialStorage, operation);
     const results = await runWithFaultAtEveryStep(initialStorage, operation, 'diskFull');
     return new Set(results.map(({ storage, outcome }) => `${outcome}: ${getState(storage)}`));
   }

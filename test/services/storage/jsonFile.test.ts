@@ -1,6 +1,11 @@
 import { z } from 'zod';
 
-import { readJsonFile, readOrQuarantineJsonFile, writeJsonFile } from '@/services/storage/jsonFile';
+import {
+  readDerivedJsonFile,
+  readJsonFile,
+  readOrQuarantineJsonFile,
+  writeJsonFile,
+} from '@/services/storage/jsonFile';
 import { createFakeStorage } from '@/test/fakes/createFakeStorage';
 
 const schema = z.object({ title: z.string() });
@@ -66,6 +71,14 @@ describe('readJsonFile', () => {
     expect(storage.listFiles()).toEqual(['a.json']);
   });
 
+  it('keeps a temporary file that cannot be read', () => {
+    storage.writeText('a.json.tmp', '{"formatVersion":2,"title":"only copy"}');
+    storage.failNextRead('a.json.tmp');
+
+    expect(() => readJsonFile(storage, 'a.json', schema)).toThrow('EIO');
+    expect(readJsonFile(storage, 'a.json', schema)).toEqual({ title: 'only copy' });
+  });
+
   it.each([
     ['', 'invalidContent'],
     ['null', 'invalidContent'],
@@ -82,8 +95,12 @@ describe('readJsonFile', () => {
 });
 
 describe('readOrQuarantineJsonFile', () => {
-  beforeEach(() => {
-    jest.spyOn(console, 'warn').mockImplementation();
+  it('throws a read error, and quarantines nothing', () => {
+    writeJsonFile(storage, 'a.json', { title: 'A' });
+    storage.failNextRead('a.json');
+
+    expect(() => readOrQuarantineJsonFile(storage, 'a.json', schema)).toThrow('EIO');
+    expect(storage.listFiles()).toEqual(['a.json']);
   });
 
   it('treats invalid UTF-8 as a missing file', () => {
@@ -101,4 +118,22 @@ describe('readOrQuarantineJsonFile', () => {
     expect(storage.readText('a.json.corrupt-1')).toBe('first');
     expect(storage.readText('a.json.corrupt-2')).toBe('second');
   });
+});
+
+describe('readDerivedJsonFile', () => {
+  it('reads a file of the current format', () => {
+    writeJsonFile(storage, 'a.json', { title: 'A' });
+
+    expect(readDerivedJsonFile(storage, 'a.json', schema)).toEqual({ title: 'A' });
+  });
+
+  it.each(['', '{"formatVersion":1,"title":"A"}', '{"formatVersion":3,"title":"A"}'])(
+    'treats %j as missing, and quarantines nothing',
+    (text) => {
+      storage.writeText('a.json', text);
+
+      expect(readDerivedJsonFile(storage, 'a.json', schema)).toBeNull();
+      expect(storage.listFiles()).toEqual(['a.json']);
+    },
+  );
 });

@@ -1,3 +1,4 @@
+import { getDraftFilePath } from '@/services/drafts/draftPaths';
 import { readDraft, readItems } from '@/services/drafts/draftRepository';
 
 import { openEditorStore } from './openEditorStore';
@@ -96,6 +97,16 @@ describe('a failed autosave', () => {
     jest.runOnlyPendingTimers();
 
     expect(readDraft(storage, draft.id).name).toBe('Renamed');
+  });
+
+  it('is not reported as saved after a read error during another draft’s deletion', async () => {
+    const { storage, stores, draft, otherDraft, getState } = await openWithFailedSave();
+    storage.failNextRead(getDraftFilePath(draft.id));
+    stores.library.getState().deleteDraft(otherDraft.id, { deleteExports: true });
+
+    jest.runOnlyPendingTimers();
+
+    expect(getState().saveStatus).toBe('failed');
   });
 
   it('does not recreate a deleted draft when it is retried', async () => {
