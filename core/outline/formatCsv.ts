@@ -5,19 +5,30 @@ import type { OutlineEntry } from './types';
 const BYTE_ORDER_MARK = '\uFEFF';
 const HEADER_ROW = 'level,title,page,path\r\n';
 const PATH_SEPARATOR = ' > ';
+/** Each row repeats its ancestors' titles, so the whole text can have 100 million characters. */
+const MIN_CHUNK_LENGTH = 131_072;
 
 /** Formats depth-first `entries` as the CSV index: RFC 4180, with a byte order mark. */
-export function formatCsv(entries: readonly OutlineEntry[]): string {
+export function* formatCsvChunks(entries: readonly OutlineEntry[]): Generator<string> {
   const ancestorTitles: string[] = [];
-  const rows = entries.map((entry) => {
+  let chunk = BYTE_ORDER_MARK + HEADER_ROW;
+  for (const entry of entries) {
+    if (chunk.length >= MIN_CHUNK_LENGTH) {
+      yield chunk;
+      chunk = '';
+    }
     const { level, title } = entry;
     const pageNumber = getPageNumber(entry);
     ancestorTitles.length = level - 1;
     const path = ancestorTitles.join(PATH_SEPARATOR);
     ancestorTitles.push(title);
-    return `${level},${formatTextCell(title)},${pageNumber ?? ''},${formatTextCell(path)}\r\n`;
-  });
-  return BYTE_ORDER_MARK + HEADER_ROW + rows.join('');
+    chunk += `${level},${formatTextCell(title)},${pageNumber ?? ''},${formatTextCell(path)}\r\n`;
+  }
+  yield chunk;
+}
+
+export function formatCsv(entries: readonly OutlineEntry[]): string {
+  return [...formatCsvChunks(entries)].join('');
 }
 
 function formatTextCell(text: string): string {

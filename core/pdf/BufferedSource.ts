@@ -46,15 +46,21 @@ export class BufferedSource {
 
   /**
    * Returns the first match that starts in `start..end`. `pattern` must be global, and must look
-   * at most `MAX_MATCH_BYTES` ahead of and behind the match's start.
+   * at most `MAX_MATCH_BYTES` ahead of and behind the match's start. It sees nothing before
+   * `contextStart`.
    */
-  findPattern(pattern: RegExp, start: number, end = this.size): SourceMatch | undefined {
+  findPattern(
+    pattern: RegExp,
+    start: number,
+    end = this.size,
+    contextStart = start,
+  ): SourceMatch | undefined {
     const searchEnd = Math.min(end, this.size);
     let offset = start;
     let length = FIRST_SEARCH_BYTES;
     while (offset < searchEnd) {
       length = Math.min(length, MAX_SEARCH_BYTES, searchEnd - offset);
-      const textOffset = Math.max(start, offset - MAX_MATCH_BYTES);
+      const textOffset = Math.max(contextStart, offset - MAX_MATCH_BYTES);
       const text = this.readText(textOffset, offset + length + MAX_MATCH_BYTES - textOffset);
       pattern.lastIndex = offset - textOffset;
       const groups = pattern.exec(text);

@@ -20,14 +20,19 @@ interface Destination {
   top: number | undefined;
 }
 
+interface NamedDestinations {
+  tree: NameTree;
+  /** The catalog's /Dests, the form of PDF 1.1. */
+  dictionary: PDFDict | undefined;
+}
+
 /** Finds the page that an outline item or a link annotation opens. */
 export class DestinationResolver {
   private readonly reader: PdfReader;
   private readonly task: Task;
   private readonly pageCount: number;
   private readonly pageNumbersByObjectNumber = new Map<number, number>();
-  private readonly nameTree: NameTree;
-  private nameDictionary: PDFDict | undefined;
+  private namedDestinations: NamedDestinations | undefined;
 
   constructor(reader: PdfReader, pageRefs: readonly PDFRef[], task: Task) {
     this.reader = reader;
@@ -37,8 +42,6 @@ export class DestinationResolver {
       if (this.pageNumbersByObjectNumber.has(objectNumber)) return;
       this.pageNumbersByObjectNumber.set(objectNumber, index + 1);
     });
-    const names = reader.getDict(reader.getCatalog(), 'Names');
-    this.nameTree = new NameTree(reader, reader.getDict(names, 'Dests'));
   }
 
   /** Follows the /Dest or GoTo action of `owner`. Returns null unless it opens one of the pages. */
@@ -47,11 +50,13 @@ export class DestinationResolver {
     const name = target instanceof PDFName ? target.decodeText() : decodeByteString(target);
     if (name === undefined) return this.readExplicitDestination(target);
 
+    this.namedDestinations ??= await this.loadNamedDestinations();
+    const { tree, dictionary } = this.namedDestinations;
     // A name belongs in /Dests and a string in the name tree, but producers mix them up.
     const destination =
-      (target instanceof PDFName ? this.findInDictionary(target) : undefined) ??
-      (await this.nameTree.findValue(name, this.task)) ??
-      this.findInDictionary(PDFName.of(name));
+      (target instanceof PDFName ? dictionary?.get(target) : undefined) ??
+      (await tree.findValue(name)) ??
+      dictionary?.get(PDFName.of(name));
     return this.readExplicitDestination(this.reader.resolve(destination));
   }
 
@@ -61,9 +66,14 @@ export class DestinationResolver {
     return isGoTo ? this.reader.getValue(action, 'D') : undefined;
   }
 
-  private findInDictionary(name: PDFName): PDFObject | undefined {
-    this.nameDictionary ??= this.reader.getDict(this.reader.getCatalog(), 'Dests');
-    return this.nameDictionary?.get(name);
+  private async loadNamedDestinations(): Promise<NamedDestinations> {
+    const { reader, task } = this;
+    const catalog = await reader.loadDict(reader.getCatalogRef(), ['Names', 'Dests'], task);
+    const names = await reader.loadDict(reader.getDict(catalog, 'Names'), ['Dests'], task);
+    return {
+      tree: new NameTree(reader, reader.getDict(names, 'Dests'), task),
+      dictionary: reader.getDict(catalog, 'Dests'),
+    };
   }
 
   private readExplicitDestination(value: PDFObject | undefined): Destination | null {

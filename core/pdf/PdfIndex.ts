@@ -3,24 +3,29 @@ import { PDFRef } from 'pdf-lib';
 import type { Task } from '../Task';
 import type { ByteSource } from './ByteSource';
 import { planErasure, type ErasurePlan } from './erasure/planErasure';
+import { isArchive } from './isArchive';
 import { isSignedPdf } from './isSignedPdf';
-import { openPdf, reopenPdf, repairPdf } from './openPdf';
+import { formatEntries, formatEntry } from './objects/formatObject';
+import { getUnresolved } from './objects/ObjectResolver';
+import { openAndRepairPdf, reopenPdf, type OpenedPdf } from './openPdf';
 import { readOutline, type PdfOutline } from './outline/readOutline';
-import { readPageRefs } from './pageTree';
-import { DamagedPdfError } from './pdfErrors';
+import { ArchiveError, DamagedPdfError, IncompletePdfError } from './pdfErrors';
 import type { PdfReader } from './PdfReader';
-import { formatCatalogEntries } from './update/formatEntries';
+import { hasLostPageContent, lacksEndMarker } from './truncation';
 import { serializeXref, type StoredXref } from './xref/storedXref';
 
 /** What one full inspection learns about a PDF, as plain data, so that no export repeats it. */
 export interface PdfIndex {
   /** Null if the file's own xref is correct. */
   rebuiltXref: StoredXref | null;
+  firstUnusedObjectNumber: number;
   pageObjectNumbers: number[];
   pageGenerationNumbers: number[];
-  /** The catalog's entries except /Outlines, in PDF syntax with one character per byte. */
+  /** The catalog's entries except /Outlines and /PageMode, with one character per byte. */
   catalogEntries: string;
-  /** Where the existing outline is. Empty for a signed PDF, whose bytes must not change. */
+  /** Empty if the catalog has no /PageMode. */
+  pageModeEntry: string;
+  /** Where the file's outlines are. Empty for a signed PDF, whose bytes must not change. */
   erasurePlan: ErasurePlan;
 }
 
@@ -37,36 +42,45 @@ export interface InspectedPdf extends IndexedPdf {
 
 /** Reads a PDF for the first time. Throws `UserFacingError` if the app cannot work with it. */
 export async function inspectPdf(source: ByteSource, task: Task): Promise<InspectedPdf> {
-  const { reader, pageRefs } = await openPageTree(source, task);
+  if (isArchive(source)) throw new ArchiveError();
+  const pdf = await openAndRepairPdf(source, { skipsOversizedStreams: false }, task).catch(
+    (error: unknown) => {
+      const isIncomplete = error instanceof DamagedPdfError && lacksEndMarker(source);
+      throw isIncomplete ? new IncompletePdfError({ cause: error }) : error;
+    },
+  );
+  if (await hasLostPageContent(pdf.reader, pdf.pageRefs, task)) throw new IncompletePdfError();
+  return indexPdf(pdf, task);
+}
+
+/** Reads the PDF of an existing draft, which a release with fewer checks may have imported. */
+export async function inspectStoredPdf(source: ByteSource, task: Task): Promise<InspectedPdf> {
+  return indexPdf(await openAndRepairPdf(source, { skipsOversizedStreams: true }, task), task);
+}
+
+async function indexPdf(
+  { reader, inventory, pageRefs }: OpenedPdf,
+  task: Task,
+): Promise<InspectedPdf> {
   const rebuiltXref = reader.xref.offset === null ? await serializeXref(reader.xref, task) : null;
   const isSigned = await isSignedPdf(reader, task);
 
   task.startStage('readingOutline');
   const outline = await readOutline(reader, pageRefs, task);
+  const catalog = reader.getCatalog();
+  const pageMode = getUnresolved(catalog, 'PageMode');
   const index: PdfIndex = {
     rebuiltXref,
+    firstUnusedObjectNumber: inventory.firstUnusedObjectNumber,
     pageObjectNumbers: pageRefs.map((pageRef) => pageRef.objectNumber),
     pageGenerationNumbers: pageRefs.map((pageRef) => pageRef.generationNumber),
-    catalogEntries: formatCatalogEntries(reader),
+    catalogEntries: formatEntries(catalog, ['Outlines', 'PageMode']),
+    pageModeEntry: pageMode === undefined ? '' : formatEntry('/PageMode', pageMode),
     erasurePlan: isSigned
       ? { ranges: [], objectStreams: [] }
-      : await planErasure(reader, outline, task),
+      : await planErasure(reader, inventory, outline, task),
   };
   return { reader, pageRefs, index, outline, isSigned };
-}
-
-async function openPageTree(source: ByteSource, task: Task): Promise<Omit<IndexedPdf, 'index'>> {
-  task.startStage('verifying');
-  const reader = await openPdf(source, task);
-  task.startStage('readingPages');
-  try {
-    return { reader, pageRefs: await readPageRefs(reader, task) };
-  } catch (error) {
-    if (!(error instanceof DamagedPdfError) || reader.xref.offset === null) throw error;
-  }
-  // An xref whose entries are all correct can still omit pages.
-  const repairedReader = await repairPdf(reader.source, task);
-  return { reader: repairedReader, pageRefs: await readPageRefs(repairedReader, task) };
 }
 
 /** Opens the PDF for which `inspectPdf` returned `index`. */

@@ -1,20 +1,20 @@
 import { PDFRef, type PDFDict, type PDFObject } from 'pdf-lib';
 
+import type { Task } from '../Task';
 import type { BufferedSource } from './BufferedSource';
-import { decodeLatin1 } from './bytes';
 import { LazyStream } from './objects/LazyStream';
+import type { TextSource } from './objects/ObjectLexer';
 import { getUnresolved, ObjectResolver } from './objects/ObjectResolver';
-import { indexObjectStream, type ObjectStream } from './objects/ObjectStream';
+import { getMemberSource, indexObjectStream, type ObjectStream } from './objects/ObjectStream';
 import { ObjectStreamCache } from './objects/ObjectStreamCache';
-import {
-  findObjectEnd,
-  readObjectBody,
-  readObjectHeader,
-  type ObjectBody,
-} from './objects/objectSyntax';
-import { parseObject } from './objects/parseObject';
+import { OBJECT_END_PATTERN, readObjectHeader } from './objects/objectSyntax';
+import { parseObject, parseObjectInSteps, type ObjectBody } from './objects/parseObject';
 import { DamagedPdfError, ignoreDamage } from './pdfErrors';
+import { runStepsInSlices } from './steps';
 import type { Xref } from './xref/Xref';
+
+/** Without its stream data. The /Kids array of 100,000 pages takes about 1 MB. */
+export const MAX_OBJECT_BYTES = 32_000_000;
 
 /** An open PDF. It parses an object when the object is first resolved. */
 export class PdfReader extends ObjectResolver {
@@ -65,36 +65,53 @@ export class PdfReader extends ObjectResolver {
     return this.objects.get(objectNumber);
   }
 
+  /** Parses the object that `value` refers to in time slices, so that resolving it cannot block. */
+  async preloadObject(value: PDFObject | undefined, task: Task): Promise<void> {
+    if (!(value instanceof PDFRef) || this.objects.has(value.objectNumber)) return;
+    const location = this.locateBody(value.objectNumber);
+    const steps = location && parseObjectInSteps(location.source, location.offset);
+    this.objects.set(value.objectNumber, steps && (await runStepsInSlices(steps, task))?.value);
+  }
+
+  /** Like `resolveDict`, for a dictionary that can be large, as can its values under `keys`. */
+  async loadDict(
+    value: PDFObject | undefined,
+    keys: readonly string[],
+    task: Task,
+  ): Promise<PDFDict | undefined> {
+    await this.preloadObject(value, task);
+    const dict = this.resolveDict(value);
+    for (const key of keys) await this.preloadObject(getUnresolved(dict, key), task);
+    return dict;
+  }
+
   /** Parses without caching. A compressed object's range is in its stream's decoded data. */
-  readObject(
-    objectNumber: number,
-    entry = this.xref.getEntry(objectNumber),
-  ): ObjectBody | undefined {
-    if (entry === undefined) return undefined;
-    if (entry.type === 'uncompressed') {
-      const header = readObjectHeader(this.source, entry.offset);
-      if (header?.objectNumber !== objectNumber) return undefined;
-      return readObjectBody(this.source, header.bodyOffset);
-    }
-    const stream = this.getObjectStream(entry.streamObjectNumber);
-    const range = stream?.membersByNumber.get(objectNumber);
-    if (stream === undefined || range === undefined) return undefined;
-    const value = parseObject(stream.data.subarray(range.start, range.end));
-    return value && { value, start: range.start, end: range.end };
+  readObject(objectNumber: number): ObjectBody | undefined {
+    const location = this.locateBody(objectNumber);
+    return location && parseObject(location.source, location.offset);
   }
 
   /** Returns the object's source up to its first closing keyword, much faster than parsing it. */
   readObjectText(objectNumber: number): string | undefined {
+    const location = this.locateBody(objectNumber);
+    if (location === undefined) return undefined;
+    const { source, offset } = location;
+    if (source !== this.source) return source.readText(offset, source.size - offset);
+    const keyword = this.source.findPattern(OBJECT_END_PATTERN, offset, offset + MAX_OBJECT_BYTES);
+    return keyword && source.readText(offset, keyword.start - offset);
+  }
+
+  private locateBody(objectNumber: number): { source: TextSource; offset: number } | undefined {
     const entry = this.xref.getEntry(objectNumber);
     if (entry === undefined) return undefined;
     if (entry.type === 'uncompressed') {
-      const start = readObjectHeader(this.source, entry.offset)?.bodyOffset ?? this.source.size;
-      const keyword = findObjectEnd(this.source, start);
-      return keyword && this.source.readText(start, keyword.start - start);
+      const header = readObjectHeader(this.source, entry.offset);
+      if (header?.objectNumber !== objectNumber) return undefined;
+      return { source: this.source, offset: header.bodyOffset };
     }
     const stream = this.getObjectStream(entry.streamObjectNumber);
-    const range = stream?.membersByNumber.get(objectNumber);
-    return stream && range && decodeLatin1(stream.data.subarray(range.start, range.end));
+    const member = stream?.membersByNumber.get(objectNumber);
+    return stream && member && { source: getMemberSource(stream, member), offset: member.start };
   }
 
   /** Returns undefined if the object is not a readable object stream. */
@@ -122,6 +139,8 @@ export class PdfReader extends ObjectResolver {
     if (objectCount === undefined || !Number.isInteger(firstOffset) || firstOffset < 0) {
       return undefined;
     }
-    return indexObjectStream(this.readStreamDataSync(stream), objectCount, firstOffset);
+    const data = this.readStreamDataSync(stream);
+    this.objectStreams.countDecodedBytes(stream.dataOffset, data.length);
+    return indexObjectStream(data, objectCount, firstOffset);
   }
 }

@@ -1,36 +1,59 @@
+import type { PDFRef } from 'pdf-lib';
+
 import type { Task } from '../Task';
 import { BufferedSource } from './BufferedSource';
 import type { ByteSource } from './ByteSource';
-import { checkDeclaredPageCount } from './pageTree';
+import { takeInventory, type Inventory } from './inventory/takeInventory';
+import type { InventoryOptions } from './inventory/visitDefinitions';
+import { checkDeclaredPageCount, readPageRefs } from './pageTree';
 import { DamagedPdfError, EncryptedPdfError } from './pdfErrors';
 import { PdfReader } from './PdfReader';
-import { checkXref } from './xref/checkXref';
 import { readXref } from './xref/readXref';
 import { rebuildXref } from './xref/rebuildXref';
 import { deserializeXref, type StoredXref } from './xref/storedXref';
 
 const MAX_HEADER_OFFSET = 1_000_000;
 
-/** Opens a PDF of unknown condition: checks its xref, and rebuilds it if it is damaged. */
-export async function openPdf(byteSource: ByteSource, task: Task): Promise<PdfReader> {
+export interface OpenedPdf {
+  reader: PdfReader;
+  inventory: Inventory;
+  pageRefs: PDFRef[];
+}
+
+/** Opens a PDF of unknown condition. Rebuilds the xref if it is wrong or if it omits pages. */
+export async function openAndRepairPdf(
+  byteSource: ByteSource,
+  options: InventoryOptions,
+  task: Task,
+): Promise<OpenedPdf> {
+  task.startStage('verifying');
   const source = skipToHeader(byteSource);
   try {
     const xref = readXref(source);
     if (xref.hasTrailerKey('Encrypt')) throw new EncryptedPdfError();
-    const reader = new PdfReader(source, xref);
-    // Checking the xref of a file that is past the limit would take seconds.
-    checkDeclaredPageCount(reader);
-    await checkXref(source, xref, task);
-    if (reader.hasPageTree()) return reader;
+    return await readStructure(new PdfReader(source, xref), options, task);
   } catch (error) {
     if (!(error instanceof DamagedPdfError)) throw error;
   }
-  return repairPdf(source, task);
+  task.startStage('repairing');
+  return readStructure(new PdfReader(source, await rebuildXref(source, task)), options, task);
 }
 
-export async function repairPdf(source: BufferedSource, task: Task): Promise<PdfReader> {
-  task.startStage('repairing');
-  return new PdfReader(source, await rebuildXref(source, task));
+export async function openPdf(byteSource: ByteSource, task: Task): Promise<PdfReader> {
+  return (await openAndRepairPdf(byteSource, { skipsOversizedStreams: true }, task)).reader;
+}
+
+async function readStructure(
+  reader: PdfReader,
+  options: InventoryOptions,
+  task: Task,
+): Promise<OpenedPdf> {
+  // The inventory of a file that is past the limit would take seconds.
+  await checkDeclaredPageCount(reader, task);
+  const inventory = await takeInventory(reader, options, task);
+  task.startStage('readingPages');
+  const pageRefs = await readPageRefs(reader, task, inventory.pageObjectNumbers);
+  return { reader, inventory, pageRefs };
 }
 
 /** Opens a PDF without checking it. `rebuiltXref` is null if the file's own xref is correct. */

@@ -16,6 +16,29 @@ export class DamagedPdfError extends UserFacingError {
   }
 }
 
+export class IncompletePdfError extends UserFacingError {
+  override name = 'IncompletePdfError';
+
+  constructor(options?: ErrorOptions) {
+    super(
+      REJECTION_SUMMARY,
+      'The download is incomplete: the end of the file is missing. Download it again, then import the new copy.',
+      options,
+    );
+  }
+}
+
+export class ArchiveError extends UserFacingError {
+  override name = 'ArchiveError';
+
+  constructor() {
+    super(
+      REJECTION_SUMMARY,
+      'The file is an archive or another kind of document, not a PDF. If it holds PDFs, extract them, then import one.',
+    );
+  }
+}
+
 export class EncryptedPdfError extends UserFacingError {
   override name = 'EncryptedPdfError';
 

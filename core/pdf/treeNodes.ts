@@ -13,7 +13,7 @@ export async function listTreeNodes(
   const visitedKids = new Set<PDFObject>();
   const pendingNodes = roots.toReversed();
   while (pendingNodes.length > 0) {
-    const node = reader.resolveDict(pendingNodes.pop());
+    const node = await reader.loadDict(pendingNodes.pop(), ['Kids', 'Names', 'Nums'], task);
     if (node !== undefined) nodes.add(node);
     const kids = reader.getValue(node, 'Kids');
     if (kids !== undefined && !visitedKids.has(kids)) {

@@ -4,6 +4,7 @@ import { inspectPdf, type InspectedPdf } from '@/core/pdf/PdfIndex';
 import { buildOutlineUpdate } from '@/core/pdf/update/outlineUpdate';
 import { Task, type TaskOptions } from '@/core/Task';
 import { truncateCodePoints } from '@/core/text';
+import { DEFAULT_EXPORT_OPTIONS } from '@/services/exports/exportSettings';
 import { runFileOperation } from '@/services/runFileOperation';
 import type { ExternalFile, Services } from '@/services/types';
 
@@ -71,7 +72,7 @@ async function createDraft(
   return withFileReader(storage, sourcePath, async (source) => {
     const pdf = await inspectPdf(source, task);
     if (needsViewerCopy(pdf)) {
-      const update = await buildOutlineUpdate(pdf, [], 'fitPage', task);
+      const update = await buildOutlineUpdate(pdf, [], DEFAULT_EXPORT_OPTIONS, task);
       const destinationPath = getViewerCopyPath(draftId);
       await writeUpdatedCopy(storage, { pdf, update, sourcePath, destinationPath }, task);
     }

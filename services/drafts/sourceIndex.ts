@@ -1,16 +1,20 @@
 import { z } from 'zod';
 
 import type { PdfIndex } from '@/core/pdf/PdfIndex';
-import { readOrQuarantineJsonFile, writeJsonFile } from '@/services/storage/jsonFile';
+import { readDerivedJsonFile, writeJsonFile } from '@/services/storage/jsonFile';
 import type { FileStorage } from '@/services/types';
 
 import { getSourceIndexPath } from './draftPaths';
+
+/** Increase it when `inspectPdf` would compute another index, so that stored ones are rebuilt. */
+const INDEX_VERSION = 2;
 
 const numbersSchema = z.array(z.number());
 const xrefEntriesSchema = z.array(z.tuple([z.number(), z.number(), z.number()]));
 
 const sourceIndexSchema: z.ZodType<PdfIndex> = z.compile(
   z.object({
+    indexVersion: z.literal(INDEX_VERSION),
     rebuiltXref: z
       .object({
         kind: z.enum(['table', 'stream']),
@@ -19,28 +23,30 @@ const sourceIndexSchema: z.ZodType<PdfIndex> = z.compile(
         compressedEntries: xrefEntriesSchema,
       })
       .nullable(),
+    firstUnusedObjectNumber: z.number(),
     pageObjectNumbers: numbersSchema,
     pageGenerationNumbers: numbersSchema,
     catalogEntries: z.string(),
+    pageModeEntry: z.string(),
     erasurePlan: z.object({
       ranges: z.array(z.object({ start: z.number(), end: z.number() })),
       objectStreams: z.array(
         z.object({
           objectNumber: z.number(),
-          offset: z.number(),
-          outlineObjectNumbers: numbersSchema,
-          staleObjectNumbers: numbersSchema,
+          bodyOffset: z.number(),
+          memberNumbers: z.array(z.number().nullable()),
+          retainedIndexes: numbersSchema,
         }),
       ),
     }),
   }),
 );
 
-/** Returns null if the file is missing or corrupt. */
+/** Returns null if the file is missing, damaged or from another version. */
 export function readSourceIndex(storage: FileStorage, draftId: string): PdfIndex | null {
-  return readOrQuarantineJsonFile(storage, getSourceIndexPath(draftId), sourceIndexSchema);
+  return readDerivedJsonFile(storage, getSourceIndexPath(draftId), sourceIndexSchema);
 }
 
 export function saveSourceIndex(storage: FileStorage, draftId: string, index: PdfIndex): void {
-  writeJsonFile(storage, getSourceIndexPath(draftId), index);
+  writeJsonFile(storage, getSourceIndexPath(draftId), { indexVersion: INDEX_VERSION, ...index });
 }

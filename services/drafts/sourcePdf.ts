@@ -3,7 +3,7 @@ import { adjustImportedEntries, type AdjustedEntry } from '@/core/outline/adjust
 import type { OutlineEntry } from '@/core/outline/types';
 import type { ByteSource } from '@/core/pdf/ByteSource';
 import { readOutline, type PdfOutline } from '@/core/pdf/outline/readOutline';
-import { inspectPdf, openIndexedPdf, type IndexedPdf } from '@/core/pdf/PdfIndex';
+import { inspectStoredPdf, openIndexedPdf, type IndexedPdf } from '@/core/pdf/PdfIndex';
 import { Task, type TaskOptions } from '@/core/Task';
 import type { FileStorage } from '@/services/types';
 
@@ -34,25 +34,35 @@ export async function withFileReader<T>(
   }
 }
 
-/** Keeps the draft's PDF open while `callback` runs. Rebuilds a missing source index. */
+/** Keeps the draft's PDF open while `callback` runs. */
 export function withSourcePdf<T>(
   storage: FileStorage,
   draft: Draft,
   task: Task,
   callback: (pdf: IndexedPdf) => Promise<T>,
 ): Promise<T> {
-  return withFileReader(storage, draft.storedPdfPath, async (source) => {
-    const index = readSourceIndex(storage, draft.id);
-    if (index !== null) return callback(openIndexedPdf(source, index));
+  return withFileReader(storage, draft.storedPdfPath, async (source) =>
+    callback(await openSourcePdf(storage, draft, source, task)),
+  );
+}
 
-    const pdf = await inspectPdf(source, task);
-    try {
-      saveSourceIndex(storage, draft.id, pdf.index);
-    } catch (error) {
-      console.warn(`The source index of draft ${draft.id} was rebuilt but not saved`, error);
-    }
-    return callback(pdf);
-  });
+/** Opens the draft's PDF, which `source` reads. Rebuilds an unusable source index. */
+export async function openSourcePdf(
+  storage: FileStorage,
+  draft: Draft,
+  source: ByteSource,
+  task: Task,
+): Promise<IndexedPdf> {
+  const index = readSourceIndex(storage, draft.id);
+  if (index !== null) return openIndexedPdf(source, index);
+
+  const pdf = await inspectStoredPdf(source, task);
+  try {
+    saveSourceIndex(storage, draft.id, pdf.index);
+  } catch (error) {
+    console.warn(`The source index of draft ${draft.id} was rebuilt but not saved`, error);
+  }
+  return pdf;
 }
 
 export function readOriginalOutline(

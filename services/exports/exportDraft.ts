@@ -1,6 +1,5 @@
 import { toUserFacingError, UserFacingError } from '@/core/errors';
 import { buildOutline } from '@/core/outline/buildOutline';
-import { formatCsv } from '@/core/outline/formatCsv';
 import type { ExportOptions, Outline } from '@/core/outline/types';
 import { getValidationState, validateOutline } from '@/core/outline/validateOutline';
 import { buildOutlineUpdate } from '@/core/pdf/update/outlineUpdate';
@@ -20,6 +19,7 @@ import {
   type ExportRecord,
 } from './exportRepository';
 import { DEFAULT_EXPORT_OPTIONS } from './exportSettings';
+import { writeCsvFile } from './writeCsvFile';
 
 const FAILURE_SUMMARY = 'Export failed';
 
@@ -27,6 +27,17 @@ interface ExportRequest extends Partial<ExportOptions> {
   draftId: string;
   /** As the user typed it. A timestamp and an extension are added. */
   fileName: string;
+}
+
+class MissingSourceError extends UserFacingError {
+  override name = 'MissingSourceError';
+
+  constructor() {
+    super(
+      'Capitula’s copy of this PDF is missing or damaged',
+      'Your bookmarks are still here. Choose “Copy outline as text” in the outline menu, import the PDF again, then paste the list there.',
+    );
+  }
 }
 
 /**
@@ -72,13 +83,14 @@ export async function exportDraft(
     async run() {
       const pdfSize = await withSourcePdf(storage, draft, task, async (pdf) => {
         task.startStage('writingOutline');
-        const update = await buildOutlineUpdate(pdf, outline, exportOptions.destinationMode, task);
+        const update = await buildOutlineUpdate(pdf, outline, exportOptions, task);
         const paths = { sourcePath: draft.storedPdfPath, destinationPath: getPath('pdf') };
         await writeUpdatedCopy(storage, { pdf, update, ...paths }, task);
         return update.endOffset;
       });
+      const csvSize = await writeCsvFile(storage, getPath('csv'), outline, task);
       const pdfRecord = createRecord('pdf', pdfSize);
-      const csvRecord = createRecord('csv', writeCsvFile(storage, getPath('csv'), outline));
+      const csvRecord = createRecord('csv', csvSize);
       task.throwIfCancelled();
       saveExportRecords(storage, [pdfRecord, csvRecord]);
       return { pdfRecord, csvRecord };
@@ -89,6 +101,7 @@ export async function exportDraft(
 function readValidDraft(storage: FileStorage, draftId: string): { draft: Draft; outline: Outline } {
   try {
     const draft = readDraft(storage, draftId);
+    if (storage.getFileSize(draft.storedPdfPath) !== draft.fileSize) throw new MissingSourceError();
     const outline = buildOutline(readItems(storage, draftId));
     if (getValidationState(validateOutline(outline, draft.pageCount)) !== 'errors') {
       return { draft, outline };
@@ -97,20 +110,4 @@ function readValidDraft(storage: FileStorage, draftId: string): { draft: Draft; 
     throw toUserFacingError(error, FAILURE_SUMMARY);
   }
   throw new UserFacingError('The outline has errors', 'Fix them in Validate, then export again.');
-}
-
-/** Returns the file's size. */
-function writeCsvFile(storage: FileStorage, path: string, outline: Outline): number {
-  const bytes = new TextEncoder().encode(formatCsv(outline));
-  const writer = storage.openWriter(path);
-  try {
-    writer.writeBytes(0, bytes);
-  } finally {
-    writer.close();
-  }
-  const size = storage.getFileSize(path);
-  if (size !== bytes.length) {
-    throw new Error(`"${path}" must have ${bytes.length} bytes, got ${String(size)}`);
-  }
-  return size;
 }

@@ -1,12 +1,13 @@
 // Runs the PDF engine on files that are strings with one character per byte.
 
 import { createPageTarget } from '@/core/outline/bookmark';
-import type { DestinationMode, OutlineEntry } from '@/core/outline/types';
+import type { ExportOptions, OutlineEntry } from '@/core/outline/types';
 import type { ByteSource } from '@/core/pdf/ByteSource';
 import { inspectPdf, openIndexedPdf, type InspectedPdf } from '@/core/pdf/PdfIndex';
 import { applyOutlineUpdate, buildOutlineUpdate } from '@/core/pdf/update/outlineUpdate';
 import { verifyOutlineUpdate } from '@/core/pdf/update/verifyOutlineUpdate';
 import { Task } from '@/core/Task';
+import { DEFAULT_EXPORT_OPTIONS } from '@/services/exports/exportSettings';
 import { toBytes, toText } from '@/test/fixtures/pdfBuilder';
 
 export const NEW_ENTRIES: readonly OutlineEntry[] = [
@@ -35,11 +36,16 @@ export async function readTitles(file: string): Promise<string[]> {
 export async function exportFile(
   file: string,
   entries = NEW_ENTRIES,
-  destinationMode: DestinationMode = 'fitPage',
+  options: Partial<ExportOptions> = {},
 ): Promise<string> {
   const task = new Task();
   const pdf = openIndexedPdf(toByteSource(file), (await inspectFile(file)).index);
-  const update = await buildOutlineUpdate(pdf, entries, destinationMode, task);
+  const update = await buildOutlineUpdate(
+    pdf,
+    entries,
+    { ...DEFAULT_EXPORT_OPTIONS, ...options },
+    task,
+  );
 
   const output = new Uint8Array(update.endOffset);
   output.set(toBytes(file.slice(pdf.reader.source.startOffset)));

@@ -1,10 +1,13 @@
 import assert from 'node:assert';
 
 import fc from 'fast-check';
+import { PDFRef } from 'pdf-lib';
 
 import { UserFacingError } from '@/core/errors';
 import { createPageTarget, getPageNumber } from '@/core/outline/bookmark';
 import { LazyStream } from '@/core/pdf/objects/LazyStream';
+import { getUnresolved } from '@/core/pdf/objects/ObjectResolver';
+import { isOutlineItem } from '@/core/pdf/outline/isOutlineItem';
 import type { InspectedPdf } from '@/core/pdf/PdfIndex';
 import type { PdfReader } from '@/core/pdf/PdfReader';
 import { openDocumentText } from '@/core/pdf/text/openDocumentText';
@@ -146,7 +149,10 @@ export async function checkMutatedPdfs(
     if (source === null) return;
     acceptedCount += 1;
     await readAllText(source);
-    await checkExport(source, await inspectFile(await exportFile(file, NEW_ENTRIES, 'keepZoom')));
+    await checkExport(
+      source,
+      await inspectFile(await exportFile(file, NEW_ENTRIES, { destinationMode: 'keepZoom' })),
+    );
   });
   await fc.assert(property, { seed, numRuns: inputCount });
   return { acceptedCount };
@@ -173,11 +179,10 @@ async function checkExport(source: InspectedPdf, result: InspectedPdf): Promise<
     NEW_ENTRIES,
   );
 
-  const { reader, outline, index } = source;
+  const { reader, index } = source;
   const replacedNumbers = new Set([
     reader.getCatalogRef().objectNumber,
-    ...outline.itemRanges.keys(),
-    ...outline.titleObjectNumbers,
+    ...(await listOutlineObjectNumbers(reader)),
     ...index.erasurePlan.objectStreams.map((stream) => stream.objectNumber),
   ]);
   await reader.xref.visitEntries(new Task(), (objectNumber) => {
@@ -185,6 +190,21 @@ async function checkExport(source: InspectedPdf, result: InspectedPdf): Promise<
     if (replacedNumbers.has(objectNumber) || expected === undefined) return;
     assert.strictEqual(formatObject(result.reader, objectNumber), expected);
   });
+}
+
+/** Returns the outline items, linked or not, and the strings that are their titles. */
+async function listOutlineObjectNumbers(reader: PdfReader): Promise<number[]> {
+  const objectNumbers: number[] = [];
+  await reader.xref.visitEntries(new Task(), (objectNumber) => {
+    const value = reader.readObject(objectNumber)?.value;
+    if (!isOutlineItem(value)) return;
+    objectNumbers.push(objectNumber);
+    const title = getUnresolved(reader.resolveDict(value), 'Title');
+    if (title instanceof PDFRef && reader.resolveDict(title) === undefined) {
+      objectNumbers.push(title.objectNumber);
+    }
+  });
+  return objectNumbers;
 }
 
 function formatObject(reader: PdfReader, objectNumber: number): string | undefined {

@@ -2,7 +2,7 @@ import type { Task } from '../../Task';
 import type { BufferedSource } from '../BufferedSource';
 import { encodeLatin1 } from '../bytes';
 import type { ByteSink } from '../ByteSink';
-import type { ByteRange } from '../objects/objectSyntax';
+import type { ByteRange } from '../objects/parseObject';
 
 const SPACE = 0x20;
 const EMPTY_STRING_BYTES = encodeLatin1('()');

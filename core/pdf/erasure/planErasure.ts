@@ -1,23 +1,24 @@
-import type { PDFObject } from 'pdf-lib';
-
+import { appendToGroup, forEachInSlices } from '../../collections';
 import type { Task } from '../../Task';
+import type { Inventory } from '../inventory/takeInventory';
+import type { Container, Definition } from '../inventory/types';
+import { isCurrentMember } from '../inventory/visitDefinitions';
 import { LazyStream } from '../objects/LazyStream';
-import { STREAM_END_PATTERN, type ByteRange } from '../objects/objectSyntax';
-import { isString } from '../objects/textString';
-import { isOutlineItem } from '../outline/isOutlineItem';
+import { STREAM_END_PATTERN } from '../objects/objectSyntax';
+import { parseObject, type ByteRange } from '../objects/parseObject';
 import type { PdfOutline } from '../outline/readOutline';
 import type { PdfReader } from '../PdfReader';
-import type { UsedXrefEntry } from '../xref/types';
-import { findErasableRange } from './findErasableRange';
-import { findSharedTitles } from './findSharedTitles';
+import { findOutlineDefinitions } from './findOutlineDefinitions';
 
-/** An object stream that holds part of the outline. An export appends a copy without that part. */
+/** An object stream that holds part of an outline. An export appends a copy without that part. */
 export interface ObjectStreamErasure {
   objectNumber: number;
-  offset: number;
-  outlineObjectNumbers: number[];
-  /** Other members that a later update has replaced or freed. */
-  staleObjectNumbers: number[];
+  /** The offset of the stream's dictionary. */
+  bodyOffset: number;
+  /** Null for a member that a later update has replaced or freed. */
+  memberNumbers: (number | null)[];
+  /** The indexes of the members that the copy retains. */
+  retainedIndexes: number[];
 }
 
 export interface ErasurePlan {
@@ -26,113 +27,63 @@ export interface ErasurePlan {
   objectStreams: ObjectStreamErasure[];
 }
 
-/** One revision of an outline item or title. */
-interface OutlineObject {
-  objectNumber: number;
-  entry: UsedXrefEntry;
-  body: ByteRange;
-}
-
-/** Locates every revision of the outline's items and of the titles that only they use. */
+/** Locates the bytes of every outline that the file has or once had. */
 export async function planErasure(
   reader: PdfReader,
+  inventory: Inventory,
   outline: PdfOutline,
   task: Task,
 ): Promise<ErasurePlan> {
-  const rangesByStart = new Map<number, ByteRange>();
-  const objectNumbersByStream = new Map<number, Set<number>>();
-  for (const { objectNumber, entry, body } of await listOutlineObjects(reader, outline, task)) {
-    if (entry.type === 'compressed') {
-      const objectNumbers = objectNumbersByStream.get(entry.streamObjectNumber) ?? new Set();
-      objectNumbersByStream.set(entry.streamObjectNumber, objectNumbers.add(objectNumber));
-    } else {
-      const range = findErasableRange(reader, body);
-      if (range !== undefined) rangesByStart.set(range.start, range);
-    }
-    if (task.isYieldDue()) await task.yieldToEventLoop();
-  }
+  const ranges: ByteRange[] = [];
+  const membersByContainer = new Map<Container, ByteRange[]>();
+  const definitions = await findOutlineDefinitions(reader, inventory, outline, task);
+  await forEachInSlices(definitions, task, ({ definition: { body, container }, valueRange }) => {
+    // A damaged value can run on into the next object in use, where `body` ends.
+    const range = { start: valueRange.start, end: Math.min(valueRange.end, body.end) };
+    if (container !== undefined) appendToGroup(membersByContainer, container, body);
+    else if (range.end - range.start >= '()'.length) ranges.push(range);
+  });
 
   const objectStreams: ObjectStreamErasure[] = [];
-  for (const [streamObjectNumber, objectNumbers] of objectNumbersByStream) {
-    const stream = planStreamErasure(reader, streamObjectNumber, objectNumbers);
-    if (stream === undefined) continue;
-    rangesByStart.set(stream.range.start, stream.range);
-    objectStreams.push(stream.erasure);
-    if (task.isYieldDue()) await task.yieldToEventLoop();
-  }
-  const ranges = [...rangesByStart.values()].sort((first, second) => first.start - second.start);
-  return { ranges, objectStreams };
-}
-
-async function listOutlineObjects(
-  reader: PdfReader,
-  outline: PdfOutline,
-  task: Task,
-): Promise<OutlineObject[]> {
-  const objects: OutlineObject[] = [];
-  function addConfirmed(
-    objectNumber: number,
-    entries: readonly UsedXrefEntry[],
-    isExpected: (value: PDFObject) => boolean,
-  ): void {
-    for (const entry of entries) {
-      const body = reader.readObject(objectNumber, entry);
-      if (body && isExpected(body.value)) objects.push({ objectNumber, entry, body });
+  await forEachInSlices([...membersByContainer], task, ([container, erasedMembers]) => {
+    const range = findStreamRange(reader, container.definition);
+    if (range === undefined) return;
+    if (container.definition.isCurrent) {
+      const erasure = planStreamCopy(reader, container, new Set(erasedMembers));
+      if (erasure === undefined) return;
+      objectStreams.push(erasure);
     }
-  }
-
-  for (const [objectNumber, body] of outline.itemRanges) {
-    const revisions = reader.xref.listRevisions(objectNumber);
-    const entry = revisions.shift();
-    if (entry !== undefined) objects.push({ objectNumber, entry, body });
-    addConfirmed(objectNumber, revisions, isOutlineItem);
-    if (task.isYieldDue()) await task.yieldToEventLoop();
-  }
-
-  const sharedTitleNumbers = await findSharedTitles(reader, outline, task);
-  for (const objectNumber of outline.titleObjectNumbers) {
-    if (sharedTitleNumbers.has(objectNumber)) continue;
-    addConfirmed(objectNumber, reader.xref.listRevisions(objectNumber), isString);
-    if (task.isYieldDue()) await task.yieldToEventLoop();
-  }
-  return objects;
+    ranges.push(range);
+  });
+  return { ranges: ranges.sort((first, second) => first.start - second.start), objectStreams };
 }
 
-function planStreamErasure(
+/** Returns the range from the dictionary to `endstream`, or to the end of truncated data. */
+function findStreamRange(reader: PdfReader, definition: Definition): ByteRange | undefined {
+  const body = parseObject(reader.source, definition.body.start);
+  if (!(body?.value instanceof LazyStream)) return undefined;
+  const dataEnd = reader.getStreamRange(body.value).end;
+  const keyword = reader.source.findPattern(STREAM_END_PATTERN, dataEnd, definition.body.end);
+  const end = keyword?.groups[0] === 'endstream' ? keyword.end : dataEnd;
+  return { start: body.start, end: Math.min(end, definition.body.end) };
+}
+
+function planStreamCopy(
   reader: PdfReader,
-  objectNumber: number,
-  outlineObjectNumbers: ReadonlySet<number>,
-): { range: ByteRange; erasure: ObjectStreamErasure } | undefined {
-  const entry = reader.xref.getEntry(objectNumber);
-  const body = reader.readObject(objectNumber);
-  if (entry?.type !== 'uncompressed' || !(body?.value instanceof LazyStream)) return undefined;
-  const keyword = reader.source.findPattern(
-    STREAM_END_PATTERN,
-    reader.getStreamRange(body.value).end,
-  );
-  if (keyword?.groups[0] !== 'endstream') return undefined;
-  const range = findErasableRange(reader, { start: body.start, end: keyword.end });
-  if (range === undefined) return undefined;
-
-  // A copy of a partly decodable stream would lose what another reader might still recover.
-  const stream = reader.getObjectStream(objectNumber);
-  if (!stream?.members.every((member) => member.start < stream.data.length)) return undefined;
-
-  const staleObjectNumbers = stream.members
-    .map((member) => member.objectNumber)
-    .filter((memberNumber) => {
-      const memberEntry = reader.xref.getEntry(memberNumber);
-      const isCurrent =
-        memberEntry?.type === 'compressed' && memberEntry.streamObjectNumber === objectNumber;
-      return !isCurrent && !outlineObjectNumbers.has(memberNumber);
-    });
-  return {
-    range,
-    erasure: {
-      objectNumber,
-      offset: entry.offset,
-      outlineObjectNumbers: [...outlineObjectNumbers],
-      staleObjectNumbers,
-    },
-  };
+  { definition, stream }: Container,
+  erasedMembers: ReadonlySet<ByteRange>,
+): ObjectStreamErasure | undefined {
+  const memberNumbers: (number | null)[] = [];
+  const retainedIndexes: number[] = [];
+  for (const member of stream.members) {
+    const isCurrent = isCurrentMember(reader, definition, member.objectNumber);
+    if (isCurrent && !erasedMembers.has(member)) {
+      // A copy of a partly decodable stream would lose what another reader might still recover.
+      if (member.start >= stream.data.length) return undefined;
+      retainedIndexes.push(memberNumbers.length);
+    }
+    memberNumbers.push(isCurrent ? member.objectNumber : null);
+  }
+  const { objectNumber, body } = definition;
+  return { objectNumber, bodyOffset: body.start, memberNumbers, retainedIndexes };
 }

@@ -4,9 +4,12 @@ import { MAX_DECODED_STREAM_BYTES } from '../../limits';
 import type { Task } from '../../Task';
 import type { BufferedSource } from '../BufferedSource';
 import { DamagedPdfError, StreamLimitError } from '../pdfErrors';
+import { runSteps, runStepsInSlices, type Steps } from '../steps';
 import { applyFilter } from './applyFilter';
 import { LazyStream } from './LazyStream';
-import { findStreamEnd, type ByteRange } from './objectSyntax';
+import { findStreamEnd } from './objectSyntax';
+import type { ByteRange } from './parseObject';
+import { getPdfName } from './pdfName';
 import { reversePredictor } from './reversePredictor';
 
 const MAX_REFERENCE_CHAIN_LENGTH = 8;
@@ -102,25 +105,16 @@ export class ObjectResolver {
   }
 
   /** Returns the decoded data, which is not cached and must not be modified. */
-  async readStreamData(stream: LazyStream, task: Task): Promise<Uint8Array> {
-    const steps = this.decodeStream(stream);
-    for (;;) {
-      const step = steps.next();
-      if (step.done) return step.value;
-      if (task.isYieldDue()) await task.yieldToEventLoop();
-    }
+  readStreamData(stream: LazyStream, task: Task): Promise<Uint8Array> {
+    return runStepsInSlices(this.decodeStream(stream), task);
   }
 
   /** For the xref streams and object streams that a lookup needs. */
   readStreamDataSync(stream: LazyStream): Uint8Array {
-    const steps = this.decodeStream(stream);
-    for (;;) {
-      const step = steps.next();
-      if (step.done) return step.value;
-    }
+    return runSteps(this.decodeStream(stream));
   }
 
-  private *decodeStream(stream: LazyStream): Generator<void, Uint8Array> {
+  private *decodeStream(stream: LazyStream): Steps<Uint8Array> {
     const { start, end } = this.getStreamRange(stream);
     if (end - start > MAX_DECODED_STREAM_BYTES) throw new StreamLimitError();
     const filters = this.getList(stream.dict, 'Filter');
@@ -143,15 +137,7 @@ export class ObjectResolver {
   }
 }
 
-/** `PDFName.of` runs a regular expression on each call. */
-const namesByKey = new Map<string, PDFName>();
-
 /** Returns the dictionary's entry without following a reference. */
 export function getUnresolved(dict: MaybeDict, key: string): PDFObject | undefined {
-  let name = namesByKey.get(key);
-  if (name === undefined) {
-    name = PDFName.of(key);
-    namesByKey.set(key, name);
-  }
-  return dict?.get(name);
+  return dict?.get(getPdfName(key));
 }

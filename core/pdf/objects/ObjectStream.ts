@@ -1,5 +1,6 @@
 import { decodeLatin1 } from '../bytes';
-import type { ByteRange } from './objectSyntax';
+import type { TextSource } from './ObjectLexer';
+import type { ByteRange } from './parseObject';
 
 /** Enough for 500,000 objects in one stream. */
 const MAX_HEADER_BYTES = 8_000_000;
@@ -42,4 +43,13 @@ export function indexObjectStream(
     previousMember = member;
   }
   return { data, members, membersByNumber };
+}
+
+/** Returns the stream's data up to the end of `member`, where its value ends at the latest. */
+export function getMemberSource({ data }: ObjectStream, { end }: ByteRange): TextSource {
+  return {
+    size: end,
+    readText: (offset, length) =>
+      decodeLatin1(data.subarray(offset, Math.min(offset + length, end))),
+  };
 }

@@ -9,7 +9,7 @@ const MAX_COMPRESSION_RATIO = 50;
 /** Decoded object streams by object number. An unreadable stream is cached as undefined. */
 export class ObjectStreamCache {
   private readonly streams = new Map<number, ObjectStream | undefined>();
-  private readonly countedObjectNumbers = new Set<number>();
+  private readonly countedOffsets = new Set<number>();
   private cachedByteCount = 0;
   private remainingByteCount: number;
 
@@ -26,17 +26,19 @@ export class ObjectStreamCache {
   }
 
   /** Throws if many streams, each within the limit, add up to an implausible size. */
-  set(objectNumber: number, stream: ObjectStream | undefined): void {
-    const byteCount = stream?.data.length ?? 0;
-    if (!this.countedObjectNumbers.has(objectNumber)) this.remainingByteCount -= byteCount;
-    if (this.remainingByteCount < 0) throw new StreamLimitError();
-    this.countedObjectNumbers.add(objectNumber);
+  countDecodedBytes(streamOffset: number, byteCount: number): void {
+    if (this.countedOffsets.has(streamOffset)) return;
+    if (byteCount > this.remainingByteCount) throw new StreamLimitError();
+    this.remainingByteCount -= byteCount;
+    this.countedOffsets.add(streamOffset);
+  }
 
+  set(objectNumber: number, stream: ObjectStream | undefined): void {
     if (this.cachedByteCount > MAX_CACHED_BYTES) {
       this.streams.clear();
       this.cachedByteCount = 0;
     }
     this.streams.set(objectNumber, stream);
-    this.cachedByteCount += byteCount;
+    this.cachedByteCount += stream?.data.length ?? 0;
   }
 }

@@ -3,7 +3,7 @@ import { decodePDFRawStream, mergeUint8Arrays } from 'pdf-lib';
 
 import { MAX_DECODED_STREAM_BYTES } from '../../limits';
 import { DamagedPdfError, StreamLimitError } from '../pdfErrors';
-import { EMPTY_CONTEXT } from './parseObject';
+import { EMPTY_CONTEXT } from './buildObject';
 
 /** Deflate expands up to 1,000 times, so one step can produce 2 MB. */
 const INPUT_STEP_BYTES = 2048;

@@ -14,19 +14,16 @@ const MAX_STRING_BYTES = 32_767;
 const ESCAPE_PATTERN = /\\(?:([0-7]{1,3})|\r\n?|\n|([^]))/g;
 const ESCAPED_CHARACTERS: Record<string, string> = { n: '\n', r: '\r', t: '\t', b: '\b', f: '\f' };
 
+/** A byte order mark, or a byte at which PDFDocEncoding differs from Latin-1. */
+const NON_LATIN1_PATTERN = /[^ -~¡-¬®-ÿ]|^(?:þÿ|ÿþ|ï»¿)/;
+
 const ESCAPE = '\u001b';
 /** The 2- or 4-byte language code takes 1 or 2 characters in UTF-16, and 2 or 4 in UTF-8. */
 const LANGUAGE_ESCAPE_PATTERN = new RegExp(`${ESCAPE}[^${ESCAPE}]{1,4}${ESCAPE}`, 'g');
 
-export function isString(value: PDFObject | undefined): boolean {
-  return value instanceof PDFString || value instanceof PDFHexString;
-}
-
 /** Returns a string object's bytes as one character each, or undefined for another object. */
 export function decodeByteString(value: PDFObject | undefined): string | undefined {
-  if (value instanceof PDFHexString) {
-    return decodeLatin1(PDFHexString.of(value.asString().replace(/[^\da-f]/gi, '')).asBytes());
-  }
+  if (value instanceof PDFHexString) return decodeLatin1(value.asBytes());
   if (!(value instanceof PDFString)) return undefined;
   // `PDFString.asBytes` keeps the line feed of an escaped CRLF, which misaligns UTF-16.
   return value
@@ -43,7 +40,7 @@ export function decodeByteString(value: PDFObject | undefined): string | undefin
 /** Decodes a text string (ISO 32000-2, 7.9.2.2), or returns undefined for another object. */
 export function decodeTextString(value: PDFObject | undefined): string | undefined {
   const byteString = decodeByteString(value)?.slice(0, MAX_STRING_BYTES);
-  if (byteString === undefined || /^[ -~]*$/.test(byteString)) return byteString;
+  if (byteString === undefined || !NON_LATIN1_PATTERN.test(byteString)) return byteString;
   const unicodeText = decodeUnicode(byteString);
   return (
     unicodeText?.replace(LANGUAGE_ESCAPE_PATTERN, '') ??

@@ -1,24 +1,24 @@
 import { numberToString } from 'pdf-lib';
 
-import { getPagePosition } from '../../outline/bookmark';
-import type { DestinationMode, OutlineEntry } from '../../outline/types';
+import { getPagePosition, type Bookmark } from '../../outline/bookmark';
+import type { DestinationMode } from '../../outline/types';
 import { getPageGeometry, type PageGeometry } from '../pageAttributes';
 import { getPageRef } from '../pageTree';
 import type { IndexedPdf } from '../PdfIndex';
 
-/** Returns the entry's explicit destination (ISO 32000-1, 12.3.2.2). */
+/** Returns the bookmark's explicit destination (ISO 32000-1, 12.3.2.2). */
 export function formatDestination(
   { reader, pageRefs }: IndexedPdf,
-  entry: OutlineEntry,
+  bookmark: Bookmark,
   mode: DestinationMode,
 ): string {
-  const { target } = entry;
+  const { target } = bookmark;
   if (target.kind !== 'page') throw new RangeError(`target.kind must be page, got ${target.kind}`);
   const pageRef = getPageRef(pageRefs, target.pageNumber);
   if (mode === 'fitPage') return `[${pageRef.tag}/Fit]`;
 
   const geometry = getPageGeometry(reader, reader.resolveDict(pageRef));
-  return `[${pageRef.tag}/XYZ ${formatPosition(geometry, getPagePosition(entry)?.top)} null]`;
+  return `[${pageRef.tag}/XYZ ${formatPosition(geometry, getPagePosition(bookmark)?.top)} null]`;
 }
 
 /** Returns `left` and `top`, which are coordinates of the unrotated page. */

@@ -1,15 +1,14 @@
 import { PDFRef, type PDFDict, type PDFObject } from 'pdf-lib';
 
 import { MAX_OUTLINE_ITEM_COUNT } from '../../limits';
-import { createPageTarget } from '../../outline/bookmark';
 import type { OutlineEntry } from '../../outline/types';
 import type { Task } from '../../Task';
 import { DestinationResolver } from '../DestinationResolver';
 import { getUnresolved } from '../objects/ObjectResolver';
-import type { ByteRange } from '../objects/objectSyntax';
-import { decodeTextString } from '../objects/textString';
+import type { ByteRange } from '../objects/parseObject';
 import type { PdfReader } from '../PdfReader';
 import { isOutlineItem } from './isOutlineItem';
+import { readBookmark } from './readBookmark';
 
 export interface PdfOutline {
   /** Unadjusted, and at most `MAX_OUTLINE_ITEM_COUNT` of them. */
@@ -23,6 +22,18 @@ export interface PdfOutline {
   itemRanges: Map<number, ByteRange>;
   /** The objects that those items refer to as their /Title. */
   titleObjectNumbers: Set<number>;
+}
+
+interface ItemLink {
+  level: number;
+  target: PDFObject | undefined;
+  /** The parent's /Last. */
+  lastSibling: PDFObject | undefined;
+}
+
+interface ItemNode {
+  dict: PDFDict;
+  isUnbalanced: boolean;
 }
 
 /** Reads the document outline depth first (ISO 32000-1, 12.3.3). */
@@ -42,9 +53,7 @@ export async function readOutline(
   const destinations = new DestinationResolver(reader, pageRefs, task);
   const root = getUnresolved(reader.getCatalog(), 'Outlines');
   const visitedObjectNumbers = new Set(root instanceof PDFRef ? [root.objectNumber] : []);
-  const pendingLinks = [
-    { level: 1, target: getUnresolved(readNode(reader, root, outline), 'First') },
-  ];
+  const pendingLinks = [getFirstChildLink(readNode(reader, root, outline)?.dict, 1)];
 
   for (let link = pendingLinks.pop(); link !== undefined; link = pendingLinks.pop()) {
     const { level, target } = link;
@@ -52,29 +61,67 @@ export async function readOutline(
       outline.hasCycle = true;
       continue;
     }
-    const item = readNode(reader, target, outline);
-    if (item === undefined) continue;
+    if (target === undefined) continue;
+    const node = readNode(reader, target, outline);
+    if (target instanceof PDFRef && node !== undefined) {
+      visitedObjectNumbers.add(target.objectNumber);
+    }
 
-    if (target instanceof PDFRef) visitedObjectNumbers.add(target.objectNumber);
+    let next = getUnresolved(node?.dict, 'Next');
+    let { lastSibling } = link;
+    if (target instanceof PDFRef && hasLostNextLink(reader, target, node)) {
+      next = await findSiblingAfter(reader, target, lastSibling, task);
+      // Each failed search reads all the later siblings, so it is not repeated.
+      if (next === undefined) lastSibling = undefined;
+    }
+    pendingLinks.push({ level, target: next, lastSibling });
+    if (node === undefined) continue;
+
     outline.itemCount += 1;
     outline.maxLevel = Math.max(outline.maxLevel, level);
     // The walk continues past the limit, because an export erases every item.
     if (outline.itemCount <= MAX_OUTLINE_ITEM_COUNT) {
-      const destination = await destinations.resolveDestination(item);
-      outline.entries.push({
-        level,
-        title: decodeTextString(reader.getValue(item, 'Title')) ?? '',
-        target: createPageTarget(destination?.pageNumber ?? null, destination?.top),
-        collapsed: (reader.getNumber(item, 'Count') ?? 0) < 0,
-      });
+      const bookmark = await readBookmark(reader, destinations, node.dict);
+      const collapsed = (reader.getNumber(node.dict, 'Count') ?? 0) < 0;
+      outline.entries.push({ ...bookmark, level, collapsed });
     }
-    pendingLinks.push(
-      { level, target: getUnresolved(item, 'Next') },
-      { level: level + 1, target: getUnresolved(item, 'First') },
-    );
+    pendingLinks.push(getFirstChildLink(node.dict, level + 1));
     if (task.isYieldDue()) await task.yieldToEventLoop();
   }
   return outline;
+}
+
+function getFirstChildLink(parent: PDFDict | undefined, level: number): ItemLink {
+  const target = getUnresolved(parent, 'First');
+  return { level, target, lastSibling: target && getUnresolved(parent, 'Last') };
+}
+
+/** An item that a tool has deleted, by freeing it or by making it null, ends its list. */
+function hasLostNextLink(reader: PdfReader, ref: PDFRef, node: ItemNode | undefined): boolean {
+  if (node !== undefined) {
+    return node.isUnbalanced && getUnresolved(node.dict, 'Next') === undefined;
+  }
+  const text = reader.readObjectText(ref.objectNumber);
+  return text === undefined ? reader.xref.offset === null : text.trim() !== 'null';
+}
+
+/** Follows /Prev back from `lastSibling`. Returns undefined unless that leads to `itemRef`. */
+async function findSiblingAfter(
+  reader: PdfReader,
+  itemRef: PDFRef,
+  lastSibling: PDFObject | undefined,
+  task: Task,
+): Promise<PDFRef | undefined> {
+  const visitedRefs = new Set([itemRef]);
+  let sibling = lastSibling;
+  while (sibling instanceof PDFRef && !visitedRefs.has(sibling)) {
+    visitedRefs.add(sibling);
+    const previous = getUnresolved(reader.resolveDict(sibling), 'Prev');
+    if (previous === itemRef) return sibling;
+    sibling = previous;
+    if (task.isYieldDue()) await task.yieldToEventLoop();
+  }
+  return undefined;
 }
 
 /** Records where an indirect item is. Bypasses the reader's cache, so memory stays flat. */
@@ -82,14 +129,13 @@ function readNode(
   reader: PdfReader,
   ref: PDFObject | undefined,
   outline: PdfOutline,
-): PDFDict | undefined {
-  if (!(ref instanceof PDFRef)) return reader.resolveDict(ref);
-  const body = reader.readObject(ref.objectNumber);
-  const item = reader.resolveDict(body?.value);
-  if (body !== undefined && isOutlineItem(body.value)) {
+): ItemNode | undefined {
+  const body = ref instanceof PDFRef ? reader.readObject(ref.objectNumber) : undefined;
+  const dict = reader.resolveDict(ref instanceof PDFRef ? body?.value : ref);
+  if (ref instanceof PDFRef && body !== undefined && isOutlineItem(body.value)) {
     outline.itemRanges.set(ref.objectNumber, { start: body.start, end: body.end });
-    const title = getUnresolved(item, 'Title');
+    const title = getUnresolved(dict, 'Title');
     if (title instanceof PDFRef) outline.titleObjectNumbers.add(title.objectNumber);
   }
-  return item;
+  return dict && { dict, isUnbalanced: body?.isUnbalanced === true };
 }

@@ -1,5 +1,3 @@
-import { PDFHexString } from 'pdf-lib';
-
 import type { OutlineEntry } from '../../outline/types';
 import type { Task } from '../../Task';
 import type { UpdateBuffer } from '../update/UpdateBuffer';
@@ -9,14 +7,14 @@ import { linkEntries, type LinkedEntry, type OutlineLinks } from './linkEntries'
 export async function writeOutline(
   update: UpdateBuffer,
   entries: readonly OutlineEntry[],
-  formatDestination: (entry: OutlineEntry) => string,
+  formatContent: (entry: OutlineEntry) => string,
   task: Task,
 ): Promise<number> {
   const { root, items } = linkEntries(entries, update.allocateObjectNumbers(1 + entries.length));
   update.addObject(root.objectNumber, `<</Type/Outlines${formatChildLinks(root, false)}>>`);
   let completed = 0;
   for (const item of items) {
-    update.addObject(item.objectNumber, formatItem(item, formatDestination(item.entry)));
+    update.addObject(item.objectNumber, formatItem(item, formatContent(item.entry)));
     completed += 1;
     if (task.isYieldDue()) await task.yieldToEventLoop({ completed, total: items.length });
   }
@@ -24,13 +22,13 @@ export async function writeOutline(
 }
 
 /** One string per item is several times faster than building and serializing a `PDFDict`. */
-function formatItem(item: LinkedEntry, destination: string): string {
+function formatItem(item: LinkedEntry, content: string): string {
   const { entry, parent, previous, next } = item;
   return (
-    `<</Title${PDFHexString.fromText(entry.title).toString()}/Parent ${parent.objectNumber} 0 R` +
+    `<<${content}/Parent ${parent.objectNumber} 0 R` +
     (previous ? `/Prev ${previous.objectNumber} 0 R` : '') +
     (next ? `/Next ${next.objectNumber} 0 R` : '') +
-    `${formatChildLinks(item, entry.collapsed === true)}/Dest${destination}>>`
+    `${formatChildLinks(item, entry.collapsed === true)}>>`
   );
 }
 

@@ -1,21 +1,21 @@
 // An export is a copy of the source with its outline erased and an incremental update appended
 // (ISO 32000-1, 7.5.6). Every other byte stays, so links, forms, tags and signatures survive.
 
-import type { DestinationMode, OutlineEntry } from '../../outline/types';
+import type { ExportOptions, OutlineEntry } from '../../outline/types';
 import type { Task } from '../../Task';
 import type { ByteSink } from '../ByteSink';
 import { eraseRanges } from '../erasure/eraseRanges';
-import { rewriteObjectStream } from '../erasure/rewriteObjectStream';
-import { formatDestination } from '../outline/formatDestination';
+import { rewriteObjectStreams } from '../erasure/rewriteObjectStreams';
+import { formatBookmark, getExportedTitle } from '../outline/formatBookmark';
 import { writeOutline } from '../outline/writeOutline';
 import type { IndexedPdf } from '../PdfIndex';
-import type { PdfReader } from '../PdfReader';
-import { MAX_OBJECT_NUMBER } from '../xref/types';
 import { UpdateBuffer } from './UpdateBuffer';
 import { writeXref } from './writeXref';
 
 export interface OutlineUpdate {
-  entries: readonly OutlineEntry[];
+  /** Of the first and the last top-level item. Undefined for an empty outline. */
+  firstTitle: string | undefined;
+  lastTitle: string | undefined;
   chunks: readonly Uint8Array[];
   /** The offset of the first chunk: the source's size from `%PDF` on. */
   startOffset: number;
@@ -27,29 +27,35 @@ export interface OutlineUpdate {
 export async function buildOutlineUpdate(
   pdf: IndexedPdf,
   entries: readonly OutlineEntry[],
-  destinationMode: DestinationMode,
+  options: ExportOptions,
   task: Task,
 ): Promise<OutlineUpdate> {
   const { reader, index } = pdf;
-  const update = new UpdateBuffer(reader.source.size, getFirstUnusedObjectNumber(reader));
+  const update = new UpdateBuffer(reader.source.size, index.firstUnusedObjectNumber);
   update.addText('\n');
 
-  for (const erasure of index.erasurePlan.objectStreams) {
-    rewriteObjectStream(reader, erasure, update);
-    if (task.isYieldDue()) await task.yieldToEventLoop();
-  }
+  await rewriteObjectStreams(reader, index.erasurePlan.objectStreams, update, task);
 
-  let catalogEntries = index.catalogEntries;
+  const showsOutline = options.showsOutlineOnOpen && entries.length > 0;
+  let catalogEntries =
+    index.catalogEntries + (showsOutline ? '/PageMode/UseOutlines' : index.pageModeEntry);
   if (entries.length > 0) {
-    const format = (entry: OutlineEntry): string => formatDestination(pdf, entry, destinationMode);
+    // A page inherits its geometry from the page tree's root, which can be very large.
+    if (options.destinationMode === 'keepZoom') {
+      await reader.loadDict(reader.getCatalogRef(), ['Pages'], task);
+    }
+    const format = (entry: OutlineEntry): string => formatBookmark(pdf, entry, options);
     catalogEntries += `/Outlines ${await writeOutline(update, entries, format, task)} 0 R`;
   }
   const catalogRef = reader.getCatalogRef();
   update.addObject(catalogRef.objectNumber, `<<${catalogEntries}>>`, catalogRef.generationNumber);
 
   await writeXref(reader, update, task);
+  const firstEntry = entries[0];
+  const lastEntry = entries.findLast((entry) => entry.level === 1);
   return {
-    entries,
+    firstTitle: firstEntry && getExportedTitle(firstEntry, options),
+    lastTitle: lastEntry && getExportedTitle(lastEntry, options),
     chunks: update.getChunks(),
     startOffset: reader.source.size,
     endOffset: update.getOffset(),
@@ -70,11 +76,4 @@ export async function applyOutlineUpdate(
     offset += chunk.length;
     if (task.isYieldDue()) await task.yieldToEventLoop();
   }
-}
-
-/** /Size can be too small or absurdly large, so it only counts when it is plausible. */
-function getFirstUnusedObjectNumber(reader: PdfReader): number {
-  const declaredSize = reader.getNumber(reader.xref.trailer, 'Size') ?? 0;
-  const isPlausible = Number.isInteger(declaredSize) && declaredSize < MAX_OBJECT_NUMBER / 2;
-  return Math.max(reader.xref.getSize(), isPlausible ? declaredSize : 0);
 }

@@ -1,9 +1,7 @@
-import { PDFHexString } from 'pdf-lib';
-
-import type { OutlineEntry } from '../../outline/types';
 import type { Task } from '../../Task';
 import { decodeLatin1 } from '../bytes';
 import type { ByteSource } from '../ByteSource';
+import { decodeTextString } from '../objects/textString';
 import { reopenPdf } from '../openPdf';
 import type { PdfReader } from '../PdfReader';
 import type { OutlineUpdate } from './outlineUpdate';
@@ -28,22 +26,18 @@ export async function verifyOutlineUpdate(
   }
 
   const reader = reopenPdf(result, null);
-  verifyTitle(reader, 'First', update.entries[0]);
-  verifyTitle(
-    reader,
-    'Last',
-    update.entries.findLast((entry) => entry.level === 1),
-  );
+  await reader.preloadObject(reader.getCatalogRef(), task);
+  verifyTitle(reader, 'First', update.firstTitle);
+  verifyTitle(reader, 'Last', update.lastTitle);
 }
 
 function verifyTitle(
   reader: PdfReader,
   key: 'First' | 'Last',
-  entry: OutlineEntry | undefined,
+  expectedTitle: string | undefined,
 ): void {
   const item = reader.getDict(reader.getDict(reader.getCatalog(), 'Outlines'), key);
-  const actualTitle = reader.getValue(item, 'Title')?.toString();
-  const expectedTitle = entry && PDFHexString.fromText(entry.title).toString();
+  const actualTitle = decodeTextString(reader.getValue(item, 'Title'));
   if (actualTitle !== expectedTitle) {
     throw new Error(
       `The title of /${key} must be ${String(expectedTitle)}, got ${String(actualTitle)}`,

@@ -1,10 +1,10 @@
 import { PDFCrossRefSection, PDFRef } from 'pdf-lib';
 
 import type { Task } from '../../Task';
+import { formatEntries } from '../objects/formatObject';
 import type { PdfReader } from '../PdfReader';
 import { groupEntries } from '../xref/groupEntries';
 import { MAX_GENERATION_NUMBER, type XrefEntry } from '../xref/types';
-import { formatEntries } from './formatEntries';
 import type { UpdateBuffer } from './UpdateBuffer';
 
 /** These describe one xref section, so the next section does not inherit them. */

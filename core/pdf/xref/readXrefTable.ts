@@ -1,7 +1,8 @@
 import { PDFDict } from 'pdf-lib';
 
 import type { BufferedSource } from '../BufferedSource';
-import { readObjectBody } from '../objects/objectSyntax';
+import { LazyStream } from '../objects/LazyStream';
+import { parseObject } from '../objects/parseObject';
 import { DamagedPdfError } from '../pdfErrors';
 import type { XrefEntry, XrefSection, XrefSubsection } from './types';
 
@@ -34,9 +35,17 @@ export function readXrefTable(source: BufferedSource, startOffset: number): Xref
     offset += entryCount * ENTRY_BYTES;
   }
 
-  const trailer = readObjectBody(source, offset)?.value;
-  if (!(trailer instanceof PDFDict)) throw new DamagedPdfError(`No trailer at offset ${offset}`);
+  const trailer = readTrailer(source, offset);
+  if (trailer === undefined) throw new DamagedPdfError(`No trailer at offset ${offset}`);
   return { kind: 'table', trailer, subsections };
+}
+
+/** Also reads the dictionary of an xref stream. A cut-off trailer may have lost /Encrypt. */
+export function readTrailer(source: BufferedSource, offset: number): PDFDict | undefined {
+  const body = parseObject(source, offset);
+  if (body === undefined || body.isUnbalanced) return undefined;
+  const trailer = body.value instanceof LazyStream ? body.value.dict : body.value;
+  return trailer instanceof PDFDict ? trailer : undefined;
 }
 
 function readEntry(source: BufferedSource, entryOffset: number): XrefEntry {

@@ -1,13 +1,12 @@
-import { PDFDict, PDFName, type PDFRef } from 'pdf-lib';
+import { PDFName, type PDFDict, type PDFRef } from 'pdf-lib';
 
 import type { Task } from '../../Task';
 import type { BufferedSource } from '../BufferedSource';
-import { LazyStream } from '../objects/LazyStream';
+import { EMPTY_CONTEXT } from '../objects/buildObject';
 import { getUnresolved } from '../objects/ObjectResolver';
-import { readObjectBody } from '../objects/objectSyntax';
-import { EMPTY_CONTEXT } from '../objects/parseObject';
 import { DamagedPdfError, EncryptedPdfError } from '../pdfErrors';
 import { PdfReader } from '../PdfReader';
+import { readTrailer } from './readXrefTable';
 import { scanObjects, type ScanResult } from './scanObjects';
 import { MAX_OBJECT_NUMBER, type XrefEntry } from './types';
 import { Xref } from './Xref';
@@ -18,7 +17,7 @@ const MAX_TRAILER_COUNT = 32;
 
 /** Builds the xref from the objects in the file. A later definition replaces an earlier one. */
 export async function rebuildXref(source: BufferedSource, task: Task): Promise<Xref> {
-  const scan = await scanObjects(source, task);
+  const scan = await scanObjects(source, { start: 0, end: source.size }, task);
   const trailer = mergeTrailers(source, scan.trailerOffsets.slice(-MAX_TRAILER_COUNT));
   if (getUnresolved(trailer, 'Encrypt') !== undefined) throw new EncryptedPdfError();
   const hasObjectStream = scan.objects.some((object) => object.isObjectStream);
@@ -35,6 +34,7 @@ export async function rebuildXref(source: BufferedSource, task: Task): Promise<X
   }
 
   const reader = new PdfReader(source, xref);
+  await reader.loadDict(getUnresolved(trailer, 'Root'), ['Pages'], task);
   if (!reader.hasPageTree()) trailer.set(PDFName.of('Root'), await findCatalog(reader, task));
   return xref;
 }
@@ -42,9 +42,7 @@ export async function rebuildXref(source: BufferedSource, task: Task): Promise<X
 function mergeTrailers(source: BufferedSource, offsets: readonly number[]): PDFDict {
   const mergedTrailer = EMPTY_CONTEXT.obj({});
   for (const offset of offsets) {
-    const object = readObjectBody(source, offset)?.value;
-    const trailer = object instanceof LazyStream ? object.dict : object;
-    if (!(trailer instanceof PDFDict)) continue;
+    const trailer = readTrailer(source, offset);
     for (const key of TRAILER_KEYS) {
       const value = getUnresolved(trailer, key);
       if (value !== undefined) mergedTrailer.set(PDFName.of(key), value);
@@ -60,7 +58,15 @@ async function indexObjects(
   task: Task,
 ): Promise<Map<number, XrefEntry>> {
   const entries = new Map<number, XrefEntry>();
-  for (const { objectNumber, generationNumber, offset, isObjectStream } of scan.objects) {
+  for (const {
+    objectNumber,
+    generationNumber,
+    offset,
+    isTruncated,
+    isObjectStream,
+  } of scan.objects) {
+    // A truncated last object must not replace an earlier, whole revision.
+    if (isTruncated) continue;
     const objectStream = isObjectStream ? reader?.getObjectStream(objectNumber) : undefined;
     objectStream?.members.forEach(({ objectNumber: memberNumber }, index) => {
       if (memberNumber === 0 || memberNumber >= MAX_OBJECT_NUMBER) return;

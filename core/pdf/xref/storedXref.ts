@@ -1,6 +1,7 @@
-import { PDFDict, typedArrayFor } from 'pdf-lib';
+import { PDFDict } from 'pdf-lib';
 
 import type { Task } from '../../Task';
+import type { TextSource } from '../objects/ObjectLexer';
 import { parseObject } from '../objects/parseObject';
 import type { XrefEntry, XrefKind } from './types';
 import { Xref } from './Xref';
@@ -31,7 +32,11 @@ export async function serializeXref(xref: Xref, task: Task): Promise<StoredXref>
 }
 
 export function deserializeXref(stored: StoredXref): Xref {
-  const trailer = parseObject(typedArrayFor(stored.trailer));
+  const trailerSource: TextSource = {
+    size: stored.trailer.length,
+    readText: (offset, length) => stored.trailer.slice(offset, offset + length),
+  };
+  const trailer = parseObject(trailerSource, 0)?.value;
   if (!(trailer instanceof PDFDict)) {
     throw new TypeError(`stored.trailer must be a dictionary, got ${stored.trailer}`);
   }

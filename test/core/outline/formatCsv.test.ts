@@ -1,14 +1,14 @@
-import { formatCsv } from '@/core/outline/formatCsv';
+import { formatCsvChunks } from '@/core/outline/formatCsv';
 import { escapeFormula, unescapeFormula } from '@/core/outline/formulaEscape';
 import { buildEntries } from '@/test/support/outlineLines';
 
 function formatRows(lines) {
-  return formatCsv(buildEntries(lines)).split('\r\n').slice(1, -1);
+  return [...formatCsvChunks(buildEntries(lines))].join('').split('\r\n').slice(1, -1);
 }
 
-describe('formatCsv', () => {
+describe('formatCsvChunks', () => {
   it('writes only the byte order mark and the header for an empty outline', () => {
-    expect(formatCsv([])).toBe('\uFEFFlevel,title,page,path\r\n');
+    expect([...formatCsvChunks([])]).toEqual(['\uFEFFlevel,title,page,path\r\n']);
   });
 
   it('writes the ancestors as the path', () => {
@@ -32,5 +32,13 @@ describe('formatCsv', () => {
 describe('unescapeFormula', () => {
   it.each(['=1', "'=1", "''@a", "'Tis", 'plain', ''])('reverses escapeFormula(%j)', (cell) => {
     expect(unescapeFormula(escapeFormula(cell))).toBe(cell);
+  });
+
+  it('splits a long index between rows', () => {
+    const entries = buildEntries(Array(1000).fill(`${'Д'.repeat(255)} @1`));
+
+    const chunks = [...formatCsvChunks(entries)];
+
+    expect(chunks.map((chunk) => chunk.slice(-2))).toEqual(['\r\n', '\r\n']);
   });
 });

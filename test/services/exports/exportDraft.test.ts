@@ -2,13 +2,15 @@ import { CancelledError } from '@/core/errors';
 import { createPageTarget } from '@/core/outline/bookmark';
 import { buildItemsFromEntries } from '@/core/outline/buildItemsFromEntries';
 import { getSourceIndexPath } from '@/services/drafts/draftPaths';
-import { saveDraftWithItems } from '@/services/drafts/draftRepository';
+import { saveDraft, saveDraftWithItems } from '@/services/drafts/draftRepository';
 import { importPdf } from '@/services/drafts/importPdf';
 import { exportDraft } from '@/services/exports/exportDraft';
 import { listExports } from '@/services/exports/exportRepository';
 import { createFakeStorage } from '@/test/fakes/createFakeStorage';
 import { createSequentialId } from '@/test/fakes/createSequentialId';
+import { toBytes } from '@/test/fixtures/pdfBuilder';
 import { buildPdf } from '@/test/fixtures/pdfFixtures';
+import { assembleBook } from '@/test/fixtures/pdfObjects';
 import { readOutlineWithPdfJs } from '@/test/support/readWithPdfJs';
 
 const ENTRIES = [
@@ -90,6 +92,45 @@ describe('exportDraft', () => {
     await runExport();
 
     expect(storage.readText(getSourceIndexPath(draft.id))).toBe(expectedIndex);
+  });
+
+  it('rebuilds a source index from another version, whose erasure plan is narrower', async () => {
+    const { storage, draft, runExport } = await createDraft();
+    const indexPath = getSourceIndexPath(draft.id);
+    const expectedIndex = storage.readText(indexPath);
+    const olderFields = { indexVersion: undefined, erasurePlan: { ranges: [], objectStreams: [] } };
+    storage.writeText(indexPath, JSON.stringify({ ...JSON.parse(expectedIndex), ...olderFields }));
+
+    await runExport();
+
+    expect(storage.readText(indexPath)).toBe(expectedIndex);
+  });
+
+  it.each([
+    ['an archive', `PK\x03\x04${assembleBook()}`],
+    [
+      'cut off',
+      assembleBook({ 5: '<</Type/Page/Parent 2 0 R/Contents 20 0 R>>' }).split('xref')[0],
+    ],
+  ])('exports a stored PDF that an import would now reject as %s', async (_description, file) => {
+    const { storage, draft, runExport } = await createDraft();
+    storage.writeFile(draft.storedPdfPath, toBytes(file));
+    storage.deletePath(getSourceIndexPath(draft.id));
+    saveDraft(storage, { ...draft, fileSize: file.length });
+
+    const { pdfRecord } = await runExport();
+
+    expect(readOutlineWithPdfJs(storage.readFile(pdfRecord.path))).toHaveLength(3);
+  });
+
+  it.each([
+    ['missing', (storage, path) => storage.deletePath(path)],
+    ['truncated', (storage, path) => storage.writeFile(path, storage.readFile(path).slice(0, 99))],
+  ])('names the cause when the stored PDF is %s', async (_description, damageFile) => {
+    const { storage, draft, runExport } = await createDraft();
+    damageFile(storage, draft.storedPdfPath);
+
+    await expect(runExport()).rejects.toThrow('copy of this PDF is missing or damaged');
   });
 
   it('refuses an outline with errors', async () => {

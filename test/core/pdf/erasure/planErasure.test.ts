@@ -2,7 +2,7 @@ import { inflateSync } from 'node:zlib';
 
 import { PDFDocument } from 'pdf-lib';
 
-import { appendRevision, toBytes, toText } from '@/test/fixtures/pdfBuilder';
+import { appendRevision, formatStream, toBytes, toText } from '@/test/fixtures/pdfBuilder';
 import {
   assembleBook,
   assembleBookWithItem,
@@ -45,6 +45,66 @@ describe.each(['table', 'stream', 'hybrid'])('erasure with an xref %s', (xrefFor
     expect(inflateStreams(await exportFile(updatedFile))).not.toContain('(Old ');
   });
 
+  const unlinkingUpdate = { 10: '<</Type/Outlines/Count 0>>' };
+  const renamingUpdate = { 11: '<</Title(A)/Parent 10 0 R>>', 14: '(B)' };
+  const appendUpdate = (objects, options) =>
+    appendRevision(file, objects, { xrefForm, ...options });
+
+  describe.each([
+    ['unlinked items', assembleBook(unlinkingUpdate, { xrefForm })],
+    ['items that an update unlinked', appendUpdate(unlinkingUpdate)],
+    [
+      'items that an update freed',
+      appendUpdate(unlinkingUpdate, { freedObjectNumbers: [11, 12, 13, 14] }),
+    ],
+    [
+      'item numbers that an update reused',
+      appendUpdate({ ...unlinkingUpdate, 11: '1', 12: '2', 13: '3', 14: '4' }),
+    ],
+    ['an update and bytes after %%EOF', appendUpdate(renamingUpdate) + ' '.repeat(2000)],
+    ['an update and shifted offsets', appendUpdate(renamingUpdate).replace('\n', '\n%Shift\n')],
+    [
+      'a revision that no xref lists',
+      appendUpdate({ ...BOOK_OBJECTS, ...renamingUpdate }).replace(/\/Prev(?= \d+[/>])/g, '/Last'),
+    ],
+    ['a cut-off item', `${file}20 0 obj\n<</Title(Old remnant)/Par`],
+    ['a cut-off title', `${file}20 0 obj\n<</Title(Old remn`],
+  ])('in a file with %s', (_description, source) => {
+    it('leaves no title', async () => {
+      expect(inflateStreams(await exportFile(source))).not.toContain('Old ');
+    });
+
+    it('leaves the content byte-identical', async () => {
+      const expectedTexts = await readObjectTexts(source, CONTENT_OBJECT_NUMBERS);
+
+      const output = await exportFile(source);
+
+      expect(await readObjectTexts(output, CONTENT_OBJECT_NUMBERS)).toEqual(expectedTexts);
+    });
+  });
+
+  it('keeps the content that reuses the number of an earlier title', async () => {
+    const source = appendUpdate({ 8: '<</Author 14 0 R>>', 12: 'null', 14: '(Author)' });
+
+    expect(await readObjectTexts(await exportFile(source), [14])).toEqual(['(Author)']);
+  });
+
+  it('keeps a title string that is also the address of its link', async () => {
+    const item = '<</Title 14 0 R/Parent 11 0 R/A<</S/URI/URI 14 0 R>>>>';
+
+    const output = await exportFile(assembleBook({ 12: item }, { xrefForm }));
+
+    expect(await readObjectTexts(output, [14])).toEqual(['(Old section)']);
+  });
+
+  it('keeps private data that looks like an item', async () => {
+    const objects = { 3: formatPage('/Private 20 0 R'), 20: '<</Title(Layer)/Parent 3 0 R>>' };
+
+    const output = await exportFile(assembleBook(objects, { xrefForm }));
+
+    expect(await readObjectTexts(output, [20])).toEqual([objects[20]]);
+  });
+
   it('leaves every other object byte-identical', async () => {
     const expectedTexts = await readObjectTexts(file, CONTENT_OBJECT_NUMBERS);
 
@@ -85,6 +145,14 @@ describe('erasure', () => {
     const output = await exportFile(assembleBookWithItem('/Title(A)/Next 20 0 R', { 20: body }));
 
     expect(await readObjectTexts(output, [20])).toEqual([body]);
+  });
+
+  it.each([
+    ['an attached PDF', formatStream('', assembleBook())],
+    ['an attached PDF with a wrong /Length', formatStream('', assembleBook(), '5')],
+    ['an item that a string quotes', '(endobj 30 0 obj <</Title(Quoted)/Parent 10 0 R>> endobj)'],
+  ])('keeps %s', async (_description, body) => {
+    expect(await exportFile(assembleBook({ 20: body }))).toContain(body);
   });
 
   it('keeps a non-string that a damaged /Title points at', async () => {

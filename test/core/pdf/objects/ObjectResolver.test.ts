@@ -35,11 +35,8 @@ describe('getObjectStream', () => {
   it('rejects a small file whose object streams together exceed the limit', async () => {
     const data = deflateText(' '.repeat(MAX_DECODED_STREAM_BYTES));
     const stream = formatStream('/Type/ObjStm/N 0/First 0/Filter/FlateDecode', data);
-    const { reader } = await inspectFile(assembleBook({ 20: stream, 21: stream }));
 
-    reader.getObjectStream(20);
-
-    expect(() => reader.getObjectStream(21)).toThrow('2 MB');
+    await expect(inspectFile(assembleBook({ 20: stream, 21: stream }))).rejects.toThrow('2 MB');
   });
 });
 

@@ -1,6 +1,11 @@
+import { BufferedSource } from '@/core/pdf/BufferedSource';
 import { parseObject } from '@/core/pdf/objects/parseObject';
 import { decodeTextString } from '@/core/pdf/objects/textString';
-import { toBytes } from '@/test/fixtures/pdfBuilder';
+import { toByteSource } from '@/test/support/pdfEngine';
+
+function parseText(text) {
+  return parseObject(new BufferedSource(toByteSource(text)), 0).value;
+}
 
 describe('decodeTextString', () => {
   it.each([
@@ -15,12 +20,10 @@ describe('decodeTextString', () => {
     ['an odd number of UTF-16 bytes', '<FEFF004100>', 'A'],
     ['a name', '/Title', undefined],
   ])('decodes %s', (_description, source, expected) => {
-    expect(decodeTextString(parseObject(toBytes(source)))).toBe(expected);
+    expect(decodeTextString(parseText(source))).toBe(expected);
   });
 
   it('cuts a string that would overflow the call stack', () => {
-    expect(decodeTextString(parseObject(toBytes(`(${'\xe9'.repeat(300_000)})`)))).toHaveLength(
-      32_767,
-    );
+    expect(decodeTextString(parseText(`(${'\xe9'.repeat(300_000)})`))).toHaveLength(32_767);
   });
 });

@@ -1,4 +1,5 @@
-import { assembleBook, formatCatalog } from '@/test/fixtures/pdfObjects';
+import { formatStream } from '@/test/fixtures/pdfBuilder';
+import { assembleBook, formatCatalog, formatPage } from '@/test/fixtures/pdfObjects';
 import { exportFile, inspectFile, NEW_ENTRIES } from '@/test/support/pdfEngine';
 import { readOutlineWithPdfJs } from '@/test/support/readWithPdfJs';
 
@@ -21,10 +22,26 @@ describe('buildOutlineUpdate', () => {
     expect(await exportUpdate(assembleBook(), [])).not.toContain('/Outlines');
   });
 
-  it.each(['/Lang (fr\\)\xe9)', '/PageLabels 8 0 R', '/Caf#e9 /A#23b'])(
+  it.each(['/Lang(fr\\)\xe9)', '/PageLabels 8 0 R', '/Caf#E9/A#23b', '/PageMode/UseThumbs'])(
     'keeps the catalog entry %s',
     async (entry) => {
       expect(await exportUpdate(assembleBook({ 1: formatCatalog(entry) }))).toContain(entry);
+    },
+  );
+
+  it.each([
+    ['UseOutlines', 'an outline', NEW_ENTRIES],
+    ['UseThumbs', 'no outline', []],
+  ])(
+    'writes /PageMode /%s for showsOutlineOnOpen and %s',
+    async (expectedMode, _description, entries) => {
+      const file = assembleBook({ 1: formatCatalog('/PageMode/UseThumbs') });
+
+      const update = (await exportFile(file, entries, { showsOutlineOnOpen: true })).slice(
+        file.length,
+      );
+
+      expect(update.match(/\/PageMode\/\w+/g)).toEqual([`/PageMode/${expectedMode}`]);
     },
   );
 
@@ -48,6 +65,27 @@ describe('buildOutlineUpdate', () => {
     const file = assembleBook().replace('/Size 15', `/Size ${size}`);
 
     expect(await exportUpdate(file)).toMatch(new RegExp(`^\n${expectedObjectNumber} 0 obj`));
+  });
+
+  it.each([
+    ['the catalog', 15, { 1: formatCatalog('/Metadata 15 0 R') }, {}],
+    ['a page', 17, { 3: formatPage('/Annots[17 0 R]') }, {}],
+    ['a stream', 16, { 6: formatStream('/OC 16 0 R', ' '.repeat(1000)) }, {}],
+    ['the trailer', 15, {}, { trailerEntries: '/Info 15 0 R' }],
+    ['a compressed object', 20, { 3: formatPage('/Annots[20 0 R]') }, { xrefForm: 'stream' }],
+  ])(
+    'leaves a dangling reference in %s dangling',
+    async (_description, objectNumber, objects, options) => {
+      const { reader } = await inspectFile(await exportFile(assembleBook(objects, options)));
+
+      expect(reader.xref.getEntry(objectNumber)).toBeUndefined();
+    },
+  );
+
+  it('does not enlarge /Size for a distant dangling reference', async () => {
+    const file = assembleBook({ 1: formatCatalog('/Metadata 3000000 0 R') });
+
+    expect(await exportUpdate(file)).toContain('/Size 18');
   });
 
   it('keeps generation numbers above 0', async () => {

@@ -55,10 +55,11 @@ describe('rebuildXref', () => {
     expect(await readTitles(`${shiftOffsets(TABLE_FILE)}14 0 obj\n(Trunc`)).toEqual(BOOK_TITLES);
   });
 
-  it('ignores the objects of an attached PDF', async () => {
-    const attachment = formatStream('/Type/EmbeddedFile', assembleBook({ 14: '(Attached)' }));
+  it.each([undefined, '21 0 R'])('ignores an attached PDF whose /Length is %s', async (length) => {
+    const data = assembleBook({ 14: '(Attached)' });
+    const objects = { 20: formatStream('/Type/EmbeddedFile', data, length), 21: `${data.length}` };
 
-    expect(await readTitles(shiftOffsets(assembleBook({ 20: attachment })))).toEqual(BOOK_TITLES);
+    expect(await readTitles(shiftOffsets(assembleBook(objects)))).toEqual(BOOK_TITLES);
   });
 
   it('gives an export whose compressed pages pdf.js finds', async () => {
@@ -70,15 +71,13 @@ describe('rebuildXref', () => {
     ]);
   });
 
-  it('rejects an encrypted file that has lost its trailer', async () => {
+  it.each(['xref', '/Size'])('rejects an encrypted file that is cut off at %s', async (text) => {
     const file = assembleBook({ 20: '<</Filter/Standard/V 1/R 2>>' });
 
-    await expect(inspectFile(file.slice(0, file.indexOf('xref')))).rejects.toThrow(
-      EncryptedPdfError,
-    );
+    await expect(inspectFile(file.slice(0, file.indexOf(text)))).rejects.toThrow(EncryptedPdfError);
   });
 
-  it.each(['', 'Plain text', '%PDF-1.7\n', `%PDF-1.7\n${'trailer<<'.repeat(200)}`])(
+  it.each(['', 'Plain text', '%PDF-1.7\n%%EOF', `%PDF-1.7\n${'trailer<<'.repeat(200)}%%EOF`])(
     'rejects non-PDF content %#',
     async (file) => {
       await expect(inspectFile(file)).rejects.toThrow(DamagedPdfError);

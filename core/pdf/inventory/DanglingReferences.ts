@@ -1,0 +1,60 @@
+import { MAX_OUTLINE_ITEM_COUNT } from '../../limits';
+import type { PdfReader } from '../PdfReader';
+import { MAX_OBJECT_NUMBER } from '../xref/types';
+
+/** The items, their root, a placeholder and the xref stream. */
+const MAX_NEW_OBJECT_COUNT = MAX_OUTLINE_ITEM_COUNT + 3;
+
+/**
+ * The references to objects past the end of the xref. Each means null (ISO 32000-1, 7.3.10) only
+ * until an update gives that number to a new object.
+ */
+export class DanglingReferences {
+  private readonly xrefSize: number;
+  private readonly pattern: RegExp;
+  private readonly objectNumbers = new Set<number>();
+
+  constructor(reader: PdfReader) {
+    this.xrefSize = getXrefSize(reader);
+    // Matching only the dangling references is several times faster than comparing each reference.
+    const numberPattern = formatMinimumPattern(this.xrefSize);
+    this.pattern = new RegExp(`R(?<=(?<!\\d)(${numberPattern})[\\s\\0]+\\d+[\\s\\0]*R)`, 'g');
+  }
+
+  addFromText(text: string): void {
+    for (let match = this.pattern.exec(text); match !== null; match = this.pattern.exec(text)) {
+      this.objectNumbers.add(Number(match[1]));
+    }
+  }
+
+  /** Returns the start of the first run of unreferenced numbers that is long enough for an update. */
+  findFirstUnusedObjectNumber(): number {
+    let firstNumber = this.xrefSize;
+    for (const objectNumber of new Float64Array(this.objectNumbers).sort()) {
+      if (objectNumber >= firstNumber + MAX_NEW_OBJECT_COUNT) break;
+      firstNumber = Math.max(firstNumber, objectNumber + 1);
+    }
+    return firstNumber;
+  }
+}
+
+/** /Size can be too small or absurdly large, so it only counts when it is plausible. */
+function getXrefSize(reader: PdfReader): number {
+  const declaredSize = reader.getNumber(reader.xref.trailer, 'Size') ?? 0;
+  const isPlausible = Number.isInteger(declaredSize) && declaredSize < MAX_OBJECT_NUMBER / 2;
+  return Math.max(reader.xref.getSize(), isPlausible ? declaredSize : 0);
+}
+
+/** Returns a pattern for the integers from `minimum` up. For 27: `27|\d{3,}|[3-9]\d{1}|2[8-9]\d{0}`. */
+function formatMinimumPattern(minimum: number): string {
+  const digits = String(minimum);
+  const alternatives = [digits, `\\d{${digits.length + 1},}`];
+  for (let index = 0; index < digits.length; index++) {
+    const higherDigit = Number(digits[index]) + 1;
+    if (higherDigit > 9) continue;
+    alternatives.push(
+      `${digits.slice(0, index)}[${higherDigit}-9]\\d{${digits.length - index - 1}}`,
+    );
+  }
+  return alternatives.join('|');
+}

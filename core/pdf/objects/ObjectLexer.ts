@@ -1,0 +1,98 @@
+/** A file or a decoded object stream, read as one character per byte. */
+export interface TextSource {
+  readonly size: number;
+  readText: (offset: number, length: number) => string;
+}
+
+const FIRST_WINDOW_LENGTH = 256;
+const MAX_WINDOW_LENGTH = 65_536;
+/** A token this near the window's end can be the start of a longer one, as `12` is of `12 0 R`. */
+const LOOKAHEAD_LENGTH = 32;
+const MAX_TOKEN_LENGTH = 32_000_000;
+
+const TOKEN_PATTERNS = [
+  /\/[^\0\t\n\f\r ()<>[\]{}/%]*/,
+  /\d+[\0\s]+\d+[\0\s]*(?:R|obj)/,
+  /[-+.\d]+(?:[eE][-+]?\d+)?/,
+  /<<|>>|\[|\]/,
+  // A string without escapes, nested parentheses or line breaks. Any other matches only its `(`.
+  /\((?:[^()\\\r\n]*\))?/,
+  /<[\da-fA-F\0\s]*>?/,
+  // The match includes the line break, so it ends where the stream's data starts.
+  /stream(?:[ \t]*(?:\r\n|\r|\n))?/,
+  /true|false|null|endobj/,
+  /%[^\r\n]*/,
+  /[^\0\t\n\f\r ()<>[\]/%]+|[^]|$/,
+];
+const TOKEN_PATTERN = new RegExp(
+  `[\\0\\t\\n\\f\\r ]*(${TOKEN_PATTERNS.map((pattern) => pattern.source).join('|')})`,
+  'y',
+);
+/** Skips a string's ordinary characters and escapes, and stops at a parenthesis or a header line. */
+const STRING_PART_PATTERN = /(?:[^()\\\r\n]+|\\[^]|[\r\n](?!\d+\s+\d+\s*obj)){0,1000}/y;
+
+/** Splits the syntax of objects into tokens (ISO 32000-1, 7.2). A reference is one token. */
+export class ObjectLexer {
+  /** The offset after the last token that was read. */
+  offset: number;
+  private readonly source: TextSource;
+  private window: string;
+  private windowOffset: number;
+
+  constructor(source: TextSource, offset: number) {
+    this.source = source;
+    this.offset = offset;
+    this.windowOffset = offset;
+    this.window = source.readText(offset, FIRST_WINDOW_LENGTH);
+  }
+
+  /** Skips white space and comments. Returns '' at the end of the source. */
+  readToken(): string {
+    for (;;) {
+      TOKEN_PATTERN.lastIndex = this.offset - this.windowOffset;
+      let token = TOKEN_PATTERN.exec(this.window)?.[1] ?? '';
+      const startIndex = TOKEN_PATTERN.lastIndex - token.length;
+      let scannedIndex = TOKEN_PATTERN.lastIndex;
+      if (token === '(') ({ token, scannedIndex } = scanString(this.window, startIndex));
+
+      if (scannedIndex > this.window.length - LOOKAHEAD_LENGTH && this.advanceWindow()) continue;
+      this.offset = this.windowOffset + startIndex + token.length;
+      if (!token.startsWith('%')) return token;
+    }
+  }
+
+  /** Starts a longer window at `offset`. Returns false if there is nothing more to read. */
+  private advanceWindow(): boolean {
+    const windowEnd = this.windowOffset + this.window.length;
+    const unreadLength = windowEnd - this.offset;
+    if (windowEnd >= this.source.size || unreadLength > MAX_TOKEN_LENGTH) return false;
+    const length = 2 * Math.max(Math.min(this.window.length, MAX_WINDOW_LENGTH), unreadLength);
+    this.windowOffset = this.offset;
+    this.window = this.source.readText(this.offset, length);
+    return this.window.length > unreadLength;
+  }
+}
+
+/**
+ * Reads the literal string at `startIndex`. One whose parentheses do not balance before the next
+ * object's header ends at its first `)`, and one without any `)` is returned as a lone `(`.
+ */
+function scanString(text: string, startIndex: number): { token: string; scannedIndex: number } {
+  let index = startIndex + 1;
+  let depth = 1;
+  let firstCloseEnd: number | undefined;
+  while (depth > 0) {
+    if (text[index] === '(' || text[index] === ')') {
+      depth += text[index] === '(' ? 1 : -1;
+      if (text[index] === ')') firstCloseEnd ??= index + 1;
+      index += 1;
+    } else {
+      STRING_PART_PATTERN.lastIndex = index;
+      STRING_PART_PATTERN.test(text);
+      if (STRING_PART_PATTERN.lastIndex === index) break;
+      index = STRING_PART_PATTERN.lastIndex;
+    }
+  }
+  const endIndex = depth === 0 ? index : (firstCloseEnd ?? startIndex + 1);
+  return { token: text.slice(startIndex, endIndex), scannedIndex: index };
+}
