@@ -1,7 +1,7 @@
 // The recovery of a damaged file that has no intact generation. It reads the stored PDF, so it runs
 // as a task, on the user's request.
 
-import { inspectPdf } from '@/core/pdf/PdfIndex';
+import { inspectStoredPdf } from '@/core/pdf/PdfIndex';
 import { Task, type TaskOptions } from '@/core/Task';
 import { listExports } from '@/services/exports/exportRepository';
 import type { FileStorage, Services } from '@/services/types';
@@ -34,7 +34,12 @@ export async function readOrRebuildDraft(
 
   const fileName = `${findExportedName(storage, draftId) ?? FALLBACK_NAME}.pdf`;
   const draft = await withFileReader(storage, getSourcePdfPath(draftId), async (source) =>
-    createDraftRecord(draftId, fileName, await inspectPdf(source, new Task(options)), source.size),
+    createDraftRecord(
+      draftId,
+      fileName,
+      await inspectStoredPdf(source, new Task(options)),
+      source.size,
+    ),
   );
   return replaceDamagedDraft(storage, { ...draft, recoveryNotice: 'rebuiltSummary' });
 }

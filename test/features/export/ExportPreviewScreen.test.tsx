@@ -115,7 +115,7 @@ describe('the CSV preview', () => {
 
   it('reports an unreadable file', async () => {
     const { storage, csvRecord } = await openHistory();
-    storage.writeFile(csvRecord.path, Uint8Array.of(0xff));
+    storage.writeFile(csvRecord.path, new Uint8Array(csvRecord.size).fill(0xff));
 
     await pressControl(PREVIEW_CSV);
 
