@@ -82,11 +82,13 @@ export const SPLIT_LAYOUT_MIN_WIDTH = 768;
 export const MAX_CONTENT_WIDTH = 720;
 
 /** Android selects a bundled font by family name, so each weight is its own family. */
-const FONT_FAMILY = {
+export const FONT_FAMILY = {
   medium: 'Inter_500Medium',
+  mediumItalic: 'Inter_500Medium_Italic',
   semiBold: 'Inter_600SemiBold',
   bold: 'Inter_700Bold',
   extraBold: 'Inter_800ExtraBold',
+  extraBoldItalic: 'Inter_800ExtraBold_Italic',
 } as const;
 
 export const TYPOGRAPHY = {

@@ -5,7 +5,6 @@ import type { Services } from '@/services/types';
 import { startAutosave, type Autosave } from './editor/autosave';
 import { createCommandActions, type CommandActions } from './editor/commandActions';
 import { createDraftActions, type DraftActions } from './editor/draftActions';
-import { createEditActions, type EditActions } from './editor/editActions';
 import { INITIAL_EDITOR_STATE, type EditorStore } from './editor/editorState';
 import { createViewActions, type ViewActions } from './editor/viewActions';
 import { createLibraryStore, type LibraryState } from './libraryStore';
@@ -13,7 +12,7 @@ import { createModalQueueStore, type ModalQueueState } from './modalQueueStore';
 import { createProposalStores, type ProposalStores } from './proposalStores';
 import { createToastStore, type ToastState } from './toastStore';
 
-export type EditorActions = DraftActions & EditActions & ViewActions & CommandActions & Autosave;
+export type EditorActions = DraftActions & ViewActions & CommandActions & Autosave;
 
 export interface Stores extends ProposalStores {
   library: StoreApi<LibraryState>;
@@ -31,15 +30,13 @@ export function createStores({
   const toast = createToastStore();
   const editor = createStore(() => INITIAL_EDITOR_STATE);
   const autosave = startAutosave(storage, editor, library);
-  const editActions = createEditActions(editor, toast);
   return {
     library,
     editor,
     editorActions: {
       ...autosave,
       ...createDraftActions(storage, editor, autosave, library),
-      ...editActions,
-      ...createCommandActions(editor, editActions, toast, createId),
+      ...createCommandActions(editor, toast, createId),
       ...createViewActions(editor),
     },
     ...createProposalStores(storage, editor, library),

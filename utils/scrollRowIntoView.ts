@@ -4,9 +4,9 @@ import type { FlashListRef } from '@shopify/flash-list';
 export function scrollRowIntoView<Row>(list: FlashListRef<Row> | null, index: number): void {
   const layout = index < 0 ? undefined : list?.getLayout(index);
   if (list === null || layout === undefined) return;
-  // The first and the last visible row may be cut off.
-  const { startIndex, endIndex } = list.computeVisibleIndices();
-  if (index > startIndex && index < endIndex) return;
+  const scrollOffset = list.getAbsoluteLastScrollOffset() - list.getFirstItemOffset();
+  const rowTop = layout.y - scrollOffset;
+  if (rowTop >= 0 && rowTop + layout.height <= list.getWindowSize().height) return;
 
   const centeredOffset = layout.y - (list.getWindowSize().height - layout.height) / 2;
   const viewOffset = clampScrollOffset(list, centeredOffset) - centeredOffset;

@@ -11,13 +11,20 @@ interface ScreenProps {
   header?: ReactNode;
   /** The screen's primary button, kept within thumb reach and above the keyboard. */
   footer?: ReactNode;
-  /** Uses the whole width, and continues the screen's bottom toolbar under the home indicator. */
   isFullWidth?: boolean;
+  /** Continues the screen's bottom toolbar under the home indicator. */
+  hasBottomBar?: boolean;
   children: ReactNode;
 }
 
 /** Lays a screen out inside the safe area and above the keyboard. */
-export function Screen({ header, footer, isFullWidth, children }: ScreenProps): ReactElement {
+export function Screen({
+  header,
+  footer,
+  isFullWidth,
+  hasBottomBar,
+  children,
+}: ScreenProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { isKeyboardOpen, isShort } = useLayout();
@@ -43,7 +50,7 @@ export function Screen({ header, footer, isFullWidth, children }: ScreenProps): 
       <View
         style={{
           height: isKeyboardOpen ? 0 : insets.bottom,
-          backgroundColor: isFullWidth ? colors.card : colors.background,
+          backgroundColor: hasBottomBar ? colors.card : colors.background,
         }}
       />
     </KeyboardAvoidingView>

@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import { Fragment, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
@@ -12,6 +12,8 @@ export interface MenuAction {
   icon: IconName;
   label: string;
   description?: string;
+  /** A heading above each run of actions that share it. */
+  group?: string;
   isDestructive?: boolean;
   disabled?: boolean;
   /** Called after the sheet has closed, so it may open a share sheet or a picker. */
@@ -42,28 +44,39 @@ export function MenuSheet({ isVisible, title, actions, onClose }: MenuSheetProps
   return (
     <Sheet isVisible={isVisible} title={title} onClose={onClose} onClosed={handleClosed}>
       <View>
-        {actions.map((action) => (
-          <SpringPressable
-            key={action.label}
-            isRow
-            aria-label={action.label}
-            accessibilityHint={action.description}
-            disabled={action.disabled}
-            onPress={() => handleChoose(action)}
-            style={styles.row}
-          >
-            <Icon name={action.icon} color={action.isDestructive ? 'error' : 'primary'} />
-            <View style={styles.texts}>
-              <AppText variant="bodyLarge" color={action.isDestructive ? 'error' : 'text'}>
-                {action.label}
+        {actions.map((action, index) => (
+          <Fragment key={action.label}>
+            {action.group !== undefined && action.group !== actions[index - 1]?.group && (
+              <AppText
+                role="heading"
+                variant="captionStrong"
+                color="textSecondary"
+                style={index > 0 && styles.laterGroup}
+              >
+                {action.group}
               </AppText>
-              {action.description !== undefined && (
-                <AppText variant="label" color="textSecondary">
-                  {action.description}
+            )}
+            <SpringPressable
+              isRow
+              aria-label={action.label}
+              accessibilityHint={action.description}
+              disabled={action.disabled}
+              onPress={() => handleChoose(action)}
+              style={styles.row}
+            >
+              <Icon name={action.icon} color={action.isDestructive ? 'error' : 'primary'} />
+              <View style={styles.texts}>
+                <AppText variant="bodyLarge" color={action.isDestructive ? 'error' : 'text'}>
+                  {action.label}
                 </AppText>
-              )}
-            </View>
-          </SpringPressable>
+                {action.description !== undefined && (
+                  <AppText variant="label" color="textSecondary">
+                    {action.description}
+                  </AppText>
+                )}
+              </View>
+            </SpringPressable>
+          </Fragment>
         ))}
       </View>
     </Sheet>
@@ -78,5 +91,6 @@ const styles = StyleSheet.create({
     minHeight: 48,
     paddingVertical: SPACING.sm,
   },
+  laterGroup: { marginTop: SPACING.md },
   texts: { flex: 1, gap: 2 },
 });

@@ -12,13 +12,21 @@ import { ModalOverlay, type ModalVisibilityProps } from './ModalOverlay';
 
 interface SheetProps extends ModalVisibilityProps {
   title: string;
+  /** A small control beside the title. */
+  headerAccessory?: ReactNode;
   /** The main button, which stays visible while the content scrolls. */
   footer?: ReactNode;
   children: ReactNode;
 }
 
 /** A bottom sheet. Its children mount each time that it opens. */
-export function Sheet({ title, footer, children, ...visibility }: SheetProps): ReactElement {
+export function Sheet({
+  title,
+  headerAccessory,
+  footer,
+  children,
+  ...visibility
+}: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { isKeyboardOpen } = useLayout();
   const paddingBottom = SPACING.lg + (isKeyboardOpen ? 0 : insets.bottom);
@@ -29,6 +37,7 @@ export function Sheet({ title, footer, children, ...visibility }: SheetProps): R
           <AppText role="heading" variant="heading" numberOfLines={2} style={styles.title}>
             {title}
           </AppText>
+          {headerAccessory}
           <IconButton icon="close" label="Close" onPress={visibility.onClose} />
         </View>
         <ScrollView

@@ -1,5 +1,5 @@
-import { getAncestors, getItemIndex, getNodeAt, hasChildren } from './outlineQueries';
-import type { Outline } from './types';
+import { getAncestorIds, getItemIndex, getNodeAt, hasChildren } from './outlineQueries';
+import type { Outline, OutlineNode } from './types';
 
 export function toggleCollapsed(outline: Outline, itemId: string): Outline {
   const index = getItemIndex(outline, itemId);
@@ -13,9 +13,10 @@ export function setAllCollapsed(outline: Outline, collapsed: boolean): Outline {
   );
 }
 
-/** Expands the ancestors of `itemId`, so that its row is visible. */
-export function expandAncestors(outline: Outline, itemId: string): Outline {
-  return getAncestors(outline, getItemIndex(outline, itemId))
-    .filter((ancestor) => ancestor.collapsed)
-    .reduce((result, ancestor) => toggleCollapsed(result, ancestor.id), outline);
+/** Expands the ancestors of the items, so that their rows are visible. */
+export function expandAncestors(outline: Outline, itemIds: ReadonlySet<string>): Outline {
+  const ancestorIds = getAncestorIds(outline, itemIds);
+  const hidesItem = (node: OutlineNode): boolean => node.collapsed && ancestorIds.has(node.id);
+  if (!outline.some(hidesItem)) return outline;
+  return outline.map((node) => (hidesItem(node) ? { ...node, collapsed: false } : node));
 }

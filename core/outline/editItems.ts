@@ -2,7 +2,13 @@ import { UserFacingError } from '../errors';
 import { MAX_OUTLINE_ITEM_COUNT, MAX_OUTLINE_LEVEL } from '../limits';
 import { createPageTarget, getPageNumber, getPagePosition, setTargetPage } from './bookmark';
 import { normalizeTitle } from './normalizeTitle';
-import { getItemIndex, getNodeAt, getSubtreeRange, getSubtreeRanges } from './outlineQueries';
+import {
+  getItemIndex,
+  getNodeAt,
+  getSubtreeRange,
+  getSubtreeRanges,
+  hasChildren,
+} from './outlineQueries';
 import { createPageEndFinder } from './pageOrder';
 import { relinkOutline } from './relinkOutline';
 import type { Outline, OutlineNode } from './types';
@@ -44,18 +50,29 @@ export function insertItemByPage(
   return insertNodes(outline, index, [{ ...node, level: outline[index]?.level ?? 1 }]);
 }
 
+/** Moves a childless item to where `insertItemByPage` would insert it now. */
+export function reinsertItemByPage(
+  outline: Outline,
+  itemId: string,
+  siblingId: string | null,
+): Outline {
+  const index = getItemIndex(outline, itemId);
+  if (hasChildren(outline, index)) return outline;
+  return insertItemByPage(outline.toSpliced(index, 1), siblingId, getNodeAt(outline, index));
+}
+
 export function appendItems(outline: Outline, nodes: Outline): Outline {
   return insertNodes(outline, outline.length, nodes);
 }
 
 export function createItemLimitError(): UserFacingError {
   return new UserFacingError(
-    `An outline can have at most ${MAX_OUTLINE_ITEM_COUNT.toLocaleString('en-US')} items`,
-    'Leave some items out and try again.',
+    `An outline can have at most ${MAX_OUTLINE_ITEM_COUNT.toLocaleString('en-US')} bookmarks`,
+    'Leave some bookmarks out and try again.',
   );
 }
 
-function insertNodes(outline: Outline, index: number, nodes: Outline): Outline {
+export function insertNodes(outline: Outline, index: number, nodes: Outline): Outline {
   if (outline.length + nodes.length > MAX_OUTLINE_ITEM_COUNT) throw createItemLimitError();
   return relinkOutline(outline.slice(0, index).concat(nodes, outline.slice(index)));
 }
@@ -91,9 +108,10 @@ export function setItemHeading(
 ): Outline {
   const index = getItemIndex(outline, itemId);
   const node = getNodeAt(outline, index);
-  // An imported position is kept, because the user chose only a title.
-  const target = getPagePosition(node)?.originalEntries
-    ? node.target
-    : createPageTarget(getPageNumber(node), destinationTop);
+  // A link or an imported position is kept, because the user chose only a title.
+  const target =
+    node.target.kind === 'link' || getPagePosition(node)?.originalEntries
+      ? node.target
+      : createPageTarget(getPageNumber(node), destinationTop);
   return outline.with(index, { ...node, title: normalizeTitle(title), target });
 }

@@ -1,7 +1,7 @@
 import type { MoveTarget } from './moveItems';
 import { getMaxRootLevel, getSubtreeRange } from './outlineQueries';
 import type { Outline } from './types';
-import type { VisibleRow } from './visibleRows';
+import { getSubtreeRowsEnd, type VisibleRow } from './visibleRows';
 
 interface DragPosition {
   draggedRowIndex: number;
@@ -28,8 +28,7 @@ export function findDropTarget(
   const draggedRow = rows[draggedRowIndex];
   if (draggedRow === undefined) return null;
   const { start, end } = getSubtreeRange(outline, draggedRow.outlineIndex);
-  let draggedRowsEnd = draggedRowIndex + 1;
-  while ((rows[draggedRowsEnd]?.outlineIndex ?? end) < end) draggedRowsEnd += 1;
+  const draggedRowsEnd = getSubtreeRowsEnd(rows, draggedRowIndex);
 
   const boundedGapIndex = Math.min(Math.max(gapIndex, 0), rows.length);
   const isOwnPosition = boundedGapIndex >= draggedRowIndex && boundedGapIndex <= draggedRowsEnd;

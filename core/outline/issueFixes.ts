@@ -1,13 +1,15 @@
+import { appendToGroup } from '../collections';
 import { getPageNumber, getPagePosition } from './bookmark';
-import { deleteItems } from './editItems';
+import { isSameStyle } from './bookmarkStyle';
 import { inheritDescendantPages } from './inheritDescendantPages';
-import { hasChildren } from './outlineQueries';
+import { getAncestorIds, hasChildren } from './outlineQueries';
+import { relinkOutline } from './relinkOutline';
 import { sortByPage } from './sortByPage';
-import type { IssueKind, Outline } from './types';
+import type { IssueKind, Outline, OutlineNode } from './types';
 import { validateOutline } from './validateOutline';
 
 const FIX_BY_KIND: Record<IssueKind, (outline: Outline) => Outline> = {
-  missingTitle: removeUntitledLeaves,
+  missingTitle: removeUntitledItems,
   pageOutOfRange: inheritDescendantPages,
   brokenHierarchy: repairHierarchy,
   duplicateTitle: removeExactDuplicates,
@@ -31,23 +33,30 @@ function repairHierarchy(outline: Outline): Outline {
   return outline.map((node) => (node.hasLevelJump ? { ...node, hasLevelJump: undefined } : node));
 }
 
-function removeUntitledLeaves(outline: Outline): Outline {
-  const leaves = outline.filter(
-    (node, index) => node.title.trim() === '' && !hasChildren(outline, index),
-  );
-  return deleteItems(outline, new Set(leaves.map((node) => node.id)));
+/** Removes each untitled item that has no titled descendant. */
+function removeUntitledItems(outline: Outline): Outline {
+  const titledIds = new Set(outline.filter(({ title }) => title.trim() !== '').map(({ id }) => id));
+  const ancestorIds = getAncestorIds(outline, titledIds);
+  return relinkOutline(outline.filter(({ id }) => titledIds.has(id) || ancestorIds.has(id)));
 }
 
-/** Removes each childless item that repeats both the title and the page of an earlier sibling. */
+/** Removes each childless item that repeats the title, target and style of an earlier sibling. */
 function removeExactDuplicates(outline: Outline): Outline {
-  const seenKeys = new Set<string>();
-  const duplicateIds = new Set<string>();
-  outline.forEach((node, index) => {
-    const pageNumber = getPageNumber(node);
-    if (pageNumber === null) return;
-    const key = [node.parentId, pageNumber, getPagePosition(node)?.top, node.title].join('\n');
-    if (seenKeys.has(key) && !hasChildren(outline, index)) duplicateIds.add(node.id);
-    seenKeys.add(key);
+  const keptNodesByKey = new Map<string, OutlineNode[]>();
+  const keptNodes = outline.filter((node, index) => {
+    // Two items without a page may be headings on different pages.
+    if (node.target.kind === 'none') return true;
+    const key = JSON.stringify([node.parentId, node.title, listTargetValues(node)]);
+    const isRepeat = keptNodesByKey.get(key)?.some(({ style }) => isSameStyle(style, node.style));
+    if (!isRepeat) appendToGroup(keptNodesByKey, key, node);
+    return !isRepeat || hasChildren(outline, index);
   });
-  return deleteItems(outline, duplicateIds);
+  return relinkOutline(keptNodes);
+}
+
+function listTargetValues(node: OutlineNode): unknown[] {
+  const { target } = node;
+  if (target.kind === 'link') return [target.linkKind, target.address, target.originalEntries];
+  const position = getPagePosition(node);
+  return [getPageNumber(node), position?.top, position?.originalEntries];
 }

@@ -4,6 +4,8 @@ import {
   getMaxRootLevel,
   getNodeAt,
   getSubtreeRange,
+  getSubtreeRanges,
+  type SubtreeRange,
 } from './outlineQueries';
 import { relinkOutline } from './relinkOutline';
 import type { Outline, OutlineNode } from './types';
@@ -47,29 +49,70 @@ export function moveSubtree(
   return relinkOutline(remaining.slice(0, index).concat(movedNodes, remaining.slice(index)));
 }
 
-export function canMoveUp(outline: Outline, itemId: string): boolean {
-  return getNodeAt(outline, getItemIndex(outline, itemId)).position > 0;
+/** False if there is no subtree, or one of them is a first sibling. */
+export function canMoveUp(outline: Outline, ranges: readonly SubtreeRange[]): boolean {
+  return ranges.length > 0 && ranges.every(({ start }) => getNodeAt(outline, start).position > 0);
 }
 
-export function canMoveDown(outline: Outline, itemId: string): boolean {
-  const { start, end } = getSubtreeRange(outline, getItemIndex(outline, itemId));
-  return getLevelAt(outline, end) === getLevelAt(outline, start);
+/** False if there is no subtree, or one of them is a last sibling. */
+export function canMoveDown(outline: Outline, ranges: readonly SubtreeRange[]): boolean {
+  return (
+    ranges.length > 0 &&
+    ranges.every(({ start, end }) => getLevelAt(outline, end) === getLevelAt(outline, start))
+  );
 }
 
-/** Swaps the item with its previous sibling, if it has one. */
-export function moveItemUp(outline: Outline, itemId: string): Outline {
-  if (!canMoveUp(outline, itemId)) return outline;
-  const index = getItemIndex(outline, itemId);
-  const level = getLevelAt(outline, index);
-  let insertIndex = index - 1;
-  while (getLevelAt(outline, insertIndex) > level) insertIndex -= 1;
-  return moveSubtree(outline, itemId, { insertIndex, level });
+/** Swaps each run of adjacent items with its previous sibling, if every run has one. */
+export function moveItemsUp(outline: Outline, itemIds: ReadonlySet<string>): Outline {
+  const ranges = getSubtreeRanges(outline, itemIds);
+  if (!canMoveUp(outline, ranges)) return outline;
+  const nodes = clearLevelJumps(outline, ranges);
+  for (const { start, end } of joinAdjacentSiblings(outline, ranges)) {
+    let siblingStart = start - 1;
+    while (getLevelAt(nodes, siblingStart) > getLevelAt(nodes, start)) siblingStart -= 1;
+    swapRanges(nodes, siblingStart, start, end);
+  }
+  return relinkOutline(nodes);
 }
 
-/** Swaps the item with its next sibling, if it has one. */
-export function moveItemDown(outline: Outline, itemId: string): Outline {
-  if (!canMoveDown(outline, itemId)) return outline;
-  const { start, end } = getSubtreeRange(outline, getItemIndex(outline, itemId));
-  const insertIndex = getSubtreeRange(outline, end).end;
-  return moveSubtree(outline, itemId, { insertIndex, level: getLevelAt(outline, start) });
+/** Swaps each run of adjacent items with its next sibling, if every run has one. */
+export function moveItemsDown(outline: Outline, itemIds: ReadonlySet<string>): Outline {
+  const ranges = getSubtreeRanges(outline, itemIds);
+  if (!canMoveDown(outline, ranges)) return outline;
+  const nodes = clearLevelJumps(outline, ranges);
+  for (const { start, end } of joinAdjacentSiblings(outline, ranges).reverse()) {
+    swapRanges(nodes, start, end, getSubtreeRange(nodes, end).end);
+  }
+  return relinkOutline(nodes);
+}
+
+/** Returns a copy of `outline`. Moving an item confirms its level, as in `setSubtreeLevel`. */
+function clearLevelJumps(outline: Outline, ranges: readonly SubtreeRange[]): OutlineNode[] {
+  const nodes = outline.slice();
+  for (const { start } of ranges) {
+    const root = getNodeAt(nodes, start);
+    if (root.hasLevelJump) nodes[start] = { ...root, hasLevelJump: undefined };
+  }
+  return nodes;
+}
+
+function joinAdjacentSiblings(outline: Outline, ranges: readonly SubtreeRange[]): SubtreeRange[] {
+  const runs: SubtreeRange[] = [];
+  for (const { start, end } of ranges) {
+    const run = runs.at(-1);
+    if (run?.end === start && getLevelAt(outline, run.start) === getLevelAt(outline, start)) {
+      run.end = end;
+    } else {
+      runs.push({ start, end });
+    }
+  }
+  return runs;
+}
+
+/** Exchanges `start..middle` and `middle..end`, in place. */
+function swapRanges(nodes: OutlineNode[], start: number, middle: number, end: number): void {
+  const swappedNodes = nodes.slice(middle, end).concat(nodes.slice(start, middle));
+  swappedNodes.forEach((node, offset) => {
+    nodes[start + offset] = node;
+  });
 }

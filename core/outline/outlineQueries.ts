@@ -25,6 +25,10 @@ export function findNode(outline: Outline, itemId: string | null): OutlineNode |
   return itemId === null ? undefined : outline.find((node) => node.id === itemId);
 }
 
+export function hasSameNodes(first: Outline, second: Outline): boolean {
+  return first.length === second.length && first.every((node, index) => node === second[index]);
+}
+
 /** Returns 0 outside the list, which is shallower than every item. */
 export function getLevelAt(entries: readonly { level: number }[], index: number): number {
   return entries[index]?.level ?? 0;
@@ -39,12 +43,6 @@ export function getSubtreeRange(outline: Outline, start: number): SubtreeRange {
   let end = start + 1;
   while (getLevelAt(outline, end) > level) end += 1;
   return { start, end };
-}
-
-/** Returns the item followed by its descendants. */
-export function getSubtree(outline: Outline, itemId: string): Outline {
-  const { start, end } = getSubtreeRange(outline, getItemIndex(outline, itemId));
-  return outline.slice(start, end);
 }
 
 /** Returns the disjoint subtrees of `itemIds` in order. An item inside another's adds no range. */
@@ -64,18 +62,21 @@ export function countWithDescendants(outline: Outline, itemIds: ReadonlySet<stri
   return getSubtreeRanges(outline, itemIds).reduce((sum, { start, end }) => sum + end - start, 0);
 }
 
-/** Returns the ancestors of the item at `index`, from the top level down. */
-export function getAncestors(outline: Outline, index: number): OutlineNode[] {
-  const ancestors: OutlineNode[] = [];
-  let { level } = getNodeAt(outline, index);
-  for (let candidateIndex = index - 1; level > 1; candidateIndex -= 1) {
-    const candidate = getNodeAt(outline, candidateIndex);
-    if (candidate.level < level) {
-      ancestors.unshift(candidate);
-      level = candidate.level;
-    }
+/** Returns the IDs of the items and of their descendants, in outline order. */
+export function getSubtreeIds(outline: Outline, itemIds: ReadonlySet<string>): Set<string> {
+  const subtreeIds = new Set<string>();
+  for (const { id, parentId } of outline) {
+    if (itemIds.has(id) || (parentId !== null && subtreeIds.has(parentId))) subtreeIds.add(id);
   }
-  return ancestors;
+  return subtreeIds;
+}
+
+export function getAncestorIds(outline: Outline, itemIds: ReadonlySet<string>): Set<string> {
+  const ancestorIds = new Set<string>();
+  for (const { id, parentId } of outline.toReversed()) {
+    if (parentId !== null && (itemIds.has(id) || ancestorIds.has(id))) ancestorIds.add(parentId);
+  }
+  return ancestorIds;
 }
 
 /** Returns each entry's 1-based depth, if its parent is the nearest preceding shallower entry. */

@@ -1,4 +1,3 @@
-import { getPageNumber } from './bookmark';
 import type {
   IssueKind,
   IssueSeverity,
@@ -20,6 +19,13 @@ export function isPageInRange(pageNumber: number, pageCount: number): boolean {
   return Number.isInteger(pageNumber) && pageNumber >= 1 && pageNumber <= pageCount;
 }
 
+/** Returns null unless the item points at a page that the document has. */
+export function getValidPageNumber({ target }: OutlineNode, pageCount: number): number | null {
+  return target.kind === 'page' && isPageInRange(target.pageNumber, pageCount)
+    ? target.pageNumber
+    : null;
+}
+
 /** Returns the issues in outline order. An item's errors precede its warnings. */
 export function validateOutline(outline: Outline, pageCount: number): ValidationIssue[] {
   const issues: ValidationIssue[] = [];
@@ -30,19 +36,19 @@ export function validateOutline(outline: Outline, pageCount: number): Validation
   const siblingTitlesByLevel: Set<string>[] = [];
   let previousPageNumber = -Infinity;
   for (const node of outline) {
-    const { level } = node;
-    const pageNumber = getPageNumber(node);
+    const { level, target } = node;
+    const pageNumber = getValidPageNumber(node, pageCount);
     const titleKey = node.title.trim().toLowerCase();
     if (node.position === 0) siblingTitlesByLevel[level] = new Set();
     const siblingTitles = siblingTitlesByLevel[level];
 
     if (titleKey === '') reportIssue(node, 'missingTitle', 'Needs a title');
-    if (node.target.kind === 'none') {
+    if (target.kind === 'none') {
       reportIssue(node, 'pageOutOfRange', 'Has no page yet');
-    } else if (pageNumber !== null && !isPageInRange(pageNumber, pageCount)) {
-      reportIssue(node, 'pageOutOfRange', `Page ${pageNumber} is outside 1–${pageCount}`);
+    } else if (target.kind === 'page' && pageNumber === null) {
+      reportIssue(node, 'pageOutOfRange', `Page ${target.pageNumber} is outside 1–${pageCount}`);
     }
-    if (node.hasLevelJump) reportIssue(node, 'brokenHierarchy', 'Its parent item is missing');
+    if (node.hasLevelJump) reportIssue(node, 'brokenHierarchy', 'Its parent bookmark is missing');
     if (titleKey !== '' && siblingTitles?.has(titleKey)) {
       reportIssue(node, 'duplicateTitle', 'Appears more than once');
     }

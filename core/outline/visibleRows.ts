@@ -1,4 +1,6 @@
 import { foldForSearch } from '../text';
+import { getNodeAt, getSubtreeRange } from './outlineQueries';
+import { getFoldedTitles } from './searchTitles';
 import type { Outline, OutlineNode } from './types';
 
 export interface VisibleRow {
@@ -24,27 +26,43 @@ export function listVisibleRows(outline: Outline): VisibleRow[] {
 /** Lists the items whose title contains `query`, ignoring case and accents, with their ancestors. */
 export function listMatchingRows(outline: Outline, query: string): VisibleRow[] {
   const foldedQuery = foldForSearch(query.trim());
+  const foldedTitles = getFoldedTitles(outline);
   const rows: VisibleRow[] = [];
-  const unlistedPath: VisibleRow[] = [];
-  outline.forEach((node, index) => {
-    while ((unlistedPath.at(-1)?.node.level ?? 0) >= node.level) unlistedPath.pop();
-    const isMatch = getFoldedTitle(node).includes(foldedQuery);
-    unlistedPath.push(createRow(outline, node, index, !isMatch));
-    if (isMatch) rows.push(...unlistedPath.splice(0));
-  });
-  return rows;
+  // In reverse order, the first shallower item after a listed one is its parent.
+  let listedLevel = 0;
+  for (let index = outline.length - 1; index >= 0; index -= 1) {
+    const node = getNodeAt(outline, index);
+    const isMatch = foldedTitles[index]?.includes(foldedQuery) ?? false;
+    if (isMatch || node.level < listedLevel) {
+      rows.push(createRow(outline, node, index, !isMatch));
+      listedLevel = node.level;
+    }
+  }
+  return rows.reverse();
 }
 
-/** Nodes are immutable, so each title is folded once and not at every keystroke. */
-const foldedTitles = new WeakMap<OutlineNode, string>();
+/** Returns the index of the first row after the subtree of the row at `rowIndex`. */
+export function getSubtreeRowsEnd(rows: readonly VisibleRow[], rowIndex: number): number {
+  const level = rows[rowIndex]?.node.level ?? Infinity;
+  let end = rowIndex + 1;
+  while ((rows[end]?.node.level ?? 0) > level) end += 1;
+  return end;
+}
 
-function getFoldedTitle(node: OutlineNode): string {
-  let foldedTitle = foldedTitles.get(node);
-  if (foldedTitle === undefined) {
-    foldedTitle = foldForSearch(node.title);
-    foldedTitles.set(node, foldedTitle);
+/** Counts the items without a row whose nearest listed ancestor is the row at `rowIndex`. */
+export function countHiddenDescendants(
+  outline: Outline,
+  rows: readonly VisibleRow[],
+  rowIndex: number,
+): number {
+  function countSubtreeItems({ outlineIndex }: VisibleRow): number {
+    return getSubtreeRange(outline, outlineIndex).end - outlineIndex;
   }
-  return foldedTitle;
+  const [row, ...descendantRows] = rows.slice(rowIndex, getSubtreeRowsEnd(rows, rowIndex));
+  if (row === undefined) return 0;
+  return descendantRows
+    .filter(({ node }) => node.parentId === row.node.id)
+    .reduce((count, childRow) => count - countSubtreeItems(childRow), countSubtreeItems(row) - 1);
 }
 
 function createRow(

@@ -1,7 +1,7 @@
 import type { PageTarget } from '@/core/outline/bookmark';
+import { getSubtreeIds } from '@/core/outline/outlineQueries';
 import type { OutlineNode } from '@/core/outline/types';
-import type { EditorState } from '@/stores/editor/editorState';
-import { getTargetIds } from '@/stores/editor/selectors';
+import { getTargetIds, type SelectionState } from '@/stores/editor/selectors';
 
 type NodeWithPage = OutlineNode & { target: PageTarget };
 
@@ -11,20 +11,21 @@ interface ShiftScope {
 }
 
 /** Returns the non-empty groups of items that can be shifted, with the most likely one first. */
-export function listShiftScopes(
-  state: Pick<EditorState, 'outline' | 'selectedId' | 'checkedIds'>,
-): ShiftScope[] {
+export function listShiftScopes(state: SelectionState): ShiftScope[] {
   const { outline } = state;
   const isMultiSelect = state.checkedIds !== null;
-  const targetIds = getTargetIds(state);
+  // The sheet names the selected item, so its row need not be displayed.
+  const targetIds = isMultiSelect
+    ? getSubtreeIds(outline, getTargetIds(state))
+    : new Set([state.selectedId]);
   const firstIndex = outline.findIndex(({ id }) => targetIds.has(id));
   const targets = outline.filter(({ id }) => targetIds.has(id));
   const following = firstIndex === -1 ? [] : outline.slice(firstIndex);
   const scopes = isMultiSelect
-    ? [{ label: 'The selected items', nodes: targets }]
+    ? [{ label: 'The selected bookmarks', nodes: targets }]
     : [
-        { label: 'This item and all after it', nodes: following },
-        { label: 'Only this item', nodes: targets },
+        { label: 'This bookmark and all after it', nodes: following },
+        { label: 'Only this bookmark', nodes: targets },
         { label: 'The whole outline', nodes: outline },
       ];
   return scopes

@@ -1,4 +1,3 @@
-import { getPageNumber } from '@/core/outline/bookmark';
 import { fixIssues } from '@/core/outline/issueFixes';
 import type {
   IssueKind,
@@ -7,7 +6,8 @@ import type {
   OutlineNode,
   ValidationIssue,
 } from '@/core/outline/types';
-import { formatPageReference, formatTitle } from '@/utils/formatText';
+import { describeTarget } from '@/utils/describeBookmark';
+import { formatTitle } from '@/utils/formatText';
 
 /** The groups as one flat list, so that thousands of issues can be virtualized. */
 export type ValidationRow = { key: string; isLastInGroup: boolean } & (
@@ -67,7 +67,7 @@ function describeIssue(
   parent: OutlineNode | undefined,
 ): { title: string; description: string } {
   const location = parent ? `In ${formatTitle(parent.title)}` : 'At the top level';
-  const titleWithPage = `${formatTitle(node.title)}, ${formatPageReference(getPageNumber(node))}`;
+  const titleWithPage = `${formatTitle(node.title)}, ${describeTarget(node)}`;
   switch (kind) {
     case 'missingTitle':
       return { title: titleWithPage, description: location };

@@ -1,20 +1,27 @@
 import type { StoreApi } from 'zustand';
 
 import { expandAncestors } from '@/core/outline/collapseItems';
-import { findNode } from '@/core/outline/outlineQueries';
+import { findNode, getSubtreeIds, hasSameNodes } from '@/core/outline/outlineQueries';
 import type { Outline } from '@/core/outline/types';
 import { validateOutline } from '@/core/outline/validateOutline';
 
 import type { ToastState } from '../toastStore';
-import type { EditorState, EditorStore, UndoSnapshot } from './editorState';
+import {
+  CLOSED_DETAIL_STATE,
+  type EditorState,
+  type EditorStore,
+  type UndoSnapshot,
+} from './editorState';
 
 const MAX_UNDO_STEP_COUNT = 50;
 
-interface EditOptions {
-  /** The item to select and reveal after the edit. */
+export interface EditOptions {
+  /** The item to select and reveal after the edit, which ends multi-select mode. */
   selectedId?: string;
   /** Consecutive edits with one key, such as the keystrokes in a field, are one undo step. */
   undoGroupKey?: string;
+  /** The edit changes only a title or a page, so `pageOrderedItem` stays. */
+  isFieldEdit?: boolean;
   /** Announces a bulk change in a toast that offers Undo. */
   toastMessage?: string;
 }
@@ -27,12 +34,17 @@ export interface CommandContext {
   createId: () => string;
 }
 
-export interface EditActions {
-  /** Applies `edit` as one undo step. Returns false, and adds no step, if it changes nothing. */
-  applyEdit: (edit: (outline: Outline) => Outline, options?: EditOptions) => boolean;
+export interface UndoActions {
   endUndoGroup: () => void;
   undo: () => void;
   redo: () => void;
+  /** Hides the toast that offers Undo, and no other toast. */
+  hideUndoToast: () => void;
+}
+
+interface EditActions extends UndoActions {
+  /** Applies `edit` as one undo step. Returns false, and adds no step, if it changes nothing. */
+  applyEdit: (edit: (outline: Outline) => Outline, options?: EditOptions) => boolean;
 }
 
 export function createEditActions(
@@ -42,44 +54,50 @@ export function createEditActions(
   const { showToast, hideToast } = toastStore.getState();
 
   function takeSnapshot(): UndoSnapshot {
-    const { outline, selectedId } = store.getState();
-    return { outline, selectedId };
+    const { outline, selectedId, checkedIds, searchQuery, pageOrderedItem } = store.getState();
+    return { outline, selectedId, checkedIds, searchQuery, pageOrderedItem };
   }
 
   function commitSnapshot(snapshot: UndoSnapshot, otherState: Partial<EditorState>): void {
-    const { outline } = snapshot;
-    const { draft, checkedIds, detailMode } = store.getState();
+    const { outline, pageOrderedItem } = snapshot;
+    const state = store.getState();
     const selectedId = findNode(outline, snapshot.selectedId)?.id ?? null;
-    // The Undo button of an earlier toast would now undo a different step.
+    // An earlier toast describes the previous outline, and its Undo would revert another step.
     hideToast();
     store.setState({
       outline,
-      issues: validateOutline(outline, draft?.pageCount ?? 0),
+      issues: validateOutline(outline, state.draft?.pageCount ?? 0),
       selectedId,
-      checkedIds: checkedIds && keepExistingIds(outline, checkedIds),
-      detailMode: selectedId === store.getState().selectedId ? detailMode : 'closed',
+      checkedIds:
+        state.checkedIds && snapshot.checkedIds && getSubtreeIds(outline, snapshot.checkedIds),
+      // A search that started after the step could hide the rows that change.
+      searchQuery: snapshot.searchQuery === state.searchQuery ? state.searchQuery : null,
+      pageOrderedItem,
       undoGroupKey: null,
+      ...(selectedId !== state.selectedId && CLOSED_DETAIL_STATE),
       ...otherState,
     });
   }
 
   function applyEdit(edit: (outline: Outline) => Outline, options: EditOptions = {}): boolean {
     const state = store.getState();
-    const editedOutline = edit(state.outline);
-    if (hasSameNodes(editedOutline, state.outline)) return false;
+    const outline = edit(state.outline);
+    if (hasSameNodes(outline, state.outline)) return false;
 
-    const { selectedId, undoGroupKey = null, toastMessage } = options;
+    const { selectedId, undoGroupKey = null, isFieldEdit, toastMessage } = options;
     const joinsLastStep = undoGroupKey !== null && undoGroupKey === state.undoGroupKey;
     const undoStack = joinsLastStep
       ? state.undoStack
       : [...state.undoStack, takeSnapshot()].slice(-MAX_UNDO_STEP_COUNT);
     const history = { undoStack, redoStack: [], undoGroupKey };
+    const pageOrderedItem = isFieldEdit ? state.pageOrderedItem : null;
+    const snapshot = { ...takeSnapshot(), outline, pageOrderedItem };
     if (selectedId === undefined) {
-      commitSnapshot({ outline: editedOutline, selectedId: state.selectedId }, history);
+      commitSnapshot(snapshot, history);
     } else {
       commitSnapshot(
-        { outline: expandAncestors(editedOutline, selectedId), selectedId },
-        { ...history, rowReveal: { itemId: selectedId } },
+        { ...snapshot, outline: expandAncestors(outline, new Set([selectedId])), selectedId },
+        { ...history, checkedIds: null, rowReveal: { itemId: selectedId } },
       );
     }
     if (toastMessage !== undefined) {
@@ -113,13 +131,20 @@ export function createEditActions(
     commitSnapshot(snapshot, { ...history, rowReveal });
   }
 
-  return { applyEdit, undo, redo, endUndoGroup: () => store.setState({ undoGroupKey: null }) };
-}
+  function hideUndoToast(): void {
+    if (toastStore.getState().toast?.action?.onPress === undo) hideToast();
+  }
 
-function hasSameNodes(first: Outline, second: Outline): boolean {
-  return first.length === second.length && first.every((node, index) => node === second[index]);
-}
+  // Loading a draft discards the step that the toast would undo.
+  store.subscribe(({ undoStack }) => {
+    if (undoStack.length === 0) hideUndoToast();
+  });
 
-function keepExistingIds(outline: Outline, itemIds: ReadonlySet<string>): Set<string> {
-  return new Set(outline.filter((node) => itemIds.has(node.id)).map((node) => node.id));
+  return {
+    applyEdit,
+    undo,
+    redo,
+    hideUndoToast,
+    endUndoGroup: () => store.setState({ undoGroupKey: null }),
+  };
 }

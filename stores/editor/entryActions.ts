@@ -35,7 +35,7 @@ export function createEntryActions({ store, applyEdit, createId }: CommandContex
     const { outline } = store.getState();
     const selectedId = newOutline.find((node, index) => node.id !== outline[index]?.id)?.id;
     if (applyEdit(() => newOutline, { selectedId, toastMessage })) {
-      store.setState({ pane: 'outline', searchQuery: null, checkedIds: null });
+      store.setState({ pane: 'outline', searchQuery: null });
     }
   }
 

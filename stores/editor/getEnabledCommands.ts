@@ -1,25 +1,24 @@
 import { canAddChild } from '@/core/outline/editItems';
 import { canIndent, canOutdent } from '@/core/outline/indentItems';
 import { canMoveDown, canMoveUp } from '@/core/outline/moveItems';
-import { findNode } from '@/core/outline/outlineQueries';
+import { getNodeAt, getSubtreeRanges } from '@/core/outline/outlineQueries';
 
-import type { EditorState } from './editorState';
-import { getTargetIds } from './selectors';
+import { getFilterText, getTargetIds, type SelectionState } from './selectors';
 
-type CommandName = 'addChild' | 'indent' | 'outdent' | 'moveUp' | 'moveDown' | 'delete';
+/** `any` stands for the commands that need only a target, such as Delete. */
+type CommandName = 'addChild' | 'indent' | 'outdent' | 'moveUp' | 'moveDown' | 'any';
 
-export function getEnabledCommands(
-  state: Pick<EditorState, 'outline' | 'selectedId' | 'checkedIds'>,
-): Record<CommandName, boolean> {
+export function getEnabledCommands(state: SelectionState): Record<CommandName, boolean> {
   const { outline } = state;
-  const selectedNode = findNode(outline, state.selectedId);
-  const targetIds = getTargetIds(state);
+  const ranges = getSubtreeRanges(outline, getTargetIds(state));
+  // A search hides the sibling that a move would pass.
+  const showsSiblings = getFilterText(state) === '';
   return {
-    addChild: selectedNode !== undefined && canAddChild(selectedNode),
-    indent: canIndent(outline, targetIds),
-    outdent: canOutdent(outline, targetIds),
-    moveUp: selectedNode !== undefined && canMoveUp(outline, selectedNode.id),
-    moveDown: selectedNode !== undefined && canMoveDown(outline, selectedNode.id),
-    delete: targetIds.size > 0,
+    addChild: ranges[0] !== undefined && canAddChild(getNodeAt(outline, ranges[0].start)),
+    indent: canIndent(outline, ranges),
+    outdent: canOutdent(outline, ranges),
+    moveUp: showsSiblings && canMoveUp(outline, ranges),
+    moveDown: showsSiblings && canMoveDown(outline, ranges),
+    any: ranges.length > 0,
   };
 }

@@ -1,12 +1,21 @@
 import { expandAncestors, toggleCollapsed } from '@/core/outline/collapseItems';
-import { findNode, getSubtree } from '@/core/outline/outlineQueries';
-import { isPageInRange } from '@/core/outline/validateOutline';
+import { findNode, getNodeAt, getSubtreeRanges } from '@/core/outline/outlineQueries';
+import { getFoldedTitles } from '@/core/outline/searchTitles';
+import { getValidPageNumber } from '@/core/outline/validateOutline';
 
-import type { EditorPane, EditorPrompt, EditorStore } from './editorState';
+import { createCheckActions, type CheckActions } from './checkActions';
+import {
+  CLOSED_DETAIL_STATE,
+  type EditorPane,
+  type EditorPrompt,
+  type EditorStore,
+} from './editorState';
+import { getTargetIds } from './selectors';
 
 /** Actions that change what the Editor displays. None of them is an undo step. */
-export interface ViewActions {
+export interface ViewActions extends CheckActions {
   selectItem: (itemId: string) => void;
+  clearSelection: () => void;
   /** Selects the item and displays its page. An item without a valid page opens for editing. */
   showItemPage: (itemId: string) => void;
   /** Selects the item and opens its detail panel. The viewer stays on its page. */
@@ -15,10 +24,9 @@ export interface ViewActions {
   /** Opens the item in the Outline pane, whatever hides it now. */
   revealItem: (itemId: string) => void;
   toggleItemCollapsed: (itemId: string) => void;
-  /** Checks or unchecks the item together with its descendants. */
-  toggleItemChecked: (itemId: string) => void;
-  setCheckedIds: (checkedIds: ReadonlySet<string> | null) => void;
-  setSearchQuery: (searchQuery: string | null) => void;
+  setSearchQuery: (searchQuery: string) => void;
+  /** Keeps the items that were selected during the search in view. */
+  closeSearch: () => void;
   setPane: (pane: EditorPane) => void;
   setPrompt: (prompt: EditorPrompt | null) => void;
   jumpToPage: (pageNumber: number) => void;
@@ -30,7 +38,7 @@ export function createViewActions(store: EditorStore): ViewActions {
   const { getState, setState } = store;
 
   function selectItem(itemId: string): void {
-    setState({ selectedId: itemId, detailMode: 'closed', undoGroupKey: null });
+    setState({ selectedId: itemId, checkedIds: null, ...CLOSED_DETAIL_STATE });
   }
 
   function jumpToPage(pageNumber: number): void {
@@ -39,9 +47,8 @@ export function createViewActions(store: EditorStore): ViewActions {
 
   function findValidPage(itemId: string): number | null {
     const { outline, draft } = getState();
-    const target = findNode(outline, itemId)?.target;
-    const pageNumber = target?.kind === 'page' ? target.pageNumber : 0;
-    return isPageInRange(pageNumber, draft?.pageCount ?? 0) ? pageNumber : null;
+    const node = findNode(outline, itemId);
+    return node && draft ? getValidPageNumber(node, draft.pageCount) : null;
   }
 
   function openItemDetail(itemId: string): void {
@@ -50,6 +57,7 @@ export function createViewActions(store: EditorStore): ViewActions {
   }
 
   return {
+    ...createCheckActions(store),
     selectItem,
     openItemDetail,
     jumpToPage,
@@ -66,12 +74,11 @@ export function createViewActions(store: EditorStore): ViewActions {
     },
 
     revealItem: (itemId) => {
-      const outline = expandAncestors(getState().outline, itemId);
+      const outline = expandAncestors(getState().outline, new Set([itemId]));
       setState({
         outline,
         pane: 'outline',
         searchQuery: null,
-        checkedIds: null,
         rowReveal: { itemId },
       });
       openItemDetail(itemId);
@@ -79,30 +86,30 @@ export function createViewActions(store: EditorStore): ViewActions {
       if (pageNumber !== null) jumpToPage(pageNumber);
     },
 
-    toggleItemChecked: (itemId) => {
-      const checkedIds = new Set(getState().checkedIds);
-      const wasChecked = checkedIds.has(itemId);
-      for (const { id } of getSubtree(getState().outline, itemId)) {
-        if (wasChecked) checkedIds.delete(id);
-        else checkedIds.add(id);
-      }
-      setState({ checkedIds });
+    setSearchQuery: (searchQuery) => {
+      // The titles are folded when the field opens, so that no keystroke waits for that.
+      getFoldedTitles(getState().outline);
+      setState({ searchQuery });
     },
 
-    setSearchQuery: (searchQuery) => {
-      const { selectedId } = getState();
-      setState({ searchQuery });
-      // Closing the search keeps the item that it found in view.
-      if (searchQuery === null && selectedId !== null) {
-        const outline = expandAncestors(getState().outline, selectedId);
-        setState({ outline, rowReveal: { itemId: selectedId } });
-      }
+    closeSearch: () => {
+      const { outline, checkedIds, selectedId } = getState();
+      const selectedIds = checkedIds ?? getTargetIds(getState());
+      const rootIds = getSubtreeRanges(outline, selectedIds).map(
+        ({ start }) => getNodeAt(outline, start).id,
+      );
+      const itemId = rootIds[0] ?? selectedId;
+      setState({
+        searchQuery: null,
+        outline: expandAncestors(outline, new Set(rootIds)),
+        rowReveal: itemId === null ? null : { itemId },
+      });
     },
 
     toggleItemCollapsed: (itemId) =>
       setState({ outline: toggleCollapsed(getState().outline, itemId) }),
-    closeItemDetail: () => setState({ detailMode: 'closed', undoGroupKey: null }),
-    setCheckedIds: (checkedIds) => setState({ checkedIds, detailMode: 'closed' }),
+    closeItemDetail: () => setState(CLOSED_DETAIL_STATE),
+    clearSelection: () => setState({ selectedId: null, ...CLOSED_DETAIL_STATE }),
     setPane: (pane) => setState({ pane }),
     setPrompt: (prompt) => setState({ prompt }),
     setCurrentPage: (currentPage) => setState({ currentPage }),

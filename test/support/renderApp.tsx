@@ -79,9 +79,9 @@ export function getOutlineRows() {
 }
 
 function parseRow(row) {
-  const [, title, level, page = 'none'] = /^(.*), level (\d), (?:page (-?\d+)|no page)/.exec(
-    row.props.accessibilityLabel,
-  );
+  const [, title, level, pageNumber, noPage] =
+    /^(.*), level (\d), (?:page (-?\d+)|(no page))?/.exec(row.props.accessibilityLabel);
+  const page = pageNumber ?? (noPage ? 'none' : 'link');
   // FlashList recycles rows, so their order in the tree is not their order on screen.
   let cell = row;
   while (cell.props.index === undefined) cell = cell.parent;

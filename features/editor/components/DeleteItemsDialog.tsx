@@ -17,10 +17,10 @@ export function DeleteItemsDialog(): ReactElement {
   return (
     <Dialog
       isVisible={itemIds !== null}
-      title="Delete these items?"
+      title="Delete these bookmarks?"
       message={message}
       confirm={{
-        label: 'Delete items',
+        label: 'Delete bookmarks',
         isDestructive: true,
         onPress: () => confirmDelete(itemIds ?? new Set()),
       }}
@@ -33,8 +33,8 @@ function describeDeletion(outline: Outline, itemIds: ReadonlySet<string>): strin
   const deletedCount = countWithDescendants(outline, itemIds);
   const [firstRange, secondRange] = getSubtreeRanges(outline, itemIds);
   if (firstRange === undefined || secondRange !== undefined) {
-    return `${formatCount(deletedCount, 'item')} will be deleted, counting those nested under the selection.`;
+    return `The ${formatCount(deletedCount, 'selected bookmark')} will be deleted.`;
   }
   const title = formatTitle(getNodeAt(outline, firstRange.start).title);
-  return `“${title}” and the ${formatCount(deletedCount - 1, 'item')} under it will be deleted.`;
+  return `“${title}” and the ${formatCount(deletedCount - 1, 'bookmark')} under it will be deleted.`;
 }

@@ -13,6 +13,7 @@ import { getTitleOffset } from '../rowMetrics';
 
 /** The card is above the pointer, so that it covers neither the thumb nor the insertion line. */
 const CARD_OFFSET_Y = 76;
+const MESSAGE_BY_REFUSAL = { outsideList: 'Release to cancel', tooDeep: 'Too deep here' };
 
 interface DragOverlayProps {
   drag: Drag;
@@ -28,11 +29,12 @@ export function DragOverlay({ drag, pointerY, lineY }: DragOverlayProps): ReactE
   const cardStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: Math.max(SPACING.xs, pointerY.get() - CARD_OFFSET_Y) }],
   }));
-  const color = dropLevel === null ? 'error' : 'primary';
+  const isRefused = typeof dropLevel === 'string';
+  const color = isRefused ? 'error' : 'primary';
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.overlay]}>
-      {dropLevel !== null && (
+      {!isRefused && (
         <Animated.View
           style={[
             styles.line,
@@ -48,14 +50,14 @@ export function DragOverlay({ drag, pointerY, lineY }: DragOverlayProps): ReactE
           cardStyle,
         ]}
       >
-        <Icon name={dropLevel === null ? 'block' : 'drag-indicator'} color={color} size={20} />
+        <Icon name={isRefused ? 'block' : 'drag-indicator'} color={color} size={20} />
         <AppText variant="bodyBold" numberOfLines={1} style={styles.title}>
           {formatTitle(node.title)}
         </AppText>
         <AppText variant="captionStrong" color={color}>
-          {dropLevel === null
-            ? 'Too deep here'
-            : `${formatCount(range.end - range.start, 'item')} · level ${dropLevel}`}
+          {isRefused
+            ? MESSAGE_BY_REFUSAL[dropLevel]
+            : `${formatCount(range.end - range.start, 'bookmark')} · level ${dropLevel}`}
         </AppText>
       </Animated.View>
     </View>

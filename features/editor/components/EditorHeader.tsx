@@ -12,6 +12,8 @@ import { useLayout } from '@/hooks/useLayout';
 import type { SaveStatus } from '@/stores/editor/editorState';
 import { formatCount } from '@/utils/formatText';
 
+import { useDisplayedIssues } from '../hooks/useDisplayedIssues';
+
 const LABEL_BY_SAVE_STATUS: Record<SaveStatus, string> = {
   saved: 'Saved',
   pending: 'Saving…',
@@ -24,8 +26,9 @@ export function EditorHeader(): ReactElement {
   const { name, pageCount } = useOpenDraft();
   const { flushChanges } = useEditorActions();
   const saveStatus = useEditorStore((state) => state.saveStatus);
-  const issueCount = useEditorStore((state) => state.issues.length);
-  const hasErrors = useEditorStore((state) => getValidationState(state.issues) === 'errors');
+  const issues = useDisplayedIssues();
+  const issueCount = issues.length;
+  const hasErrors = getValidationState(issues) === 'errors';
 
   return (
     <>

@@ -1,11 +1,12 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Screen } from '@/components/layout/Screen';
-import { useEditorStore } from '@/hooks/useEditorStore';
+import { useEditorActions, useEditorStore } from '@/hooks/useEditorStore';
 import { useLayout } from '@/hooks/useLayout';
 import { useTheme } from '@/hooks/useTheme';
 
+import { ChangeTitlesSheet } from '../changeTitles/ChangeTitlesSheet';
 import { useEditorBackButton } from '../hooks/useEditorBackButton';
 import { DeleteItemsDialog } from './DeleteItemsDialog';
 import { EditorHeader } from './EditorHeader';
@@ -32,8 +33,12 @@ export function EditorLayout(): ReactElement {
     !isKeyboardOpen || (showsOutline && height >= MIN_HEIGHT_FOR_HEADER_WHILE_TYPING);
   useEditorBackButton();
 
+  // In the Library, Undo would change a document that is no longer on screen.
+  const { hideUndoToast } = useEditorActions();
+  useEffect(() => hideUndoToast, [hideUndoToast]);
+
   return (
-    <Screen isFullWidth header={showsHeader && <EditorHeader />}>
+    <Screen isFullWidth hasBottomBar header={showsHeader && <EditorHeader />}>
       {!isSplit && !isKeyboardOpen && <PaneSwitch />}
       <View style={styles.panes}>
         <View
@@ -52,6 +57,7 @@ export function EditorLayout(): ReactElement {
           <PagesPane isActive={showsPages} />
         </View>
       </View>
+      <ChangeTitlesSheet />
       <ShiftPagesSheet />
       <DeleteItemsDialog />
     </Screen>

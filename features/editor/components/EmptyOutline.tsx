@@ -32,7 +32,7 @@ export function EmptyOutline(): ReactElement {
     {
       icon: 'add',
       background: BRAND.cyan,
-      label: 'Add the first item',
+      label: 'Add the first bookmark',
       description: 'Starts at the page you are viewing',
       onPress: addItem,
     },

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/controls/Button';
 import { IconButton } from '@/components/controls/IconButton';
 import { AppText } from '@/components/display/AppText';
 import { SearchField } from '@/components/fields/SearchField';
@@ -9,61 +8,40 @@ import { getMaxLevel } from '@/core/outline/outlineQueries';
 import type { Outline } from '@/core/outline/types';
 import { useEditorActions, useEditorStore } from '@/hooks/useEditorStore';
 import { useLayout } from '@/hooks/useLayout';
-import { formatCount, formatNumber } from '@/utils/formatText';
+import { formatCount } from '@/utils/formatText';
 
 import { OutlineMenu } from './OutlineMenu';
 import { UndoButtons } from './UndoButtons';
 
-/** The row above the list: a summary with the menu, the search field, or the multi-select count. */
+/** The row above the list: a summary or the search field, and the menu. */
 export function OutlineBar(): ReactElement {
   const { isSplit } = useLayout();
   const outline = useEditorStore((state) => state.outline);
   const searchQuery = useEditorStore((state) => state.searchQuery);
-  const checkedIds = useEditorStore((state) => state.checkedIds);
-  const { setSearchQuery, setCheckedIds } = useEditorActions();
+  const isMultiSelect = useEditorStore((state) => state.checkedIds !== null);
+  const { setSearchQuery, closeSearch } = useEditorActions();
 
-  if (checkedIds !== null) {
-    const areAllChecked = checkedIds.size === outline.length;
-    return (
-      <View style={styles.bar}>
-        <AppText variant="labelStrong" numberOfLines={1} style={styles.main}>
-          {formatNumber(checkedIds.size)} selected
-        </AppText>
-        {isSplit && <UndoButtons />}
-        <Button
-          label={areAllChecked ? 'Select none' : 'Select all'}
-          variant="plain"
-          size="small"
-          onPress={() => setCheckedIds(new Set(areAllChecked ? [] : outline.map(({ id }) => id)))}
-        />
-        <Button label="Done" variant="plain" size="medium" onPress={() => setCheckedIds(null)} />
-      </View>
-    );
-  }
-
-  if (searchQuery !== null) {
-    return (
-      <View style={styles.bar}>
-        <View style={styles.main}>
+  return (
+    <View style={styles.bar}>
+      <View style={styles.main}>
+        {searchQuery === null ? (
+          <AppText variant="label" color="textSecondary" numberOfLines={2}>
+            {isMultiSelect ? 'Hold a row to select a range' : summarizeOutline(outline)}
+          </AppText>
+        ) : (
           <SearchField
             autoFocus={searchQuery === ''}
             label="Search titles"
             value={searchQuery}
             onChangeText={setSearchQuery}
           />
-        </View>
-        <IconButton icon="close" label="Close search" onPress={() => setSearchQuery(null)} />
+        )}
       </View>
-    );
-  }
-
-  return (
-    <View style={styles.bar}>
-      <AppText variant="label" color="textSecondary" numberOfLines={1} style={styles.main}>
-        {summarizeOutline(outline)}
-      </AppText>
-      {isSplit && <UndoButtons />}
-      {outline.length > 0 && (
+      {isSplit && searchQuery === null && <UndoButtons />}
+      {searchQuery !== null && (
+        <IconButton icon="close" label="Close search" onPress={closeSearch} />
+      )}
+      {searchQuery === null && outline.length > 0 && (
         <IconButton icon="search" label="Search outline" onPress={() => setSearchQuery('')} />
       )}
       <OutlineMenu />
@@ -72,7 +50,7 @@ export function OutlineBar(): ReactElement {
 }
 
 function summarizeOutline(outline: Outline): string {
-  const itemCount = formatCount(outline.length, 'item');
+  const itemCount = formatCount(outline.length, 'bookmark');
   if (outline.length === 0) return itemCount;
   return `${itemCount} · ${formatCount(getMaxLevel(outline), 'level')}`;
 }

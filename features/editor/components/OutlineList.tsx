@@ -5,9 +5,11 @@ import { GestureDetector } from 'react-native-gesture-handler';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { mapFirstIssueByItem } from '@/core/outline/validateOutline';
-import { listMatchingRows, listVisibleRows, type VisibleRow } from '@/core/outline/visibleRows';
+import { countHiddenDescendants, type VisibleRow } from '@/core/outline/visibleRows';
 import { useEditorStore } from '@/hooks/useEditorStore';
+import { getDisplayedRows, getFilterText } from '@/stores/editor/selectors';
 
+import { useDisplayedIssues } from '../hooks/useDisplayedIssues';
 import { useOutlineDrag } from '../hooks/useOutlineDrag';
 import { useRowReveal } from '../hooks/useRowReveal';
 import { getRowHeight } from '../rowMetrics';
@@ -16,26 +18,28 @@ import { OutlineRow } from './OutlineRow';
 
 export function OutlineList(): ReactElement {
   const outline = useEditorStore((state) => state.outline);
-  const issues = useEditorStore((state) => state.issues);
-  const query = useEditorStore((state) => state.searchQuery?.trim() ?? '');
-  const isMultiSelect = useEditorStore((state) => state.checkedIds !== null);
+  const issues = useDisplayedIssues();
+  const filterText = useEditorStore(getFilterText);
+  const checkedIds = useEditorStore((state) => state.checkedIds);
   const rowHeight = getRowHeight(useWindowDimensions().fontScale);
   const listRef = useRef<FlashListRef<VisibleRow>>(null);
   const [listHeight, setListHeight] = useState(0);
 
-  const isFiltered = query !== '';
-  const rows = isFiltered ? listMatchingRows(outline, query) : listVisibleRows(outline);
+  const isFiltered = filterText !== '';
+  const rows = getDisplayedRows({ outline, searchQuery: filterText });
   const issueByItemId = mapFirstIssueByItem(issues);
+  // Beside a bookmark that is really bold, a heavy top level would look bold too.
+  const emphasizesTopLevel = !outline.some(({ style }) => style?.isBold);
   const { gesture, drag, pointerY, lineY } = useOutlineDrag({
-    isEnabled: !isFiltered && !isMultiSelect,
+    isEnabled: !isFiltered && checkedIds === null,
     listRef,
-    listHeight,
     rowHeight,
   });
   useRowReveal(listRef, rows, listHeight);
 
-  function renderRow({ item: row }: { item: VisibleRow }): ReactElement {
+  function renderRow({ item: row, index }: { item: VisibleRow; index: number }): ReactElement {
     const issue = issueByItemId.get(row.node.id);
+    const isChecked = checkedIds?.has(row.node.id);
     const isDragged =
       drag !== null && row.outlineIndex >= drag.range.start && row.outlineIndex < drag.range.end;
     return (
@@ -43,6 +47,10 @@ export function OutlineList(): ReactElement {
         node={row.node}
         height={rowHeight}
         isCollapsible={row.hasChildren && !isFiltered}
+        filterText={filterText}
+        isEmphasized={emphasizesTopLevel && row.node.level === 1}
+        isChecked={isChecked}
+        hiddenCheckedCount={isChecked ? countHiddenDescendants(outline, rows, index) : 0}
         isContext={row.isContext}
         isDragged={isDragged}
         issueSeverity={issue?.severity}
@@ -66,7 +74,7 @@ export function OutlineList(): ReactElement {
       >
         <FlashList
           // A new search starts at the top of its results.
-          key={query}
+          key={filterText}
           ref={listRef}
           data={rows}
           renderItem={renderRow}

@@ -1,31 +1,44 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useEditorStore } from '@/hooks/useEditorStore';
 import { useLayout } from '@/hooks/useLayout';
 
+import { getRowHeight } from '../rowMetrics';
 import { EmptyOutline } from './EmptyOutline';
 import { ItemDetailPanel } from './ItemDetailPanel';
+import { MultiSelectBar } from './MultiSelectBar';
 import { OutlineBar } from './OutlineBar';
 import { OutlineList } from './OutlineList';
 import { OutlineToolbar } from './OutlineToolbar';
+import { UnfinishedReviewBanner } from './UnfinishedReviewBanner';
+
+const MIN_HEIGHT_FOR_BAR_AND_PANEL = 640;
 
 export function OutlinePane({ isActive }: { isActive: boolean }): ReactElement {
   const { isSplit, isShort, isKeyboardOpen } = useLayout();
+  const { height, fontScale } = useWindowDimensions();
   const isEmpty = useEditorStore((state) => state.outline.length === 0);
   const isDetailOpen = useEditorStore((state) => state.detailMode !== 'closed');
   const isMultiSelect = useEditorStore((state) => state.checkedIds !== null);
   // A tablet has room to keep the selected item's fields on screen.
   const isDetailPinned = isSplit && !isShort && !isMultiSelect;
-  const hidesBar = isDetailOpen && !isDetailPinned && (isKeyboardOpen || isShort);
+  const hidesBar =
+    isDetailOpen && !isDetailPinned && (isKeyboardOpen || height < MIN_HEIGHT_FOR_BAR_AND_PANEL);
+  // The panel scrolls rather than cover its own row, unless the keyboard leaves no room for both.
+  const minHeight = isKeyboardOpen ? 0 : getRowHeight(fontScale);
 
   return (
     <>
       {!hidesBar && <OutlineBar />}
-      <View style={styles.list}>{isEmpty ? <EmptyOutline /> : <OutlineList />}</View>
+      <UnfinishedReviewBanner />
+      <View style={[styles.list, { minHeight }]}>
+        {isEmpty ? <EmptyOutline /> : <OutlineList />}
+      </View>
       {isActive && (isDetailOpen || isDetailPinned) && (
         <ItemDetailPanel isPinned={isDetailPinned} />
       )}
+      {isMultiSelect && <MultiSelectBar />}
       {!isKeyboardOpen && <OutlineToolbar />}
     </>
   );

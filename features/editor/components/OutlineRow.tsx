@@ -4,56 +4,57 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { CheckMark } from '@/components/controls/CheckMark';
 import { IconButton } from '@/components/controls/IconButton';
 import { SpringPressable } from '@/components/controls/SpringPressable';
-import { AppText } from '@/components/display/AppText';
-import { Icon, ICON_BY_TONE } from '@/components/display/Icon';
 import { DISABLED_OPACITY, MIN_TARGET_SIZE, SPACING } from '@/constants/theme';
-import { getPageNumber } from '@/core/outline/bookmark';
-import type { IssueSeverity, OutlineNode } from '@/core/outline/types';
 import { useEditorActions, useEditorStore } from '@/hooks/useEditorStore';
 import { useTheme } from '@/hooks/useTheme';
 import { formatTitle } from '@/utils/formatText';
 
 import { DRAG_DELAY_MS } from '../hooks/useLongPressPan';
-import { describeRow, ROW_ACTIONS, runRowAction } from '../rowAccessibility';
+import { describeRow, listRowActions, runRowAction } from '../rowAccessibility';
 import { getTitleOffset } from '../rowMetrics';
+import { RowContent, type RowContentProps } from './RowContent';
 
 /** A long press precedes the drag, so that releasing the drag does not also count as a tap. */
-const LONG_PRESS_MS = DRAG_DELAY_MS - 100;
+const LONG_PRESS_MS = DRAG_DELAY_MS - 50;
 
-interface OutlineRowProps {
-  node: OutlineNode;
+interface OutlineRowProps extends Omit<RowContentProps, 'isHighlighted'> {
   height: number;
   isCollapsible: boolean;
-  isContext: boolean;
   isDragged: boolean;
+  /** Undefined outside multi-select mode. */
+  isChecked: boolean | undefined;
   /** The issue's members are separate props, because each validation creates new issue objects. */
-  issueSeverity?: IssueSeverity;
   issueMessage?: string;
 }
 
 export const OutlineRow = memo(function OutlineRow({
-  node,
   height,
   isCollapsible,
-  isContext,
   isDragged,
-  issueSeverity,
+  isChecked,
   issueMessage,
+  ...contentProps
 }: OutlineRowProps): ReactElement {
+  const { node, filterText } = contentProps;
   const { colors } = useTheme();
   const actions = useEditorActions();
-  const isChecked = useEditorStore((state) => state.checkedIds?.has(node.id));
   const isSelected = useEditorStore((state) => state.selectedId === node.id);
   const isMultiSelect = isChecked !== undefined;
   const isHighlighted = isChecked ?? isSelected;
   const title = formatTitle(node.title);
-  const isUntitled = title !== node.title;
+  const isFiltered = filterText !== '';
 
   function handlePress(): void {
     // The search field would otherwise keep the keyboard open over the pages.
     Keyboard.dismiss();
     if (isMultiSelect) actions.toggleItemChecked(node.id);
     else actions.showItemPage(node.id);
+  }
+
+  /** Otherwise a drag starts. It selects the row when it ends, so no panel opens under the finger. */
+  function handleLongPress(): void {
+    if (isMultiSelect) actions.checkRangeTo(node.id);
+    else if (isFiltered) actions.selectItem(node.id);
   }
 
   return (
@@ -70,39 +71,21 @@ export const OutlineRow = memo(function OutlineRow({
         isRow
         testID="outline-row"
         role={isMultiSelect ? 'checkbox' : 'button'}
-        aria-label={describeRow(node, issueSeverity, issueMessage)}
+        aria-label={describeRow({ ...contentProps, issueMessage })}
         aria-checked={isChecked}
         aria-selected={isMultiSelect ? undefined : isSelected}
         aria-expanded={isCollapsible ? !node.collapsed : undefined}
-        accessibilityActions={isMultiSelect ? undefined : ROW_ACTIONS}
+        accessibilityActions={listRowActions(isMultiSelect, isFiltered)}
         onAccessibilityAction={(event) =>
           runRowAction(actions, node.id, event.nativeEvent.actionName)
         }
         onPress={handlePress}
-        onLongPress={isMultiSelect ? undefined : () => actions.selectItem(node.id)}
+        onLongPress={handleLongPress}
         delayLongPress={LONG_PRESS_MS}
         style={[styles.main, isMultiSelect && styles.mainWithoutButton]}
       >
         {isMultiSelect && <CheckMark isChecked={isChecked} />}
-        <AppText
-          variant={node.level === 1 ? 'bodyBold' : 'body'}
-          color={isUntitled || isContext ? 'textSecondary' : 'text'}
-          numberOfLines={1}
-          style={[styles.title, isUntitled && styles.untitled]}
-        >
-          {title}
-        </AppText>
-        {issueSeverity && (
-          <Icon name={ICON_BY_TONE[issueSeverity]} color={issueSeverity} size={18} />
-        )}
-        <AppText
-          variant="labelStrong"
-          color={isHighlighted ? 'text' : 'textSecondary'}
-          align="right"
-          style={styles.page}
-        >
-          {getPageNumber(node) ?? 'No page'}
-        </AppText>
+        <RowContent {...contentProps} isHighlighted={isHighlighted} />
       </SpringPressable>
       {isCollapsible && (
         <IconButton
@@ -141,7 +124,4 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
   },
   mainWithoutButton: { paddingRight: SPACING.lg },
-  title: { flex: 1 },
-  untitled: { fontStyle: 'italic' },
-  page: { minWidth: 26, fontVariant: ['tabular-nums'] },
 });

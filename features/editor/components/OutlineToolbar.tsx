@@ -1,22 +1,41 @@
 import type { ReactElement } from 'react';
 
-import { useEditorActions, useEditorStore } from '@/hooks/useEditorStore';
+import { useEditorActions } from '@/hooks/useEditorStore';
+import { useLayout } from '@/hooks/useLayout';
 import { getEnabledCommands } from '@/stores/editor/getEnabledCommands';
 
+import { useSelectionState } from '../hooks/useSelectionState';
 import { BottomBar } from './BottomBar';
 import { ToolbarButton } from './ToolbarButton';
 
 export function OutlineToolbar(): ReactElement {
   const actions = useEditorActions();
-  const outline = useEditorStore((state) => state.outline);
-  const selectedId = useEditorStore((state) => state.selectedId);
-  const checkedIds = useEditorStore((state) => state.checkedIds);
-  const isEnabled = getEnabledCommands({ outline, selectedId, checkedIds });
-  const isMultiSelect = checkedIds !== null;
+  const { isSplit } = useLayout();
+  const selection = useSelectionState();
+  const isEnabled = getEnabledCommands(selection);
+  const isMultiSelect = selection.checkedIds !== null;
 
   return (
     <BottomBar role="toolbar">
-      {!isMultiSelect && (
+      {isMultiSelect ? (
+        <>
+          <ToolbarButton
+            icon="account-tree"
+            label="Group"
+            aria-label="Group under a new heading"
+            color="primary"
+            disabled={!isEnabled.any}
+            onPress={actions.groupTargets}
+          />
+          <ToolbarButton
+            icon="swap-vert"
+            label="Shift"
+            aria-label="Shift pages"
+            disabled={!isEnabled.any}
+            onPress={() => actions.setPrompt({ kind: 'shiftPages', offset: 0 })}
+          />
+        </>
+      ) : (
         <>
           <ToolbarButton
             icon="add-circle"
@@ -30,7 +49,7 @@ export function OutlineToolbar(): ReactElement {
             label="Child"
             aria-label="Add child"
             disabled={!isEnabled.addChild}
-            onPress={actions.addChildItem}
+            onPress={() => actions.addChildItem({ isViewerVisible: isSplit })}
           />
         </>
       )}
@@ -48,38 +67,27 @@ export function OutlineToolbar(): ReactElement {
         disabled={!isEnabled.indent}
         onPress={actions.indentTargets}
       />
-      {isMultiSelect ? (
-        <ToolbarButton
-          icon="swap-vert"
-          label="Shift pages"
-          disabled={checkedIds.size === 0}
-          onPress={() => actions.setPrompt({ kind: 'shiftPages', offset: 0 })}
-        />
-      ) : (
-        <>
-          <ToolbarButton
-            isRepeatable
-            icon="arrow-upward"
-            label="Up"
-            aria-label="Move up"
-            disabled={!isEnabled.moveUp}
-            onPress={actions.moveSelectedUp}
-          />
-          <ToolbarButton
-            isRepeatable
-            icon="arrow-downward"
-            label="Down"
-            aria-label="Move down"
-            disabled={!isEnabled.moveDown}
-            onPress={actions.moveSelectedDown}
-          />
-        </>
-      )}
+      <ToolbarButton
+        isRepeatable
+        icon="arrow-upward"
+        label="Up"
+        aria-label="Move up"
+        disabled={!isEnabled.moveUp}
+        onPress={actions.moveTargetsUp}
+      />
+      <ToolbarButton
+        isRepeatable
+        icon="arrow-downward"
+        label="Down"
+        aria-label="Move down"
+        disabled={!isEnabled.moveDown}
+        onPress={actions.moveTargetsDown}
+      />
       <ToolbarButton
         icon="delete-outline"
         label="Delete"
         color="error"
-        disabled={!isEnabled.delete}
+        disabled={!isEnabled.any}
         onPress={actions.requestDelete}
       />
     </BottomBar>

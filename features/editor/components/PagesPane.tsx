@@ -3,10 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { DocumentViewer } from '@/components/pages/DocumentViewer';
 import { PageIndicator } from '@/components/pages/PageIndicator';
+import { SPACING } from '@/constants/theme';
 import { useEditorActions, useEditorStore, useOpenDraft } from '@/hooks/useEditorStore';
 import { useLayout } from '@/hooks/useLayout';
 import { useViewerPdfPath } from '@/hooks/useViewerPdfPath';
 
+import { AddAtPageButton } from './AddAtPageButton';
 import { BottomBar } from './BottomBar';
 import { ItemDetailPanel } from './ItemDetailPanel';
 import { MissingPageBar } from './MissingPageBar';
@@ -45,11 +47,12 @@ export function PagesPane({ isActive }: { isActive: boolean }): ReactElement {
       {showsBars && hasRoomForStrip && (
         <BottomBar>
           <ThumbnailStrip />
-          {isSplit && <StartsHereButton />}
+          <StartsHereButton />
+          {isSplit && <AddAtPageButton style={styles.addButton} />}
         </BottomBar>
       )}
       {showsBars && <MissingPageBar />}
-      {showsBars && !isSplit && <SelectionBar />}
+      {showsBars && !isSplit && <SelectionBar showsStartsHere={!hasRoomForStrip} />}
       {detailMode === 'newItem' && <QuickTitlePanel />}
       {detailMode === 'existingItem' && <ItemDetailPanel isPinned={false} />}
     </>
@@ -58,4 +61,5 @@ export function PagesPane({ isActive }: { isActive: boolean }): ReactElement {
 
 const styles = StyleSheet.create({
   viewer: { flex: 1, overflow: 'hidden' },
+  addButton: { marginHorizontal: SPACING.md },
 });

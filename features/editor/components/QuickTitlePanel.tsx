@@ -2,8 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/display/AppText';
+import { NumberField } from '@/components/fields/NumberField';
 import { SPACING } from '@/constants/theme';
 import { getPageNumber } from '@/core/outline/bookmark';
+import { useEditorActions, useOpenDraft } from '@/hooks/useEditorStore';
 
 import { useSelectedNode } from '../hooks/useSelectedNode';
 import { DoneButton } from './DoneButton';
@@ -11,8 +13,10 @@ import { InlinePanel } from './InlinePanel';
 import { TitleField } from './TitleField';
 import { TitleSuggestions } from './TitleSuggestions';
 
-/** Only the title of a new item, so that its page stays readable above the keyboard. */
+/** A new item's page and title in one row, so that the viewer stays readable above the keyboard. */
 export function QuickTitlePanel(): ReactElement | null {
+  const { pageCount } = useOpenDraft();
+  const { setItemPage, endUndoGroup } = useEditorActions();
   const node = useSelectedNode();
   if (node === undefined) return null;
   return (
@@ -20,8 +24,18 @@ export function QuickTitlePanel(): ReactElement | null {
       <TitleSuggestions node={node} />
       <View style={styles.row}>
         <AppText variant="labelStrong" color="textSecondary" maxFontSizeMultiplier={1.3}>
-          p. {getPageNumber(node)}
+          p.
         </AppText>
+        <NumberField
+          key={`page:${node.id}`}
+          label="Page number"
+          value={getPageNumber(node)}
+          min={1}
+          max={pageCount}
+          onChange={(pageNumber) => setItemPage(node.id, pageNumber)}
+          onBlur={endUndoGroup}
+          style={styles.pageField}
+        />
         <TitleField key={node.id} node={node} />
         <DoneButton />
       </View>
@@ -30,5 +44,6 @@ export function QuickTitlePanel(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  pageField: { width: 52, minHeight: 48 },
 });

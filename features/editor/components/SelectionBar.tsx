@@ -1,45 +1,53 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
-import { Button } from '@/components/controls/Button';
 import { IconButton } from '@/components/controls/IconButton';
-import { getPageNumber } from '@/core/outline/bookmark';
 import { useEditorActions } from '@/hooks/useEditorStore';
-import { formatPageReference, formatTitle } from '@/utils/formatText';
+import { getEnabledCommands } from '@/stores/editor/getEnabledCommands';
+import { describeTarget } from '@/utils/describeBookmark';
+import { formatTitle } from '@/utils/formatText';
 
 import { useSelectedNode } from '../hooks/useSelectedNode';
+import { useSelectionState } from '../hooks/useSelectionState';
+import { AddAtPageButton } from './AddAtPageButton';
 import { ItemBar } from './ItemBar';
 import { StartsHereButton } from './StartsHereButton';
 
-const MIN_WIDTH_FOR_FULL_LABEL = 375;
-
 /** The phone's Pages controls, which stand in for the toolbar of the hidden Outline pane. */
-export function SelectionBar(): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
+export function SelectionBar({ showsStartsHere }: { showsStartsHere: boolean }): ReactElement {
   const node = useSelectedNode();
-  const { addItemInPageOrder, openItemDetail } = useEditorActions();
+  const isEnabled = getEnabledCommands(useSelectionState());
+  const { openItemDetail, outdentTargets, indentTargets } = useEditorActions();
+  if (node === undefined) {
+    return (
+      <ItemBar caption="Nothing selected" title="Bookmark this page">
+        <AddAtPageButton />
+      </ItemBar>
+    );
+  }
   return (
     <ItemBar
-      caption={node ? `Selected · ${formatPageReference(getPageNumber(node))}` : 'Nothing selected'}
-      title={node ? formatTitle(node.title) : 'Bookmark this page'}
+      caption={`Level ${node.level} · ${describeTarget(node)}`}
+      title={formatTitle(node.title)}
+      onEdit={() => openItemDetail(node.id)}
     >
-      <StartsHereButton />
-      {node && (
-        <IconButton
-          icon="edit"
-          iconSize={20}
-          label="Edit selected item"
-          color="primary"
-          onPress={() => openItemDetail(node.id)}
-        />
-      )}
-      <Button
-        icon="add"
-        label={width / fontScale >= MIN_WIDTH_FOR_FULL_LABEL ? 'Add item' : 'Add'}
-        aria-label="Add item"
-        size="medium"
-        onPress={addItemInPageOrder}
+      {showsStartsHere && <StartsHereButton />}
+      <IconButton
+        isRepeatable
+        icon="format-indent-decrease"
+        label="Outdent"
+        color="text"
+        disabled={!isEnabled.outdent}
+        onPress={outdentTargets}
       />
+      <IconButton
+        isRepeatable
+        icon="format-indent-increase"
+        label="Indent"
+        color="text"
+        disabled={!isEnabled.indent}
+        onPress={indentTargets}
+      />
+      <AddAtPageButton />
     </ItemBar>
   );
 }

@@ -9,6 +9,7 @@ import { isPageInRange } from '@/core/outline/validateOutline';
 import { useEditorActions, useEditorStore, useOpenDraft } from '@/hooks/useEditorStore';
 import { formatCount, formatOffset } from '@/utils/formatText';
 
+import { useSelectionState } from '../hooks/useSelectionState';
 import { listShiftScopes } from '../listShiftScopes';
 import { ShiftOffsetFields } from './ShiftOffsetFields';
 
@@ -18,12 +19,10 @@ export function ShiftPagesSheet(): ReactElement {
   const prompt = useEditorStore((state) =>
     state.prompt?.kind === 'shiftPages' ? state.prompt : null,
   );
-  const outline = useEditorStore((state) => state.outline);
-  const selectedId = useEditorStore((state) => state.selectedId);
-  const checkedIds = useEditorStore((state) => state.checkedIds);
+  const selection = useSelectionState();
 
   const { offset = 0, scopeIndex = 0 } = prompt ?? {};
-  const scopes = prompt ? listShiftScopes({ outline, selectedId, checkedIds }) : [];
+  const scopes = prompt ? listShiftScopes(selection) : [];
   const nodes = scopes[scopeIndex]?.nodes ?? [];
   const outsideCount = nodes.filter(
     (node) => !isPageInRange(node.target.pageNumber + offset, pageCount),

@@ -17,7 +17,7 @@ export function StartsHereButton(): ReactElement | null {
     <ToolbarButton
       icon="my-location"
       label="Starts here"
-      aria-label="Selected item starts here"
+      aria-label="Selected bookmark starts here"
       color="primary"
       onPress={() => setPrompt({ kind: 'shiftPages', offset })}
       style={styles.button}

@@ -14,8 +14,8 @@ export function useEditorBackButton(): void {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       const { detailMode, checkedIds, searchQuery } = editor.getState();
       if (detailMode !== 'closed') editorActions.closeItemDetail();
-      else if (checkedIds !== null) editorActions.setCheckedIds(null);
-      else if (searchQuery !== null) editorActions.setSearchQuery(null);
+      else if (checkedIds !== null) editorActions.endMultiSelect();
+      else if (searchQuery !== null) editorActions.closeSearch();
       else return false;
       return true;
     });

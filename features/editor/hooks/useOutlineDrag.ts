@@ -10,11 +10,17 @@ import { listVisibleRows, type VisibleRow } from '@/core/outline/visibleRows';
 import { useStores } from '@/hooks/useStores';
 import { clampScrollOffset } from '@/utils/scrollRowIntoView';
 
+import { extendTravel, startTravel } from '../dragTravel';
 import { getAutoscrollDistance } from '../getAutoscrollDistance';
 import { useLongPressPan } from './useLongPressPan';
 
 /** Wider than one indent, so that a thumb's sideways drift does not change the level. */
 const DRAG_DISTANCE_PER_LEVEL = 32;
+
+/** A release this far past the list's top or bottom edge still drops. */
+const EDGE_TOLERANCE = 12;
+
+type DropRefusal = 'outsideList' | 'tooDeep';
 
 export interface Drag {
   node: OutlineNode;
@@ -23,14 +29,13 @@ export interface Drag {
   /** The outline and its rows when the drag started. */
   outline: Outline;
   rows: readonly VisibleRow[];
-  /** The level at which the subtree would drop, or null where it cannot. */
-  dropLevel: number | null;
+  /** The level at which the subtree would drop, or the reason why it cannot. */
+  dropLevel: number | DropRefusal;
 }
 
 interface OutlineDragOptions {
   isEnabled: boolean;
   listRef: RefObject<FlashListRef<VisibleRow> | null>;
-  listHeight: number;
   rowHeight: number;
 }
 
@@ -42,16 +47,12 @@ interface OutlineDrag {
   lineY: SharedValue<number>;
 }
 
-export function useOutlineDrag({
-  isEnabled,
-  listRef,
-  listHeight,
-  rowHeight,
-}: OutlineDragOptions): OutlineDrag {
+export function useOutlineDrag({ isEnabled, listRef, rowHeight }: OutlineDragOptions): OutlineDrag {
   const { editor, editorActions } = useStores();
   const [drag, setDrag] = useState<Drag | null>(null);
   // The gesture can end before the render that follows its start.
   const dragRef = useRef<Drag | null>(null);
+  const travelRef = useRef(startTravel(0));
   const lineY = useSharedValue(0);
 
   /** Returns the y of row 0. FlashList estimates rows that it has not drawn, so use a visible one. */
@@ -64,12 +65,15 @@ export function useOutlineDrag({
     return rowY - scrollOffset - index * rowHeight;
   }
 
-  function findTarget(current: Drag, y: number, translationX: number): DropTarget | null {
-    return findDropTarget(current.outline, current.rows, {
+  function findTarget(current: Drag, y: number, translationX: number): DropTarget | DropRefusal {
+    const listHeight = listRef.current?.getWindowSize().height ?? 0;
+    if (y < -EDGE_TOLERANCE || y > listHeight + EDGE_TOLERANCE) return 'outsideList';
+    const target = findDropTarget(current.outline, current.rows, {
       draggedRowIndex: current.rowIndex,
       gapIndex: Math.round((y - getListOriginY()) / rowHeight),
       levelOffset: Math.trunc(translationX / DRAG_DISTANCE_PER_LEVEL),
     });
+    return target ?? 'tooDeep';
   }
 
   function updateDrag(nextDrag: Drag | null): void {
@@ -84,6 +88,7 @@ export function useOutlineDrag({
     const row = rows[rowIndex];
     if (row === undefined) return;
     const range = getSubtreeRange(outline, row.outlineIndex);
+    travelRef.current = startTravel(y);
     updateDrag({ node: row.node, range, rowIndex, outline, rows, dropLevel: row.node.level });
   }
 
@@ -93,7 +98,10 @@ export function useOutlineDrag({
     // A second finger can run a command during the drag, which makes the drag's indexes stale.
     if (current?.outline !== editor.getState().outline) return;
     const target = findTarget(current, y, translationX);
-    if (target !== null) editorActions.moveItem(current.node.id, target);
+    editorActions.selectItem(current.node.id);
+    if (typeof target === 'string') return;
+    const isUnmoved = target.gapIndex === current.rowIndex && target.level === current.node.level;
+    if (!isUnmoved) editorActions.moveItem(current.node.id, target);
   }
 
   const { gesture, pointerY, translationX } = useLongPressPan({
@@ -108,14 +116,16 @@ export function useOutlineDrag({
     const list = listRef.current;
     if (current === null || list === null) return;
     const y = pointerY.get();
-    const scrollDistance = getAutoscrollDistance(y, listHeight);
+    travelRef.current = extendTravel(travelRef.current, y);
+    const scrollDistance = getAutoscrollDistance(y, list.getWindowSize().height, travelRef.current);
     if (scrollDistance !== 0) {
       const offset = clampScrollOffset(list, list.getAbsoluteLastScrollOffset() + scrollDistance);
       list.scrollToOffset({ offset, animated: false });
     }
     const target = findTarget(current, y, translationX.get());
-    if (target !== null) lineY.set(getListOriginY() + target.gapIndex * rowHeight);
-    const dropLevel = target?.level ?? null;
+    const isRefused = typeof target === 'string';
+    if (!isRefused) lineY.set(getListOriginY() + target.gapIndex * rowHeight);
+    const dropLevel = isRefused ? target : target.level;
     if (dropLevel !== current.dropLevel) updateDrag({ ...current, dropLevel });
   });
 

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, type RefObject } from 'react';
 
 import type { VisibleRow } from '@/core/outline/visibleRows';
 import { useEditorStore } from '@/hooks/useEditorStore';
+import { useLayout } from '@/hooks/useLayout';
 import { scrollRowIntoView } from '@/utils/scrollRowIntoView';
 
 /** Scrolls the selected row into view on request, and when the detail panel shrinks the list. */
@@ -12,8 +13,9 @@ export function useRowReveal(
   listHeight: number,
 ): void {
   const rowReveal = useEditorStore((state) => state.rowReveal);
+  const { isSplit } = useLayout();
   const editedId = useEditorStore((state) =>
-    state.detailMode === 'closed' ? null : state.selectedId,
+    isSplit || state.detailMode !== 'closed' ? state.selectedId : null,
   );
 
   const revealRow = useEffectEvent((itemId: string) => {

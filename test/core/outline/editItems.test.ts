@@ -65,7 +65,7 @@ describe('appendItems', () => {
   it('refuses to exceed 50,000 items and names the limit', () => {
     const fullOutline = new Array(50_000).fill(buildNewItem(1));
 
-    expect(() => appendItems(fullOutline, [buildNewItem(2)])).toThrow('at most 50,000 items');
+    expect(() => appendItems(fullOutline, [buildNewItem(2)])).toThrow('at most 50,000 bookmarks');
   });
 });
 

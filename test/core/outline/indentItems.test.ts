@@ -1,4 +1,4 @@
-import { canIndent, canOutdent, indentItems, outdentItems } from '@/core/outline/indentItems';
+import { indentItems, outdentItems } from '@/core/outline/indentItems';
 import { buildItems, formatTree } from '@/test/support/outlineLines';
 
 describe('indentItems', () => {
@@ -15,13 +15,16 @@ describe('indentItems', () => {
   });
 
   it('is not possible for a first sibling', () => {
-    expect(canIndent(buildItems(['A', '  A1']), new Set(['A1']))).toBe(false);
+    const outline = buildItems(['A', '  A1']);
+
+    expect(indentItems(outline, new Set(['A1']))).toEqual(outline);
   });
 
   it('is not possible if a descendant is at level 8', () => {
     const chain = Array.from({ length: 8 }, (_, index) => `${'  '.repeat(index)}L${index + 1}`);
+    const outline = buildItems(['A', ...chain]);
 
-    expect(canIndent(buildItems(['A', ...chain]), new Set(['L1']))).toBe(false);
+    expect(indentItems(outline, new Set(['L1']))).toEqual(outline);
   });
 });
 
@@ -39,6 +42,8 @@ describe('outdentItems', () => {
   });
 
   it('is not possible at the top level', () => {
-    expect(canOutdent(buildItems(['A']), new Set(['A']))).toBe(false);
+    const outline = buildItems(['A']);
+
+    expect(outdentItems(outline, new Set(['A']))).toEqual(outline);
   });
 });

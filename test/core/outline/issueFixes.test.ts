@@ -9,6 +9,8 @@ function fixLines(lines, kind) {
 describe('fixIssues', () => {
   it.each([
     ['missingTitle', ['A @1', '@2'], ['A @1']],
+    ['missingTitle', ['A @1', '@2', '  @3'], ['A @1']],
+    ['duplicateTitle', ['A @link', 'A @link'], ['A @link']],
     ['pageOutOfRange', ['A @none', '  B @3'], ['A @3', '  B @3']],
     ['brokenHierarchy', ['A @1', '    B @2'], ['A @1', '  B @2']],
     ['duplicateTitle', ['A @1', 'A @1'], ['A @1']],
@@ -24,5 +26,20 @@ describe('fixIssues', () => {
     ['a child before its parent', 'backwardOrder', ['A @5', '  B @2']],
   ])('offers no fix for %s', (_, kind, lines) => {
     expect(fixLines(lines, kind)).toBeNull();
+  });
+});
+
+describe('removing exact repeats', () => {
+  const position = { pageNumber: 1, originalEntries: '/Dest [3 0 R /FitH 700]' };
+
+  it.each([
+    ['weight', 'A @1', { style: { isBold: true } }],
+    ['colour', 'A @1', { style: { color: [1, 0, 0] } }],
+    ['destination', 'A @1', { target: { kind: 'page', pageNumber: 1, position } }],
+    ['address', 'A @link', { target: { kind: 'link', linkKind: 'web', address: 'mailto:a' } }],
+  ])('keeps an item with another %s', (_, line, difference) => {
+    const [first, second] = buildItems([line, line]);
+
+    expect(fixIssues([first, { ...second, ...difference }], 'duplicateTitle', 40)).toBeNull();
   });
 });

@@ -1,29 +1,32 @@
-import {
-  canMoveDown,
-  canMoveUp,
-  moveItemDown,
-  moveItemUp,
-  moveSubtree,
-} from '@/core/outline/moveItems';
+import { moveItemsDown, moveItemsUp, moveSubtree } from '@/core/outline/moveItems';
 import { buildItems, formatTree } from '@/test/support/outlineLines';
 
 const OUTLINE = buildItems(['A', '  A1', 'B', '  B1']);
 
-describe('moveItemUp and moveItemDown', () => {
+describe('moveItemsUp and moveItemsDown', () => {
   it('moves a subtree above the previous subtree', () => {
-    expect(formatTree(moveItemUp(OUTLINE, 'B'))).toEqual(['B', '  B1', 'A', '  A1']);
+    expect(formatTree(moveItemsUp(OUTLINE, new Set(['B'])))).toEqual(['B', '  B1', 'A', '  A1']);
   });
 
   it('moves a subtree below the next subtree', () => {
-    expect(formatTree(moveItemDown(OUTLINE, 'A'))).toEqual(['B', '  B1', 'A', '  A1']);
+    expect(formatTree(moveItemsDown(OUTLINE, new Set(['A'])))).toEqual(['B', '  B1', 'A', '  A1']);
+  });
+
+  it.each([
+    ['up', moveItemsUp, 'BCAEDF'],
+    ['down', moveItemsDown, 'ADBCFE'],
+  ])('moves each run of a selection %s past one sibling', (_, moveItems, expectedTitles) => {
+    const outline = moveItems(buildItems([...'ABCDEF']), new Set('BCE'));
+
+    expect(formatTree(outline).join('')).toBe(expectedTitles);
   });
 
   it('cannot move a first sibling up', () => {
-    expect(canMoveUp(OUTLINE, 'B1')).toBe(false);
+    expect(moveItemsUp(OUTLINE, new Set(['B1']))).toEqual(OUTLINE);
   });
 
   it('cannot move a last sibling down', () => {
-    expect(canMoveDown(OUTLINE, 'A1')).toBe(false);
+    expect(moveItemsDown(OUTLINE, new Set(['A1']))).toEqual(OUTLINE);
   });
 });
 

@@ -44,6 +44,14 @@ describe('validateOutline', () => {
     ]);
   });
 
+  it.each(['140', '0'])('reports only the error for page %s between valid pages', (page) => {
+    expect(listIssues(['A @9', `B @${page}`, 'C @15'])).toEqual([['error', 'pageOutOfRange', 'B']]);
+  });
+
+  it('accepts a link between two pages', () => {
+    expect(listIssues(['A @9', 'B @link', 'C @15'])).toEqual([]);
+  });
+
   it('skips an item without a page in the order check', () => {
     expect(listIssues(['A @9', 'B @none', 'C @5'])).toContainEqual([
       'warning',

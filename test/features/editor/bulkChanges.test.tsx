@@ -11,7 +11,7 @@ import {
 } from '@/test/support/renderApp';
 
 const LINES = ['A @3', '  A1 @4', '  A2 @5', 'C @20', 'B @10'];
-const MULTI_SELECT = ['Outline menu', 'Select items'];
+const MULTI_SELECT = ['Outline menu', 'Select bookmarks'];
 
 describe.each([
   {
@@ -31,7 +31,7 @@ describe.each([
   },
   {
     name: 'deleting a multi-selection',
-    labels: [...MULTI_SELECT, /^A,/, /^B,/, 'Delete', 'Delete items'],
+    labels: [...MULTI_SELECT, /^A,/, /^B,/, 'Delete', 'Delete bookmarks'],
     expectedRows: ['C @20'],
   },
   {
@@ -86,7 +86,7 @@ describe('Shift pages', () => {
 
     await pressControl(/^A2,/);
     pageRenderer.scrollToPage(7);
-    await pressControls(['Selected item starts here', 'Shift 3 bookmarks by +2']);
+    await pressControls(['Selected bookmark starts here', 'Shift 3 bookmarks by +2']);
 
     await pressControl('Outline');
     expect(getOutlineRows()).toEqual(['A @3', '  A1 @4', '  A2 @7', 'C @22', 'B @12']);
@@ -112,6 +112,14 @@ describe('the outline menu', () => {
     await pressControls(['Collapse A', 'Outline menu', 'Expand all']);
 
     expect(getOutlineRows()).toEqual(LINES);
+  });
+
+  it('says why sorting leaves a page out of order', async () => {
+    await renderEditor({ lines: ['A @1', '  A1 @30', 'B @10'] });
+
+    await pressControls(['Outline menu', 'Sort by page']);
+
+    expect(screen.getByText(/^Sorting can’t fix 1 page out of order/)).toBeOnTheScreen();
   });
 
   it('copies the outline as tab-separated text', async () => {

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import {
   getOutlineRows,
   pressControl,
+  pressControls,
   renderEditor,
   TABLET_WINDOW,
 } from '@/test/support/renderApp';
@@ -54,9 +55,9 @@ describe('the toolbar', () => {
   it('deletes an item with its children after a confirmation', async () => {
     await selectRow('A');
     await pressControl('Delete');
-    await screen.findByText('“A” and the 2 items under it will be deleted.');
+    await screen.findByText('“A” and the 2 bookmarks under it will be deleted.');
 
-    await pressControl('Delete items');
+    await pressControl('Delete bookmarks');
 
     expect(getOutlineRows()).toEqual(['B @10']);
   });
@@ -79,4 +80,45 @@ describe('the toolbar', () => {
 
     expect(getOutlineRows()).toContain('  B @10');
   });
+});
+
+describe('a selected row under a collapsed parent', () => {
+  it.each(['Add child', 'Outdent', 'Move down', 'Delete'])('disables %s', async (command) => {
+    await selectRow('A1');
+
+    await pressControl('Collapse A');
+
+    expect(screen.getByLabelText(command)).toBeDisabled();
+  });
+});
+
+describe('adding on a tablet', () => {
+  it.each([
+    ['the page pane', ['Add item in page order']],
+    ['the toolbar after the selection is cleared', ['Clear selection', 'Add item']],
+  ])('follows the page order from %s', async (_, labels) => {
+    const { pageRenderer } = await renderEditor({ lines: ['Z @40'], window: TABLET_WINDOW });
+    await pressControl(/^Z,/);
+    pageRenderer.scrollToPage(10);
+
+    await pressControls(labels);
+
+    expect(getOutlineRows()).toEqual(['Untitled @10', 'Z @40']);
+  });
+});
+
+it('a child gets its parent’s page while the viewer is hidden', async () => {
+  await renderEditor({ lines: ['A @14'] });
+
+  await pressControls(['Edit A', 'Add child']);
+
+  expect(getOutlineRows()).toEqual(['A @14', '  Untitled @14']);
+});
+
+it('leaving the Editor hides the Undo toast', async () => {
+  await selectRow('B');
+
+  await pressControls(['Delete', 'Back']);
+
+  expect(screen.queryByLabelText(/^Undo: /)).toBeNull();
 });

@@ -1,7 +1,13 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { buildTextPdf } from '@/test/fixtures/textPdf';
-import { getOutlineRows, pressControl, renderEditor, typeText } from '@/test/support/renderApp';
+import {
+  getOutlineRows,
+  pressControl,
+  pressControls,
+  renderEditor,
+  typeText,
+} from '@/test/support/renderApp';
 
 async function editItem(line) {
   const services = await renderEditor({ lines: [line] });
@@ -35,6 +41,14 @@ describe('the title field', () => {
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('A');
   });
 
+  it('joins pasted lines', async () => {
+    await editItem('A @5');
+
+    await typeText('Title', 'Ocean\nTides');
+
+    expect(screen.getByLabelText('Title').props.value).toBe('Ocean Tides');
+  });
+
   it('names the limit when it cuts a title', async () => {
     await editItem('A @5');
 
@@ -63,13 +77,31 @@ describe('the page controls', () => {
     expect(getOutlineRows()).toEqual(['A @25']);
   });
 
+  it('return to no page if the typed digits are deleted', async () => {
+    await editItem('A @none');
+
+    await typeText('Page number', '2');
+    await typeText('Page number', '');
+
+    expect(getOutlineRows()).toEqual(['A @none']);
+  });
+
   it('use the current page', async () => {
     const { pageRenderer } = await editItem('A @5');
     pageRenderer.scrollToPage(21);
 
-    await pressControl('Use current page');
+    await pressControl('Use current page (21)');
 
     expect(getOutlineRows()).toEqual(['A @21']);
+  });
+
+  it('do not move an existing item', async () => {
+    await renderEditor({ lines: ['A @3', 'B @9'] });
+    await pressControl('Edit A');
+
+    await typeText('Page number', '20');
+
+    expect(getOutlineRows()).toEqual(['A @20', 'B @9']);
   });
 
   it('update the thumbnail', async () => {
@@ -110,6 +142,42 @@ describe('quick entry in Pages', () => {
     expect(getOutlineRows()).toEqual(['One @3', 'Two @9', 'Three @20']);
   });
 
+  it('keeps the page order if the pages are typed on the contents page', async () => {
+    await renderEditor();
+    await pressControl('Pages');
+
+    for (const [title, pageNumber] of [
+      ['One', '3'],
+      ['Two', '9'],
+    ]) {
+      await pressControl('Add item');
+      await typeText('Title', title);
+      await typeText('Page number', pageNumber);
+      await pressControl('Done');
+    }
+
+    await pressControl('Outline');
+    expect(getOutlineRows()).toEqual(['One @3', 'Two @9']);
+  });
+
+  it('moves a new item whose page is set after its title', async () => {
+    await renderEditor({ lines: ['One @3'] });
+    await pressControls(['Pages', 'Add item', 'Done', 'Edit selected bookmark']);
+
+    await typeText('Page number', '9');
+
+    await pressControl('Outline');
+    expect(getOutlineRows()).toEqual(['One @3', 'Untitled @9']);
+  });
+
+  it('shows and changes the selected item’s level', async () => {
+    await renderEditor({ lines: ['A @3', 'B @9'] });
+
+    await pressControls([/^B,/, 'Indent']);
+
+    expect(screen.getByText('Level 2 · page 9')).toBeOnTheScreen();
+  });
+
   it('gives the items without a page their pages in turn', async () => {
     const { pageRenderer } = await renderEditor({ lines: ['A @none', 'B @5', 'C @none'] });
     await pressControl('Pages');
@@ -125,6 +193,23 @@ describe('quick entry in Pages', () => {
 });
 
 describe('a new item', () => {
+  it('shows no error before its title field is left', async () => {
+    await renderEditor();
+
+    await pressControl('Add item');
+
+    expect(screen.queryByLabelText(/error|1 issue/)).toBeNull();
+  });
+
+  it('shows the missing title after its title field is left', async () => {
+    await renderEditor();
+    await pressControl('Add item');
+
+    fireEvent(screen.getByLabelText('Title'), 'blur');
+
+    expect(screen.getByText('Needs a title')).toBeOnTheScreen();
+  });
+
   it('offers the heading of its page as its title', async () => {
     const body = Array.from({ length: 12 }, (_, index) => ({
       text: `The tide rises and falls along the whole coast in sentence ${index}.`,
@@ -133,7 +218,7 @@ describe('a new item', () => {
       [{ text: 'Spring Tides', size: 22, isBold: true, y: 140 }, ...body],
     ]);
     await renderEditor({ pdfBytes });
-    await pressControl('Add the first item');
+    await pressControl('Add the first bookmark');
 
     await pressControl('Use title Spring Tides');
 

@@ -1,15 +1,10 @@
+import { describeRow } from '@/features/editor/rowAccessibility';
 import { pressControl, renderEditor, TABLET_WINDOW, typeText } from '@/test/support/renderApp';
 
-const mockRecordRowRender = jest.fn();
-
-// Keeps the real memo wrapper, and records each call of the component inside it.
-jest.mock('@/features/editor/components/OutlineRow', () => {
-  const { OutlineRow } = jest.requireActual('@/features/editor/components/OutlineRow');
-  function RecordedRow(props) {
-    mockRecordRowRender(props.node.title);
-    return OutlineRow.type(props);
-  }
-  return { OutlineRow: { ...OutlineRow, type: RecordedRow } };
+// A row builds its accessibility label when it renders, so the calls show which rows did.
+jest.mock('@/features/editor/rowAccessibility', () => {
+  const actual = jest.requireActual('@/features/editor/rowAccessibility');
+  return { ...actual, describeRow: jest.fn(actual.describeRow) };
 });
 
 async function startEditing() {
@@ -24,11 +19,11 @@ async function startEditing() {
 describe('typing a title', () => {
   it('renders no other row', async () => {
     await startEditing();
-    mockRecordRowRender.mockClear();
+    describeRow.mockClear();
 
     await typeText('Title', 'Bays');
 
-    expect(mockRecordRowRender.mock.calls).toEqual([['Bays']]);
+    expect(describeRow.mock.calls.map(([{ node }]) => node.title)).toEqual(['Bays']);
   });
 
   it('does not render the native viewer', async () => {

@@ -16,6 +16,29 @@ describe('searching the outline', () => {
     expect(getOutlineRows()).toEqual(['Food @1', '  Café @2']);
   });
 
+  it('highlights the matching text', async () => {
+    await searchOutline('AFE');
+
+    expect(screen.getByTestId('highlight')).toHaveTextContent('afé');
+  });
+
+  it('disables moving past a sibling that it hides', async () => {
+    await searchOutline('tea');
+
+    await pressControl('Edit Tea');
+
+    expect(screen.getByLabelText('Move up')).toBeDisabled();
+  });
+
+  it('closes to show the siblings that an outdented match adopts', async () => {
+    await searchOutline('cafe');
+    await pressControl('Edit Café');
+
+    await pressControl('Outdent');
+
+    expect(getOutlineRows()).toEqual(['Food @1', 'Café @2', '  Tea @3', 'Sport @9']);
+  });
+
   it('says so if nothing matches', async () => {
     await searchOutline('zebra');
 

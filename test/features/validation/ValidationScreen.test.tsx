@@ -37,6 +37,15 @@ describe('Validation', () => {
     expect(await screen.findByLabelText(/^Hidden, level 2/)).toBeSelected();
   });
 
+  it('repeats a tapped issue in the item’s panel', async () => {
+    await openValidation(['A @9', 'B @5']);
+
+    await pressControl('B. Page 5 comes after page 9');
+
+    await screen.findByLabelText('Title');
+    expect(screen.getByText('Page 5 comes after page 9')).toBeOnTheScreen();
+  });
+
   it('repairs the hierarchy with one tap', async () => {
     await openValidation(['A @1', '    B @2']);
 

@@ -1,4 +1,3 @@
-import { setItemTitle } from '@/core/outline/editItems';
 import { createStores } from '@/stores/createStores';
 import { createFakeStorage } from '@/test/fakes/createFakeStorage';
 import { createSequentialId } from '@/test/fakes/createSequentialId';
@@ -22,7 +21,6 @@ export async function openEditorStore(lines) {
     actions,
     getState: stores.editor.getState,
     getFirstTitle: () => stores.editor.getState().outline[0].title,
-    setFirstTitle: (title, options = {}) =>
-      actions.applyEdit((outline) => setItemTitle(outline, outline[0].id, title), options),
+    setFirstTitle: (title) => actions.setItemTitle(stores.editor.getState().outline[0].id, title),
   };
 }
