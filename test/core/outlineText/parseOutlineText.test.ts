@@ -83,6 +83,20 @@ describe('parseOutlineText', () => {
     expect(() => parseOutlineText(text)).toThrow('No items found');
   });
 
+  it.each([
+    ['{\n  "bookmarks": []\n}', 'JSON'],
+    ['[{"title": "Tides", "page": 5}', 'JSON'],
+    ['[[1, "Tides", 5]]', 'JSON'],
+    ['<?xml version="1.0"?>', 'XML or HTML'],
+    ['<ol>\n<li>Tides 5</li>', 'XML or HTML'],
+  ])('refuses %j as %s', (text, formatName) => {
+    expect(() => parseOutlineText(text)).toThrow(`This text is ${formatName}`);
+  });
+
+  it.each(['[1] Tides 5', '{Tides} 5', '<table> elements 5'])('reads %j as a list', (text) => {
+    expect(parseOutlineText(text).entries).toHaveLength(1);
+  });
+
   it('counts the size limit in UTF-8 bytes', () => {
     expect(() => parseOutlineText('潮'.repeat(1_700_000))).toThrow('at most 5 MB');
   });
