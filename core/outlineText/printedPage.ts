@@ -18,6 +18,7 @@ const PAGE_REFERENCE = new RegExp(
   'u',
 );
 const PREFIXED_LABEL = /^(.*?)[-–‑. ]?(\p{Nd}{1,6})$/u;
+const FIRST_YEAR = 1000;
 
 /** A page's position in one of a book's independent page sequences. */
 export interface PageOrdinal {
@@ -53,4 +54,14 @@ export function getPageOrdinal(printedPage: PrintedPage): PageOrdinal | null {
 
 export function getOrdinalKey({ sequence, value }: PageOrdinal): string {
   return `${sequence} ${value}`;
+}
+
+/**
+ * Numbers before titles are pages if over a third of their steps exceed 1, as in 4, 9, 10. Chapter
+ * numbers count up or restart, and years start too high.
+ */
+export function isPageSequence(values: readonly number[]): boolean {
+  const steps = values.slice(1).map((value, index) => value - (values[index] ?? 0));
+  const jumpCount = steps.filter((step) => step > 1).length;
+  return (values[0] ?? 0) < FIRST_YEAR && jumpCount * 3 > steps.length;
 }

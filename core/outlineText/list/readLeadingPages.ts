@@ -1,5 +1,5 @@
 import { isMajority } from '../../collections';
-import { parsePrintedPage } from '../printedPage';
+import { isPageSequence, parsePrintedPage } from '../printedPage';
 import { collapseWhitespace, LEADER_CHARACTERS } from '../splitTitleAndPage';
 import { hasPage, isPageLine, type ListLine } from './listLine';
 import { isSentenceBreak, joinLines } from './wrappedTitles';
@@ -9,7 +9,6 @@ const LEADING_PAGE = new RegExp(
     String.raw`(?:$|(?:\s|[:,;|](?!\p{Nd})|[.…]{2})[\s|/${LEADER_CHARACTERS}]{0,200})`,
   'u',
 );
-const FIRST_YEAR = 1000;
 
 /**
  * Reads a list with each page before its title, on the same line or on the line above. Returns
@@ -37,13 +36,6 @@ function splitLeadingPage(line: ListLine): ListLine {
   const printedPage = parsePrintedPage(pageText);
   const title = printedPage === null ? line.text : line.text.slice(prefix.length);
   return { ...line, title: collapseWhitespace(title.trim()), printedPage };
-}
-
-/** Pages mostly advance by several at a time, whereas chapter numbers count up or restart. */
-function isPageSequence(values: readonly number[]): boolean {
-  const steps = values.slice(1).map((value, index) => value - (values[index] ?? 0));
-  const jumpCount = steps.filter((step) => step > 1).length;
-  return (values[0] ?? 0) < FIRST_YEAR && jumpCount * 3 > steps.length;
 }
 
 /** Right-aligned pages start with spaces that are not an indent. */

@@ -1,25 +1,16 @@
-import { findMode, isMajority } from '../../collections';
-import { MAX_OUTLINE_LEVEL } from '../../limits';
-import { isOnlyNumbering, parseNumbering } from '../../numbering/parseNumbering';
-import { splitTitleAndPage } from '../splitTitleAndPage';
+import { isMajority } from '../../collections';
 import type { SourceLine } from '../types';
-import { isAlternativeTitleName, isLevelName, isPageName, isTitleName } from './columnNames';
-import { getCell, readRows, type TableRow } from './readRows';
-import { parseInteger, parsePageCell } from './tableCells';
-
-export interface TableLayout {
-  delimiter: string;
-  header: TableRow | null;
-  titleIndex: number;
-  pageIndex: number | null;
-  levelIndex: number | null;
-  /** A column of section numbers, which are the start of the titles. */
-  numberIndex?: number;
-}
+import { splitTitleAndPage } from '../splitTitleAndPage';
+import { inferColumns, inferLevelColumns } from './inferColumns';
+import { readHeader } from './readHeader';
+import { isCommentRow, isTitleRow, readRows } from './readRows';
+import { getCell, hasPageAt, isTitleText } from './tableCells';
+import type { TableLayout, TableRow } from './types';
 
 const DELIMITERS = ['\t', ',', ';', '|'];
 const SAMPLE_LINE_COUNT = 30;
 const SAMPLE_LINE_LENGTH = 2000;
+const THOUSANDS_AT_LINE_END = /\s(\d{1,2}),\d{3}$/;
 
 /** Returns the delimiter and columns if the first lines are a table, or else null. */
 export function findTableLayout(lines: readonly SourceLine[]): TableLayout | null {
@@ -30,108 +21,73 @@ export function findTableLayout(lines: readonly SourceLine[]): TableLayout | nul
   const samples = DELIMITERS.map((delimiter) => ({
     delimiter,
     rows: sampleLines.flatMap((line) => readRows([line], delimiter)),
-  }));
+  })).filter(({ rows }) => rows.some((row) => row.cells.length > 1));
 
-  for (const findLayout of [findHeaderLayout, findLevelLayout, findIndexLayout, findNumberLayout]) {
-    for (const { delimiter, rows } of samples) {
-      const layout = findLayout(rows, delimiter);
-      if (layout) return layout;
-    }
+  for (const { delimiter, rows } of samples) {
+    const columns = readHeader(rows);
+    if (columns && !isListWithHeader(rows, { ...columns, delimiter }))
+      {return { ...columns, delimiter };}
+  }
+  for (const { delimiter, rows } of samples) {
+    const dataRows = rows.filter(
+      (row, index) => !isCommentRow(row) && (index > 0 || !isTitleRow(row)),
+    );
+    const columns = inferLevelColumns(rows) ?? inferColumns(dataRows);
+    if (columns && !isList(dataRows, { ...columns, delimiter })) return { ...columns, delimiter };
   }
   return null;
 }
 
-/** A row of column names, possibly below a title row. */
-function findHeaderLayout(rows: readonly TableRow[], delimiter: string): TableLayout | null {
-  for (const [headerIndex, header] of rows.entries()) {
-    const dataRows = rows.slice(headerIndex + 1);
-    const pageIndex = toColumnIndex(header.cells.findIndex(isPageName));
-    const titleIndex =
-      toColumnIndex(header.cells.findIndex(isTitleName)) ??
-      toColumnIndex(header.cells.findLastIndex(isAlternativeTitleName)) ??
-      guessTitleColumn(dataRows, pageIndex);
-    const levelIndex = toColumnIndex(header.cells.findIndex(isLevelName));
-    if (titleIndex === null || (pageIndex === null && levelIndex === null)) continue;
-
-    // "Chapter<tab>Page" heads a list in which tabs also indent, or follow a number.
-    const isTabbedList = delimiter === '\t' && header.cells.length === 2 && pageIndex === 1;
-    if (isTabbedList && rows.some((row) => row.cells.length > 2)) return null;
-    const layout = { delimiter, header, titleIndex, pageIndex, levelIndex };
-    const numberIndex = titleIndex - 1;
-    const isUnused = numberIndex !== pageIndex && numberIndex !== levelIndex;
-    return isUnused && hasSectionNumbers(dataRows, numberIndex)
-      ? { ...layout, numberIndex }
-      : layout;
-  }
-  return null;
+/** Under "Chapter<tab>Page", longer rows make a list, whose tabs also indent or follow a number. */
+function isListWithHeader(rows: readonly TableRow[], layout: TableLayout): boolean {
+  const { delimiter, header, pageIndex } = layout;
+  const hasListHeader = delimiter === '\t' && header?.cells.length === 2 && pageIndex === 1;
+  return hasListHeader && rows.some((row) => row.cells.length > 2);
 }
 
-/** Under a name such as "Recipe" or "Exhibit", the titles are the column with the most letters. */
-function guessTitleColumn(dataRows: readonly TableRow[], pageIndex: number | null): number | null {
-  if (pageIndex === null || !isMajority(dataRows, (row) => hasPageAt(row, pageIndex))) return null;
-  const cells = dataRows
-    .flatMap((row) => row.cells.map((text, columnIndex) => ({ text, columnIndex })))
-    .filter(({ columnIndex }) => columnIndex !== pageIndex);
-  const countLetters = ({ text }: { text: string }): number => text.match(/\p{L}/gu)?.length ?? 0;
-  const titleIndex = findMode(cells, ({ columnIndex }) => columnIndex, countLetters) ?? null;
-  const pagedRows = dataRows.filter((row) => hasPageAt(row, pageIndex));
-  return pagedRows.every((row) => getCell(row, titleIndex) !== '') ? titleIndex : null;
-}
-
-/** Numbers such as "1" and "1.1" carry the hierarchy, unlike row numbers. */
-function hasSectionNumbers(dataRows: readonly TableRow[], columnIndex: number): boolean {
-  const cells = dataRows.map((row) => getCell(row, columnIndex));
-  return (
-    isMajority(cells, isOnlyNumbering) &&
-    cells.some((cell) => parseNumbering(cell)?.kind === 'decimal' && parseInteger(cell) === null)
+/** Whether `rows` are better read as a list, in which indentation counts and titles may wrap. */
+function isList(rows: readonly TableRow[], layout: TableLayout): boolean {
+  const isRecord = layout.delimiter === '\t' ? isTabbedRecord : isDelimitedRecord;
+  const hasRecords = isMajority(
+    rows,
+    (row) =>
+      hasPageAt(row, layout.pageIndex) &&
+      !splitTitleAndPage(getCell(row, 0)).hasLeader &&
+      isRecord(row, layout, rows),
   );
+  return !hasRecords || (layout.delimiter === ',' && hasThousandsSeparators(rows));
 }
 
-/** Rows of level, title and page. Levels repeat, unlike chapter numbers. */
-function findLevelLayout(rows: readonly TableRow[], delimiter: string): TableLayout | null {
-  const dataRows = rows.filter((row, index) => index > 0 || !isTitleRow(row));
-  const levels = dataRows
-    .map((row) => getCell(row, 0))
-    .filter((cell) => cell.length === 1 && (parseInteger(cell) ?? Infinity) <= MAX_OUTLINE_LEVEL);
-  const hasLevels = levels.length === dataRows.length && new Set(levels).size < levels.length;
-  if (!hasLevels || !isMajority(dataRows, (row) => hasPageAt(row, 2))) return null;
-  return { delimiter, header: null, titleIndex: 1, pageIndex: 2, levelIndex: 0 };
+/**
+ * A record has a cell that cannot be part of the title: a level, a date, a second number, or text that
+ * repeats. "1.1<tab>Tides<tab>12" and "Exhibit A<tab>Lease<tab>12" have none.
+ */
+function isTabbedRecord(row: TableRow, layout: TableLayout, rows: readonly TableRow[]): boolean {
+  const { titleIndexes, pageIndex, numberIndex } = layout;
+  if (getCell(row, 0) === '') return false;
+  return row.cells.some((_, index) => {
+    const cell = getCell(row, index);
+    if (titleIndexes.includes(index) || index === pageIndex || index === numberIndex) return false;
+    if (index > Math.max(pageIndex ?? 0, ...titleIndexes)) return true;
+    const isRepeated = rows.some((other) => other !== row && getCell(other, index) === cell);
+    return cell !== '' && (!isTitleText(cell) || isRepeated);
+  });
 }
 
-/** Rows of title, first page and any other cells, as sheet music apps use. */
-function findIndexLayout(rows: readonly TableRow[], delimiter: string): TableLayout | null {
-  const dataRows = rows.filter((row) => !isCommentRow(row));
-  if (!isMajority(dataRows, (row) => isIndexRow(row, delimiter))) return null;
-  return { delimiter, header: null, titleIndex: 0, pageIndex: 1, levelIndex: null };
+/** "Tides, Neap and Spring, 12" and "12,Tides" are lines of a list, but "Tides, 12, 14" is a record. */
+function isDelimitedRecord({ cells }: TableRow, layout: TableLayout): boolean {
+  const { pageIndex, levelIndex, numberIndex } = layout;
+  if (levelIndex !== null || numberIndex !== null) return true;
+  if (pageIndex === 0) return cells.length > 2 && !cells.some((cell) => cell.startsWith(' '));
+  return pageIndex !== cells.length - 1 || !cells[pageIndex]?.startsWith(' ');
 }
 
-/** Rows of section number, title and page. With tabs they are a list, whose titles may wrap. */
-function findNumberLayout(rows: readonly TableRow[], delimiter: string): TableLayout | null {
-  const isNumberedRow = (row: TableRow): boolean =>
-    row.cells.length === 3 && isOnlyNumbering(getCell(row, 0)) && hasPageAt(row, 2);
-  if (delimiter === '\t' || !isMajority(rows, isNumberedRow)) return null;
-  return { delimiter, header: null, titleIndex: 1, pageIndex: 2, levelIndex: null, numberIndex: 0 };
-}
-
-function isIndexRow(row: TableRow, delimiter: string): boolean {
-  if (!hasPageAt(row, 1) || splitTitleAndPage(getCell(row, 0)).hasLeader) return false;
-  // "Title<tab>12" and "Title, 12" are lines of a list, in which indentation matters.
-  const isListLine = delimiter === '\t' || row.cells[1]?.startsWith(' ') === true;
-  return row.cells.length > 2 || !isListLine;
-}
-
-export function isCommentRow(row: TableRow): boolean {
-  return /^#(?!\d)/.test(getCell(row, 0));
-}
-
-export function isTitleRow(row: TableRow): boolean {
-  return row.cells.slice(1).join('').trim() === '';
-}
-
-function hasPageAt(row: TableRow, columnIndex: number): boolean {
-  return parsePageCell(getCell(row, columnIndex)) !== null;
-}
-
-function toColumnIndex(index: number): number | null {
-  return index === -1 ? null : index;
+/** "Charts 1,002" and "Index 1,250" share their thousands, unlike "Sonnet 1,102" and "Sonnet 2,103". */
+function hasThousandsSeparators(rows: readonly TableRow[]): boolean {
+  const thousands = rows.flatMap((row) => THOUSANDS_AT_LINE_END.exec(row.cells.join())?.[1] ?? []);
+  const delimitedRows = rows.filter((row) => row.cells.length > 1);
+  return (
+    thousands.length === delimitedRows.length &&
+    new Set(thousands).size < Math.max(thousands.length, 2)
+  );
 }

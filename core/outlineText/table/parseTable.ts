@@ -2,13 +2,19 @@ import { isMajority } from '../../collections';
 import { UserFacingError } from '../../errors';
 import { getLevelsFromNumbering } from '../../numbering/getLevelsFromNumbering';
 import { parseNumbering } from '../../numbering/parseNumbering';
-import { unescapeFormula } from '../../outline/formulaEscape';
 import { getLevelsFromIndentation, measureIndent } from '../getLevelsFromIndentation';
 import { checkEntryCount } from '../outlineTextLimits';
 import type { ParsedOutline, SourceLine } from '../types';
-import { findTableLayout, isCommentRow, isTitleRow, type TableLayout } from './findTableLayout';
-import { getCell, readRows, type TableRow } from './readRows';
-import { readLevelCell, readPageCell } from './tableCells';
+import { findTableLayout } from './findTableLayout';
+import { isCommentRow, isTitleRow, readRows } from './readRows';
+import {
+  findTitlePosition,
+  getCell,
+  readLevelCell,
+  readPageCell,
+  readTitleCells,
+} from './tableCells';
+import type { TableLayout, TableRow } from './types';
 
 const OWN_COLUMN_NAMES = ['level', 'title', 'page'];
 const MAX_TITLE_ROW_COUNT = 8;
@@ -35,7 +41,7 @@ export function parseTable(lines: readonly SourceLine[]): ParsedOutline | null {
   return {
     entries: rows.map((row, index) => ({
       level: levels[index] ?? 1,
-      title: readTitle(row, layout),
+      title: readTitleCells(row, layout),
       printedPage: readPageCell(getCell(row, layout.pageIndex), row.lineNumber),
     })),
     hasPhysicalPages: hasOwnColumns(layout),
@@ -63,9 +69,9 @@ function isMarkdownRule(row: TableRow): boolean {
 function findNoteRows(rows: readonly TableRow[], layout: TableLayout): Set<TableRow> {
   // Under a header, a full row that starts with "#" is data, such as "#REF!" or a title.
   if (layout.header) return new Set(rows.filter((row) => isCommentRow(row) && isTitleRow(row)));
-  return new Set(
-    rows.filter((row, index) => isCommentRow(row) || (index === 0 && isTitleRow(row))),
-  );
+  // With a column for each level, a first row without a page is a parent. Example: "Part One,,".
+  const titleRow = layout.titleIndexes.length === 1 ? rows.slice(0, 1).find(isTitleRow) : undefined;
+  return new Set(rows.filter((row) => isCommentRow(row) || row === titleRow));
 }
 
 function checkRow(row: TableRow, { header }: TableLayout): void {
@@ -83,13 +89,6 @@ function checkRow(row: TableRow, { header }: TableLayout): void {
   }
 }
 
-function readTitle(row: TableRow, layout: TableLayout): string {
-  const cellLines = getCell(row, layout.titleIndex).split('\n');
-  const title = unescapeFormula(cellLines.map((line) => line.trim()).join(' '));
-  const sectionNumber = getCell(row, layout.numberIndex ?? null);
-  return sectionNumber === '' ? title : `${sectionNumber} ${title}`;
-}
-
 function readLevels(rows: readonly TableRow[], layout: TableLayout): number[] {
   if (layout.levelIndex !== null) {
     const levels = rows.map((row) =>
@@ -97,13 +96,16 @@ function readLevels(rows: readonly TableRow[], layout: TableLayout): number[] {
     );
     return levels.includes(0) ? levels.map((level) => level + 1) : levels;
   }
-  // A few titles in a song index start with a number without being numbered.
-  const titles = rows.map((row) => readTitle(row, layout));
+  const { titleIndexes } = layout;
+  if (titleIndexes.length > 1) return rows.map((row) => findTitlePosition(row, titleIndexes) + 1);
+
+  // Numbering decides only if most titles have it. Counterexample: one song called "2 A.M. Waltz".
+  const titles = rows.map((row) => readTitleCells(row, layout));
   if (isMajority(titles, (title) => parseNumbering(title) !== null)) {
     return getLevelsFromNumbering(titles);
   }
   // One leading space in a cell is a typing error and not an indent.
-  const indents = rows.map((row) => measureIndent(row.cells[layout.titleIndex] ?? ''));
+  const indents = rows.map((row) => measureIndent(row.cells[titleIndexes[0] ?? 0] ?? ''));
   return getLevelsFromIndentation(indents.map((indent) => (indent === 1 ? 0 : indent)));
 }
 

@@ -1,14 +1,8 @@
 import Papa from 'papaparse';
 
 import type { SourceLine } from '../types';
-
-export interface TableRow {
-  lineNumber: number;
-  /** Not trimmed. */
-  cells: string[];
-  /** A quoted cell does not end, or has more text after its closing quote. */
-  hasQuoteError: boolean;
-}
+import { getCell } from './tableCells';
+import type { TableRow } from './types';
 
 /** Returns the rows that have any content. A quoted cell may span several lines. */
 export function readRows(lines: readonly SourceLine[], delimiter: string): TableRow[] {
@@ -28,6 +22,12 @@ export function readRows(lines: readonly SourceLine[], delimiter: string): Table
   return rows;
 }
 
-export function getCell(row: TableRow, columnIndex: number | null): string {
-  return columnIndex === null ? '' : (row.cells[columnIndex] ?? '').trim();
+/** A row that starts with "#" is a comment, unless a number follows, as in "#1 Hit". */
+export function isCommentRow(row: TableRow): boolean {
+  return /^#(?!\d)/.test(getCell(row, 0));
+}
+
+/** Whether only the first cell is filled, as in the title above a table. */
+export function isTitleRow(row: TableRow): boolean {
+  return row.cells.slice(1).join('').trim() === '';
 }

@@ -1,8 +1,11 @@
+import { createRange } from '../../collections';
 import { UserFacingError } from '../../errors';
 import { parseDigits } from '../../numbering/numerals';
+import { unescapeFormula } from '../../outline/formulaEscape';
 import { truncateCodePoints } from '../../text';
 import { parsePrintedPage } from '../printedPage';
 import type { PrintedPage } from '../types';
+import type { TableColumns, TableRow } from './types';
 
 const MAX_QUOTED_CELL_LENGTH = 30;
 
@@ -13,6 +16,65 @@ const SCIENTIFIC_NUMBER = /^\d(?:\.\d+)?E\+0\d$/;
 const MISSING_VALUE = /^(?:[-–—?]?|#?n\/?a|null|none|nan)$/i;
 /** A sheet music index lists a piece's pages as "3,5-6". */
 const PAGE_LIST = /^(\d+(?:-\d+)?)(?:, ?\d+(?:-\d+)?)+$/;
+const LETTER = /\p{L}/u;
+/** "3 March 2025", "March 3, 2025" and "3-Mar-25". */
+const WRITTEN_DATE =
+  /^(?:\d{1,2}(?:st|nd|rd|th|\.)?[ -]\p{L}{3,9}\.?,?[ -]\d{2,4}|\p{L}{3,9}\.? \d{1,2}, \d{4})$/u;
+
+export function getCell(row: TableRow, columnIndex: number | null): string {
+  return columnIndex === null ? '' : (row.cells[columnIndex] ?? '').trim();
+}
+
+export function hasPageAt(row: TableRow, columnIndex: number | null): boolean {
+  return parsePageCell(getCell(row, columnIndex)) !== null;
+}
+
+/** Whether `cell` has a letter and is not a date. */
+export function isTitleText(cell: string): boolean {
+  return LETTER.test(cell) && !WRITTEN_DATE.test(cell);
+}
+
+/**
+ * Returns the columns before `pageIndex` if each holds the titles of one level. The cells before a
+ * row's title are then empty or repeat its ancestors. Example: "Seas,,5", then ",Tides,7".
+ */
+export function findLevelColumns(
+  rows: readonly TableRow[],
+  pageIndex: number | null,
+): number[] | null {
+  const columnIndexes = createRange(0, (pageIndex ?? 0) - 1);
+  const ancestors: string[] = [];
+  let hasChildren = false;
+  for (const row of rows) {
+    const depth = findTitlePosition(row, columnIndexes);
+    const cells = columnIndexes.slice(0, depth).map((index) => getCell(row, index));
+    const fitsAncestors = cells.every((cell, index) => cell === '' || cell === ancestors[index]);
+    if (!fitsAncestors || (depth > 0 && ancestors.length === 0)) return null;
+    ancestors[depth] = getCell(row, depth);
+    hasChildren ||= depth > 0;
+  }
+  return hasChildren ? columnIndexes : null;
+}
+
+/** Returns the position in `titleIndexes` of the row's last filled title cell, or 0. */
+export function findTitlePosition(row: TableRow, titleIndexes: readonly number[]): number {
+  return Math.max(
+    titleIndexes.findLastIndex((index) => getCell(row, index) !== ''),
+    0,
+  );
+}
+
+export function readTitleCells(row: TableRow, { titleIndexes, numberIndex }: TableColumns): string {
+  const cell = getCell(row, titleIndexes[findTitlePosition(row, titleIndexes)] ?? null);
+  const title = unescapeFormula(
+    cell
+      .split('\n')
+      .map((line) => line.trim())
+      .join(' '),
+  );
+  const sectionNumber = getCell(row, numberIndex);
+  return sectionNumber === '' ? title : `${sectionNumber} ${title}`;
+}
 
 export function parseInteger(cell: string): number | null {
   if (SCIENTIFIC_NUMBER.test(cell) && Number.isInteger(Number(cell))) return Number(cell);

@@ -94,3 +94,71 @@ describe('a table without levels', () => {
     ]);
   });
 });
+
+describe('a table with a column for each level', () => {
+  it.each([
+    ['no header', ['Seas,,,4', ',Tides,,9', ',,Neaps,12', 'Ice,,,20']],
+    ['a header', ['Chapter;Section;Topic;Page', 'Seas;;;4', ';Tides;;9', ';;Neaps;12', 'Ice;;;20']],
+    ['unknown column names', ['L1,L2,L3,Page', 'Seas,,,4', ',Tides,,9', ',,Neaps,12', 'Ice,,,20']],
+    ['repeated ancestors', ['Seas,,,4', 'Seas,Tides,,9', 'Seas,Tides,Neaps,12', 'Ice,,,20']],
+    ['tabs', ['Seas\t\t\t4', '\tTides\t\t9', '\t\tNeaps\t12', 'Ice\t\t\t20']],
+  ])('is read with %s', (_, lines) => {
+    expect(parseLines(lines)).toEqual(['Seas @4', '  Tides @9', '    Neaps @12', 'Ice @20']);
+  });
+
+  it('keeps a first parent that has no page', () => {
+    expect(parseLines(['Seas,,', ',Tides,9', ',Waves,12'])).toEqual([
+      'Seas @none',
+      '  Tides @9',
+      '  Waves @12',
+    ]);
+  });
+});
+
+describe('the page column', () => {
+  it.each([
+    ['before the page', ['Seas,1,4', 'Tides,2,9', 'Ice,1,20']],
+    ['before the page, with tabs', ['Seas\t1\t4', 'Tides\t2\t9', 'Ice\t1\t20']],
+    ['before the page, with spaces', ['Seas, 1, 4', 'Tides, 2, 9', 'Ice, 1, 20']],
+    ['after the page', ['Seas;4;0', 'Tides;9;1', 'Ice;20;0']],
+    ['before the page and the title', ['1,4,Seas', '2,9,Tides', '1,20,Ice']],
+  ])('is told from levels %s', (_, lines) => {
+    expect(parseLines(lines)).toEqual(['Seas @4', '  Tides @9', 'Ice @20']);
+  });
+
+  it.each([
+    ['a named page count', ['Name,Pages,Start page', 'Seas,1,4', 'Tides,2,5', 'Ice,1,7']],
+    ['a page count before it', ['Seas,1,4', 'Tides,2,5', 'Ice,1,7']],
+    ['a page count after it', ['Seas,4,1', 'Tides,5,2', 'Ice,7,1']],
+    ['a year', ['Seas,1921,4', 'Tides,1870,5', 'Ice,2004,7']],
+    ['a book name after the title', ['Seas,Atlas,4', 'Tides,Atlas,5', 'Ice,Atlas,7']],
+    ['a book name before the title', ['Atlas\tSeas\t4', 'Atlas\tTides\t5', 'Atlas\tIce\t7']],
+    ['a date', ['3 May 2025\tSeas\t4', '9 May 2025\tTides\t5-6', '2 June 2025\tIce\t7']],
+  ])('is found beside %s', (_, lines) => {
+    expect(parseLines(lines)).toEqual(['Seas @4', 'Tides @5', 'Ice @7']);
+  });
+
+  it('is the first of a range, even if its values could be levels', () => {
+    expect(parseLines(['Seas,1,1', 'Tides,2,3', 'Ice,3,8'])).toEqual([
+      'Seas @1',
+      'Tides @2',
+      'Ice @3',
+    ]);
+  });
+});
+
+describe('a list that resembles a table', () => {
+  it('keeps the commas of its titles', () => {
+    expect(parseLines(['Seas, Cold, 4', 'Ice, Thin, 9'])).toEqual([
+      'Seas, Cold @4',
+      'Ice, Thin @9',
+    ]);
+  });
+
+  it('keeps a label before a tab', () => {
+    expect(parseLines(['Exhibit A\tLease\t4', 'Exhibit B\tDeed\t9'])).toEqual([
+      'Exhibit A Lease @4',
+      'Exhibit B Deed @9',
+    ]);
+  });
+});
