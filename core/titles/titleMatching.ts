@@ -1,4 +1,8 @@
-import { type Numbering, parseNumbering } from '../numbering/parseNumbering';
+import {
+  type Numbering,
+  parseNumbering,
+  parsePossibleNumbering,
+} from '../numbering/parseNumbering';
 import { foldForSearch } from '../text';
 
 const NON_ASCII = /[^ -~]/;
@@ -19,7 +23,7 @@ const MIN_SIMILARITY = 0.75;
 const MIN_NUMBERED_SIMILARITY = 0.5;
 
 /** A similarity, which is at most 1, ranks below the first three and above `labelOnly`. */
-const MATCH_SCORES = { identical: 4, sameWords: 3, omittedSubtitle: 2, labelOnly: 0.25, none: 0 };
+const MATCH_SCORES = { identical: 4, sameWords: 3, abbreviated: 2, labelOnly: 0.25, none: 0 };
 
 /** A title with the forms by which it is compared. */
 export interface KeyedTitle {
@@ -101,8 +105,8 @@ function scoreMatch(first: KeyedTitle, second: KeyedTitle): number {
     return isMatch ? MATCH_SCORES.labelOnly : MATCH_SCORES.none;
   }
   if (isRenumbered(first, second)) return MATCH_SCORES.none;
-  if (omitsSubtitle(first, second) || omitsSubtitle(second, first)) {
-    return MATCH_SCORES.omittedSubtitle;
+  if (isAbbreviation(first, second) || isAbbreviation(second, first)) {
+    return MATCH_SCORES.abbreviated;
   }
   const minSimilarity = hasSameNumber(first, second) ? MIN_NUMBERED_SIMILARITY : MIN_SIMILARITY;
   return getSimilarity(first.wordsKey, second.wordsKey, minSimilarity);
@@ -124,6 +128,16 @@ function hasSameNumber(
 /** "Chapter 4" stands for "4 Harbours". A bare "4" does not, because it may be a table cell. */
 function isLabelOf(label: KeyedTitle, title: KeyedTitle): boolean {
   return isOnlyLabel(label) && label.numbering?.style !== '1' && hasSameNumber(label, title);
+}
+
+function isAbbreviation(short: KeyedTitle, long: KeyedTitle): boolean {
+  return omitsSubtitle(short, long) || omitsLabel(short, long);
+}
+
+/** Whether `long` is any word, a counter and then `short`: "Dunes" and "Walk II: Dunes". */
+function omitsLabel(short: KeyedTitle, long: KeyedTitle): boolean {
+  if (!long.key.endsWith(short.wordsKey)) return false;
+  return toTitleKey(parsePossibleNumbering(long.title)?.text ?? '') + short.wordsKey === long.key;
 }
 
 /** Whether `long` is `short` and then a subtitle: "Dunes" and "Dunes: a field guide". */

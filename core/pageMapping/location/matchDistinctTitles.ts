@@ -41,7 +41,9 @@ export async function matchDistinctTitles(
   });
   removeOffsetOutliers(distinctEntries, matches);
 
-  for (const gap of listGaps(distinctEntries, matches, finder.allPages.lastPage)) {
+  // A linked entry is not searched elsewhere yet, because its page may have a similar heading.
+  const alignedEntries = distinctEntries.filter((entry) => matches.has(entry) || !entry.linkedPage);
+  for (const gap of listGaps(alignedEntries, matches, finder.allPages.lastPage)) {
     const alignment = await alignGap(gap, finder, task);
     for (const { entry, block } of alignment.filter(isDistinctMatch)) matches.set(entry, block);
   }

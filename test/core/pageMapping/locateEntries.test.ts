@@ -63,6 +63,12 @@ describe('locateEntries with printed pages', () => {
     expect(await locateRows([['Notes', null, 3]], document)).toEqual(['3 title']);
   });
 
+  it('prefers a similar heading on the linked page to an identical one elsewhere', async () => {
+    const document = buildDocument(['# Dunes', '# Dunes: a field guide']);
+
+    expect(await locateRows([['Dunes', null, 2]], document)).toEqual(['2 title']);
+  });
+
   it('corrects a page number that is out of date', async () => {
     const document = buildDocument(['# Tides', '', '# Waves', '# Dunes'], {
       printedPages: [1, 2, 3, 4],

@@ -19,6 +19,7 @@ describe('findBestMatch', () => {
     ['a missing number', '2.1 Tides', 'Tides'],
     ['another numeral', 'Act 1', 'ACT I'],
     ['a label in place of a numbered title', '4 Harbours', 'Chapter Four'],
+    ['a label with an unknown word', 'Dunes', 'Walk II: Dunes'],
     ['a missing title', 'Chapter 4 Harbours', 'Chapter 4'],
   ])('matches despite %s', (_, title, heading) => {
     expect(findTitle(title, [heading])).toBe(heading);
