@@ -11,7 +11,7 @@ export interface TitleAndPage {
   hasLeader: boolean;
 }
 
-export const LEADER_CHARACTERS = '.．․‥…⋯·•∙⋅‧・･_＿–—―─－-';
+export const LEADER_CHARACTERS = '.．․‥…⋯·•∙⋅‧・･_＿−–—―─－-';
 
 const SEPARATORS = new Set(`${LEADER_CHARACTERS} \t,，:：;/／|`);
 const WHITESPACE = /\s/;

@@ -4,7 +4,7 @@ import { getPageOrder, hasPage, isPageLine, type ListLine } from './listLine';
 import { isSentenceBreak, joinLines } from './wrappedTitles';
 
 /** One at the foot of a contents page, and one at the head of the next. */
-const MAX_STRAY_PAGE_COUNT = 2;
+const MAX_SURPLUS_PAGE_COUNT = 2;
 
 /** Consecutive lines with a title, and the lines with only a page that follow them. */
 interface Block {
@@ -14,22 +14,22 @@ interface Block {
 
 /**
  * Gives each line that holds only a page to its title: the line above, or the line at the same
- * position in a column of titles. `strayLines` are the contents pages' own page numbers.
+ * position in a column of titles. `unattachedPageLines` are the contents pages' own page numbers.
  */
 export function attachPageLines(lines: readonly ListLine[]): {
   titleLines: ListLine[];
-  strayLines: ListLine[];
+  unattachedPageLines: ListLine[];
 } {
-  const strayLines: ListLine[] = [];
+  const unattachedPageLines: ListLine[] = [];
   const titleLines = splitBlocks(lines).flatMap((block) => {
     const openIndex = block.titleLines.findLastIndex(hasPage) + 1;
     const openLines = block.titleLines.slice(openIndex);
-    if (endsWithStrayPages(block.pageLines, openLines.length)) {
-      strayLines.push(...block.pageLines.splice(openLines.length));
+    if (endsWithSurplusPages(block.pageLines, openLines.length)) {
+      unattachedPageLines.push(...block.pageLines.splice(openLines.length));
     }
     return block.titleLines.slice(0, openIndex).concat(attachPages(openLines, block.pageLines));
   });
-  return { titleLines, strayLines };
+  return { titleLines, unattachedPageLines };
 }
 
 function splitBlocks(lines: readonly ListLine[]): Block[] {
@@ -52,9 +52,9 @@ function splitBlocks(lines: readonly ListLine[]): Block[] {
 }
 
 /** Whether the pages beyond `titleCount` are few, and do not continue the pages before them. */
-function endsWithStrayPages(pageLines: readonly ListLine[], titleCount: number): boolean {
+function endsWithSurplusPages(pageLines: readonly ListLine[], titleCount: number): boolean {
   const surplusCount = pageLines.length - titleCount;
-  if (surplusCount < 1 || surplusCount > MAX_STRAY_PAGE_COUNT) return false;
+  if (surplusCount < 1 || surplusCount > MAX_SURPLUS_PAGE_COUNT) return false;
   const orders = pageLines.map((line) => getPageOrder(line.printedPage));
   return (orders[titleCount] ?? 0) < (orders[titleCount - 1] ?? Infinity);
 }

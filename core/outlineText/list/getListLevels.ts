@@ -3,13 +3,24 @@ import { parseNumbering } from '../../numbering/parseNumbering';
 import { isBookMatterTitle } from '../../numbering/vocabulary';
 import { isUpperCase } from '../../text';
 import { getLevelsFromIndentation } from '../getLevelsFromIndentation';
+import { areIndentsAccidental } from './areIndentsAccidental';
 import { hasPage, type ListLine } from './listLine';
 
 const MAX_HEADING_LEVEL = 6;
 const MIN_GROUP_COUNT = 2;
 
-/** Markdown headings contain the other lines. Among those, indentation decides, or else numbering. */
+/** Returns each line's level. A run-in section is one level below the line above its paragraph. */
 export function getListLevels(lines: readonly ListLine[]): number[] {
+  const levels = getLineLevels(lines.filter((line) => !line.isRunIn));
+  let lineIndex = -1;
+  return lines.map(({ isRunIn }) => {
+    if (!isRunIn) lineIndex += 1;
+    return (levels[lineIndex] ?? 0) + Number(isRunIn);
+  });
+}
+
+/** Markdown headings contain the other lines. Among those, indentation decides, or else numbering. */
+function getLineLevels(lines: readonly ListLine[]): number[] {
   const bodyLines = lines.filter((line) => line.headingLevel === 0);
   const bodyLevels = getBodyLevels(bodyLines);
   if (bodyLines.length === lines.length) return bodyLevels;
@@ -26,12 +37,22 @@ export function getListLevels(lines: readonly ListLine[]): number[] {
 function getBodyLevels(lines: readonly ListLine[]): number[] {
   const indents = getIndents(lines);
   const minIndent = indents.reduce((minimum, indent) => Math.min(minimum, indent), Infinity);
-  if (indents.some((indent) => indent > minIndent + 1)) return getLevelsFromIndentation(indents);
-
-  // A difference of one space is often accidental, so it counts only if nothing is numbered.
+  const isIndented = indents.some((indent) => indent > minIndent + 1);
   const titles = lines.map((line) => line.title);
-  const levels = getLevelsFromNumbering(titles, findGroupHeadings(lines));
-  return levels.some((level) => level > 1) ? levels : getLevelsFromIndentation(indents);
+  if (isIndented && !areIndentsAccidental(titles, indents)) {
+    return getLevelsFromIndentation(indents);
+  }
+
+  const groupIndexes = findGroupHeadings(lines);
+  const levels = getLevelsFromNumbering(
+    // The letter that heads a group in an alphabetical list is not the number of an appendix.
+    titles.map((title, index) => (title.length === 1 && groupIndexes.has(index) ? '' : title)),
+    groupIndexes,
+  );
+  // A difference of one space is often accidental, so it counts only if nothing is numbered.
+  return isIndented || levels.some((level) => level > 1)
+    ? levels
+    : getLevelsFromIndentation(indents);
 }
 
 /** Right-aligned numbers, such as " 9." above "10.", all get the indent of the widest one. */

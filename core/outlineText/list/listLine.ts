@@ -15,6 +15,8 @@ export interface ListLine extends TitleAndPage {
   /** A bullet or "#" shows that an entry starts on this line. */
   hasMarker: boolean;
   followsBlankLine: boolean;
+  /** One of several sections that were printed as a paragraph below their chapter. */
+  isRunIn: boolean;
 }
 
 /** Direction marks, soft hyphens and zero-width spaces, which come along with copied text. */
@@ -28,6 +30,7 @@ const SPACE_BETWEEN_ENTRIES = new RegExp(
   String.raw` (?<=${LONG_LEADER} ?(?:\d{1,5}|[ivxl]{1,7}) )(?= {0,80}[\p{L}\d].{0,200}?${LONG_LEADER})`,
   'u',
 );
+const LINE_END_LENGTH = 20;
 /** Larger than any page that `parsePrintedPage` returns. */
 const SEQUENCE_LENGTH = 1_000_000;
 
@@ -35,7 +38,7 @@ export function readListLines(sourceLines: readonly SourceLine[]): ListLine[] {
   const isMarkdown = sourceLines.some((line) => hasMarkdown(line.text));
   const lines: ListLine[] = [];
   let pageCount = 0;
-  for (const { lineNumber, text: sourceText } of sourceLines.flatMap(splitRunInEntries)) {
+  for (const { lineNumber, text: sourceText } of sourceLines.flatMap(splitMergedLines)) {
     const visibleText = sourceText
       .replace(INVISIBLE_CHARACTERS, '')
       .replace(CONTROL_CHARACTERS, ' ');
@@ -58,13 +61,14 @@ export function readListLines(sourceLines: readonly SourceLine[]): ListLine[] {
       headingLevel,
       hasMarker,
       followsBlankLine: (lines.at(-1)?.lineNumber ?? -1) < lineNumber - 1,
+      isRunIn: false,
     });
   }
   return lines;
 }
 
-/** Some PDF readers copy several entries as one line: "Roots ..... 3 Stems ..... 9". */
-function splitRunInEntries({ lineNumber, text }: SourceLine): SourceLine[] {
+/** Splits a line with several leaders after each page, as in "Roots ..... 3 Stems ..... 9". */
+function splitMergedLines({ lineNumber, text }: SourceLine): SourceLine[] {
   return text
     .split(SPACE_BETWEEN_ENTRIES)
     .map((part, index) => ({ lineNumber, text: index === 0 ? part : part.trimStart() }));
@@ -84,4 +88,15 @@ export function getPageOrder(printedPage: PrintedPage): number | null {
   const ordinal = getPageOrdinal(printedPage);
   if (ordinal === null) return null;
   return ordinal.sequence === 'roman' ? ordinal.value - SEQUENCE_LENGTH : SEQUENCE_LENGTH;
+}
+
+/** Searches only the end of the line, which keeps the time independent of its length. */
+export function matchLineEnd(line: ListLine, pattern: RegExp): RegExpExecArray | null {
+  return pattern.exec(line.text.slice(-LINE_END_LENGTH));
+}
+
+/** Splits `line` again, with `page` in place of its `ending`. Returns `line` if that gives no page. */
+export function replacePage(line: ListLine, ending: string, page: number): ListLine {
+  const split = splitTitleAndPage(`${line.text.slice(0, -ending.length)}${page}`);
+  return split.printedPage === page ? { ...line, ...split } : line;
 }

@@ -5,24 +5,29 @@ import { getListLevels } from './getListLevels';
 import { joinChapterNumbers } from './joinChapterNumbers';
 import { type ListLine, readListLines } from './listLine';
 import { readLeadingPages } from './readLeadingPages';
-import { readPublisherList } from './readPublisherList';
+import { removeAuthorLines } from './removeAuthorLines';
 import { resolvePageForms } from './resolvePageForms';
+import { resolvePageNumbers } from './resolvePageNumbers';
 import { restoreTitleNumbers } from './restoreTitleNumbers';
+import { splitRunInSections } from './splitRunInSections';
 import { joinWrappedTitles } from './wrappedTitles';
 
 /** Reads a contents list as it is printed, typed or recognized from a picture. */
 export function parseList(sourceLines: readonly SourceLine[]): ParsedOutline {
-  const { lines: allLines, authorLines } = readPublisherList(readListLines(sourceLines));
+  const allLines = readListLines(sourceLines);
   const headerLines = findHeaderLines(allLines);
   const lines = allLines.filter((line) => !headerLines.has(line));
-  const skippedLines = [...headerLines, ...authorLines];
 
   const pageFirstLines = readLeadingPages(lines);
-  if (pageFirstLines) return buildParsedOutline(pageFirstLines, skippedLines);
+  if (pageFirstLines) return buildParsedOutline(pageFirstLines, [...headerLines]);
 
-  const resolvedLines = restoreTitleNumbers(joinChapterNumbers(resolvePageForms(lines)));
-  const { titleLines, strayLines } = attachPageLines(resolvedLines);
-  return buildParsedOutline(joinWrappedTitles(titleLines), [...skippedLines, ...strayLines]);
+  const pagedLines = resolvePageForms(resolvePageNumbers(splitRunInSections(lines)));
+  const { lines: entryLines, authorLines } = removeAuthorLines(pagedLines);
+  const { titleLines, unattachedPageLines } = attachPageLines(
+    restoreTitleNumbers(joinChapterNumbers(entryLines)),
+  );
+  const skippedLines = [...headerLines, ...authorLines, ...unattachedPageLines];
+  return buildParsedOutline(joinWrappedTitles(titleLines), skippedLines);
 }
 
 function buildParsedOutline(

@@ -1,9 +1,7 @@
 import { isMajority } from '../../collections';
 import { isOnlyNumbering } from '../../numbering/parseNumbering';
-import { splitTitleAndPage } from '../splitTitleAndPage';
-import { hasPage, type ListLine } from './listLine';
+import { hasPage, type ListLine, matchLineEnd, replacePage } from './listLine';
 
-const LINE_END_LENGTH = 20;
 const NUMBER_PAIR = /(?<![\d-])(\d{1,2})[-–](\d{1,3})$/;
 const SPACED_RANGE = /(?<= )(\d{1,6}) [-–—] (\d{1,6})$/;
 const DASH_BEFORE_PAGE = /\D [-–—] \d+$/;
@@ -49,8 +47,7 @@ function readSpacedRanges(lines: readonly ListLine[]): readonly ListLine[] {
   return lines.map((line) => {
     const [range, first, last] = matchLineEnd(line, SPACED_RANGE) ?? [];
     if (range === undefined || line.hasLeader || Number(first) > Number(last)) return line;
-    const split = splitTitleAndPage(`${line.text.slice(0, -range.length)}${Number(first)}`);
-    return split.printedPage === null ? line : { ...line, ...split };
+    return replacePage(line, range, Number(first));
   });
 }
 
@@ -62,8 +59,4 @@ function readChapterPages(lines: readonly ListLine[]): readonly ListLine[] {
     const pair = pairs[index];
     return pair ? { ...line, printedPage: pair[0] } : line;
   });
-}
-
-function matchLineEnd(line: ListLine, pattern: RegExp): RegExpExecArray | null {
-  return pattern.exec(line.text.slice(-LINE_END_LENGTH));
 }

@@ -1,5 +1,5 @@
 import { isMajority } from '../../collections';
-import { isOnlyNumbering, parseNumbering } from '../../numbering/parseNumbering';
+import { isOnlyNumbering, type Numbering, parseNumbering } from '../../numbering/parseNumbering';
 import { resolveNumberings } from '../../numbering/resolveNumberings';
 import { isBookMatterTitle, isChapterMatterTitle } from '../../numbering/vocabulary';
 import { joinWrappedText } from '../../titles/joinWrappedText';
@@ -12,6 +12,7 @@ const MAX_MEASURED_LENGTH = 100;
 const LAST_WORD_LENGTH = 8;
 
 const LOWER_CASE_START = /^\p{Ll}(?!\p{Lu})/u;
+const SINGLE_LETTER = /^\p{Lu}$/u;
 const WIDE_CHARACTERS = /[\u2E80-\uD7A3\uFF01-\uFF60]/g;
 /** Punctuation, articles, conjunctions and prepositions that rarely end a title. */
 const OPEN_END = new RegExp(
@@ -31,6 +32,7 @@ export function joinWrappedTitles(lines: readonly ListLine[]): readonly ListLine
   const usesNumbering = isMajority(numberings, (numbering) => numbering !== null);
   const usesCapitals = !isMajority(lines, (line) => LOWER_CASE_START.test(line.title));
   const minWrappedWidth = getMinWrappedWidth(lines);
+  const isChild = createChildTest(lines, numberings);
 
   return joinLines(lines, (previous, line, index) => {
     if (hasPage(previous) || previous.hasLeader || previous.headingLevel > 0) return false;
@@ -39,6 +41,15 @@ export function joinWrappedTitles(lines: readonly ListLine[]): readonly ListLine
     const nextLine = lines[index + 1];
     const isLastOfEntry = nextLine === undefined || Boolean(numberings[index + 1]);
     const numbering = numberings[index - 1];
+    const isShort = measureWidth(previous) < minWrappedWidth;
+    if (
+      isChild(previous, line) &&
+      !hasOpenEnd(previous) &&
+      (isShort || !isSentenceBreak(previous, line))
+    ) {
+      return false;
+    }
+    if (isIndexLetter(previous, line, nextLine)) return false;
     if (numbering && isOnlyNumbering(previous.title)) {
       if (numbering.kind === 'part') return isLastOfEntry || (listHasPages && !hasPage(line));
       return listHasPages || !isOnlyNumbering(lines[index - 2]?.title ?? '');
@@ -51,7 +62,7 @@ export function joinWrappedTitles(lines: readonly ListLine[]): readonly ListLine
     const needsPage = numbering && stylesWithPages.has(numbering.style);
     if (needsPage && (isLastOfEntry || usesNumbering)) return true;
     if (numbering?.kind === 'part' && !isLastOfEntry) return false;
-    return measureWidth(previous) >= minWrappedWidth;
+    return !isShort;
   });
 }
 
@@ -84,6 +95,44 @@ export function isSentenceBreak(previous: ListLine, line: ListLine): boolean {
 
 function hasOpenEnd(line: ListLine): boolean {
   return OPEN_END.test(line.title.slice(-LAST_WORD_LENGTH));
+}
+
+/**
+ * An indented line is a child, and no wrapped line, if other unnumbered entries start at its indent,
+ * or if no line at its parent's indent has a page. Example: "Orders" above an indented "First Order 5".
+ */
+function createChildTest(
+  lines: readonly ListLine[],
+  numberings: readonly (Numbering | null)[],
+): (parent: ListLine, line: ListLine) => boolean {
+  const unnumberedLines = new Set(lines.filter((_, index) => !numberings[index]));
+  const childIndents = new Set(
+    lines
+      .filter(
+        (line, index) => hasPage(lines[index - 1]) && hasPage(line) && unnumberedLines.has(line),
+      )
+      .map((line) => line.indent),
+  );
+  const pagedIndents = new Set(
+    lines
+      .filter((line) => hasPage(line) && !isBookMatterTitle(line.title))
+      .map((line) => line.indent),
+  );
+  return (parent, line) =>
+    line.indent > parent.indent &&
+    (childIndents.has(line.indent) ||
+      (!pagedIndents.has(parent.indent) && unnumberedLines.has(parent)));
+}
+
+/** A letter heads a group if the titles below start with it. Example: "B", "Blue Ferry", "Brass Hour". */
+function isIndexLetter(
+  letterLine: ListLine,
+  line: ListLine,
+  nextLine: ListLine | undefined,
+): boolean {
+  const letter = letterLine.title;
+  if (!SINGLE_LETTER.test(letter) || !line.title.startsWith(letter)) return false;
+  return !nextLine || nextLine.title.startsWith(letter) || SINGLE_LETTER.test(nextLine.title);
 }
 
 function startsEntry(previous: ListLine, line: ListLine, nextLine: ListLine | undefined): boolean {

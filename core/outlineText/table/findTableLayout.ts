@@ -25,15 +25,17 @@ export function findTableLayout(lines: readonly SourceLine[]): TableLayout | nul
 
   for (const { delimiter, rows } of samples) {
     const columns = readHeader(rows);
-    if (columns && !isListWithHeader(rows, { ...columns, delimiter }))
-      {return { ...columns, delimiter };}
+    if (columns && !isListWithHeader(rows, { ...columns, delimiter })) {
+      return { ...columns, delimiter };
+    }
   }
   for (const { delimiter, rows } of samples) {
-    const dataRows = rows.filter(
-      (row, index) => !isCommentRow(row) && (index > 0 || !isTitleRow(row)),
-    );
+    const contentRows = rows.filter((row) => !isCommentRow(row));
+    const dataRows = contentRows.filter((row, index) => index > 0 || !isTitleRow(row));
     const columns = inferLevelColumns(rows) ?? inferColumns(dataRows);
-    if (columns && !isList(dataRows, { ...columns, delimiter })) return { ...columns, delimiter };
+    if (columns && !isList(contentRows, { ...columns, delimiter })) {
+      return { ...columns, delimiter };
+    }
   }
   return null;
 }

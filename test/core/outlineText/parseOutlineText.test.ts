@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { UserFacingError } from '@/core/errors';
 import { createPageTarget, getPageNumber } from '@/core/outline/bookmark';
-import { formatCsv } from '@/core/outline/formatCsv';
+import { formatCsvChunks } from '@/core/outline/formatCsv';
 import { normalizeTitle } from '@/core/outline/normalizeTitle';
 import { formatOutlineText } from '@/core/outlineText/formatOutlineText';
 import { getLevelsFromIndentation } from '@/core/outlineText/getLevelsFromIndentation';
@@ -47,7 +47,7 @@ function parseOrCatch(text) {
 
 describe('parseOutlineText', () => {
   it.each([
-    ['an exported CSV', formatCsv],
+    ['an exported CSV', (entries) => [...formatCsvChunks(entries)].join('')],
     ['copied text', formatOutlineText],
   ])('reads %s back as the same outline', (_, formatOutline) => {
     const property = fc.property(outlineArbitrary, (entries) => {

@@ -19,10 +19,32 @@ describe('indentation', () => {
     expect(parseLines(lines)).toEqual(['II. Seas @1', 'III. Lakes @9', 'V. Ice @20']);
   });
 
-  it('does not count one stray space in a numbered list', () => {
+  it('does not count one accidental space in a numbered list', () => {
     const lines = ['1 Seas 1', '1.1 Tides 2', ' 2 Lakes 9'];
 
     expect(parseLines(lines)).toEqual(['1 Seas @1', '  1.1 Tides @2', '2 Lakes @9']);
+  });
+
+  it.each([
+    ['a section', ['1 Seas 1', '\t1.1 Tides 2', '2 Lakes 9', '2.1 Ice 12', 'Index 20']],
+    ['a chapter', ['1 Seas 1', '1.1 Tides 2', '   2 Lakes 9', '2.1 Ice 12', 'Index 20']],
+    ['an unnumbered line', ['1 Seas 1', '1.1 Tides 2', '2 Lakes 9', '2.1 Ice 12', '  Index 20']],
+    [
+      'all but the first line',
+      ['1 Seas 1', '  1.1 Tides 2', '  2 Lakes 9', '  2.1 Ice 12', '  Index 20'],
+    ],
+  ])('does not count an accidental indent of %s', (_, lines) => {
+    expect(parseLines(lines)).toEqual([
+      '1 Seas @1',
+      '  1.1 Tides @2',
+      '2 Lakes @9',
+      '  2.1 Ice @12',
+      'Index @20',
+    ]);
+  });
+
+  it('counts the only indented line if it is a section of a numbered chapter', () => {
+    expect(parseLines(['1 Seas 1', '2 Lakes 9', '  Ice 12', '3 Rain 20'])[2]).toBe('  Ice @12');
   });
 });
 
@@ -138,6 +160,36 @@ describe('wrapped titles', () => {
     const lines = ['The Waters That Cover the Whole Earth', '  Seas 1', '  Lakes 9'];
 
     expect(parseLines(lines)).toEqual([`${lines[0]} @none`, '  Seas @1', '  Lakes @9']);
+  });
+
+  it('keeps a long heading apart from its only child', () => {
+    const lines = ['The Waters That Cover the Whole Earth', '  Seas 1', 'Air', '  Wind 9'];
+
+    expect(parseLines(lines)).toEqual([`${lines[0]} @none`, '  Seas @1', 'Air @none', '  Wind @9']);
+  });
+
+  it('keeps a numbered heading apart from a child at the indent of other children', () => {
+    const lines = ['1 Water 1', '  Seas 1', '  Lakes 4', '2 Air', '  Wind 9'];
+
+    expect(parseLines(lines).slice(3)).toEqual(['2 Air @none', '  Wind @9']);
+  });
+
+  it('joins a line with a hanging indent', () => {
+    const lines = ['Seas 1', 'Why the Highest Tides of the Year Arrive', '  Near an Equinox 4'];
+
+    expect(parseLines(lines)).toHaveLength(2);
+  });
+
+  it.each(['', '  '])('nests titles under their initial letters with the indent %j', (indent) => {
+    const lines = ['A', `${indent}Anchors 70`, `${indent}Atolls 4`, 'B', `${indent}Buoys 31`];
+
+    expect(parseLines(lines)).toEqual([
+      'A @none',
+      '  Anchors @70',
+      '  Atolls @4',
+      'B @none',
+      '  Buoys @31',
+    ]);
   });
 
   it('nests entries under upper-case headings without a page', () => {

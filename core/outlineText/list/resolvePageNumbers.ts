@@ -1,0 +1,134 @@
+import { getFraction, isMajority } from '../../collections';
+import { createTermMatcher } from '../../numbering/vocabulary';
+import { PAGE_PATTERNS } from '../printedPage';
+import type { PrintedPage } from '../types';
+import { hasPage, type ListLine, matchLineEnd, replacePage } from './listLine';
+
+const PAGE_WORD_AT_END = new RegExp(`(?:^| )(?:${PAGE_PATTERNS.wordBefore})$`, 'u');
+const MAX_PAGE_WORD_LENGTH = 8;
+const MIN_PAGE_WORD_FRACTION = 0.5;
+const MINUS_AND_PAGE = /[-−–](?<=(?:^|[\s.…,/(]).)(\d{1,3})\)?$/;
+const GROUPED_PAGE = /(?<![\d,])(\d{1,2})([,.'’\s])(?<!\t)(\d{3})(?:[-–](?:\d{1,2}\2)?\d{1,3})?$/;
+/** The largest step from the previous page at which "1.002" or "1 002" is taken for one number. */
+const MAX_GROUPED_PAGE_STEP = 500;
+const MISREAD_PAGE = /(?<![^\s.…])(?:[1-9l][\dlIO]{0,3}|I[\dlO]{0,3})$/;
+const MISREAD_DIGIT = /[lIO]/;
+
+/** With "page" after it, each of these is a title. */
+const isPageName = createTermMatcher('title, half title, copyright, cover, front, signature, home');
+
+/** Reads page numbers that only the other lines make unambiguous: "page 1", "-2", "1,002" and "l". */
+export function resolvePageNumbers(lines: readonly ListLine[]): readonly ListLine[] {
+  return removePageWords(readNegativePages(readMisreadPages(readGroupedPages(lines))));
+}
+
+/**
+ * If half of the lines have "page" before their number, the word is removed: "Introduction page 1".
+ * So it is if two lines have nothing else: "Pages 13-40". Otherwise it ends a title: "The Last Page 9".
+ */
+function removePageWords(lines: readonly ListLine[]): readonly ListLine[] {
+  const pagedLines = lines.filter(hasPage);
+  const titleByLine = new Map<ListLine, string>();
+  for (const line of pagedLines) {
+    const word = PAGE_WORD_AT_END.exec(line.title.slice(-MAX_PAGE_WORD_LENGTH))?.[0];
+    const title = word && line.title.slice(0, -word.length);
+    if (title !== undefined && !isPageName(title)) titleByLine.set(line, title);
+  }
+  const titles = [...titleByLine.values()];
+  const wordOnlyCount = titles.filter((title) => title === '').length;
+  const usesPageWords =
+    getFraction(pagedLines, (line) => !line.hasLeader && Boolean(titleByLine.get(line))) >=
+    MIN_PAGE_WORD_FRACTION;
+
+  return lines.map((line) => {
+    const title = titleByLine.get(line);
+    if (title === undefined) return line;
+    return (title === '' ? wordOnlyCount > 1 : usesPageWords) ? { ...line, title } : line;
+  });
+}
+
+/**
+ * A dash that touches its number is a minus sign if the pages then ascend: -11, -2, 1. In "Seas -4"
+ * above "Ice -9" it is a separator.
+ */
+function readNegativePages(lines: readonly ListLine[]): readonly ListLine[] {
+  const pagedLines = lines.filter((line) => typeof line.printedPage === 'number');
+  const bodyIndex = pagedLines.findIndex((line) => !matchLineEnd(line, MINUS_AND_PAGE));
+  const signedLines = bodyIndex === -1 ? pagedLines : pagedLines.slice(0, bodyIndex);
+  const pages = signedLines.map((line) => -Number(line.printedPage));
+  const isAscending = pages.every((page, index) => page >= (pages[index - 1] ?? page));
+  if (pagedLines.length < 2 || !isAscending) return lines;
+
+  const pageByLine = new Map(signedLines.map((line, index) => [line, pages[index]]));
+  return lines.map((line) => {
+    const printedPage = pageByLine.get(line);
+    return printedPage ? { ...line, printedPage } : line;
+  });
+}
+
+/**
+ * "1,002", "1.002" and "1 002" are one page number after a leader, or shortly after the previous
+ * page. The first is also one if most lines end like it. Counterexample: "Section 1.002" after page 9.
+ */
+function readGroupedPages(lines: readonly ListLine[]): readonly ListLine[] {
+  const matches = lines.map((line) => matchLineEnd(line, GROUPED_PAGE));
+  const usesCommas = isMajority(matches, (match) => match?.[2] === ',');
+  let previousPage = 0;
+  return lines.map((line, index) => {
+    const [ending, thousands, separator, units] = matches[index] ?? [];
+    const page = Number(`${thousands}${units}`);
+    const groupedLine = ending === undefined ? line : replacePage(line, ending, page);
+    const isNextPage = page >= previousPage && page <= previousPage + MAX_GROUPED_PAGE_STEP;
+    const isOnlyPage = groupedLine.hasLeader || groupedLine.title === '';
+    const result =
+      isOnlyPage || isNextPage || (usesCommas && separator === ',') ? groupedLine : line;
+    if (typeof result.printedPage === 'number') previousPage = result.printedPage;
+    return result;
+  });
+}
+
+/**
+ * Text recognition reads 1 as "l" or "I", and 0 as "O". Such a page becomes a number if that is in
+ * order between its neighbours. Example: "l" before page 7 is page 1, and not the roman 50.
+ */
+function readMisreadPages(lines: readonly ListLine[]): readonly ListLine[] {
+  const nextPages = findNextPages(lines);
+  let previousPage: PrintedPage = null;
+  return lines.map((line, index) => {
+    const ending = MISREAD_DIGIT.test(line.text.slice(-4))
+      ? matchLineEnd(line, MISREAD_PAGE)?.[0]
+      : undefined;
+    const page = Number(ending?.replace(/[lI]/g, '1').replaceAll('O', '0'));
+    const isMisread =
+      ending !== undefined && isMisreadPage(line, page, previousPage, nextPages[index]);
+    const result = isMisread ? replacePage(line, ending, page) : line;
+    previousPage = result.printedPage ?? previousPage;
+    return result;
+  });
+}
+
+function isMisreadPage(
+  { text, printedPage }: ListLine,
+  page: number,
+  previousPage: PrintedPage,
+  nextPage: number | undefined,
+): boolean {
+  // "I" is a word of the title in "Henry I", and a roman page on the list's first line.
+  if (text.endsWith(' I') && printedPage === null) return false;
+  if (printedPage === 'I' && previousPage === null) return false;
+  if (typeof previousPage === 'number') return page >= previousPage && page <= (nextPage ?? page);
+  return nextPage !== undefined && page <= nextPage && !previousPage?.startsWith('xl');
+}
+
+/** Returns for each line the first integer page below it. */
+function findNextPages(lines: readonly ListLine[]): (number | undefined)[] {
+  let nextPage: number | undefined;
+  return lines
+    .toReversed()
+    .map(({ printedPage }) => {
+      const page = nextPage;
+      if (typeof printedPage === 'number') nextPage = printedPage;
+      return page;
+    })
+    .reverse();
+}

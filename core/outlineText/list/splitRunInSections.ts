@@ -1,0 +1,126 @@
+import { getFraction, groupBy } from '../../collections';
+import { parseNumbering } from '../../numbering/parseNumbering';
+import { joinWrappedText } from '../../titles/joinWrappedText';
+import { splitTitleAndPage } from '../splitTitleAndPage';
+import { getPageOrder, hasPage, isPageLine, type ListLine } from './listLine';
+
+/** Punctuation after a page, where another section may follow. */
+const SEPARATOR = /[•·∙▪■◆♦|;—–/,.-](?<=\d\)?\s{0,3}.)(?:\s+|$|(?=\p{Lu}))/u;
+/** These rarely occur inside a title, unlike the dash of "Apollo 11 – The Landing 45". */
+const UNAMBIGUOUS_SEPARATOR = /[•·∙▪■◆♦|;]/;
+const MIN_AMBIGUOUS_SECTION_COUNT = 3;
+/** A separator that gives pages out of order in more of its lines is part of the titles. */
+const MIN_ORDERED_FRACTION = 0.75;
+const MAX_PARAGRAPH_LINE_COUNT = 30;
+const LINE_END_LENGTH = 4;
+
+/** Consecutive lines that may hold several sections. */
+interface Paragraph {
+  lines: ListLine[];
+  separator: string;
+  sections: ListLine[];
+  isOrdered: boolean;
+}
+
+/** Gives each section its own line in a paragraph such as "Tides 2 • The Pilot 7 • Loading 12". */
+export function splitRunInSections(lines: readonly ListLine[]): readonly ListLine[] {
+  const sectionsByLine = new Map<ListLine, ListLine[]>();
+  for (const [separator, paragraphs] of groupBy(findParagraphs(lines), (item) => item.separator)) {
+    const orderedParagraphs = paragraphs.filter(({ isOrdered }) => isOrdered);
+    const isPlausible =
+      UNAMBIGUOUS_SEPARATOR.test(separator) ||
+      orderedParagraphs.some(({ sections }) => sections.length >= MIN_AMBIGUOUS_SECTION_COUNT);
+    if (
+      !isPlausible ||
+      getFraction(paragraphs, ({ isOrdered }) => isOrdered) < MIN_ORDERED_FRACTION
+    ) {
+      continue;
+    }
+    for (const paragraph of orderedParagraphs) {
+      paragraph.lines.forEach((line, index) =>
+        sectionsByLine.set(line, index === 0 ? paragraph.sections : []),
+      );
+    }
+  }
+  return sectionsByLine.size === 0
+    ? lines
+    : lines.flatMap((line) => sectionsByLine.get(line) ?? line);
+}
+
+function findParagraphs(lines: readonly ListLine[]): Paragraph[] {
+  const paragraphs: Paragraph[] = [];
+  let previousOrder = -Infinity;
+  let nextIndex = 0;
+  lines.forEach((line, index) => {
+    const separator = index < nextIndex ? undefined : findSeparator(line);
+    if (separator !== undefined) {
+      const paragraphLines = takeParagraphLines(lines, index, separator);
+      const sections = splitSections(line, paragraphLines, separator);
+      const isOrdered = hasOrderedPages(sections, previousOrder);
+      if (sections.length > 1) {
+        paragraphs.push({ lines: paragraphLines, separator, sections, isOrdered });
+      }
+      if (isOrdered) nextIndex = index + paragraphLines.length;
+    }
+    previousOrder = getPageOrder(line.printedPage) ?? previousOrder;
+  });
+  return paragraphs;
+}
+
+/** Returns the separator after the line's first page. The dot of "Chapter 1. Tides" is not one. */
+function findSeparator({ text, title, hasLeader }: ListLine): string | undefined {
+  if (!/\s\(?\d/.test(title) && (hasLeader || !UNAMBIGUOUS_SEPARATOR.test(text.slice(-1)))) {
+    return undefined;
+  }
+  return SEPARATOR.exec(text.slice(parseNumbering(text)?.text.length))?.[0].trim();
+}
+
+/** A paragraph continues after a line that ends inside a title, or at a separator. */
+function takeParagraphLines(
+  lines: readonly ListLine[],
+  index: number,
+  separator: string,
+): ListLine[] {
+  const candidates = lines.slice(index, index + MAX_PARAGRAPH_LINE_COUNT);
+  const lastIndex = candidates.findIndex((line, position) => {
+    const lineEnd = line.text.slice(-LINE_END_LENGTH);
+    const isBulletNext = candidates[position + 1]?.hasMarker === true && !candidates[0]?.hasMarker;
+    return /\d\)?\.?$/.test(lineEnd) && !(isBulletNext && UNAMBIGUOUS_SEPARATOR.test(separator));
+  });
+  return candidates.slice(0, Math.max(lastIndex, 0) + 1);
+}
+
+function splitSections(
+  firstLine: ListLine,
+  lines: readonly ListLine[],
+  separator: string,
+): ListLine[] {
+  const text = lines.map((line) =>
+    line !== firstLine && line.hasMarker ? `${separator} ${line.text}` : line.text,
+  );
+  const sections = text
+    .reduce(joinWrappedText)
+    .replace(/\.$/, '')
+    .split(
+      new RegExp(
+        String.raw`[${separator}](?<=[^\s${separator}][\s(]{1,4}\d{1,5}\)?\s{0,3}.)(?!\d)`,
+      ),
+    )
+    .map((part) => ({ ...firstLine, ...splitTitleAndPage(part), text: part.trim() }));
+  // A paragraph may start with its chapter, which alone is numbered: "1 The Harbour 1 • Tides 2".
+  const startsWithChapter =
+    sections.every(({ title }, index) => (parseNumbering(title) !== null) === (index === 0)) &&
+    /\d/.test(sections[0]?.title ?? '');
+  return sections.map((section, index) => ({
+    ...section,
+    isRunIn: index > 0 || !startsWithChapter,
+  }));
+}
+
+function hasOrderedPages(sections: readonly ListLine[], previousOrder: number): boolean {
+  const orders = sections.map((section) => getPageOrder(section.printedPage) ?? NaN);
+  return (
+    sections.every((section) => hasPage(section) && !isPageLine(section)) &&
+    orders.every((order, index) => order >= (orders[index - 1] ?? previousOrder))
+  );
+}

@@ -1,0 +1,40 @@
+import { parseLines } from '../parseLines';
+
+const EXPECTED = ['1 Seas @1', '  Neap Tides @2', '  Waves @7', '  Ice @12', '2 Lakes @20'];
+
+describe('run-in sections', () => {
+  it.each([
+    [['Neap Tides 2 • Waves 7 • Ice 12']],
+    [['    Neap Tides 2 | Waves 7 | Ice 12']],
+    [['Neap Tides, 2; Waves, 7; Ice, 12.']],
+    [['Neap Tides, 2. Waves, 7. Ice, 12.']],
+    [['Neap Tides 2, Waves 7, Ice 12']],
+    [['Neap Tides (2) – Waves (7) – Ice (12)']],
+    [['Neap Tides, 2—Waves, 7—Ice, 12']],
+    [['Neap Tides 2 / Waves 7 / Ice 12']],
+    [['Neap Tides  2  ·  Waves  7  ·  Ice  12']],
+    [['Neap Tides 2 • Waves 7 •', 'Ice 12']],
+    [['Neap Tides 2 • Waves 7', '• Ice 12']],
+    [['Neap Tides 2 • Waves', '7 • Ice 12']],
+  ])('become the children of their chapter in %j', (paragraph) => {
+    expect(parseLines(['1 Seas 1', ...paragraph, '2 Lakes 20'])).toEqual(EXPECTED);
+  });
+
+  it('may follow their chapter on its line', () => {
+    expect(parseLines(['1 Seas 1 • Neap Tides 2 • Waves 7 • Ice 12', '2 Lakes 20'])).toEqual(
+      EXPECTED,
+    );
+  });
+
+  it('are at the top level without a chapter', () => {
+    expect(parseLines(['Seas 1 • Lakes 20'])).toEqual(['Seas @1', 'Lakes @20']);
+  });
+
+  it.each([
+    ['one dash', 'Apollo 11 – The Landing'],
+    ['numbers out of order', 'Route 66 • The Coast'],
+    ['a series of numbers', 'Psalms 2, 3, 4 and Others'],
+  ])('are not assumed in a title with %s', (_, title) => {
+    expect(parseLines(['Seas 1', `${title} 45`])).toEqual(['Seas @1', `${title} @45`]);
+  });
+});
