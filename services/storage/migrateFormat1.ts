@@ -3,27 +3,23 @@
 
 import { z } from 'zod';
 
-const format1ItemSchema = z.looseObject({
-  pageNumber: z.number().nullable(),
-  // JSON stores a non-finite coordinate as null.
-  destinationTop: z.number().optional().catch(undefined),
-});
-
-const format1ItemsFileSchema = z.object({ items: z.array(format1ItemSchema) });
-
-/** Converts items.json to format 2, where `target` replaces `pageNumber` and `destinationTop`. */
-export function migrateFormat1Items(content: unknown): unknown {
-  const { items } = format1ItemsFileSchema.parse(content);
-  return {
-    items: items.map(({ pageNumber, destinationTop, ...item }) => ({
-      ...item,
-      target: createFormat2Target(pageNumber, destinationTop),
-    })),
-  };
+interface Format1Item {
+  pageNumber: number | null;
+  /** JSON stores a non-finite coordinate as null. */
+  destinationTop?: number | null;
 }
 
-function createFormat2Target(pageNumber: number | null, top: number | undefined): object {
+/** For speed, the items are validated only after the migration. */
+const format1FileSchema = z.object({ items: z.custom<Format1Item[]>(Array.isArray) });
+
+/** Converts items.json to format 2, where `target` supersedes `pageNumber` and `destinationTop`. */
+export function migrateFormat1Items(content: unknown): unknown {
+  const { items } = format1FileSchema.parse(content);
+  return { items: items.map((item) => ({ ...item, target: createFormat2Target(item) })) };
+}
+
+function createFormat2Target({ pageNumber, destinationTop: top }: Format1Item): object {
   if (pageNumber === null) return { kind: 'none' };
-  const position = top === undefined ? undefined : { pageNumber, top };
+  const position = typeof top === 'number' ? { pageNumber, top } : undefined;
   return { kind: 'page', pageNumber, position };
 }
