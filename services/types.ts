@@ -49,6 +49,17 @@ export interface ExternalFile {
   release: () => void;
 }
 
+/** A file that has not been copied yet, so that the user can still decline a large one. */
+export interface PendingFile {
+  /** Null if it is unknown until `receive`. */
+  name: string | null;
+  /** Null if it is unknown. */
+  size: number | null;
+  /** Can copy the whole file. Call either this or `release`. */
+  receive: () => Promise<ExternalFile>;
+  release: () => void;
+}
+
 export interface ExternalTextFile extends ExternalFile {
   readBytes: () => Promise<Uint8Array>;
 }
@@ -62,10 +73,7 @@ export interface FilePicker {
 /** PDFs that other apps open with, or share to, this app. */
 export interface IncomingFiles {
   /** Also delivers the file that launched the app, once. Returns the unsubscribe function. */
-  subscribe: (
-    onFile: (file: ExternalFile) => void,
-    onError: (error: unknown) => void,
-  ) => () => void;
+  subscribe: (onFile: (file: PendingFile) => void, onError: (error: unknown) => void) => () => void;
 }
 
 export interface ShareRequest {
@@ -79,10 +87,10 @@ export interface FileSharer {
   /** Resolves for both completion and cancellation. Rejects if sharing is unavailable. */
   shareFile: (request: ShareRequest) => Promise<void>;
   /**
-   * Copies the file into a directory that the user picks, and never overwrites there. Rejects with
-   * `UserFacingError` if the copy fails.
+   * Copies the file into Downloads on Android 11 and later, and elsewhere into a directory that the
+   * user picks. Never overwrites. Rejects with `UserFacingError` if the copy fails.
    */
-  saveFileToDevice: (path: string) => Promise<'saved' | 'cancelled'>;
+  saveFileToDevice: (path: string) => Promise<'saved' | 'savedToDownloads' | 'cancelled'>;
 }
 
 export interface TextClipboard {

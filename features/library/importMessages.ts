@@ -1,26 +1,23 @@
 import { toUserFacingError } from '@/core/errors';
-import { MAX_OUTLINE_ITEM_COUNT, MAX_OUTLINE_LEVEL, MAX_TITLE_LENGTH } from '@/core/limits';
+import { MAX_OUTLINE_ITEM_COUNT } from '@/core/limits';
+import type { AdjustedEntry } from '@/core/outline/adjustImportedEntries';
+import type { Draft } from '@/services/drafts/draftSchema';
 import { formatFileSize } from '@/utils/formatFileSize';
 import { formatCount, formatNumber } from '@/utils/formatText';
 
 /** The content of one dialog of the import flow. With `confirmLabel`, it is a question. */
 export interface ImportMessage {
   title: string;
-  body: string;
+  body?: string;
   closeLabel: string;
   confirmLabel?: string;
+  adjustedEntries?: readonly AdjustedEntry[];
 }
 
 export const ITEM_LIMIT_MESSAGE: ImportMessage = {
   title: 'This PDF has too many bookmarks',
-  body: `An outline can have up to ${formatNumber(MAX_OUTLINE_ITEM_COUNT)} items, so the existing one can’t be edited. You can still make a new one.`,
+  body: `An outline can have up to ${formatNumber(MAX_OUTLINE_ITEM_COUNT)} bookmarks, so the existing one can’t be edited. You can still make a new one.`,
   closeLabel: 'Start empty',
-};
-
-export const OUTLINE_NOT_SAVED_MESSAGE: ImportMessage = {
-  title: 'The existing outline wasn’t added',
-  body: 'The PDF is in your Library. Free up some storage, then choose “Restore the PDF’s original outline” in the outline menu.',
-  closeLabel: 'OK',
 };
 
 export const OUTLINE_NOT_CLEARED_MESSAGE: ImportMessage = {
@@ -29,20 +26,30 @@ export const OUTLINE_NOT_CLEARED_MESSAGE: ImportMessage = {
   closeLabel: 'OK',
 };
 
-export function describeLargeFile(fileName: string, byteCount: number): ImportMessage {
+export function describeLargeFile(fileName: string | null, byteCount: number): ImportMessage {
+  const subject = fileName === null ? 'The file' : `The file “${fileName}”`;
   return {
     title: 'Import this large PDF?',
-    body: `The file “${fileName}” is ${formatFileSize(byteCount)}. Capitula keeps its own copy, and each export takes as much storage again.`,
+    body: `${subject} is ${formatFileSize(byteCount)}. Capitula keeps its own copy, and each export takes as much storage again.`,
     closeLabel: 'Cancel',
     confirmLabel: 'Import',
   };
 }
 
-export function describeAdjustments(adjustedCount: number): ImportMessage {
+export function describeIdenticalDraft({ name, itemCount }: Draft): ImportMessage {
   return {
-    title: `${formatCount(adjustedCount, 'item')} adjusted`,
-    body: `An item is adjusted if it has no page in this PDF, is deeper than level ${MAX_OUTLINE_LEVEL}, or has line breaks or over ${MAX_TITLE_LENGTH} characters in its title. Nothing was left out.`,
+    title: 'You already have this PDF',
+    body: `It’s in your Library as “${name}”, with ${formatCount(itemCount, 'bookmark')}.`,
+    closeLabel: 'Keep both',
+    confirmLabel: 'Open it',
+  };
+}
+
+export function describeAdjustments(adjustedEntries: readonly AdjustedEntry[]): ImportMessage {
+  return {
+    title: `${formatCount(adjustedEntries.length, 'bookmark')} adjusted`,
     closeLabel: 'OK',
+    adjustedEntries,
   };
 }
 

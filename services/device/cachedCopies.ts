@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
+import { copyAsync } from 'expo-file-system/legacy';
 
 import type { ExternalFile } from '@/services/types';
 
@@ -13,16 +14,47 @@ export function clearCachedCopies(): void {
   for (const name of CACHE_DIRECTORY_NAMES) deleteCacheEntry(new Directory(Paths.cache, name));
 }
 
-/** Returns an unused location for a file that another app has sent. */
-export function createIncomingFile(): File {
+/** Returns an unused location for the copy of an external file. */
+export function createCacheFile(): File {
   const directory = new Directory(Paths.cache, INCOMING_DIRECTORY_NAME);
   directory.create({ idempotent: true });
   return new File(directory, randomUUID());
 }
 
+/** On Android, such a URI names the user's original in another app. */
+export function isContentUri(uri: string): boolean {
+  return uri.startsWith('content://');
+}
+
+/** Tells whether iOS made `file` for this app, for the picker or for "Open with". */
+export function isInboxCopy(file: File): boolean {
+  // Compares the container's unique name, because iOS spells its path with and without /private.
+  const containerName = Paths.document.parentDirectory.name;
+  return file.uri.includes(`/${containerName}/`) && file.parentDirectory.name.endsWith('Inbox');
+}
+
+/** Copies on a background thread. A failure leaves no file. */
+export async function copyContentToCache(contentUri: string): Promise<File> {
+  const copy = createCacheFile();
+  try {
+    await new File(contentUri).copy(copy);
+    // `File.copy` reads nothing from a provider that streams through a pipe. The legacy API streams.
+    if (copy.size === 0) await copyAsync({ from: contentUri, to: copy.uri });
+    return copy;
+  } catch (error) {
+    deleteCacheEntry(copy);
+    throw error;
+  }
+}
+
 /** `copy` is the app's own copy of the file that the user knows as `name`. */
-export function toExternalFile(copy: File, name: string): ExternalFile {
+export function wrapOwnCopy(copy: File, name: string): ExternalFile {
   return { uri: copy.uri, name, size: copy.size, release: () => deleteCacheEntry(copy) };
+}
+
+/** `original` belongs to the user, so releasing it does nothing. */
+export function wrapOriginal(original: Omit<ExternalFile, 'release'>): ExternalFile {
+  return { ...original, release: () => undefined };
 }
 
 function deleteCacheEntry(entry: File | Directory): void {

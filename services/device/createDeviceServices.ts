@@ -4,17 +4,23 @@ import ReactNativeBlobUtil from 'react-native-blob-util';
 import type { Services } from '@/services/types';
 
 import { createExpoServices } from './createExpoServices';
+import { createDeviceFileSharer } from './deviceFileSharer';
 import { createDeviceIncomingFiles } from './deviceIncomingFiles';
 import { DevicePageThumbnail } from './DevicePageThumbnail';
 import { DevicePageViewer } from './DevicePageViewer';
+import { canSaveToDownloads, saveToDownloads } from './saveToDownloads';
 import { getStorageRoot } from './storageRoot';
 
 /** Call it once per process: it also clears caches and starts listening for incoming files. */
 export function createDeviceServices(): Services {
   // Android's backups are turned off in the manifest.
   if (Platform.OS === 'ios') void excludeStorageFromIosBackups();
+  const services = createExpoServices();
   return {
-    ...createExpoServices(),
+    ...services,
+    fileSharer: canSaveToDownloads()
+      ? createDeviceFileSharer(saveToDownloads)
+      : services.fileSharer,
     incomingFiles: createDeviceIncomingFiles(),
     pageRenderer: { PageViewer: DevicePageViewer, PageThumbnail: DevicePageThumbnail },
   };

@@ -7,6 +7,7 @@ import { deviceClipboard } from './deviceClipboard';
 import { createDeviceFilePicker } from './deviceFilePicker';
 import { createDeviceFileSharer } from './deviceFileSharer';
 import { deviceFileStorage } from './deviceFileStorage';
+import { saveToPickedDirectory } from './saveToPickedDirectory';
 
 export type ExpoServices = Omit<Services, 'pageRenderer' | 'incomingFiles'>;
 
@@ -16,7 +17,7 @@ export function createExpoServices(): ExpoServices {
   return {
     storage: deviceFileStorage,
     filePicker: createDeviceFilePicker(),
-    fileSharer: createDeviceFileSharer(),
+    fileSharer: createDeviceFileSharer(saveToPickedDirectory),
     clipboard: deviceClipboard,
     createId: randomUUID,
   };

@@ -1,10 +1,16 @@
-import { getDocumentAsync } from 'expo-document-picker';
+import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 
-import type { ExternalTextFile, FilePicker } from '@/services/types';
+import type { ExternalFile, ExternalTextFile, FilePicker } from '@/services/types';
 
-import { toExternalFile } from './cachedCopies';
+import {
+  copyContentToCache,
+  isContentUri,
+  isInboxCopy,
+  wrapOriginal,
+  wrapOwnCopy,
+} from './cachedCopies';
 
 /** Android filters on the provider's MIME type, and providers label CSV files inconsistently. */
 const ANDROID_CSV_MIME_TYPES = [
@@ -21,12 +27,12 @@ export function createDeviceFilePicker(): FilePicker {
     if (isPickerOpen) return null;
     isPickerOpen = true;
     try {
-      // Without the copy, Android returns the user's original, which `release` would delete.
-      const result = await getDocumentAsync({ type: mimeTypes, copyToCacheDirectory: true });
+      // The library copies on the main thread, and before the size can be checked.
+      const result = await getDocumentAsync({ type: mimeTypes, copyToCacheDirectory: false });
       const asset = result.assets?.[0];
       if (asset === undefined) return null;
-      const copy = new File(asset.uri);
-      return { ...toExternalFile(copy, asset.name), readBytes: () => copy.bytes() };
+      const file = await wrapAsset(asset);
+      return { ...file, readBytes: () => new File(file.uri).bytes() };
     } finally {
       isPickerOpen = false;
     }
@@ -37,4 +43,16 @@ export function createDeviceFilePicker(): FilePicker {
     pickTextFile: () =>
       pickFile(['text/*', ...(Platform.OS === 'android' ? ANDROID_CSV_MIME_TYPES : [])]),
   };
+}
+
+/** Android returns the user's original, and iOS a copy that the system has made. */
+async function wrapAsset({ uri, name, size }: DocumentPickerAsset): Promise<ExternalFile> {
+  if (isContentUri(uri)) {
+    // If the provider reports no size, only a copy can be checked against the limits.
+    return size
+      ? wrapOriginal({ uri, name, size })
+      : wrapOwnCopy(await copyContentToCache(uri), name);
+  }
+  const file = new File(uri);
+  return isInboxCopy(file) ? wrapOwnCopy(file, name) : wrapOriginal({ uri, name, size: file.size });
 }

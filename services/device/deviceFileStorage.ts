@@ -4,6 +4,7 @@ import { getFreeDiskStorageAsync } from 'expo-file-system/legacy';
 import { Task } from '@/core/Task';
 import type { FileStorage, StorageReader, StorageWriter } from '@/services/types';
 
+import { copyContentToCache, isContentUri } from './cachedCopies';
 import { getStorageRoot, getStoredFile } from './storageRoot';
 
 /** Android copies each read and write onto the Java heap, which is far smaller than the JS heap. */
@@ -31,6 +32,10 @@ export const deviceFileStorage: FileStorage = {
   copyFile: (sourcePath, destinationPath) =>
     copyIntoStorage(getStoredFile(sourcePath).uri, destinationPath),
   async copyExternalFile(sourceUri, destinationPath) {
+    if (isContentUri(sourceUri)) {
+      const copy = await copyContentToCache(sourceUri);
+      return copy.move(prepareDestination(destinationPath), { overwrite: true });
+    }
     await copyIntoStorage(sourceUri, destinationPath);
     // An iOS copy inherits a read-only mode, which would fail every export, and no API changes it.
     if (!isWritable(destinationPath)) await copyContentOnly(new File(sourceUri), destinationPath);

@@ -1,6 +1,7 @@
 import { act } from '@testing-library/react-native';
 
-import type { ExternalFile, ExternalTextFile, Services } from '@/services/types';
+import { toPendingFile } from '@/services/toPendingFile';
+import type { ExternalFile, ExternalTextFile, PendingFile, Services } from '@/services/types';
 
 import { createFakePageRenderer } from './createFakePageRenderer';
 import { createFakeStorage } from './createFakeStorage';
@@ -36,12 +37,12 @@ function createFakeFilePicker() {
 }
 
 function createFakeIncomingFiles() {
-  let subscriber: { onFile(file: ExternalFile): void; onError(error: unknown): void } | null = null;
+  let subscriber: { onFile(file: PendingFile): void; onError(error: unknown): void } | null = null;
   const launchFiles: ExternalFile[] = [];
   return {
-    subscribe(onFile: (file: ExternalFile) => void, onError: (error: unknown) => void) {
+    subscribe(onFile: (file: PendingFile) => void, onError: (error: unknown) => void) {
       subscriber = { onFile, onError };
-      for (const file of launchFiles.splice(0)) onFile(file);
+      for (const file of launchFiles.splice(0)) onFile(toPendingFile(file));
       return () => {
         subscriber = null;
       };
@@ -49,7 +50,7 @@ function createFakeIncomingFiles() {
     /** Before the app has subscribed, `file` becomes the file that launched it. */
     emitFile(file: ExternalFile) {
       if (subscriber === null) launchFiles.push(file);
-      else act(() => subscriber?.onFile(file));
+      else act(() => subscriber?.onFile(toPendingFile(file)));
     },
     emitError: (error: unknown) => act(() => subscriber?.onError(error)),
   };

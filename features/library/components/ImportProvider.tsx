@@ -6,6 +6,7 @@ import { ProgressDialog } from '@/components/modals/ProgressDialog';
 import { useFileImport } from '../hooks/useFileImport';
 import { ImportControlsContext } from '../hooks/useImportControls';
 import { useImportQueue } from '../hooks/useImportQueue';
+import { AdjustmentList } from './AdjustmentList';
 import { OriginalOutlineSheet } from './OriginalOutlineSheet';
 
 /**
@@ -36,7 +37,9 @@ export function ImportProvider({ children }: { children: ReactNode }): ReactElem
         closesOnScrimPress={false}
         onClose={() => submitAnswer(false)}
         onClosed={handleClosed}
-      />
+      >
+        {message?.adjustedEntries && <AdjustmentList entries={message.adjustedEntries} />}
+      </Dialog>
     </ImportControlsContext>
   );
 }

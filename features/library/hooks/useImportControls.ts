@@ -5,6 +5,8 @@ export interface ImportControls {
   isImporting: boolean;
   /** Opens the system picker, then imports the picked file. */
   startImport: () => void;
+  /** Like `startImport`, and then carries over the outline of the draft `previousDraftId`. */
+  startNewVersionImport: (previousDraftId: string) => void;
 }
 
 export const ImportControlsContext = createContext<ImportControls | null>(null);

@@ -3,18 +3,21 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useServices } from '@/hooks/useServices';
 import { useStores } from '@/hooks/useStores';
-import type { ExternalFile } from '@/services/types';
+import type { Draft } from '@/services/drafts/draftSchema';
+import { toPendingFile } from '@/services/toPendingFile';
+import type { PendingFile } from '@/services/types';
 import type { RootStackParamList } from '@/types/navigation';
 
 import { describeFailure, describeInterruption } from '../importMessages';
-import type { FileImport } from './useFileImport';
+import type { FileImport, ImportPurpose } from './useFileImport';
 import type { ImportControls } from './useImportControls';
 
-/** Leaving one of these routes cancels its task or discards its input. */
-const ROUTES_WITH_UNSAVED_WORK: (keyof RootStackParamList)[] = [
-  'PasteList',
+/** Leaving one of these routes cancels its task. The other routes save their input. */
+const ROUTES_WITH_TASK: (keyof RootStackParamList)[] = [
   'Detect',
-  'Review',
+  'PickHeading',
+  'FindSimilar',
+  'NewVersion',
   'Export',
 ];
 
@@ -47,22 +50,35 @@ export function useImportQueue({ importFile, messagePrompt }: FileImport): Impor
     const routes = navigation.getState()?.routes ?? [];
     return (
       modalQueue.getState().modalIds.length > 0 ||
-      ROUTES_WITH_UNSAVED_WORK.some((name) => routes.some((route) => route.name === name))
+      ROUTES_WITH_TASK.some((name) => routes.some((route) => route.name === name))
     );
+  }
+
+  async function importPickedFile(purpose: ImportPurpose): Promise<Draft | null> {
+    const file = await filePicker.pickPdf();
+    return file && importFile(toPendingFile(file), purpose);
   }
 
   function startImport(): void {
     enqueueJob(async () => {
-      const file = await filePicker.pickPdf();
-      const draft = file && (await importFile(file));
+      const draft = await importPickedFile('newDocument');
       if (draft !== null) openEditor(draft.id);
     });
   }
 
-  const handleIncomingFile = useEffectEvent((file: ExternalFile) => {
+  function startNewVersionImport(previousDraftId: string): void {
+    enqueueJob(async () => {
+      const draft = await importPickedFile('newVersion');
+      if (draft === null) return;
+      openEditor(draft.id);
+      navigation.dispatch(StackActions.push('NewVersion', { draftId: draft.id, previousDraftId }));
+    });
+  }
+
+  const handleIncomingFile = useEffectEvent((file: PendingFile) => {
     const isInterruption = hasWorkInProgress();
     enqueueJob(async () => {
-      const draft = await importFile(file);
+      const draft = await importFile(file, 'newDocument');
       if (draft === null) return;
       const shouldOpen =
         !isInterruption || (await messagePrompt.requestAnswer(describeInterruption(draft.name)));
@@ -77,5 +93,5 @@ export function useImportQueue({ importFile, messagePrompt }: FileImport): Impor
     [incomingFiles],
   );
 
-  return { isImporting: jobCount > 0, startImport };
+  return { isImporting: jobCount > 0, startImport, startNewVersionImport };
 }

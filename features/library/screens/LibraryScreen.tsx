@@ -5,7 +5,6 @@ import { Keyboard } from 'react-native';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Screen } from '@/components/layout/Screen';
 import { MenuSheet, type MenuAction } from '@/components/modals/MenuSheet';
-import { foldForSearch } from '@/core/text';
 import { useLayout } from '@/hooks/useLayout';
 import { useLibraryStore } from '@/hooks/useStores';
 import type { Draft } from '@/services/drafts/draftSchema';
@@ -21,12 +20,13 @@ import { RenameSheet } from '../components/RenameSheet';
 import { useCurrentTime } from '../hooks/useCurrentTime';
 import { useDraftDeletion } from '../hooks/useDraftDeletion';
 import { useImportControls } from '../hooks/useImportControls';
+import { searchDrafts } from '../searchDrafts';
 
 export function LibraryScreen({ navigation }: RouteProps<'Library'>): ReactElement {
   const { isKeyboardOpen } = useLayout();
   const drafts = useLibraryStore((state) => state.drafts);
   const hasCorruptDrafts = useLibraryStore((state) => state.corruptDraftIds.length > 0);
-  const { isImporting } = useImportControls();
+  const { isImporting, startNewVersionImport } = useImportControls();
   const now = useCurrentTime();
   const deletion = useDraftDeletion();
   const [query, setQuery] = useState('');
@@ -36,8 +36,7 @@ export function LibraryScreen({ navigation }: RouteProps<'Library'>): ReactEleme
   if (isImporting && query !== '') setQuery('');
 
   const isEmpty = drafts.length === 0 && !hasCorruptDrafts;
-  const foldedQuery = foldForSearch(query.trim());
-  const matches = drafts.filter(({ name }) => foldForSearch(name).includes(foldedQuery));
+  const matches = searchDrafts(drafts, query);
 
   function handleOpen(draft: Draft): void {
     Keyboard.dismiss();
@@ -56,6 +55,12 @@ export function LibraryScreen({ navigation }: RouteProps<'Library'>): ReactEleme
         icon: 'history',
         label: 'Show exports',
         onPress: () => navigation.navigate('ExportHistory', { draftId: draft.id }),
+      },
+      {
+        icon: 'difference',
+        label: 'Use this outline on a new version',
+        disabled: draft.itemCount === 0 || isImporting,
+        onPress: () => startNewVersionImport(draft.id),
       },
       {
         icon: 'delete-outline',
@@ -84,7 +89,7 @@ export function LibraryScreen({ navigation }: RouteProps<'Library'>): ReactEleme
       ) : (
         <FlashList
           // A new search starts at the top of its results.
-          key={foldedQuery}
+          key={query.trim()}
           data={matches}
           renderItem={({ item }) => (
             <DraftRow draft={item} now={now} onOpen={handleOpen} onOpenMenu={handleOpenMenu} />

@@ -67,6 +67,14 @@ describe('search', () => {
     expect(getListedNames()).toEqual(['Océanographie']);
   });
 
+  it.each(['gnu c library', 'Manual GNU', 'gnu_c'])('finds a file name by %j', async (query) => {
+    await renderLibrary([...drafts, buildDraft('c', { name: 'gnu-c-library-manual' })]);
+
+    await typeText('Search documents', query);
+
+    expect(getListedNames()).toEqual(['gnu-c-library-manual']);
+  });
+
   it('is cleared by an import, so that the new draft is listed', async () => {
     const { storage, filePicker } = await renderLibrary(drafts);
     await typeText('Search documents', 'manual');

@@ -1,8 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 
 import { LARGE_FILE_BYTES, MAX_OUTLINE_ITEM_COUNT } from '@/core/limits';
 import { pauseCopy } from '@/test/support/pauseCopy';
-import { getOutlineRows, pressControl, renderApp } from '@/test/support/renderApp';
+import { getOutlineRows, pressControl, relaunchApp, renderApp } from '@/test/support/renderApp';
 
 import { createPdfFile, findEditor } from './librarySupport';
 
@@ -115,33 +115,67 @@ describe('a PDF with an outline', () => {
     expect(getOutlineRows()).toEqual(expectedRows);
   });
 
-  it('counts the adjusted items in one message', async () => {
-    await queuePickedPdf({ lines: ['Heading @none', '  Two\tparts @3', 'Index @9'] });
+  it('keeps the bookmarks if the app ends at the question', async () => {
+    const { storage } = await queuePickedPdf({ lines });
     await pressControl('Import PDF');
+    await screen.findByText('This PDF already has 2 bookmarks');
 
-    await pressControl('Start from existing outline');
+    await relaunchApp({ storage });
 
-    expect(await screen.findByText('2 items adjusted')).toBeOnTheScreen();
+    await pressControl(/^Atlas, 9 pages/);
+    expect(getOutlineRows()).toEqual(lines);
   });
 
-  it('says so if the outline cannot be saved', async () => {
+  it('says so if the empty outline cannot be saved', async () => {
     const { storage } = await queuePickedPdf({ lines });
     await pressControl('Import PDF');
     await screen.findByText('This PDF already has 2 bookmarks');
     storage.injectFault('diskFull');
 
-    await pressControl('Start from existing outline');
+    await pressControl('Start empty');
 
-    expect(await screen.findByText('The existing outline wasn’t added')).toBeOnTheScreen();
+    expect(await screen.findByText('The existing bookmarks were kept')).toBeOnTheScreen();
   });
 
   it('names the item limit and starts empty if the outline exceeds it', async () => {
     await queuePickedPdf({ lines: Array(MAX_OUTLINE_ITEM_COUNT + 1).fill('Item @1') });
     await pressControl('Import PDF');
-    await screen.findByText(/up to 20 items/);
+    await screen.findByText(/up to 20 bookmarks/);
 
     await pressControl('Start empty');
 
     expect(await screen.findByText('No bookmarks yet')).toBeOnTheScreen();
+  });
+});
+
+describe('the adjustments message', () => {
+  async function importOutline(lines) {
+    await queuePickedPdf({ lines });
+    await pressControl('Import PDF');
+    await pressControl('Start from existing outline');
+    await screen.findByText(/ adjusted$/);
+  }
+
+  it('lists the adjusted bookmarks under their reasons, and no other reason', async () => {
+    await importOutline(['Heading @none', '  Two\tparts @3', 'Index @9']);
+
+    const texts = within(screen.getByTestId('modal')).getAllByText(/\w/);
+
+    expect(texts.map((text) => text.props.children)).toEqual([
+      '2 bookmarks adjusted',
+      'Had no page, so it now opens at the first bookmark under it:',
+      'Heading',
+      'Line breaks or hidden characters taken out of the title:',
+      'Two parts',
+      'OK',
+    ]);
+  });
+
+  it('lists the rest of a long group on request', async () => {
+    await importOutline([...'ABCDEFG'].map((letter) => `Heading ${letter} @none`));
+
+    await pressControl('Show more (2)');
+
+    expect(screen.getByText('Heading G')).toBeOnTheScreen();
   });
 });

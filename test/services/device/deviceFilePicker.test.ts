@@ -5,36 +5,38 @@ import { Platform } from 'react-native';
 import { createDeviceFilePicker } from '@/services/device/deviceFilePicker';
 import { createMockFile } from '@/test/support/mockFileSystem';
 
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+
+function setPickedFile({ uri }, size) {
+  const assets = [{ uri, name: 'Book.pdf', size }];
+  jest.mocked(getDocumentAsync).mockReset().mockResolvedValue({ canceled: false, assets });
+}
 
 describe('the device file picker', () => {
   let picker;
-  let cacheCopy;
+  let inboxCopy;
 
   beforeEach(() => {
     picker = createDeviceFilePicker();
-    cacheCopy = createMockFile(Paths.cache, 'DocumentPicker/copy.pdf', '12345');
-    // Android's providers need not report a size.
-    const asset = { uri: cacheCopy.uri, name: 'Book.pdf', size: null };
-    jest
-      .mocked(getDocumentAsync)
-      .mockReset()
-      .mockResolvedValue({ canceled: false, assets: [asset] });
+    inboxCopy = createMockFile(Paths.cache, 'app.capitula-Inbox/Book.pdf', '12345');
+    // iOS reports 0 if it cannot look the size up.
+    setPickedFile(inboxCopy, 0);
   });
 
   afterEach(() => jest.restoreAllMocks());
 
-  it('requests a cache copy of a PDF', async () => {
+  it('does not let the library copy on the main thread', async () => {
     await picker.pickPdf();
 
     expect(getDocumentAsync).toHaveBeenCalledWith({
       type: ['application/pdf'],
-      copyToCacheDirectory: true,
+      copyToCacheDirectory: false,
     });
   });
 
   it('returns the display name and the size of the copy', async () => {
-    expect(await picker.pickPdf()).toMatchObject({ uri: cacheCopy.uri, name: 'Book.pdf', size: 5 });
+    expect(await picker.pickPdf()).toMatchObject({ uri: inboxCopy.uri, name: 'Book.pdf', size: 5 });
   });
 
   it('resolves to null if the user cancels', async () => {
@@ -43,10 +45,25 @@ describe('the device file picker', () => {
     expect(await picker.pickPdf()).toBeNull();
   });
 
-  it('deletes the copy on release', async () => {
+  it('deletes iOS’s copy on release', async () => {
     (await picker.pickPdf()).release();
 
-    expect(cacheCopy.exists).toBe(false);
+    expect(inboxCopy.exists).toBe(false);
+  });
+
+  it.each([5, null])('never deletes an Android original of the size %p', async (size) => {
+    const original = createMockFile('content://drive/', 'document/7', '12345');
+    setPickedFile(original, size);
+
+    (await picker.pickPdf()).release();
+
+    expect(original.exists).toBe(true);
+  });
+
+  it('measures a file whose Android provider reports no size', async () => {
+    setPickedFile(createMockFile('content://drive/', 'document/7', '12345'), null);
+
+    expect((await picker.pickTextFile()).size).toBe(5);
   });
 
   it('does not throw if the release fails', async () => {

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 
 import { createDeviceFileSharer } from '@/services/device/deviceFileSharer';
 import { deviceFileStorage } from '@/services/device/deviceFileStorage';
+import { saveToPickedDirectory } from '@/services/device/saveToPickedDirectory';
 import { clearMockFileSystem, createMockFile } from '@/test/support/mockFileSystem';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -22,7 +23,7 @@ beforeEach(() => {
   jest.mocked(shareAsync).mockReset();
   clearMockFileSystem();
   deviceFileStorage.writeText(PATH, 'export');
-  sharer = createDeviceFileSharer();
+  sharer = createDeviceFileSharer(saveToPickedDirectory);
 });
 
 afterEach(() => jest.restoreAllMocks());
@@ -98,8 +99,23 @@ describe('saveFileToDevice', () => {
   });
 
   it.each([
+    ['ios', 'My book.pdf'],
+    ['android', 'primary:My book.pdf'],
+  ])('deletes only its own partial copy on %s', async (platform, entryName) => {
+    jest.replaceProperty(Platform, 'OS', platform);
+    createMockFile(pickedDirectory, 'Not My book.pdf', 'a');
+    jest.spyOn(File.prototype, 'copy').mockImplementation(async () => {
+      createMockFile(pickedDirectory, entryName, 'exp');
+      throw createNativeError('ERR_UNEXPECTED');
+    });
+
+    await expect(sharer.saveFileToDevice(PATH)).rejects.toThrow('enough storage, then try again');
+    expect(pickedDirectory.list().map(({ name }) => name)).toEqual(['Not My book.pdf']);
+  });
+
+  it.each([
     ['ERR_DESTINATION_ALREADY_EXISTS', 'already has a file'],
-    ['ERR_UNEXPECTED', 'enough storage'],
+    ['ERR_UNEXPECTED', 'remove any incomplete copy'],
   ])('explains %s on Android', async (code, expectedAdvice) => {
     jest.replaceProperty(Platform, 'OS', 'android');
     jest.spyOn(File.prototype, 'copy').mockRejectedValue(createNativeError(code));

@@ -1,11 +1,15 @@
-import { File, FileMode, Paths } from 'expo-file-system';
-import { getFreeDiskStorageAsync } from 'expo-file-system/legacy';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { copyAsync, getFreeDiskStorageAsync } from 'expo-file-system/legacy';
 
 import { deviceFileStorage as storage } from '@/services/device/deviceFileStorage';
 import { testFileStorageContract } from '@/test/support/fileStorageContract';
 import { clearMockFileSystem, createMockFile } from '@/test/support/mockFileSystem';
 
-jest.mock('expo-file-system/legacy', () => ({ getFreeDiskStorageAsync: jest.fn() }));
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-file-system/legacy', () => ({
+  copyAsync: jest.fn(),
+  getFreeDiskStorageAsync: jest.fn(),
+}));
 
 describe('deviceFileStorage', () => {
   beforeEach(clearMockFileSystem);
@@ -41,6 +45,25 @@ describe('deviceFileStorage', () => {
     await storage.copyExternalFile(uri, 'copy');
 
     expect(storage.readText('copy')).toBe('content');
+  });
+
+  it('streams from an Android provider whose direct copy is empty', async () => {
+    jest.spyOn(File.prototype, 'copy').mockImplementation(async (copy) => copy.write(''));
+    jest.mocked(copyAsync).mockImplementation(async ({ to }) => new File(to).write('content'));
+
+    await storage.copyExternalFile('content://drive/document/7', 'copy');
+
+    expect(storage.readText('copy')).toBe('content');
+  });
+
+  it('leaves no cache file after a failed copy from an Android provider', async () => {
+    jest.spyOn(File.prototype, 'copy').mockImplementation(async (copy) => {
+      copy.write('part');
+      throw new Error('ENOSPC');
+    });
+
+    await expect(storage.copyExternalFile('content://drive/7', 'copy')).rejects.toThrow('ENOSPC');
+    expect(new Directory(Paths.cache, 'IncomingFiles').list()).toEqual([]);
   });
 
   it('round-trips a range that is larger than one native transfer', () => {

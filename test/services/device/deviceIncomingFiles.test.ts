@@ -37,8 +37,14 @@ async function emitUrl(url) {
   await flushPromises();
 }
 
-function listReceivedFiles() {
-  return onFile.mock.calls.map(([file]) => [file.name, new File(file.uri).textSync()]);
+/** Receives the delivered files one at a time, as the import queue does. */
+async function receiveFiles() {
+  const namesAndTexts = [];
+  for (const [pendingFile] of onFile.mock.calls) {
+    const { name, uri } = await pendingFile.receive();
+    namesAndTexts.push([name, new File(uri).textSync()]);
+  }
+  return namesAndTexts;
 }
 
 beforeEach(() => {
@@ -57,7 +63,7 @@ describe('incoming files on iOS', () => {
   it('delivers the file of a cold start', async () => {
     await launchApp(inboxCopy.uri);
 
-    expect(listReceivedFiles()).toEqual([['第1章 notes.pdf', 'content']]);
+    expect(await receiveFiles()).toEqual([['第1章 notes.pdf', 'content']]);
   });
 
   it('delivers the file of a warm start', async () => {
@@ -65,7 +71,7 @@ describe('incoming files on iOS', () => {
 
     await emitUrl(inboxCopy.uri);
 
-    expect(listReceivedFiles()).toEqual([['第1章 notes.pdf', 'content']]);
+    expect(await receiveFiles()).toEqual([['第1章 notes.pdf', 'content']]);
   });
 
   it('does not deliver the launch file to a second subscription', async () => {
@@ -111,7 +117,7 @@ describe('incoming files on iOS', () => {
   });
 
   it('reports a file that cannot be read, and still delivers the next', async () => {
-    await launchApp('file:///missing.pdf');
+    await launchApp(new File(Paths.document, 'Inbox/missing.pdf').uri);
 
     await emitUrl(inboxCopy.uri);
 
@@ -125,7 +131,9 @@ describe('incoming files on Android', () => {
 
   async function resolvePendingShare() {
     const { name, value } = pendingShare;
-    return [{ contentUri: createMockFile(Paths.cache, `expo-sharing/1/${name}`, value).uri }];
+    return [
+      { value, contentUri: createMockFile(Paths.cache, `expo-sharing/1/${name}`, value).uri },
+    ];
   }
 
   beforeEach(() => {
@@ -144,7 +152,7 @@ describe('incoming files on Android', () => {
 
     await launchApp(SHARE_URL);
 
-    expect(listReceivedFiles()).toEqual([['Book.pdf', 'content://mail/37']]);
+    expect(await receiveFiles()).toEqual([['Book.pdf', 'content://mail/37']]);
   });
 
   it('delivers the share of a warm start', async () => {
@@ -153,7 +161,7 @@ describe('incoming files on Android', () => {
 
     await emitUrl(SHARE_URL);
 
-    expect(listReceivedFiles()).toEqual([['Book.pdf', 'content://mail/37']]);
+    expect(await receiveFiles()).toEqual([['Book.pdf', 'content://mail/37']]);
   });
 
   it('delivers the share that starts a new activity in the running process', async () => {
@@ -164,43 +172,62 @@ describe('incoming files on Android', () => {
     incomingFiles.subscribe(onFile, onError);
     await flushPromises();
 
-    expect(listReceivedFiles()).toEqual([['Book.pdf', 'content://mail/37']]);
+    expect(await receiveFiles()).toEqual([['Book.pdf', 'content://mail/37']]);
   });
 
-  it('delivers a share that arrives while another is being copied', async () => {
-    pendingShare = { value: 'content://mail/1', name: 'First.pdf' };
-    jest.mocked(getResolvedSharedPayloadsAsync).mockImplementationOnce(async () => {
-      const payloads = await resolvePendingShare();
-      pendingShare = { value: 'content://mail/2', name: 'Second.pdf' };
-      void emitUrl(SHARE_URL);
-      return payloads;
-    });
-
+  it('delivers the launching share once, although its URL event follows', async () => {
+    pendingShare = { value: 'content://mail/37', name: 'Book.pdf' };
     await launchApp(SHARE_URL);
 
-    expect(listReceivedFiles().map(([name]) => name)).toEqual(['First.pdf', 'Second.pdf']);
+    await emitUrl(SHARE_URL);
+
+    expect(onFile).toHaveBeenCalledTimes(1);
   });
 
-  it('reports once that expo-sharing failed to copy the file', async () => {
+  it('delivers a declined file if it is shared again', async () => {
+    pendingShare = { value: 'content://mail/37', name: 'Book.pdf' };
+    await launchApp(SHARE_URL);
+    onFile.mock.lastCall[0].release();
+    pendingShare = { value: 'content://mail/37', name: 'Book.pdf' };
+
+    await emitUrl(SHARE_URL);
+
+    expect(onFile).toHaveBeenCalledTimes(2);
+  });
+
+  it('receives a share that a second one has replaced, and then the second', async () => {
+    pendingShare = { value: createMockFile('content://mail/', 'a/1').uri, name: 'First.pdf' };
+    await launchApp(SHARE_URL);
+    pendingShare = { value: 'content://mail/2', name: 'Second.pdf' };
+
+    await emitUrl(SHARE_URL);
+
+    expect(await receiveFiles()).toEqual([
+      ['Shared document.pdf', 'content'],
+      ['Second.pdf', 'content://mail/2'],
+    ]);
+  });
+
+  it('rejects if expo-sharing fails to copy the file', async () => {
     pendingShare = { value: 'content://mail/37', name: 'Book.pdf' };
     // The library resolves with the URI of the deleted copy instead of rejecting.
     jest
       .mocked(getResolvedSharedPayloadsAsync)
-      .mockResolvedValue([{ contentUri: 'file:/deleted.pdf' }]);
+      .mockResolvedValue([{ ...pendingShare, contentUri: 'file:/deleted.pdf' }]);
 
     await launchApp(SHARE_URL);
 
-    expect(onError).toHaveBeenCalledTimes(1);
+    await expect(receiveFiles()).rejects.toThrow('does not exist');
   });
 
   it.each(['https://example.com/book.pdf', 'file:///data/book.pdf'])(
-    'does not resolve %s',
+    'does not deliver %s',
     async (value) => {
       pendingShare = { value, name: 'Book.pdf' };
 
       await launchApp(SHARE_URL);
 
-      expect(getResolvedSharedPayloadsAsync).not.toHaveBeenCalled();
+      expect(onFile).not.toHaveBeenCalled();
     },
   );
 });
