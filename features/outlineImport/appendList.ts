@@ -1,6 +1,7 @@
 import { checkTextSize } from '@/core/outlineText/outlineTextLimits';
 import { parseOutlineText } from '@/core/outlineText/parseOutlineText';
 import type { ParsedOutline } from '@/core/outlineText/types';
+import { LIST_INDENT, LIST_LEADER } from '@/core/proposal/formatPageLines';
 
 /** Starts `addedText` on a new line. Throws if the result exceeds the size limit. */
 export function appendText(text: string, addedText: string): string {
@@ -39,8 +40,8 @@ export function parseOrNull(text: string): ParsedOutline | null {
 function formatLines({ entries }: ParsedOutline): string {
   return entries
     .map(({ level, title, printedPage }) => {
-      const line = '    '.repeat(level - 1) + title;
-      return printedPage === null ? line : `${line} ..... ${printedPage}`;
+      const line = LIST_INDENT.repeat(level - 1) + title;
+      return printedPage === null ? line : `${line}${LIST_LEADER}${printedPage}`;
     })
     .join('\n');
 }

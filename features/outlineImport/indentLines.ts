@@ -1,4 +1,5 @@
-const DEFAULT_INDENT = '    ';
+import { LIST_INDENT } from '@/core/proposal/formatPageLines';
+
 const FIRST_INDENT = /^(?:\t| {1,4})(?=\S)/m;
 
 export interface TextSelection {
@@ -25,7 +26,7 @@ export function outdentLines(text: string, selection: TextSelection): EditedText
 }
 
 function findIndent(text: string): string {
-  return FIRST_INDENT.exec(text)?.[0] ?? DEFAULT_INDENT;
+  return FIRST_INDENT.exec(text)?.[0] ?? LIST_INDENT;
 }
 
 /** `editLine` changes the start of a line. The selection stays on the same characters. */

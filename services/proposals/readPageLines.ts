@@ -1,3 +1,4 @@
+import { formatPageLines } from '@/core/proposal/formatPageLines';
 import { Task } from '@/core/Task';
 
 import type { Draft } from '../drafts/draftSchema';
@@ -15,8 +16,8 @@ export async function readPageLines(
   draft: Draft,
   pageNumber: number,
 ): Promise<PageLines> {
-  const { width, height, lines } = await withDraftText(storage, draft, new Task(), (text) =>
+  const page = await withDraftText(storage, draft, new Task(), (text) =>
     text.readPageText(pageNumber),
   );
-  return { aspectRatio: width / height, lines: lines.map((line) => line.text) };
+  return { aspectRatio: page.width / page.height, lines: formatPageLines(page) };
 }
