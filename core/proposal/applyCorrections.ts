@@ -1,15 +1,20 @@
+import { applyAnchors } from '../pageMapping/applyAnchors';
+import { applyPhysicalPages } from '../pageMapping/applyPhysicalPages';
+import { countMovableEntries } from '../pageMapping/countMovableEntries';
 import { findReviewFlags } from '../pageMapping/findReviewFlags';
+import type { Anchor, Anchors, MappedEntry } from '../pageMapping/types';
 import { isLinkRow } from './getCheckedEntries';
-import { mapProposalPages } from './mapProposalPages';
 import { getLevelsFromRanks } from './ranks';
 import { type CorrectedEntries, getActiveGroupIds, reduceCorrections } from './reduceCorrections';
+import { type GroupSummary, summarizeGroups } from './summarizeGroups';
 import type { Correction, GroupedEntries, ReviewRow } from './types';
 
 export interface CorrectedProposal extends CorrectedEntries {
-  /** One per entry. */
-  levels: readonly number[];
+  /** One per entry, with its level and its page before the anchors. */
+  guesses: readonly MappedEntry[];
   /** The entries within the level limit. */
   rows: readonly ReviewRow[];
+  groupSummaries: readonly GroupSummary[];
 }
 
 /** Returns what Review displays after `corrections`, for a document of `pageCount` pages. */
@@ -19,15 +24,17 @@ export function applyCorrections(
   pageCount: number,
 ): CorrectedProposal {
   const corrected = reduceCorrections(proposal, corrections);
-  const { entries, checkedOrders } = corrected;
   const maxLevel = corrected.maxLevel ?? Infinity;
-  const levels = getLevelsFromRanks(entries, getActiveGroupIds(corrected));
-  const pages = mapProposalPages(corrected, levels);
-  const rows = entries.map((entry, index): ReviewRow => ({
+  const activeGroupIds = getActiveGroupIds(corrected);
+  const levels = getLevelsFromRanks(corrected.entries, activeGroupIds);
+  const guesses = getGuesses(corrected, levels);
+  const pages = applyAnchors(guesses, getAnchorsByIndex(corrected));
+
+  const rows = corrected.entries.map((entry, index): ReviewRow => ({
     entry,
     level: levels[index] ?? 1,
     page: pages[index] ?? entry.guess,
-    isChecked: checkedOrders.has(entry.order),
+    isChecked: corrected.checkedOrders.has(entry.order),
     flag: undefined,
   }));
   const flags = findReviewFlags(pages, pageCount, (_, index) => {
@@ -37,5 +44,45 @@ export function applyCorrections(
   rows.forEach((row, index) => {
     row.flag = flags.get(index);
   });
-  return { ...corrected, levels, rows: rows.filter((row) => row.level <= maxLevel) };
+
+  return {
+    ...corrected,
+    guesses,
+    rows: rows.filter((row) => row.level <= maxLevel),
+    groupSummaries: summarizeGroups(corrected, activeGroupIds, levels),
+  };
+}
+
+/** Applies `countMovableEntries` to the entry with `order`. */
+export function countMovableRows(
+  corrected: CorrectedProposal,
+  order: number,
+): ReturnType<typeof countMovableEntries> {
+  const index = corrected.entries.findIndex((entry) => entry.order === order);
+  return countMovableEntries(corrected.guesses, getAnchorsByIndex(corrected), index);
+}
+
+function getGuesses(
+  { entries, hasPhysicalPages }: CorrectedEntries,
+  levels: readonly number[],
+): MappedEntry[] {
+  // Without a JIT, listing the members is several times faster than spreading `guess`.
+  const guesses = entries.map(({ title, guess }, index) => ({
+    level: levels[index] ?? 1,
+    title,
+    printedPage: guess.printedPage,
+    pageNumber: guess.pageNumber,
+    destinationTop: guess.destinationTop,
+    basis: guess.basis,
+  }));
+  return hasPhysicalPages ? applyPhysicalPages(guesses) : guesses;
+}
+
+function getAnchorsByIndex({ entries, anchorByOrder }: CorrectedEntries): Anchors {
+  const anchors = new Map<number, Anchor>();
+  entries.forEach(({ order }, index) => {
+    const anchor = anchorByOrder.get(order);
+    if (anchor) anchors.set(index, anchor);
+  });
+  return anchors;
 }

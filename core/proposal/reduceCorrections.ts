@@ -1,17 +1,12 @@
+import type { Anchor } from '../pageMapping/types';
 import { getLevelsFromRanks, getMovedRanks } from './ranks';
-import type {
-  Correction,
-  EntryAnchor,
-  GroupedEntries,
-  LevelDirection,
-  ProposalEntry,
-} from './types';
+import type { Correction, GroupedEntries, LevelDirection, ProposalEntry } from './types';
 
 /** A proposal's groups and entries with the user's choices, before pages and levels are derived. */
 export interface CorrectedEntries extends GroupedEntries {
   entries: ProposalEntry[];
   checkedOrders: Set<number>;
-  anchorByOrder: Map<number, EntryAnchor>;
+  anchorByOrder: Map<number, Anchor>;
   maxLevel: number | null;
   hasPhysicalPages: boolean;
 }

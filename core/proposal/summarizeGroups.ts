@@ -1,7 +1,5 @@
 import type { GroupDescription } from '../detection/groupTypes';
-import type { CorrectedProposal } from './applyCorrections';
-import { getMovedRanks } from './ranks';
-import { getActiveGroupIds } from './reduceCorrections';
+import type { CorrectedEntries } from './reduceCorrections';
 import type { LevelDirection } from './types';
 
 const SAMPLE_TITLE_COUNT = 3;
@@ -12,43 +10,56 @@ export interface GroupSummary {
   entryCount: number;
   checkedCount: number;
   sampleTitles: string[];
-  /** The level of its shallowest entry. */
-  level: number;
+  minLevel: number;
+  maxLevel: number;
+  /** Whether `getMovedRanks` would move any of its entries. */
+  canMove: Record<LevelDirection, boolean>;
 }
 
-/** Returns a summary of each heading group that has entries, in the proposal's order. */
-export function summarizeGroups(corrected: CorrectedProposal): GroupSummary[] {
+/** Returns a summary of each heading group that has entries. `levels` has one value per entry. */
+export function summarizeGroups(
+  { groups, entries, checkedOrders }: CorrectedEntries,
+  activeGroupIds: ReadonlySet<string>,
+  levels: readonly number[],
+): GroupSummary[] {
   const summaryById = new Map<string, GroupSummary>();
-  for (const { id: groupId, description } of corrected.groups) {
-    if (description === null) continue;
-    summaryById.set(groupId, {
-      groupId,
-      description,
-      entryCount: 0,
-      checkedCount: 0,
-      sampleTitles: [],
-      level: Infinity,
-    });
+  for (const { id, description } of groups) {
+    if (description !== null) summaryById.set(id, createEmptySummary(id, description));
   }
-  corrected.entries.forEach(({ groupId, order, title }, index) => {
+  /** By level, the groups on the path to the previous entry of an active group. */
+  const pathGroupIds: string[] = [];
+
+  entries.forEach(({ groupId, order, title }, index) => {
     const summary = summaryById.get(groupId);
     if (summary === undefined) return;
+    const level = levels[index] ?? 1;
     summary.entryCount += 1;
-    if (corrected.checkedOrders.has(order)) summary.checkedCount += 1;
+    if (checkedOrders.has(order)) summary.checkedCount += 1;
     if (summary.entryCount <= SAMPLE_TITLE_COUNT) summary.sampleTitles.push(title);
-    summary.level = Math.min(summary.level, corrected.levels[index] ?? 1);
+    if (level < summary.minLevel) summary.minLevel = level;
+    if (level > summary.maxLevel) summary.maxLevel = level;
+    if (!activeGroupIds.has(groupId)) return;
+
+    const siblingGroupId = pathGroupIds[level - 1] ?? groupId;
+    pathGroupIds.length = level - 1;
+    if (!pathGroupIds.includes(groupId)) {
+      summary.canMove.up ||= level > 1;
+      summary.canMove.down ||= siblingGroupId !== groupId;
+    }
+    pathGroupIds.push(groupId);
   });
   return [...summaryById.values()].filter(({ entryCount }) => entryCount > 0);
 }
 
-/** Returns whether a `moveGroup` correction would change the level of any entry. */
-export function canMoveGroup(
-  corrected: CorrectedProposal,
-  groupId: string,
-  direction: LevelDirection,
-): boolean {
-  const { entries } = corrected;
-  return getMovedRanks(entries, getActiveGroupIds(corrected), groupId, direction).some(
-    (rank, index) => rank !== entries[index]?.rank,
-  );
+function createEmptySummary(groupId: string, description: GroupDescription): GroupSummary {
+  return {
+    groupId,
+    description,
+    entryCount: 0,
+    checkedCount: 0,
+    sampleTitles: [],
+    minLevel: Infinity,
+    maxLevel: 0,
+    canMove: { up: false, down: false },
+  };
 }

@@ -1,7 +1,7 @@
 import type { GroupDescription } from '../detection/groupTypes';
 import type { OutlineEntry } from '../outline/types';
 import type { ReviewFlag } from '../pageMapping/findReviewFlags';
-import type { MappedEntry } from '../pageMapping/types';
+import type { Anchor, MappedEntry } from '../pageMapping/types';
 
 export type PageGuess = Omit<MappedEntry, 'level' | 'title'>;
 
@@ -57,16 +57,10 @@ export type Correction =
   | { kind: 'maxLevel'; level: number | null }
   | { kind: 'setTitle'; order: number; title: string }
   /** Null returns the entry to its guess. */
-  | { kind: 'setAnchor'; order: number; anchor: EntryAnchor | null }
+  | { kind: 'setAnchor'; order: number; anchor: Anchor | null }
   | { kind: 'physicalPages'; isEnabled: boolean };
 
 export type LevelDirection = 'up' | 'down';
-
-export interface EntryAnchor {
-  pageNumber: number;
-  /** Later entries follow even if their titles were found on their pages. */
-  movesFoundRows: boolean;
-}
 
 /** An entry as Review displays it, after the corrections. */
 export interface ReviewRow {

@@ -1,30 +1,31 @@
 import { MAX_OUTLINE_LEVEL, MAX_TITLE_LENGTH } from '@/core/limits';
 import type { ReviewFlag } from '@/core/pageMapping/findReviewFlags';
+import type { PageBasis } from '@/core/pageMapping/types';
 import { getRowTarget } from '@/core/proposal/getCheckedEntries';
 import type { ReviewRow } from '@/core/proposal/types';
+import { describeLink } from '@/utils/describeBookmark';
 
 /** An unknown offset is the usual start of a review, and needs no warning. */
 type WarningFlag = Exclude<ReviewFlag, 'unknownOffset'>;
 
-const WARNING_BY_FLAG: Record<WarningFlag | 'outOfOrder' | 'offsetChanges' | 'unmatched', string> =
-  {
-    noPage: 'Set its page here, or later in Pages.',
-    pageOutOfRange: 'The PDF has no such page.',
-    outOfOrder: 'Its page is out of order.',
-    offsetChanges: 'Pages are added or missing around here.',
-    unconfirmed: 'Check that it starts on this page.',
-    unmatched: 'Its page wasn’t found in this version.',
-    levelTooDeep: `It will move up to level ${MAX_OUTLINE_LEVEL}, the deepest.`,
-    titleTooLong: `Its title will be cut to ${MAX_TITLE_LENGTH} characters.`,
-  };
+const WARNING_BY_FLAG: Record<WarningFlag, string> = {
+  noPage: 'Set its page here, or later in Pages.',
+  pageOutOfRange: 'The PDF has no such page.',
+  outOfOrder: 'Its page is out of order.',
+  offsetChanges: 'Pages are added or missing around here.',
+  unconfirmed: 'Check that it starts on this page.',
+  unmatched: 'Its page wasn’t found in this version.',
+  levelTooDeep: `It will move up to level ${MAX_OUTLINE_LEVEL}, the deepest.`,
+  titleTooLong: `Its title will be cut to ${MAX_TITLE_LENGTH} characters.`,
+};
 
-const EVIDENCE_BY_BASIS: Partial<Record<string, string>> = {
+const EVIDENCE_BY_BASIS: Partial<Record<PageBasis, string>> = {
   title: 'Found on this page.',
   samePage: 'It hasn’t moved.',
   movedPage: 'Its page moved here.',
 };
 
-const VERSION_BASES: readonly string[] = ['samePage', 'movedPage', 'unmatchedPage'];
+const VERSION_BASES: readonly PageBasis[] = ['samePage', 'movedPage', 'unmatchedPage'];
 
 export function isWarning(flag: ReviewFlag | undefined): flag is WarningFlag {
   return flag !== undefined && flag !== 'unknownOffset';
@@ -39,7 +40,7 @@ export function describeSourcePage({ entry: { guess } }: ReviewRow): string | nu
 /** `movesLaterRows` tells whether a change of the row's page also changes later rows. */
 export function describeRow(row: ReviewRow, movesLaterRows: boolean): string {
   const target = getRowTarget(row);
-  if (target.kind === 'link') return `Opens ${target.address}`;
+  if (target.kind === 'link') return describeLink(target);
   const effect = movesLaterRows ? 'The rows after it move with it.' : 'Only this row moves.';
   const status = isWarning(row.flag)
     ? WARNING_BY_FLAG[row.flag]

@@ -13,9 +13,7 @@ export function describeSource({ source, entries, skippedLines }: OutlineProposa
         : `${formatCount(skippedLines.length, 'line')} left out · ${origin}`;
     }
     case 'previousVersion': {
-      const movedCount = entries.filter(
-        ({ guess }) => guess.pageNumber !== guess.printedPage,
-      ).length;
+      const movedCount = entries.filter(({ guess }) => guess.basis === 'movedPage').length;
       return `Earlier outline · ${formatNumber(movedCount)} moved`;
     }
   }

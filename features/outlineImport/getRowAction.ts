@@ -1,6 +1,5 @@
 import type { IconName } from '@/components/display/Icon';
 import type { CorrectedProposal } from '@/core/proposal/applyCorrections';
-import { summarizeGroups } from '@/core/proposal/summarizeGroups';
 import type { Correction, ReviewRow } from '@/core/proposal/types';
 import { formatCount, formatNumber } from '@/utils/formatText';
 
@@ -30,7 +29,7 @@ export function getRowAction(
     };
   }
 
-  const summary = summarizeGroups(corrected).find((group) => group.groupId === groupId);
+  const summary = corrected.groupSummaries.find((group) => group.groupId === groupId);
   if (summary === undefined || summary.entryCount === 1) return null;
   // A user who has changed a few checkboxes of the group is offered the same for the rest.
   const shouldCheck = summary.checkedCount <= summary.entryCount / 2;

@@ -1,29 +1,42 @@
 import { mapInSlices } from '@/core/collections';
-import { getPageNumber, type Target } from '@/core/outline/bookmark';
+import { getPageNumber, getPagePosition, type Target } from '@/core/outline/bookmark';
 import { buildOutline } from '@/core/outline/buildOutline';
+import { matchVersionPages } from '@/core/pageMapping/matchVersionPages';
 import { createSourceEntry, SOURCE_GROUP } from '@/core/proposal/sourceEntries';
 import type { OutlineProposal } from '@/core/proposal/types';
 import { Task, type TaskOptions } from '@/core/Task';
 
-import { readItems } from '../drafts/draftRepository';
+import { readDraft, readItems } from '../drafts/draftRepository';
 import type { Draft } from '../drafts/draftSchema';
+import { withDraftText } from '../drafts/draftText';
 import type { FileStorage } from '../types';
 
 /** Proposes the outline of `previousDraftId` for `draft`, whose PDF is another version. */
 export async function proposeFromPreviousVersion(
   storage: FileStorage,
-  _draft: Draft,
+  draft: Draft,
   previousDraftId: string,
   options: TaskOptions,
 ): Promise<OutlineProposal> {
   const outline = buildOutline(readItems(storage, previousDraftId));
+  const bookmarks = outline.map((node) => ({
+    title: node.title,
+    pageNumber: getPageNumber(node),
+    destinationTop: getPagePosition(node)?.top,
+  }));
+  const task = new Task(options);
+  const pages = await withDraftText(storage, readDraft(storage, previousDraftId), task, (oldText) =>
+    withDraftText(storage, draft, task, (newText) =>
+      matchVersionPages(bookmarks, oldText, newText, task),
+    ),
+  );
   return {
     source: { kind: 'previousVersion' },
     skippedLines: [],
     groups: [SOURCE_GROUP],
-    entries: await mapInSlices(outline, new Task(options), (node, index) => {
-      const pageNumber = getPageNumber(node);
-      const guess = { pageNumber, printedPage: pageNumber, basis: 'estimate' } as const;
+    entries: await mapInSlices(outline, task, (node, index) => {
+      const page = pages[index];
+      const guess = page && { ...page, printedPage: getPageNumber(node) };
       return createSourceEntry(index, node, guess, {
         ...node,
         target: getPortableTarget(node.target),

@@ -2,7 +2,6 @@ import fc from 'fast-check';
 
 import { applyCorrections } from '@/core/proposal/applyCorrections';
 import { getCheckedEntries } from '@/core/proposal/getCheckedEntries';
-import { canMoveGroup } from '@/core/proposal/summarizeGroups';
 import { formatTree } from '@/test/support/outlineLines';
 import { buildProposal, RULE_BOOK_ROWS } from '@/test/support/proposalLines';
 
@@ -163,11 +162,13 @@ describe('moving a group', () => {
       (rows, direction) => {
         const proposal = buildProposal(rows, ['A', 'B', 'C']);
         const before = applyCorrections(proposal, [], PAGE_COUNT);
-        fc.pre(canMoveGroup(before, 'A', direction));
+        fc.pre(
+          before.groupSummaries.some((group) => group.groupId === 'A' && group.canMove[direction]),
+        );
 
         const changes = getRows(proposal, moveGroup('A', direction))
           .filter(({ entry }) => entry.groupId === 'A')
-          .map(({ entry, level }) => level - before.levels[entry.order]);
+          .map(({ entry, level }) => level - before.rows[entry.order].level);
 
         expect(changes).toContain(direction === 'up' ? -1 : 1);
       },

@@ -50,12 +50,13 @@ describe('DetectScreen', () => {
     expect(await screen.findByLabelText('Contents list')).toBeOnTheScreen();
   });
 
-  it('says so if the text has no headings', async () => {
+  it('ticks nothing if the text has no headings', async () => {
     await renderEditor({ pdfBytes: await buildBookPdf(6, {}) });
 
     await pressControl('Find chapters for me');
 
     expect(await screen.findByText('No chapters found')).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/^Add \d+ bookmark/)).toBeNull();
   });
 
   it('shows progress by page, and closes the PDF on Cancel', async () => {

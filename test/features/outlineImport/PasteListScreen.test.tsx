@@ -1,10 +1,16 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { formatCsv } from '@/core/outline/formatCsv';
+import { formatCsvChunks } from '@/core/outline/formatCsv';
 import { readPastedText } from '@/services/drafts/pastedText';
 
 import { buildEntries } from '../../support/outlineLines';
-import { pressControl, relaunchApp, renderEditor, typeText } from '../../support/renderApp';
+import {
+  pressControl,
+  pressControls,
+  relaunchApp,
+  renderEditor,
+  typeText,
+} from '../../support/renderApp';
 import { buildBookPdf, pauseTasks, readSavedOutline, reviewList } from './reviewSupport';
 
 async function openPasteScreen() {
@@ -101,11 +107,32 @@ describe('a picked file', () => {
     const lines = ['Seas, Cold @3', '  =Tides @5'];
     const app = await openPasteScreen();
 
-    await chooseFile(app, Buffer.from(formatCsv(buildEntries(lines))));
+    await chooseFile(app, Buffer.from([...formatCsvChunks(buildEntries(lines))].join('')));
     await pressControl('Continue');
     await pressControl('Add 2 bookmarks');
 
     expect(readSavedOutline(app)).toEqual(lines);
+  });
+
+  it.each([
+    ['Replace', ['Lakes @9', '  Ice @12']],
+    ['Add', ['Seas @1', 'Lakes @9', '  Ice @12']],
+  ])('offers "%s" if the list has text', async (label, expected) => {
+    const app = await openPasteScreen();
+    await pasteText(app, 'Seas 1');
+
+    await chooseFile(app, Buffer.from('level,title,page,path\n1,Lakes,9,\n2,Ice,12,Lakes'));
+    await pressControls([label, 'Continue', /^Add \d bookmarks/]);
+
+    expect(readSavedOutline(app)).toEqual(expected);
+  });
+
+  it('is named in Review', async () => {
+    await chooseFile(await openPasteScreen(), Buffer.from('Seas 1'));
+
+    await pressControl('Continue');
+
+    expect(await screen.findByText('From list.csv')).toBeOnTheScreen();
   });
 
   it('is refused and released if it is not UTF-8', async () => {

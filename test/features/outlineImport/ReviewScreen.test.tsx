@@ -1,6 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { getOutlineRows, pressControl, renderEditor, typeText } from '../../support/renderApp';
+import {
+  getOutlineRows,
+  pressControl,
+  pressControls,
+  renderEditor,
+  typeText,
+} from '../../support/renderApp';
 import { limitLevels, readSavedOutline, reviewList } from './reviewSupport';
 
 const ROW_HEIGHT = 48;
@@ -70,7 +76,7 @@ describe('page mapping', () => {
 
     await pressControl('Reset page');
 
-    expect(screen.getByLabelText('2 Lakes, level 1, page 9')).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^2 Lakes, level 1, page 9,/)).toBeOnTheScreen();
   });
 
   it('removes the mark when the user accepts the guessed page', async () => {
@@ -85,6 +91,7 @@ describe('page mapping', () => {
   it('goes to the next marked entry', async () => {
     await renderEditor();
     await reviewList([...LINES, 'Index ... 99']);
+    await pressControl('This page is right');
 
     await pressControl('Next bookmark to check');
 
@@ -98,6 +105,26 @@ describe('page mapping', () => {
     await pressControl('Add 2 bookmarks');
 
     expect(readSavedOutline(app)).toEqual(['Part I @none', '  1 Seas @99']);
+  });
+
+  it('leaves a row without a page after both typed digits are deleted', async () => {
+    await renderEditor();
+    await reviewList(['Part I', '1 Seas ... 9']);
+    await pressControl(/^Part I, level/);
+
+    for (const text of ['2', '25', '2', '']) await typeText('Page number', text);
+
+    expect(screen.getByLabelText(/^Part I, level 1, no page/)).toBeOnTheScreen();
+  });
+
+  it('shows the listed page only where it differs', async () => {
+    await renderEditor();
+    await reviewList(LINES);
+    expect(screen.queryByText('9 →')).toBeNull();
+
+    await typeText('Page number', '15');
+
+    expect(screen.getByText('9 →')).toBeOnTheScreen();
   });
 
   it('keeps an anchor when the user goes back and continues with the same list', async () => {
@@ -133,6 +160,39 @@ describe('the choice of entries', () => {
     expect(readSavedOutline(app)).toEqual(['1 Seas @1', '2 Lakes @9']);
   });
 
+  it('changes only the visible rows with the box for all', async () => {
+    const app = await renderEditor();
+    await reviewList(LINES);
+    await pressControls(['Include 1.1 Tides', 'Include 1.1.1 Neaps', 'Include 2 Lakes']);
+    await limitLevels('Level 1');
+
+    await pressControl('Include all');
+    await limitLevels('All levels');
+    await pressControl('Add 2 bookmarks');
+
+    expect(readSavedOutline(app)).toEqual(['1 Seas @1', '2 Lakes @9']);
+  });
+
+  it('shows the box for all as partly checked', async () => {
+    await renderEditor();
+    await reviewList(LINES);
+
+    await pressControl('Include 2 Lakes');
+
+    expect(screen.getByLabelText('Include all')).toBePartiallyChecked();
+  });
+
+  it('adds a row under its edited title', async () => {
+    const app = await renderEditor();
+    await reviewList(['Sees ... 1']);
+
+    await pressControl('Edit title');
+    await typeText('Title', 'Seas');
+    await pressControl('Add 1 bookmark');
+
+    expect(readSavedOutline(app)).toEqual(['Seas @1']);
+  });
+
   it('cannot add an empty choice', async () => {
     await renderEditor();
     await reviewList(LINES);
@@ -164,6 +224,16 @@ describe('an outline that has items', () => {
     await applyList('Add to the end');
 
     expect(getOutlineRows()).toEqual(['Cover @1', 'Seas @4', 'Lakes @9']);
+  });
+
+  it('gains only the missing rows when they are merged by page', async () => {
+    await renderEditor({ lines: ['Lakes @9', 'Index @30'] });
+    await pressControl('Outline menu');
+    await reviewList(['Seas ... 4', 'Lakes ... 9', 'Ice ... 12']);
+
+    await pressControls(['Add 3 bookmarks', 'Merge by page']);
+
+    expect(getOutlineRows()).toEqual(['Seas @4', 'Lakes @9', 'Ice @12', 'Index @30']);
   });
 
   it('is replaced', async () => {

@@ -3,12 +3,13 @@ import { act, screen } from '@testing-library/react-native';
 import { buildOutline } from '@/core/outline/buildOutline';
 import { Task } from '@/core/Task';
 import { readItems } from '@/services/drafts/draftRepository';
+import { saveReview } from '@/services/proposals/savedReview';
 
 import { buildTextPdf } from '../../fixtures/textPdf';
 import { formatTreeWithPages } from '../../support/outlineLines';
-import { pressControl, typeText } from '../../support/renderApp';
+import { pressControl, relaunchApp, renderEditor, typeText } from '../../support/renderApp';
 
-const BODY_TEXT = Array(12).fill({
+export const BODY_TEXT = Array(12).fill({
   text: 'The water rises and falls along the shore twice in each day.',
 });
 
@@ -58,4 +59,40 @@ export function pauseTasks() {
 export async function limitLevels(label) {
   await pressControl(/^Levels: /);
   await pressControl(label);
+}
+
+/** Builds a PDF of three chapters, each followed by two pages that have a figure caption. */
+export function buildIllustratedPdf() {
+  const chapterTitles = ['1 Open Seas', '2 Deep Lakes', '3 Polar Ice'];
+  const subjects = ['A wave', 'A reef', 'A shore', 'A basin', 'A floe', 'A shelf'];
+  return buildTextPdf(
+    chapterTitles.flatMap((text, chapterIndex) => [
+      [{ text, y: 160, size: 22, isBold: true }, ...BODY_TEXT],
+      ...[2 * chapterIndex, 2 * chapterIndex + 1].map((index) => [
+        ...BODY_TEXT,
+        { text: `Figure ${index + 1}. ${subjects[index]}`, y: 400 + 20 * index, isBold: true },
+      ]),
+    ]),
+  );
+}
+
+/** Launches the app with `proposal` as the open draft's saved review, and resumes it. */
+export async function resumeProposal(proposal, editorOptions = {}) {
+  const app = await renderEditor(editorOptions);
+  saveReview(app.storage, app.draft.id, { proposal, corrections: [] });
+  await relaunchApp(app);
+  await pressControl('Resume');
+  return app;
+}
+
+/** Lets the scheduled saves run, then force-quits the app and resumes its review. */
+export async function relaunchIntoReview(app) {
+  await waitForAutosave();
+  await relaunchApp(app);
+  await pressControl('Resume');
+}
+
+/** A save was scheduled earlier with the same delay, so its timer fires first. */
+export function waitForAutosave() {
+  return act(() => new Promise((resolve) => setTimeout(resolve, 500)));
 }

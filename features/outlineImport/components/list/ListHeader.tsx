@@ -5,6 +5,7 @@ import { HeaderButton } from '@/components/controls/HeaderButton';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { countTitleLines } from '@/core/outlineText/countTitleLines';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useStores } from '@/hooks/useStores';
 import { formatCount } from '@/utils/formatText';
 
@@ -16,10 +17,11 @@ interface ListHeaderProps {
 
 export function ListHeader({ isBusy, onPaste, onChooseFile }: ListHeaderProps): ReactElement {
   const navigation = useAppNavigation();
+  const isNarrowWindow = useIsNarrow();
   const rowCount = useStore(useStores().listText, (state) => countTitleLines(state.value));
   return (
     <ScreenHeader
-      title="Contents list"
+      title={isNarrowWindow ? 'Contents' : 'Contents list'}
       subtitle={rowCount === 0 ? 'Type or paste it' : `${formatCount(rowCount, 'bookmark')} so far`}
       onBack={() => navigation.goBack()}
       actions={

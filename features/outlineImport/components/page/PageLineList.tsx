@@ -7,9 +7,10 @@ import { AppText } from '@/components/display/AppText';
 import { Icon } from '@/components/display/Icon';
 import { Card } from '@/components/layout/Card';
 import { SPACING } from '@/constants/theme';
+import type { SearchableBlock } from '@/core/pageMapping/types';
 
 interface PageLineListProps {
-  blocks: readonly { text: string; isHeading: boolean }[];
+  blocks: readonly SearchableBlock[];
   onChoose: (text: string) => void;
 }
 

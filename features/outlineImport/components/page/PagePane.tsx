@@ -7,6 +7,7 @@ import { NumberField } from '@/components/fields/NumberField';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { isPageInRange } from '@/core/outline/validateOutline';
 import { useOpenDraft } from '@/hooks/useEditorStore';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useLayout } from '@/hooks/useLayout';
 
 import type { DisplayedPage } from '../../hooks/useDisplayedPage';
@@ -22,6 +23,7 @@ interface PagePaneProps {
 /** Displays a page with its controls: above `children` on a phone, and beside them if wide. */
 export function PagePane({ page, action, children }: PagePaneProps): ReactElement {
   const { isSplit, isShort } = useLayout();
+  const isNarrowWindow = useIsNarrow();
   const { pageCount } = useOpenDraft();
   const { pageNumber, setPageNumber, aspectRatio } = page;
   const isWide = isSplit || isShort;
@@ -42,9 +44,11 @@ export function PagePane({ page, action, children }: PagePaneProps): ReactElemen
             isRepeatable
             onPress={() => setPageNumber(pageNumber - 1)}
           />
-          <AppText variant="bodyBold" maxFontSizeMultiplier={1.3}>
-            Page
-          </AppText>
+          {!isNarrowWindow && (
+            <AppText variant="bodyBold" maxFontSizeMultiplier={1.3}>
+              Page
+            </AppText>
+          )}
           <NumberField
             label="Shown page"
             value={pageNumber}

@@ -3,7 +3,8 @@ import { PixelRatio, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
-import { IconButton } from '@/components/controls/IconButton';
+import { SpringPressable } from '@/components/controls/SpringPressable';
+import { Icon } from '@/components/display/Icon';
 import { BRAND, RADIUS, SPACING } from '@/constants/theme';
 import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
@@ -39,16 +40,16 @@ export function ZoomablePage({ pageNumber, aspectRatio }: ZoomablePageProps): Re
           viewportSize={viewportSize}
         />
       )}
-      <IconButton
-        icon="rotate-right"
-        label="Rotate page"
-        color="onBrand"
-        iconSize={18}
-        hitSlop={6}
+      <SpringPressable
+        aria-label="Rotate page"
         isRepeatable
         onPress={() => setDegrees((degrees + 90) % 360)}
         style={styles.rotateButton}
-      />
+      >
+        <View style={styles.rotateBadge}>
+          <Icon name="rotate-right" color="onBrand" size={18} />
+        </View>
+      </SpringPressable>
     </View>
   );
 }
@@ -111,13 +112,6 @@ const styles = StyleSheet.create({
     backgroundColor: BRAND.paper,
     pointerEvents: 'none',
   },
-  rotateButton: {
-    position: 'absolute',
-    top: SPACING.md,
-    right: SPACING.md,
-    width: 32,
-    height: 32,
-    borderRadius: RADIUS.button,
-    backgroundColor: BRAND.scrim,
-  },
+  rotateButton: { position: 'absolute', top: SPACING.xs, right: SPACING.xs, padding: 7 },
+  rotateBadge: { padding: 6, borderRadius: RADIUS.button, backgroundColor: BRAND.scrim },
 });

@@ -10,7 +10,7 @@ import { useOpenDraft } from '@/hooks/useEditorStore';
 import { useReviewActions } from '../../hooks/useReviewActions';
 
 /** The flags that an anchor on the guessed page removes. */
-const CONFIRMABLE_FLAGS: readonly (ReviewFlag | 'offsetChanges' | 'unmatched' | undefined)[] = [
+const CONFIRMABLE_FLAGS: readonly (ReviewFlag | undefined)[] = [
   'unknownOffset',
   'offsetChanges',
   'unconfirmed',

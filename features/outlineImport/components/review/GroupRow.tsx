@@ -6,8 +6,7 @@ import { IconButton } from '@/components/controls/IconButton';
 import { SpringPressable } from '@/components/controls/SpringPressable';
 import { AppText } from '@/components/display/AppText';
 import { SPACING } from '@/constants/theme';
-import type { CorrectedProposal } from '@/core/proposal/applyCorrections';
-import { canMoveGroup, type GroupSummary } from '@/core/proposal/summarizeGroups';
+import type { GroupSummary } from '@/core/proposal/summarizeGroups';
 import { formatCount, formatNumber } from '@/utils/formatText';
 
 import { describeGroup } from '../../describeGroup';
@@ -18,21 +17,14 @@ const MOVES = [
   { direction: 'down', icon: 'format-indent-increase' },
 ] as const;
 
-interface GroupRowProps {
-  corrected: CorrectedProposal;
-  summary: GroupSummary;
-}
-
 /** A group's checkbox. A group in use also shows its level, with the buttons that change it. */
-export function GroupRow({ corrected, summary }: GroupRowProps): ReactElement {
+export function GroupRow({ summary }: { summary: GroupSummary }): ReactElement {
   const { addCorrection } = useReviewActions();
-  const { groupId, description, entryCount, checkedCount, sampleTitles, level } = summary;
+  const { groupId, description, entryCount, checkedCount, sampleTitles } = summary;
+  const { minLevel, maxLevel, canMove } = summary;
   const name = describeGroup(description);
   const samples = sampleTitles.join(' · ');
   const checkState = getCheckState(checkedCount, entryCount);
-  const possibleMoves = MOVES.filter(
-    ({ direction }) => checkedCount > 0 && canMoveGroup(corrected, groupId, direction),
-  );
 
   return (
     <View>
@@ -60,10 +52,10 @@ export function GroupRow({ corrected, summary }: GroupRowProps): ReactElement {
           {formatNumber(entryCount)}
         </AppText>
       </SpringPressable>
-      {possibleMoves.length > 0 && (
+      {(canMove.up || canMove.down) && (
         <View style={styles.levelRow}>
           <AppText variant="labelStrong" color="textSecondary" style={styles.level}>
-            Level {level}
+            {minLevel === maxLevel ? `Level ${minLevel}` : `Levels ${minLevel}–${maxLevel}`}
           </AppText>
           {MOVES.map((move) => (
             <IconButton
@@ -72,7 +64,7 @@ export function GroupRow({ corrected, summary }: GroupRowProps): ReactElement {
               iconSize={20}
               color="primary"
               label={`Move ${name} ${move.direction} a level`}
-              disabled={!possibleMoves.includes(move)}
+              disabled={!canMove[move.direction]}
               isRepeatable
               onPress={() =>
                 addCorrection({ kind: 'moveGroup', groupId, direction: move.direction })

@@ -5,24 +5,22 @@ import { Button } from '@/components/controls/Button';
 import { Chip } from '@/components/controls/Chip';
 import { Sheet } from '@/components/modals/Sheet';
 import { SPACING } from '@/constants/theme';
-import type { CorrectedProposal } from '@/core/proposal/applyCorrections';
-import { summarizeGroups } from '@/core/proposal/summarizeGroups';
+import type { GroupSummary } from '@/core/proposal/summarizeGroups';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { formatCount } from '@/utils/formatText';
 
 import { GroupRow } from './GroupRow';
 
 interface GroupsChipProps {
-  corrected: CorrectedProposal;
+  summaries: readonly GroupSummary[];
   checkedCount: number;
 }
 
 /** Counts the heading groups in use, and opens the sheet that lists them. */
-export function GroupsChip({ corrected, checkedCount }: GroupsChipProps): ReactElement | null {
+export function GroupsChip({ summaries, checkedCount }: GroupsChipProps): ReactElement | null {
   const navigation = useAppNavigation();
   const [isOpen, setIsOpen] = useState(false);
   const isPickRequestedRef = useRef(false);
-  const summaries = summarizeGroups(corrected);
   if (summaries.length === 0) return null;
   const activeCount = summaries.filter((summary) => summary.checkedCount > 0).length;
 
@@ -67,7 +65,7 @@ export function GroupsChip({ corrected, checkedCount }: GroupsChipProps): ReactE
       >
         <View>
           {summaries.map((summary) => (
-            <GroupRow key={summary.groupId} corrected={corrected} summary={summary} />
+            <GroupRow key={summary.groupId} summary={summary} />
           ))}
         </View>
       </Sheet>

@@ -10,16 +10,15 @@ import { MAX_OUTLINE_LEVEL } from '@/core/limits';
 import { useReviewActions } from '../../hooks/useReviewActions';
 
 interface LevelsChipProps {
-  /** The level of every entry, including those that `maxLevel` hides. */
-  levels: readonly number[];
+  /** Includes the levels that `maxLevel` hides. */
+  levelCount: number;
   maxLevel: number | null;
 }
 
 /** Shows the level limit, and opens a sheet to change it. A flat outline needs neither. */
-export function LevelsChip({ levels, maxLevel }: LevelsChipProps): ReactElement | null {
+export function LevelsChip({ levelCount, maxLevel }: LevelsChipProps): ReactElement | null {
   const { addCorrection } = useReviewActions();
   const [isOpen, setIsOpen] = useState(false);
-  const levelCount = levels.reduce((deepestLevel, level) => Math.max(deepestLevel, level), 1);
   if (levelCount === 1) return null;
 
   const limits = [...createRange(1, Math.min(levelCount - 1, MAX_OUTLINE_LEVEL)), null];

@@ -5,6 +5,7 @@ import { CheckMark, getCheckState } from '@/components/controls/CheckMark';
 import { SpringPressable } from '@/components/controls/SpringPressable';
 import { AppText } from '@/components/display/AppText';
 import { MIN_TARGET_SIZE, SPACING } from '@/constants/theme';
+import { getMaxLevel } from '@/core/outline/outlineQueries';
 import type { CorrectedProposal } from '@/core/proposal/applyCorrections';
 
 import { useReviewActions } from '../../hooks/useReviewActions';
@@ -43,8 +44,8 @@ export function ReviewFilterBar({ corrected }: { corrected: CorrectedProposal })
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.chips}
       >
-        <GroupsChip corrected={corrected} checkedCount={checkedCount} />
-        <LevelsChip levels={corrected.levels} maxLevel={corrected.maxLevel} />
+        <GroupsChip summaries={corrected.groupSummaries} checkedCount={checkedCount} />
+        <LevelsChip levelCount={getMaxLevel(corrected.guesses)} maxLevel={corrected.maxLevel} />
       </ScrollView>
     </View>
   );

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { CheckMark } from '@/components/controls/CheckMark';
 import { SpringPressable } from '@/components/controls/SpringPressable';
 import { AppText } from '@/components/display/AppText';
+import { BookmarkTitle } from '@/components/display/BookmarkTitle';
 import { Icon, type IconName } from '@/components/display/Icon';
 import { MIN_TARGET_SIZE, SPACING, type ColorName } from '@/constants/theme';
 import { MAX_OUTLINE_LEVEL } from '@/core/limits';
@@ -24,7 +25,7 @@ interface RowMark {
 }
 
 const FLAG_MARK: RowMark = { icon: 'help-outline', color: 'warning', label: 'needs a look' };
-const MARK_BY_BASIS: Partial<Record<PageBasis | 'movedPage', RowMark>> = {
+const MARK_BY_BASIS: Partial<Record<PageBasis, RowMark>> = {
   anchor: { icon: 'push-pin', color: 'primary', label: 'set by you' },
   movedPage: { icon: 'swap-vert', color: 'primary', label: 'moved' },
 };
@@ -84,14 +85,13 @@ export const ReviewListRow = memo(function ReviewListRow({
         onPress={() => onSelect(entry.order)}
         style={styles.main}
       >
-        <AppText
+        <BookmarkTitle
+          bookmark={{ title, style: entry.original?.style }}
           variant={level === 1 ? 'bodyBold' : 'body'}
           color={textColor}
           numberOfLines={2}
           style={styles.title}
-        >
-          {title}
-        </AppText>
+        />
         {mark && <Icon name={mark.icon} color={mark.color} size={18} />}
         {hasOtherSourcePage && (
           <AppText

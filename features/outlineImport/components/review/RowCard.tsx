@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
 import { AppText } from '@/components/display/AppText';
 import { Card } from '@/components/layout/Card';
 import { PagePreview } from '@/components/pages/PagePreview';
 import { SPACING } from '@/constants/theme';
-import type { CorrectedProposal } from '@/core/proposal/applyCorrections';
-import { countMovableRows } from '@/core/proposal/mapProposalPages';
+import { countMovableRows, type CorrectedProposal } from '@/core/proposal/applyCorrections';
 import type { ReviewRow } from '@/core/proposal/types';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useLayout } from '@/hooks/useLayout';
 
 import { describeRow, isWarning } from '../../describeRow';
@@ -17,7 +17,6 @@ import { useReviewActions } from '../../hooks/useReviewActions';
 import { AnchorControls } from './AnchorControls';
 import { RowTitle } from './RowTitle';
 
-const MIN_WINDOW_WIDTH_FOR_LARGE_PREVIEW = 370;
 const PREVIEW_WIDTHS = { small: 60, large: 106, tablet: 292 };
 
 interface RowCardProps {
@@ -27,11 +26,11 @@ interface RowCardProps {
 
 /** Shows where the selected row starts, and lets the user correct it. */
 export function RowCard({ corrected, row }: RowCardProps): ReactElement {
-  const { width } = useWindowDimensions();
+  const isNarrowWindow = useIsNarrow();
   const { isSplit, isShort, isKeyboardOpen } = useLayout();
   const { addCorrection } = useReviewActions();
   const hasTabletPreview = isSplit && !isShort && !isKeyboardOpen;
-  const isNarrow = isSplit || isShort || width < MIN_WINDOW_WIDTH_FOR_LARGE_PREVIEW;
+  const isNarrow = isSplit || isShort || isNarrowWindow;
   const phonePreviewWidth = isNarrow ? PREVIEW_WIDTHS.small : PREVIEW_WIDTHS.large;
 
   const { order } = row.entry;
@@ -84,12 +83,12 @@ export function RowCard({ corrected, row }: RowCardProps): ReactElement {
 
 const styles = StyleSheet.create({
   card: { flexShrink: 1 },
-  content: { padding: SPACING.xs, paddingLeft: SPACING.md, columnGap: SPACING.md },
+  content: { padding: SPACING.xs, paddingTop: 6, paddingLeft: SPACING.md, columnGap: SPACING.md },
   contentRow: { flexDirection: 'row' },
-  preview: { paddingVertical: SPACING.sm },
+  preview: { paddingTop: 6, paddingBottom: SPACING.sm },
   fill: { flex: 1 },
   fields: { gap: 2 },
   // Two lines are reserved, so that the list does not move when another row is selected.
-  note: { minHeight: 36, paddingTop: SPACING.xs, paddingRight: SPACING.sm },
-  action: { alignSelf: 'flex-start', paddingHorizontal: 0, marginTop: -SPACING.sm },
+  note: { minHeight: 40, paddingVertical: SPACING.xs, paddingRight: SPACING.sm },
+  action: { alignSelf: 'flex-start', paddingHorizontal: 0, marginTop: -10 },
 });
