@@ -53,15 +53,22 @@ export function saveExportRecords(
   writeJsonFile(storage, getRecordsPath(records[0].pairId), { records });
 }
 
-/** Returns the records whose file exists, newest first. */
+/** Returns the records whose file exists, newest first. A pair with a truncated file is corrupt. */
 export function listExports(storage: FileStorage): ExportListing {
   const draftIds = new Set<string | null>(storage.listDirectory(DRAFTS_DIRECTORY));
   const stored = readStoredRecords(storage);
-  const records = stored.records
-    .filter((record) => hasFile(storage, record))
+  const corruptPairIds = new Set(stored.corruptPairIds);
+  const existingRecords: ExportRecord[] = [];
+  for (const record of stored.records) {
+    const size = storage.getFileSize(record.path);
+    if (size === record.size) existingRecords.push(record);
+    else if (size !== null) corruptPairIds.add(record.pairId);
+  }
+  const records = existingRecords
+    .filter((record) => !corruptPairIds.has(record.pairId))
     .map((record) => (draftIds.has(record.draftId) ? record : { ...record, draftId: null }))
     .sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt));
-  return { records, corruptPairIds: stored.corruptPairIds };
+  return { records, corruptPairIds: [...corruptPairIds] };
 }
 
 /** Deletes one file, and its pair's directory if no other export remains in it. */
