@@ -11,7 +11,7 @@ import { openAndRepairPdf, reopenPdf, type OpenedPdf } from './openPdf';
 import { readOutline, type PdfOutline } from './outline/readOutline';
 import { ArchiveError, DamagedPdfError, IncompletePdfError } from './pdfErrors';
 import type { PdfReader } from './PdfReader';
-import { hasLostPageContent, lacksEndMarker } from './truncation';
+import { hasLostPageContent, isUnfinishedPdf } from './truncation';
 import { serializeXref, type StoredXref } from './xref/storedXref';
 
 /** What one full inspection learns about a PDF, as plain data, so that no export repeats it. */
@@ -45,7 +45,7 @@ export async function inspectPdf(source: ByteSource, task: Task): Promise<Inspec
   if (isArchive(source)) throw new ArchiveError();
   const pdf = await openAndRepairPdf(source, { skipsOversizedStreams: false }, task).catch(
     (error: unknown) => {
-      const isIncomplete = error instanceof DamagedPdfError && lacksEndMarker(source);
+      const isIncomplete = error instanceof DamagedPdfError && isUnfinishedPdf(source);
       throw isIncomplete ? new IncompletePdfError({ cause: error }) : error;
     },
   );

@@ -16,12 +16,17 @@ const NON_CONTENT_KEYS = new Set(
   ['Kids', 'P', 'Dest', 'A', 'AA', 'B', 'Thumb', 'Metadata', 'PieceInfo'].map((key) => `/${key}`),
 );
 
-/** Tells whether the file starts as a PDF does, and lacks the end marker. */
-export function lacksEndMarker(source: ByteSource): boolean {
-  const readText = (offset: number): string =>
-    decodeLatin1(source.readBytes(offset, MARKER_SEARCH_BYTES));
-  const tailOffset = Math.max(0, source.size - MARKER_SEARCH_BYTES);
-  return readText(0).includes('%PDF-') && !readText(tailOffset).includes('%%EOF');
+export function hasEndMarker(source: ByteSource): boolean {
+  return hasMarker(source, Math.max(0, source.size - MARKER_SEARCH_BYTES), '%%EOF');
+}
+
+/** Tells whether the file starts as a PDF does, but does not end as one. */
+export function isUnfinishedPdf(source: ByteSource): boolean {
+  return hasMarker(source, 0, '%PDF-') && !hasEndMarker(source);
+}
+
+function hasMarker(source: ByteSource, offset: number, marker: string): boolean {
+  return decodeLatin1(source.readBytes(offset, MARKER_SEARCH_BYTES)).includes(marker);
 }
 
 /**

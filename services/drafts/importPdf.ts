@@ -1,10 +1,8 @@
 import { MAX_DRAFT_NAME_LENGTH } from '@/core/limits';
 import { normalizeTitle } from '@/core/outline/normalizeTitle';
 import { inspectPdf, type InspectedPdf } from '@/core/pdf/PdfIndex';
-import { buildOutlineUpdate } from '@/core/pdf/update/outlineUpdate';
 import { Task, type TaskOptions } from '@/core/Task';
 import { truncateCodePoints } from '@/core/text';
-import { DEFAULT_EXPORT_OPTIONS } from '@/services/exports/exportSettings';
 import { runFileOperation } from '@/services/runFileOperation';
 import type { ExternalFile, Services } from '@/services/types';
 
@@ -13,18 +11,8 @@ import { deleteDraft } from './draftRepository';
 import type { Draft } from './draftSchema';
 import { saveDraftEntries } from './saveDraftEntries';
 import { saveSourceIndex } from './sourceIndex';
-import {
-  getViewerCopyPath,
-  toOriginalOutline,
-  withFileReader,
-  type OriginalOutline,
-} from './sourcePdf';
-import { writeUpdatedCopy } from './sourcePdfCopy';
-
-/** The native viewer recurses through the outline on the main thread, without detecting cycles. */
-const MAX_VIEWER_OUTLINE_LEVEL = 100;
-/** The native viewers search only this far for `%PDF`. */
-const MAX_VIEWER_HEADER_OFFSET = 1000;
+import { toOriginalOutline, withFileReader, type OriginalOutline } from './sourcePdf';
+import { needsViewerCopy, writeViewerCopy } from './viewerCopy';
 
 type ImportServices = Pick<Services, 'storage' | 'createId'>;
 
@@ -71,11 +59,7 @@ async function createDraft(
 
   return withFileReader(storage, sourcePath, async (source) => {
     const pdf = await inspectPdf(source, task);
-    if (needsViewerCopy(pdf)) {
-      const update = await buildOutlineUpdate(pdf, [], DEFAULT_EXPORT_OPTIONS, task);
-      const destinationPath = getViewerCopyPath(draftId);
-      await writeUpdatedCopy(storage, { pdf, update, sourcePath, destinationPath }, task);
-    }
+    if (needsViewerCopy(pdf)) await writeViewerCopy(storage, draftId, pdf, task);
     const originalOutline = toOriginalOutline(pdf.outline);
     task.throwIfCancelled();
     saveSourceIndex(storage, draftId, pdf.index);
@@ -108,14 +92,6 @@ export function createDraftRecord(
     validationState: 'unchecked',
     itemCount: 0,
   };
-}
-
-function needsViewerCopy({ outline, reader }: InspectedPdf): boolean {
-  return (
-    outline.hasCycle ||
-    outline.maxLevel > MAX_VIEWER_OUTLINE_LEVEL ||
-    reader.source.startOffset > MAX_VIEWER_HEADER_OFFSET
-  );
 }
 
 function getDraftName(fileName: string): string {

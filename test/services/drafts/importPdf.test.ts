@@ -4,6 +4,7 @@ import { createPageTarget } from '@/core/outline/bookmark';
 import { listDrafts, readItems } from '@/services/drafts/draftRepository';
 import { importPdf } from '@/services/drafts/importPdf';
 import { getViewerPdfPath, readOriginalOutline } from '@/services/drafts/sourcePdf';
+import { repairViewerCopy } from '@/services/drafts/viewerCopy';
 import { createFakeStorage } from '@/test/fakes/createFakeStorage';
 import { createSequentialId } from '@/test/fakes/createSequentialId';
 import { toBytes, toText } from '@/test/fixtures/pdfBuilder';
@@ -181,5 +182,19 @@ describe('getViewerPdfPath', () => {
 
     expect(copy.outline.itemCount).toBe(0);
     expect(copy.pageRefs).toHaveLength(3);
+  });
+});
+
+describe('repairViewerCopy', () => {
+  it.each([0, 500])('rewrites a copy that is cut off after %d bytes', async (byteCount) => {
+    const { storage, runImport } = prepareImport(assembleBookWithItem('/Title(A)/Next 11 0 R'));
+    const { draft } = await runImport();
+    const path = getViewerPdfPath(storage, draft);
+    const expectedBytes = storage.readFile(path).slice();
+    storage.writeFile(path, expectedBytes.slice(0, byteCount));
+
+    await repairViewerCopy(storage, draft);
+
+    expect(storage.readFile(path)).toEqual(expectedBytes);
   });
 });
