@@ -22,8 +22,8 @@ const READ_ERROR = {
 export function CsvPreview({ path }: { path: string }): ReactElement {
   const { storage } = useServices();
   const { fontScale } = useWindowDimensions();
-  const [rows] = useState(() => readCsvRows(storage, path));
-  if (rows === null) return <ErrorState error={READ_ERROR} />;
+  const [table] = useState(() => readCsvRows(storage, path));
+  if (table === null) return <ErrorState error={READ_ERROR} />;
 
   return (
     <Card style={styles.card}>
@@ -31,10 +31,17 @@ export function CsvPreview({ path }: { path: string }): ReactElement {
         <View style={[styles.grow, { width: MIN_TABLE_WIDTH * fontScale }]}>
           <CsvTableRow isHeader cells={COLUMN_LABELS} />
           <FlashList
-            data={rows}
+            data={table.rows}
             renderItem={({ item }) => <CsvTableRow cells={item} />}
+            ListFooterComponent={
+              table.isExcerpt ? (
+                <AppText variant="label" color="textSecondary" style={styles.message}>
+                  The file continues. Share or save it to see every row.
+                </AppText>
+              ) : null
+            }
             ListEmptyComponent={
-              <AppText variant="label" color="textSecondary" style={styles.emptyMessage}>
+              <AppText variant="label" color="textSecondary" style={styles.message}>
                 No rows. The outline was empty.
               </AppText>
             }
@@ -48,5 +55,5 @@ export function CsvPreview({ path }: { path: string }): ReactElement {
 const styles = StyleSheet.create({
   card: { flex: 1, margin: SPACING.md, marginTop: SPACING.xs },
   grow: { flexGrow: 1 },
-  emptyMessage: { padding: SPACING.md },
+  message: { padding: SPACING.md },
 });

@@ -14,11 +14,12 @@ export function CsvTableRow({ cells, isHeader = false }: CsvTableRowProps): Reac
   const { colors } = useTheme();
   const [level = '', title = '', page = '', path = ''] = cells;
   const variant = isHeader ? 'labelStrong' : 'label';
+  const pageText = page === '' ? 'no page' : `page ${page}`;
   const location = path === '' ? '' : `, in ${path}`;
   return (
     <View
       accessible
-      aria-label={isHeader ? undefined : `${title}, level ${level}, page ${page}${location}`}
+      aria-label={isHeader ? undefined : `${title}, level ${level}, ${pageText}${location}`}
       style={[
         styles.row,
         { borderColor: colors.border },

@@ -23,9 +23,10 @@ export function ExportPairCard({
   ...rowCallbacks
 }: ExportPairCardProps): ReactElement {
   const draft = useLibraryStore((state) => state.drafts.find(({ id }) => id === pair.draftId));
+  const name = draft?.name ?? pair.records[0]?.documentName;
   const time = formatDayAndTime(new Date(pair.createdAt), now);
   return (
-    <Section heading={showsDraftName && draft ? `${time} · ${draft.name}` : time}>
+    <Section heading={showsDraftName && name ? `${time} · ${name}` : time}>
       <Card style={styles.card}>
         {pair.records.map((record) => (
           <ExportRow key={record.kind} record={record} {...rowCallbacks} />

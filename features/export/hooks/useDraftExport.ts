@@ -1,11 +1,12 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useStore } from 'zustand';
 
 import { toUserFacingError, UserFacingError } from '@/core/errors';
-import type { DestinationMode } from '@/core/outline/types';
+import type { ExportOptions } from '@/core/outline/types';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useEditorActions, useOpenDraft } from '@/hooks/useEditorStore';
 import { useServices } from '@/hooks/useServices';
-import { useShowToast } from '@/hooks/useStores';
+import { useShowToast, useStores } from '@/hooks/useStores';
 import { useTask, type TaskController } from '@/hooks/useTask';
 import { exportDraft } from '@/services/exports/exportDraft';
 import { isDiskFull } from '@/services/storage/diskSpace';
@@ -13,10 +14,12 @@ import { formatCount } from '@/utils/formatText';
 
 interface DraftExport {
   task: TaskController;
+  /** From the start of an export until it fails, is cancelled or replaces the screen. */
+  isBusy: boolean;
   error: UserFacingError | null;
   clearError: () => void;
   /** Exports the open draft, then replaces the screen with the draft's Export History. */
-  runExport: (fileName: string, destinationMode: DestinationMode) => Promise<void>;
+  runExport: (fileName: string, options: ExportOptions) => Promise<void>;
 }
 
 export function useDraftExport(): DraftExport {
@@ -27,6 +30,17 @@ export function useDraftExport(): DraftExport {
   const showToast = useShowToast();
   const task = useTask();
   const [error, setError] = useState<UserFacingError | null>(null);
+  const [exportedCount, setExportedCount] = useState<number | null>(null);
+  const hasModal = useStore(useStores().modalQueue, (state) => state.modalIds.length > 0);
+
+  const showHistory = useEffectEvent((itemCount: number) => {
+    navigation.replace('ExportHistory', { draftId });
+    showToast({ message: `Exported ${formatCount(itemCount, 'bookmark')}` });
+  });
+  // Unmounting a dialog that iOS is still presenting can leave a layer that blocks every touch.
+  useEffect(() => {
+    if (exportedCount !== null && !hasModal) showHistory(exportedCount);
+  }, [exportedCount, hasModal]);
 
   /** `exportDraft` reads from storage, so it would export a stale outline after a failed save. */
   async function saveChangesOrThrow(): Promise<void> {
@@ -40,19 +54,18 @@ export function useDraftExport(): DraftExport {
     );
   }
 
-  async function runExport(fileName: string, destinationMode: DestinationMode): Promise<void> {
-    const outcome = await task.runTask(async (options) => {
+  async function runExport(fileName: string, options: ExportOptions): Promise<void> {
+    const outcome = await task.runTask(async (taskOptions) => {
       await saveChangesOrThrow();
-      return exportDraft(services, { draftId, fileName, destinationMode }, options);
+      return exportDraft(services, { draftId, fileName, ...options }, taskOptions);
     });
     if (outcome.status === 'failed') {
       setError(toUserFacingError(outcome.error, 'Export failed'));
     } else if (outcome.status === 'done') {
-      const { itemCount } = outcome.value.pdfRecord;
-      navigation.replace('ExportHistory', { draftId });
-      showToast({ message: `Exported ${formatCount(itemCount, 'bookmark')}` });
+      setExportedCount(outcome.value.pdfRecord.itemCount);
     }
   }
 
-  return { task, error, clearError: () => setError(null), runExport };
+  const isBusy = task.isRunning || exportedCount !== null;
+  return { task, isBusy, error, clearError: () => setError(null), runExport };
 }

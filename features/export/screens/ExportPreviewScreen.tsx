@@ -1,6 +1,7 @@
 import { useRef, useState, type ReactElement } from 'react';
 import type { View } from 'react-native';
 
+import { Button } from '@/components/controls/Button';
 import { HeaderButton } from '@/components/controls/HeaderButton';
 import { ErrorState } from '@/components/feedback/ErrorState';
 import { Screen } from '@/components/layout/Screen';
@@ -33,6 +34,7 @@ export function ExportPreviewScreen({
   );
   const [error, setError] = useState<UserFacingError | null>(null);
   const { shareExport, saveExportToDevice } = useExportSharing(setError);
+  const [showsBookmarks, setShowsBookmarks] = useState(false);
   const shareButtonRef = useRef<View>(null);
 
   if (record === undefined) {
@@ -44,8 +46,17 @@ export function ExportPreviewScreen({
   }
 
   const { kind, fileName, path } = record;
+  const isPdf = kind === 'pdf';
+  const bookmarksButton = {
+    icon: 'bookmarks',
+    label: 'Bookmarks',
+    onPress: () => setShowsBookmarks(!showsBookmarks),
+  } as const;
   return (
     <Screen
+      isFullWidth={isPdf && (isSplit || showsBookmarks)}
+      // A phone's header has no room for a third button.
+      footer={isPdf && !isSplit && !showsBookmarks && <Button {...bookmarksButton} />}
       header={
         <ScreenHeader
           title="Preview"
@@ -53,6 +64,9 @@ export function ExportPreviewScreen({
           onBack={() => navigation.goBack()}
           actions={
             <>
+              {isPdf && isSplit && (
+                <HeaderButton {...bookmarksButton} showsLabel aria-expanded={showsBookmarks} />
+              )}
               <HeaderButton
                 icon="save-alt"
                 label="Save to device"
@@ -71,7 +85,15 @@ export function ExportPreviewScreen({
         />
       }
     >
-      {kind === 'pdf' ? <PdfPreview path={path} /> : <CsvPreview path={path} />}
+      {isPdf ? (
+        <PdfPreview
+          path={path}
+          showsBookmarks={showsBookmarks}
+          onHideBookmarks={() => setShowsBookmarks(false)}
+        />
+      ) : (
+        <CsvPreview path={path} />
+      )}
       <ErrorDialog error={error} onClose={() => setError(null)} />
     </Screen>
   );

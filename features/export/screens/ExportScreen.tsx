@@ -15,22 +15,22 @@ import { useLayout } from '@/hooks/useLayout';
 import type { RouteProps } from '@/types/navigation';
 import { formatCount } from '@/utils/formatText';
 
-import { DestinationModeChoice } from '../components/DestinationModeChoice';
+import { DestinationChoice } from '../components/DestinationChoice';
 import { ExportNotices } from '../components/ExportNotices';
 import { FileNameField } from '../components/FileNameField';
 import { FileSummary } from '../components/FileSummary';
+import { MoreOptions } from '../components/MoreOptions';
 import { OutlineSummary } from '../components/OutlineSummary';
-import { useDestinationMode } from '../hooks/useDestinationMode';
 import { useDraftExport } from '../hooks/useDraftExport';
+import { useExportSettings } from '../hooks/useExportSettings';
 
 export function ExportScreen({ navigation }: RouteProps<'Export'>): ReactElement {
   const { isShort, isKeyboardOpen } = useLayout();
   const { name } = useOpenDraft();
   const errorCount = useEditorStore((state) => countIssues(state.issues, 'error'));
   const warningCount = useEditorStore((state) => countIssues(state.issues, 'warning'));
-  const { task, error, clearError, runExport } = useDraftExport();
-  const [destinationMode, setDestinationMode] = useDestinationMode();
-  const [fileName, setFileName] = useState(`${name} outlined`);
+  const { task, isBusy, error, clearError, runExport } = useDraftExport();
+  const { fileName, setFileName, options, changeOptions } = useExportSettings();
   const [isConfirming, setIsConfirming] = useState(false);
   const [fieldY, setFieldY] = useState(0);
   const scrollViewRef = useRef<ScrollView>(null);
@@ -44,7 +44,7 @@ export function ExportScreen({ navigation }: RouteProps<'Export'>): ReactElement
 
   function startExport(): void {
     setIsConfirming(false);
-    void runExport(fileName, destinationMode);
+    void runExport(fileName, options);
   }
 
   function handleExportPress(): void {
@@ -65,7 +65,7 @@ export function ExportScreen({ navigation }: RouteProps<'Export'>): ReactElement
           <Button
             label="Export PDF and CSV"
             icon="ios-share"
-            disabled={errorCount > 0 || !hasFileName || task.isRunning}
+            disabled={errorCount > 0 || !hasFileName || isBusy}
             onPress={handleExportPress}
           />
         )
@@ -75,7 +75,7 @@ export function ExportScreen({ navigation }: RouteProps<'Export'>): ReactElement
         ref={scrollViewRef}
         onLayout={keepFieldAboveKeyboard}
         keyboardShouldPersistTaps="handled"
-        style={task.isRunning && styles.inert}
+        style={isBusy && styles.inert}
         contentContainerStyle={styles.content}
       >
         <OutlineSummary warningCount={warningCount} />
@@ -93,10 +93,15 @@ export function ExportScreen({ navigation }: RouteProps<'Export'>): ReactElement
           <FileSummary
             kind="csv"
             name="CSV index"
-            description="Level, title, page and path of each item"
+            description="Level, title, page and path of each bookmark"
           />
         </Card>
-        <DestinationModeChoice value={destinationMode} onChange={setDestinationMode} />
+        <DestinationChoice options={options} onChange={changeOptions} />
+        <MoreOptions
+          options={options}
+          onChange={changeOptions}
+          onExpanded={() => scrollViewRef.current?.scrollToEnd()}
+        />
       </ScrollView>
       <Dialog
         isVisible={isConfirming}

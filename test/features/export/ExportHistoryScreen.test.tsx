@@ -54,6 +54,15 @@ describe('the list', () => {
     expect(getPairHeadings()).toEqual(['2 Mar 2020, 17:05 · Atlas', '1 Mar 2020, 09:41 · Book']);
   });
 
+  it('keeps the name of a deleted document', async () => {
+    const { storage } = await renderLibrary();
+    seedExportPair(storage, 'kept', { draftId: 'deleted', documentName: 'Old bundle' });
+
+    await pressControl('Export History');
+
+    expect(screen.getByText(/ · Old bundle$/)).toBeOnTheScreen();
+  });
+
   it('can be limited to one draft', async () => {
     await renderLibraryWithExports();
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { exportDraft } from '@/services/exports/exportDraft';
 import { createFakeServices } from '@/test/fakes/createFakeServices';
@@ -8,13 +8,13 @@ import { seedDraft } from '@/test/support/seedDraft';
 const PREVIEW_PDF = /^Preview .+\.pdf$/;
 const PREVIEW_CSV = /^Preview .+\.csv$/;
 
-async function openHistory(lines = ['A @1']) {
+async function openHistory(lines = ['A @1'], options = {}) {
   const services = createFakeServices();
   const { id: draftId } = await seedDraft(services, { lines });
   const records = await exportDraft(services, {
     draftId,
     fileName: 'Book',
-    destinationMode: 'fitPage',
+    ...options,
   });
   await renderApp({ services });
   await pressControl('Export History');
@@ -71,6 +71,46 @@ describe('the PDF preview', () => {
     await pressControl(PREVIEW_PDF);
 
     expect(screen.getByText('This file is no longer here')).toBeOnTheScreen();
+  });
+});
+
+describe('the bookmarks of the PDF preview', () => {
+  async function openBookmarks(lines, options) {
+    const app = await openHistory(lines, options);
+    await pressControl(PREVIEW_PDF);
+    await waitForViewer(app);
+    await pressControl('Bookmarks');
+    return app;
+  }
+
+  it('are those of the exported file, not of the draft', async () => {
+    await openBookmarks(['A @1', '  B @7'], { addsPageNumbers: true });
+
+    expect(await screen.findByLabelText('B (p. 7), level 2, page 7')).toBeOnTheScreen();
+  });
+
+  it('jump to their page', async () => {
+    const { pageRenderer } = await openBookmarks(['A @1', 'B @7']);
+
+    await pressControl('B, level 1, page 7');
+
+    await waitFor(() => expect(pageRenderer.getDisplayedPage()).toBe(7));
+  });
+
+  it('are replaced by a message if the file has none', async () => {
+    await openBookmarks([]);
+
+    expect(await screen.findByText('This PDF has no bookmarks.')).toBeOnTheScreen();
+  });
+
+  it('are replaced by a message if the file is damaged', async () => {
+    const { storage, pdfRecord } = await openHistory();
+    storage.writeFile(pdfRecord.path, new Uint8Array(pdfRecord.size));
+    await pressControl(PREVIEW_PDF);
+
+    await pressControl('Bookmarks');
+
+    expect(await screen.findByText(/The bookmarks can’t be read/)).toBeOnTheScreen();
   });
 });
 

@@ -1,24 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { listExports } from '@/services/exports/exportRepository';
-import { assemblePdf, toBytes, toText } from '@/test/fixtures/pdfBuilder';
+import { assemblePdf, toBytes } from '@/test/fixtures/pdfBuilder';
 import { pauseCopy } from '@/test/support/pauseCopy';
-import { pressControl, relaunchApp, renderEditor, typeText } from '@/test/support/renderApp';
+import { pressControl, renderEditor, typeText } from '@/test/support/renderApp';
 
-const KEEP_ZOOM_LABEL = 'At the heading, keeping the reader’s zoom';
-
-async function openExport(draftOptions = {}) {
-  const app = await renderEditor({ lines: ['A @1'], ...draftOptions });
-  await pressControl('Export');
-  return app;
-}
-
-async function runExport(storage) {
-  await pressControl('Export PDF and CSV');
-  await screen.findByRole('heading', { name: 'Export History' });
-  const [pdfRecord, csvRecord] = listExports(storage).records;
-  return { pdfRecord, csvRecord };
-}
+import { openExport, runExport } from './exportSupport';
 
 describe('before an export', () => {
   it('counts the items, levels and warnings', async () => {
@@ -65,35 +51,6 @@ describe('before an export', () => {
     await openExport({ pdfBytes: toBytes(signedPdf) });
 
     expect(screen.getByText(/readers will report a change after signing/)).toBeOnTheScreen();
-  });
-});
-
-describe('"Bookmarks open"', () => {
-  it('writes fit-page destinations by default', async () => {
-    const { storage } = await openExport();
-
-    const { pdfRecord } = await runExport(storage);
-
-    expect(toText(storage.readFile(pdfRecord.path))).toContain('/Fit');
-  });
-
-  it('writes destinations that keep the zoom on request', async () => {
-    const { storage } = await openExport();
-    await pressControl(KEEP_ZOOM_LABEL);
-
-    const { pdfRecord } = await runExport(storage);
-
-    expect(toText(storage.readFile(pdfRecord.path))).toContain('/XYZ');
-  });
-
-  it('is remembered after a relaunch', async () => {
-    const app = await openExport();
-    await pressControl(KEEP_ZOOM_LABEL);
-
-    await relaunchApp(app);
-    await pressControl('Export');
-
-    expect(screen.getByLabelText(KEEP_ZOOM_LABEL)).toBeChecked();
   });
 });
 
