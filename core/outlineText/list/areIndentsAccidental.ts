@@ -1,4 +1,4 @@
-import { findMode, groupBy } from '../../collections';
+import { findMode, getFraction, groupBy } from '../../collections';
 import { type Numbering, parseNumbering } from '../../numbering/parseNumbering';
 import { isNextNumber } from '../../numbering/relations';
 
@@ -19,13 +19,15 @@ export function areIndentsAccidental(
   indents: readonly number[],
 ): boolean {
   const usualIndent = findMode(indents, (indent) => indent) ?? 0;
-  const unusualIndents = indents.filter((indent) => indent !== usualIndent);
+  const isUsual = (indent = 0): boolean => Math.abs(indent - usualIndent) <= 1;
+  const unusualIndents = indents.filter((indent) => !isUsual(indent));
+  if (unusualIndents.length === 0) return false;
   if (unusualIndents.length > MAX_ACCIDENTAL_FRACTION * indents.length) return false;
 
   const titlesByStyle = groupBy(
     titles.map((title, index) => ({
       numbering: parseNumbering(title),
-      hasUsualIndent: indents[index] === usualIndent,
+      hasUsualIndent: isUsual(indents[index]),
     })),
     ({ numbering }) => numbering?.style,
   );
@@ -37,33 +39,29 @@ export function areIndentsAccidental(
       titlesByStyle.size > 2
     );
   }
-  return [...titlesByStyle.values()].every((siblings) =>
-    siblings.every(
-      (title, index) =>
-        title.hasUsualIndent || continuesSiblings(title, siblings[index - 1], siblings[index + 1]),
-    ),
-  );
+  return [...titlesByStyle.values()].every(haveOneLevel);
 }
 
-/** Whether `title` counts on between its neighbours in one style, which have the usual indent. */
-function continuesSiblings(
-  title: IndentedTitle,
-  previous: IndentedTitle | undefined,
-  next: IndentedTitle | undefined,
-): boolean {
-  if (!previous && !next) return false;
-  return (
-    (!previous || (previous.hasUsualIndent && canFollow(previous, title))) &&
-    (!next || (next.hasUsualIndent && canFollow(title, next)))
-  );
+/**
+ * Numbers such as "2.1" state their depth, so most of them having the usual indent suffices. Any other
+ * number must count on between such neighbours: "3." between "2." and "4.".
+ */
+function haveOneLevel(titles: readonly IndentedTitle[]): boolean {
+  if (titles[0]?.numbering?.kind === 'decimal') {
+    return getFraction(titles, (title) => title.hasUsualIndent) >= 0.5;
+  }
+  return titles.every((title, index) => {
+    const [previous, next] = [titles[index - 1], titles[index + 1]];
+    if (title.hasUsualIndent) return true;
+    const followsPrevious = !previous || (previous.hasUsualIndent && isNext(previous, title));
+    const precedesNext = !next || (next.hasUsualIndent && isNext(title, next));
+    return titles.length > 1 && followsPrevious && precedesNext;
+  });
 }
 
-/** A number such as "2.1" states its own depth. Any other must be the next one: "3." after "2.". */
-function canFollow(
+function isNext(
   { numbering: first }: IndentedTitle,
   { numbering: second }: IndentedTitle,
 ): boolean {
-  return (
-    first !== null && second !== null && (second.kind === 'decimal' || isNextNumber(first, second))
-  );
+  return first !== null && second !== null && isNextNumber(first, second);
 }

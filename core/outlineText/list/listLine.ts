@@ -10,6 +10,7 @@ export interface ListLine extends TitleAndPage {
   /** The title and page as written, without indentation and Markdown. */
   text: string;
   indent: number;
+  hasTabIndent: boolean;
   /** The number of "#" characters of a Markdown heading, or 0. */
   headingLevel: number;
   /** A bullet or "#" shows that an entry starts on this line. */
@@ -58,6 +59,7 @@ export function readListLines(sourceLines: readonly SourceLine[]): ListLine[] {
       printedPage,
       hasLeader,
       indent: measureIndent(visibleText),
+      hasTabIndent: visibleText.startsWith('\t'),
       headingLevel,
       hasMarker,
       followsBlankLine: (lines.at(-1)?.lineNumber ?? -1) < lineNumber - 1,
@@ -95,8 +97,11 @@ export function matchLineEnd(line: ListLine, pattern: RegExp): RegExpExecArray |
   return pattern.exec(line.text.slice(-LINE_END_LENGTH));
 }
 
-/** Splits `line` again, with `page` in place of its `ending`. Returns `line` if that gives no page. */
-export function replacePage(line: ListLine, ending: string, page: number): ListLine {
-  const split = splitTitleAndPage(`${line.text.slice(0, -ending.length)}${page}`);
+/** Splits `line` again, with `page` in place of `pageText`. Returns `line` if that gives no page. */
+export function replacePage(line: ListLine, pageText: string, page: number): ListLine {
+  const start = line.text.lastIndexOf(pageText);
+  const split = splitTitleAndPage(
+    `${line.text.slice(0, start)}${page}${line.text.slice(start + pageText.length)}`,
+  );
   return split.printedPage === page ? { ...line, ...split } : line;
 }

@@ -16,6 +16,9 @@ const NAME = new RegExp(
   String.raw`^\p{Lu}[\p{L}\p{M}.'’-]*(?: (?:\p{Lu}[\p{L}\p{M}.'’-]*|${NAME_PARTICLE})){1,4}$`,
   'u',
 );
+/** The comma of "Sample, A." and of "Ann Sample, Jr.". */
+const COMMA_INSIDE_NAME = /,(?= (?:\p{Lu}\. ?){1,3}(?:[,;&]|and |$)| [JS]r\.| Ph\.?D)/gu;
+const CJK_NAMES = /^(?:[\u4e00-\u9fff\uac00-\ud7a3]{2,4}(?:[ 、，·]+|$))+$/;
 const INITIAL = /(?:^| )\p{Lu}\./u;
 const PAGE_WORD = /^\p{L}.*\p{Nd}|^\p{L}+ /u;
 
@@ -24,9 +27,9 @@ export function removeAuthorLines(lines: readonly ListLine[]): {
   lines: readonly ListLine[];
   authorLines: ListLine[];
 } {
+  if (lines.every(hasPage) || !lines.some(hasPage)) return { lines, authorLines: [] };
   const entryCount = lines.filter((line) => hasPage(line) && !isBookMatterTitle(line.title)).length;
   const minCount = Math.max(MIN_AUTHOR_LINE_COUNT, MIN_AUTHOR_FRACTION * entryCount);
-  if (entryCount === 0 || lines.length - entryCount < minCount) return { lines, authorLines: [] };
 
   const authorLines = new Set(
     [findLinesAbovePageWords, findNamesBelowEntries, findNamesBeforePages]
@@ -75,8 +78,13 @@ function findNamesBelowEntries(lines: readonly ListLine[]): ListLine[] {
       nameLines.push(line);
     }
   });
+  // Without an initial or a second name, the last chapter must have such a line too.
+  const lastChapterIndex = lines.findLastIndex(
+    (line) => hasPage(line) && !isBookMatterTitle(line.title),
+  );
   const hasEvidence =
-    endsWithNames || nameLines.some((line) => hasNameMark(line) || NAME_SEPARATOR.test(line.title));
+    isNameLine(lines[lastChapterIndex + 1]) ||
+    nameLines.some((line) => hasNameMark(line) || NAME_SEPARATOR.test(line.title));
   return hasEvidence && !areLetteredSections(nameLines) ? nameLines : [];
 }
 
@@ -98,8 +106,10 @@ function isCompleteTitle(line: ListLine | undefined): boolean {
 /** All parts must be names, or else the first must have an initial, as before an affiliation. */
 function isNameList({ title, headingLevel }: ListLine): boolean {
   if (title.length > MAX_AUTHOR_LINE_LENGTH || headingLevel > 0) return false;
+  if (CJK_NAMES.test(title)) return !isBookMatterTitle(title) && !parseNumbering(title);
   const parts = title
     .replace(BYLINE_START, '')
+    .replace(COMMA_INSIDE_NAME, '')
     .split(NAME_SEPARATOR)
     .map((part) => part.trim())
     .filter((part) => part !== '');

@@ -6,11 +6,14 @@ const NUMBER_PAIR = /(?<![\d-])(\d{1,2})[-–](\d{1,3})$/;
 const SPACED_RANGE = /(?<= )(\d{1,6}) [-–—] (\d{1,6})$/;
 const DASH_BEFORE_PAGE = /\D [-–—] \d+$/;
 const UPPER_CASE_ROMAN_PAGE = / ([IVX]{1,7})$/;
+const SLASHED_PAGE = /\/(\d{1,5})$/;
 const JOINED_PAGE = /(?<=\p{L})\d{1,4}$/u;
 
 /** Reads the ends of lines that one line leaves ambiguous, but the whole list does not. */
 export function resolvePageForms(lines: readonly ListLine[]): readonly ListLine[] {
-  return readChapterPages(readSpacedRanges(readUpperCaseRomanPages(readJoinedPages(lines))));
+  return readChapterPages(
+    readSpacedRanges(readUpperCaseRomanPages(readSlashedPages(readJoinedPages(lines)))),
+  );
 }
 
 /** "Introduction12", from a source whose tabs were lost. */
@@ -22,6 +25,16 @@ function readJoinedPages(lines: readonly ListLine[]): readonly ListLine[] {
     const page = findPage(line);
     if (page === undefined) return line;
     return { ...line, title: line.title.slice(0, -page.length), printedPage: Number(page) };
+  });
+}
+
+/** If most lines put a slash before the page, it also separates two numbers: "The Year 1984/27". */
+function readSlashedPages(lines: readonly ListLine[]): readonly ListLine[] {
+  if (!isMajority(lines, (line) => matchLineEnd(line, SLASHED_PAGE) !== null)) return lines;
+  return lines.map((line) => {
+    const [ending, page] = hasPage(line) ? [] : (matchLineEnd(line, SLASHED_PAGE) ?? []);
+    if (ending === undefined) return line;
+    return { ...line, title: line.title.slice(0, -ending.length), printedPage: Number(page) };
   });
 }
 

@@ -1,14 +1,15 @@
-import { getFraction, isMajority } from '../../collections';
+import { getFraction } from '../../collections';
 import { createTermMatcher } from '../../numbering/vocabulary';
-import { PAGE_PATTERNS } from '../printedPage';
+import { PAGE_PATTERNS, parsePrintedPage } from '../printedPage';
 import type { PrintedPage } from '../types';
-import { hasPage, type ListLine, matchLineEnd, replacePage } from './listLine';
+import { hasPage, isPageLine, type ListLine, matchLineEnd, replacePage } from './listLine';
 
 const PAGE_WORD_AT_END = new RegExp(`(?:^| )(?:${PAGE_PATTERNS.wordBefore})$`, 'u');
 const MAX_PAGE_WORD_LENGTH = 8;
 const MIN_PAGE_WORD_FRACTION = 0.5;
 const MINUS_AND_PAGE = /[-−–](?<=(?:^|[\s.…,/(]).)(\d{1,3})\)?$/;
-const GROUPED_PAGE = /(?<![\d,])(\d{1,2})([,.'’\s])(?<!\t)(\d{3})(?:[-–](?:\d{1,2}\2)?\d{1,3})?$/;
+const GROUPED_PAGE =
+  /(?<![\d,])(\d{1,2})([,.'’\s])(?<!\t)(\d{3})(?:[-–](?:\d{1,2}\2)?\d{1,3})?(?=\)?$)/;
 /** The largest step from the previous page at which "1.002" or "1 002" is taken for one number. */
 const MAX_GROUPED_PAGE_STEP = 500;
 const MISREAD_PAGE = /(?<![^\s.…])(?:[1-9l][\dlIO]{0,3}|I[\dlO]{0,3})$/;
@@ -32,7 +33,8 @@ function removePageWords(lines: readonly ListLine[]): readonly ListLine[] {
   for (const line of pagedLines) {
     const word = PAGE_WORD_AT_END.exec(line.title.slice(-MAX_PAGE_WORD_LENGTH))?.[0];
     const title = word && line.title.slice(0, -word.length);
-    if (title !== undefined && !isPageName(title)) titleByLine.set(line, title);
+    if (title === undefined || isPageName(title)) continue;
+    if (title !== '' || parsePrintedPage(line.text) !== null) titleByLine.set(line, title);
   }
   const titles = [...titleByLine.values()];
   const wordOnlyCount = titles.filter((title) => title === '').length;
@@ -67,21 +69,32 @@ function readNegativePages(lines: readonly ListLine[]): readonly ListLine[] {
 }
 
 /**
- * "1,002", "1.002" and "1 002" are one page number after a leader, or shortly after the previous
- * page. The first is also one if most lines end like it. Counterexample: "Section 1.002" after page 9.
+ * "1,002" is one page number if that is in order. "1.002" and "1 002" must also follow a leader, or
+ * come shortly after the previous page. Counterexample: "Voyager 1 102" after page 98.
  */
 function readGroupedPages(lines: readonly ListLine[]): readonly ListLine[] {
   const matches = lines.map((line) => matchLineEnd(line, GROUPED_PAGE));
-  const usesCommas = isMajority(matches, (match) => match?.[2] === ',');
+  if (matches.every((match) => match === null)) return lines;
+  const nextPages = findNextPages(
+    lines.map((line, index) => (matches[index] ? null : line.printedPage)),
+  );
   let previousPage = 0;
-  return lines.map((line, index) => {
+
+  function readLine(line: ListLine, index: number): ListLine {
     const [ending, thousands, separator, units] = matches[index] ?? [];
+    if (ending === undefined) return line;
     const page = Number(`${thousands}${units}`);
-    const groupedLine = ending === undefined ? line : replacePage(line, ending, page);
-    const isNextPage = page >= previousPage && page <= previousPage + MAX_GROUPED_PAGE_STEP;
-    const isOnlyPage = groupedLine.hasLeader || groupedLine.title === '';
-    const result =
-      isOnlyPage || isNextPage || (usesCommas && separator === ',') ? groupedLine : line;
+    const groupedLine = replacePage(line, ending, page);
+    const isSetApart = groupedLine.hasLeader || isPageLine(groupedLine);
+    if (isSetApart && separator !== ' ') return groupedLine;
+    const isInOrder = page >= previousPage && page <= (nextPages[index] ?? page);
+    const isPlausible =
+      isSetApart || separator === ',' || page <= previousPage + MAX_GROUPED_PAGE_STEP;
+    return isInOrder && isPlausible ? groupedLine : line;
+  }
+
+  return lines.map((line, index) => {
+    const result = readLine(line, index);
     if (typeof result.printedPage === 'number') previousPage = result.printedPage;
     return result;
   });
@@ -92,16 +105,20 @@ function readGroupedPages(lines: readonly ListLine[]): readonly ListLine[] {
  * order between its neighbours. Example: "l" before page 7 is page 1, and not the roman 50.
  */
 function readMisreadPages(lines: readonly ListLine[]): readonly ListLine[] {
-  const nextPages = findNextPages(lines);
+  const nextPages = findNextPages(lines.map((line) => line.printedPage));
   let previousPage: PrintedPage = null;
+
+  function readLine(line: ListLine, index: number): ListLine {
+    const ending = matchLineEnd(line, MISREAD_PAGE)?.[0] ?? '';
+    if (!MISREAD_DIGIT.test(ending)) return line;
+    const page = Number(ending.replace(/[lI]/g, '1').replaceAll('O', '0'));
+    return isMisreadPage(line, page, previousPage, nextPages[index])
+      ? replacePage(line, ending, page)
+      : line;
+  }
+
   return lines.map((line, index) => {
-    const ending = MISREAD_DIGIT.test(line.text.slice(-4))
-      ? matchLineEnd(line, MISREAD_PAGE)?.[0]
-      : undefined;
-    const page = Number(ending?.replace(/[lI]/g, '1').replaceAll('O', '0'));
-    const isMisread =
-      ending !== undefined && isMisreadPage(line, page, previousPage, nextPages[index]);
-    const result = isMisread ? replacePage(line, ending, page) : line;
+    const result = readLine(line, index);
     previousPage = result.printedPage ?? previousPage;
     return result;
   });
@@ -114,18 +131,19 @@ function isMisreadPage(
   nextPage: number | undefined,
 ): boolean {
   // "I" is a word of the title in "Henry I", and a roman page on the list's first line.
-  if (text.endsWith(' I') && printedPage === null) return false;
+  if (page === 1 && printedPage === null && text.endsWith('I')) return false;
   if (printedPage === 'I' && previousPage === null) return false;
   if (typeof previousPage === 'number') return page >= previousPage && page <= (nextPage ?? page);
-  return nextPage !== undefined && page <= nextPage && !previousPage?.startsWith('xl');
+  if (previousPage === null) return page <= (nextPage ?? 0);
+  return page <= (nextPage ?? page) && !previousPage.startsWith('xl');
 }
 
-/** Returns for each line the first integer page below it. */
-function findNextPages(lines: readonly ListLine[]): (number | undefined)[] {
+/** Returns for each of `printedPages` the first integer page after it. */
+function findNextPages(printedPages: readonly PrintedPage[]): (number | undefined)[] {
   let nextPage: number | undefined;
-  return lines
+  return printedPages
     .toReversed()
-    .map(({ printedPage }) => {
+    .map((printedPage) => {
       const page = nextPage;
       if (typeof printedPage === 'number') nextPage = printedPage;
       return page;

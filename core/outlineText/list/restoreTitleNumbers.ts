@@ -1,4 +1,5 @@
 import { isMajority } from '../../collections';
+import { isBookMatterTitle } from '../../numbering/vocabulary';
 import { collapseWhitespace } from '../splitTitleAndPage';
 import { getPageOrder, hasPage, isPageLine, type ListLine } from './listLine';
 
@@ -7,6 +8,7 @@ const MIN_YEAR = 1000;
 const MIN_MODERN_YEAR = 1700;
 const MAX_YEAR = 2100;
 const MAX_PAGE_STEP = 500;
+const FOUR_DIGITS = /\p{Nd}{4}/u;
 
 /**
  * A number that follows a title without a leader may be part of that title, as in "Apollo 11".
@@ -41,7 +43,7 @@ export function restoreTitleNumbers(lines: readonly ListLine[]): ListLine[] {
 function isListWithoutPages(lines: readonly ListLine[]): boolean {
   const numberLines = lines.filter(hasPage);
   if (numberLines.some((line) => line.hasLeader)) return false;
-  if (numberLines.every((line) => isInRange(line, MIN_MODERN_YEAR, MAX_YEAR))) return true;
+  if (numberLines.every((line) => endsWithYear(line, MIN_MODERN_YEAR))) return true;
   // Without their numbers, "Sonnet 1" and "Sonnet 2" would have the same title.
   const titleCount = new Set(numberLines.map((line) => line.title)).size;
   if (titleCount === 1 && numberLines.length > 1) return true;
@@ -75,13 +77,16 @@ function findYearLines(lines: readonly ListLine[]): Set<ListLine> {
     if (typeof line.printedPage !== 'number') return;
     const nextPage = getPageOrder(lines[index + 1]?.printedPage ?? null);
     const step = line.printedPage - (previousPage ?? nextPage ?? line.printedPage);
-    if (step > MAX_PAGE_STEP && isInRange(line, MIN_YEAR, MAX_YEAR)) yearLines.add(line);
+    const isYear = endsWithYear(line, MIN_YEAR);
+    if (step > MAX_PAGE_STEP && isYear && !isBookMatterTitle(line.title)) yearLines.add(line);
     else previousPage = line.printedPage;
   });
   // A list that really continues at such a page has many of them.
   return yearLines.size * 2 < lines.length ? yearLines : new Set();
 }
 
-function isInRange({ printedPage }: ListLine, minimum: number, maximum: number): boolean {
-  return typeof printedPage === 'number' && printedPage >= minimum && printedPage <= maximum;
+/** A year has no thousands separator, so "1,250" is none. */
+function endsWithYear({ printedPage, text }: ListLine, minYear: number): boolean {
+  if (typeof printedPage !== 'number') return false;
+  return printedPage >= minYear && printedPage <= MAX_YEAR && FOUR_DIGITS.test(text);
 }

@@ -1,4 +1,4 @@
-import { getFraction, groupBy } from '../../collections';
+import { groupBy } from '../../collections';
 import { parseNumbering } from '../../numbering/parseNumbering';
 import { joinWrappedText } from '../../titles/joinWrappedText';
 import { splitTitleAndPage } from '../splitTitleAndPage';
@@ -6,6 +6,8 @@ import { getPageOrder, hasPage, isPageLine, type ListLine } from './listLine';
 
 /** Punctuation after a page, where another section may follow. */
 const SEPARATOR = /[•·∙▪■◆♦|;—–/,.-](?<=\d\)?\s{0,3}.)(?:\s+|$|(?=\p{Lu}))/u;
+const NUMBER_AFTER_WORD = /\s\(?\d/;
+const PAGE_AT_LINE_END = /\d\)?\.?$/;
 /** These rarely occur inside a title, unlike the dash of "Apollo 11 – The Landing 45". */
 const UNAMBIGUOUS_SEPARATOR = /[•·∙▪■◆♦|;]/;
 const MIN_AMBIGUOUS_SECTION_COUNT = 3;
@@ -19,24 +21,17 @@ interface Paragraph {
   lines: ListLine[];
   separator: string;
   sections: ListLine[];
+  /** Every section has a page, and none is before the page above it. */
   isOrdered: boolean;
+  followsChapter: boolean;
 }
 
 /** Gives each section its own line in a paragraph such as "Tides 2 • The Pilot 7 • Loading 12". */
 export function splitRunInSections(lines: readonly ListLine[]): readonly ListLine[] {
   const sectionsByLine = new Map<ListLine, ListLine[]>();
   for (const [separator, paragraphs] of groupBy(findParagraphs(lines), (item) => item.separator)) {
-    const orderedParagraphs = paragraphs.filter(({ isOrdered }) => isOrdered);
-    const isPlausible =
-      UNAMBIGUOUS_SEPARATOR.test(separator) ||
-      orderedParagraphs.some(({ sections }) => sections.length >= MIN_AMBIGUOUS_SECTION_COUNT);
-    if (
-      !isPlausible ||
-      getFraction(paragraphs, ({ isOrdered }) => isOrdered) < MIN_ORDERED_FRACTION
-    ) {
-      continue;
-    }
-    for (const paragraph of orderedParagraphs) {
+    if (!isSectionSeparator(separator, paragraphs)) continue;
+    for (const paragraph of paragraphs.filter(({ isOrdered }) => isOrdered)) {
       paragraph.lines.forEach((line, index) =>
         sectionsByLine.set(line, index === 0 ? paragraph.sections : []),
       );
@@ -45,6 +40,17 @@ export function splitRunInSections(lines: readonly ListLine[]): readonly ListLin
   return sectionsByLine.size === 0
     ? lines
     : lines.flatMap((line) => sectionsByLine.get(line) ?? line);
+}
+
+/** An ambiguous separator needs three sections in one paragraph, or a paragraph below two chapters. */
+function isSectionSeparator(separator: string, paragraphs: readonly Paragraph[]): boolean {
+  const orderedParagraphs = paragraphs.filter(({ isOrdered }) => isOrdered);
+  if (orderedParagraphs.length < MIN_ORDERED_FRACTION * paragraphs.length) return false;
+  return (
+    UNAMBIGUOUS_SEPARATOR.test(separator) ||
+    orderedParagraphs.some(({ sections }) => sections.length >= MIN_AMBIGUOUS_SECTION_COUNT) ||
+    orderedParagraphs.filter(({ followsChapter }) => followsChapter).length > 1
+  );
 }
 
 function findParagraphs(lines: readonly ListLine[]): Paragraph[] {
@@ -57,8 +63,9 @@ function findParagraphs(lines: readonly ListLine[]): Paragraph[] {
       const paragraphLines = takeParagraphLines(lines, index, separator);
       const sections = splitSections(line, paragraphLines, separator);
       const isOrdered = hasOrderedPages(sections, previousOrder);
+      const followsChapter = parseNumbering(lines[index - 1]?.title ?? '') !== null;
       if (sections.length > 1) {
-        paragraphs.push({ lines: paragraphLines, separator, sections, isOrdered });
+        paragraphs.push({ lines: paragraphLines, separator, sections, isOrdered, followsChapter });
       }
       if (isOrdered) nextIndex = index + paragraphLines.length;
     }
@@ -68,10 +75,10 @@ function findParagraphs(lines: readonly ListLine[]): Paragraph[] {
 }
 
 /** Returns the separator after the line's first page. The dot of "Chapter 1. Tides" is not one. */
-function findSeparator({ text, title, hasLeader }: ListLine): string | undefined {
-  if (!/\s\(?\d/.test(title) && (hasLeader || !UNAMBIGUOUS_SEPARATOR.test(text.slice(-1)))) {
-    return undefined;
-  }
+function findSeparator({ text, title }: ListLine): string | undefined {
+  const canHaveInnerPage =
+    NUMBER_AFTER_WORD.test(title) || UNAMBIGUOUS_SEPARATOR.test(text.slice(-1));
+  if (!canHaveInnerPage) return undefined;
   return SEPARATOR.exec(text.slice(parseNumbering(text)?.text.length))?.[0].trim();
 }
 
@@ -85,7 +92,9 @@ function takeParagraphLines(
   const lastIndex = candidates.findIndex((line, position) => {
     const lineEnd = line.text.slice(-LINE_END_LENGTH);
     const isBulletNext = candidates[position + 1]?.hasMarker === true && !candidates[0]?.hasMarker;
-    return /\d\)?\.?$/.test(lineEnd) && !(isBulletNext && UNAMBIGUOUS_SEPARATOR.test(separator));
+    return (
+      PAGE_AT_LINE_END.test(lineEnd) && !(isBulletNext && UNAMBIGUOUS_SEPARATOR.test(separator))
+    );
   });
   return candidates.slice(0, Math.max(lastIndex, 0) + 1);
 }

@@ -36,7 +36,7 @@ export function joinWrappedTitles(lines: readonly ListLine[]): readonly ListLine
 
   return joinLines(lines, (previous, line, index) => {
     if (hasPage(previous) || previous.hasLeader || previous.headingLevel > 0) return false;
-    if (line.hasMarker || numberings[index]) return false;
+    if (line.hasMarker || line.isRunIn || numberings[index]) return false;
 
     const nextLine = lines[index + 1];
     const isLastOfEntry = nextLine === undefined || Boolean(numberings[index + 1]);
@@ -98,13 +98,15 @@ function hasOpenEnd(line: ListLine): boolean {
 }
 
 /**
- * An indented line is a child, and no wrapped line, if other unnumbered entries start at its indent,
- * or if no line at its parent's indent has a page. Example: "Orders" above an indented "First Order 5".
+ * An indented line is a child, and no wrapped line, if a tab indents it, if other unnumbered entries
+ * start at its indent, or if no line at its parent's indent has a page. Example: "Orders" above an
+ * indented "First Order 5". The last rule spares a chapter's title below "Chapter 1".
  */
 function createChildTest(
   lines: readonly ListLine[],
   numberings: readonly (Numbering | null)[],
 ): (parent: ListLine, line: ListLine) => boolean {
+  if (lines.every((line) => line.indent === 0)) return () => false;
   const unnumberedLines = new Set(lines.filter((_, index) => !numberings[index]));
   const childIndents = new Set(
     lines
@@ -118,10 +120,11 @@ function createChildTest(
       .filter((line) => hasPage(line) && !isBookMatterTitle(line.title))
       .map((line) => line.indent),
   );
-  return (parent, line) =>
-    line.indent > parent.indent &&
-    (childIndents.has(line.indent) ||
-      (!pagedIndents.has(parent.indent) && unnumberedLines.has(parent)));
+  return (parent, line) => {
+    if (line.indent <= parent.indent) return false;
+    if (line.hasTabIndent || childIndents.has(line.indent)) return true;
+    return !pagedIndents.has(parent.indent) && parseNumbering(parent.title)?.kind !== 'chapter';
+  };
 }
 
 /** A letter heads a group if the titles below start with it. Example: "B", "Blue Ferry", "Brass Hour". */

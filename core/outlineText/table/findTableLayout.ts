@@ -10,7 +10,7 @@ import type { TableLayout, TableRow } from './types';
 const DELIMITERS = ['\t', ',', ';', '|'];
 const SAMPLE_LINE_COUNT = 30;
 const SAMPLE_LINE_LENGTH = 2000;
-const THOUSANDS_AT_LINE_END = /\s(\d{1,2}),\d{3}$/;
+const THOUSANDS_AT_LINE_END = /[\s(](\d{1,2}),(\d{3})\)?$/;
 
 /** Returns the delimiter and columns if the first lines are a table, or else null. */
 export function findTableLayout(lines: readonly SourceLine[]): TableLayout | null {
@@ -84,12 +84,16 @@ function isDelimitedRecord({ cells }: TableRow, layout: TableLayout): boolean {
   return pageIndex !== cells.length - 1 || !cells[pageIndex]?.startsWith(' ');
 }
 
-/** "Charts 1,002" and "Index 1,250" share their thousands, unlike "Sonnet 1,102" and "Sonnet 2,103". */
+/**
+ * The last commas separate thousands if each ends a number or precedes a space, and the numbers are
+ * close. Example: "Charts 1,002" and "Index 1,250", unlike "Sonnet 1,102" and "Sonnet 2,103".
+ */
 function hasThousandsSeparators(rows: readonly TableRow[]): boolean {
-  const thousands = rows.flatMap((row) => THOUSANDS_AT_LINE_END.exec(row.cells.join())?.[1] ?? []);
-  const delimitedRows = rows.filter((row) => row.cells.length > 1);
+  const numbers = rows
+    .filter(({ cells }) => cells.length > 1 && !cells.at(-1)?.startsWith(' '))
+    .map(({ cells }) => Number(THOUSANDS_AT_LINE_END.exec(cells.join())?.slice(1).join('')));
   return (
-    thousands.length === delimitedRows.length &&
-    new Set(thousands).size < Math.max(thousands.length, 2)
+    numbers.every(Number.isInteger) &&
+    isMajority(numbers, (number, index) => Math.abs(number - (numbers[index - 1] ?? number)) < 1000)
   );
 }

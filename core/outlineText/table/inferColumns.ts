@@ -21,21 +21,14 @@ const LABEL_COUNTER = / (?:\d+|[A-Z])$/;
 
 /** Tells the columns of a table without a header by their values. Returns null if none has pages. */
 export function inferColumns(rows: readonly TableRow[]): TableColumns | null {
-  const columns = COLUMN_INDEXES.map((index): Column => {
-    const cells = rows.map((row) => getCell(row, index));
-    return { index, cells, values: cells.map((cell) => parseInteger(cell) ?? NaN) };
-  });
+  const columns = readColumns(rows);
   const numberColumns = columns.filter(({ index }) => hasPages(rows, index));
 
   const title = findTitleColumn(columns.filter((column) => !numberColumns.includes(column)));
   const page = title && findPageColumn(numberColumns, title);
   if (!title || !page) return null;
   const level = numberColumns.find(
-    (column) =>
-      column !== page &&
-      isLevelColumn(column, title) &&
-      !isPageCount(column, page) &&
-      !isRange(page, column),
+    (column) => column !== page && isLevelColumn(column, title, page),
   );
   const number = columns[title.index - 1];
   const hasNumbers =
@@ -58,6 +51,26 @@ export function inferLevelColumns(rows: readonly TableRow[]): TableColumns | nul
   );
 }
 
+/** Returns the column of first pages if the one at `columnIndex` holds their page counts. */
+export function findCountedColumn(
+  rows: readonly TableRow[],
+  columnIndex: number,
+): number | undefined {
+  const columns = readColumns(rows);
+  const counts = columns[columnIndex];
+  return columns.find(
+    (column) =>
+      counts && column !== counts && isPageCount(counts, column) && isPageSequence(column.values),
+  )?.index;
+}
+
+function readColumns(rows: readonly TableRow[]): Column[] {
+  return COLUMN_INDEXES.map((index) => {
+    const cells = rows.map((row) => getCell(row, index));
+    return { index, cells, values: cells.map((cell) => parseInteger(cell) ?? NaN) };
+  });
+}
+
 function hasPages(rows: readonly TableRow[], columnIndex: number): boolean {
   return isMajority(rows, (row) => hasPageAt(row, columnIndex));
 }
@@ -74,31 +87,41 @@ function findTitleColumn(columns: readonly Column[]): Column | undefined {
 
 /** The pages are the first number column that holds no levels, page counts, years or row numbers. */
 function findPageColumn(numberColumns: readonly Column[], title: Column): Column | undefined {
+  // Integers come first, because a label such as "RB1" or "C" may also name a book or a key.
+  const laterColumns = numberColumns.filter((column) => column.index > title.index);
+  const hasIntegers = ({ values }: Column): boolean => isMajority(values, Number.isInteger);
   const candidates = [
-    ...numberColumns.filter((column) => column.index > title.index),
+    ...laterColumns.filter(hasIntegers),
+    ...laterColumns.filter((column) => !hasIntegers(column)),
     ...numberColumns.filter(
       (column) =>
         column.index < title.index && isPageSequence(column.values.filter(Number.isInteger)),
     ),
   ];
   const isOtherNumber = (column: Column, next: Column): boolean =>
-    !isRange(column, next) &&
-    (isLevelColumn(column, title) ||
-      isPageCount(column, next) ||
-      column.values.every((value) => value >= MIN_YEAR && value <= MAX_YEAR));
+    isLevelColumn(column, title, next) ||
+    (!isRange(column, next) && (isPageCount(column, next) || column.values.every(isYear)));
   return candidates.find(
     (column, index) => !candidates.slice(index + 1).some((next) => isOtherNumber(column, next)),
   );
 }
 
 /**
- * Levels start at 0 or 1 and rise by at most 1. Before the title they must also repeat, because
- * 1, 2, 3 are chapter numbers there.
+ * Levels are small numbers that are no page counts or ranges. Before the title they must repeat, because
+ * 1, 2, 3 are chapter numbers. After the page they must rise by at most 1, unlike the grades 3, 1, 5.
  */
-function isLevelColumn({ index, values }: Column, title: Column): boolean {
+function isLevelColumn(column: Column, title: Column, page: Column): boolean {
+  const { index, values } = column;
   if (!values.every((value) => value >= 0 && value <= MAX_OUTLINE_LEVEL)) return false;
-  if (index < title.index) return new Set(values).size < values.length;
-  return values.every((value, rowIndex) => value <= (values[rowIndex - 1] ?? 0) + 1);
+  const hasRepeats = new Set(values).size < values.length;
+  if (index < title.index) return hasRepeats;
+  if (isPageCount(column, page) || isRange(column, page) || isRange(page, column)) return false;
+  const hasNoJumps = values.every((value, rowIndex) => value <= (values[rowIndex - 1] ?? 0) + 1);
+  return hasNoJumps || (hasRepeats && index < page.index);
+}
+
+function isYear(value: number): boolean {
+  return value >= MIN_YEAR && value <= MAX_YEAR;
 }
 
 /** A page count leads from most pages to the next. Example: 3 and 12 for the pages 1, 4 and 16. */
@@ -111,8 +134,12 @@ function isPageCount(column: Column, page: Column): boolean {
 
 /** First and last pages: each range ends within its own start and the next. Example: 1–1, 2–3, 3–8. */
 function isRange(first: Column, last: Column): boolean {
-  return last.values.every(
-    (value, index) =>
-      value >= (first.values[index] ?? NaN) && value <= (first.values[index + 1] ?? value),
+  const hasDistinctStarts = 2 * new Set(first.values).size > first.values.length;
+  return (
+    hasDistinctStarts &&
+    last.values.every(
+      (value, index) =>
+        value >= (first.values[index] ?? NaN) && value <= (first.values[index + 1] ?? value),
+    )
   );
 }

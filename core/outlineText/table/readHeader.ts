@@ -1,6 +1,7 @@
 import { findMode, isMajority } from '../../collections';
 import { isOnlyNumbering, parseNumbering } from '../../numbering/parseNumbering';
 import { createTermMatcher } from '../../numbering/vocabulary';
+import { findCountedColumn } from './inferColumns';
 import { findLevelColumns, getCell, hasPageAt, isTitleText, parseInteger } from './tableCells';
 import type { TableColumns, TableRow } from './types';
 
@@ -28,9 +29,7 @@ const isLevelName = createTermMatcher(`
 export function readHeader(rows: readonly TableRow[]): TableColumns | null {
   for (const [headerIndex, header] of rows.entries()) {
     const dataRows = rows.slice(headerIndex + 1);
-    const pageIndex =
-      toColumnIndex(header.cells.findIndex(isFirstPageName)) ??
-      toColumnIndex(header.cells.findIndex(isPagesName));
+    const pageIndex = findPageColumn(header, dataRows);
     const levelIndex = toColumnIndex(header.cells.findIndex(isLevelName));
     if (pageIndex === null && levelIndex === null) continue;
     const titleIndex =
@@ -51,6 +50,13 @@ export function readHeader(rows: readonly TableRow[]): TableColumns | null {
     };
   }
   return null;
+}
+
+function findPageColumn(header: TableRow, dataRows: readonly TableRow[]): number | null {
+  const firstPageIndex = toColumnIndex(header.cells.findIndex(isFirstPageName));
+  if (firstPageIndex !== null) return firstPageIndex;
+  const pagesIndex = toColumnIndex(header.cells.findIndex(isPagesName));
+  return pagesIndex === null ? null : (findCountedColumn(dataRows, pagesIndex) ?? pagesIndex);
 }
 
 /** Under an unknown name, such as "Recipe", the titles are the column with the most letters. */

@@ -174,6 +174,12 @@ describe('wrapped titles', () => {
     expect(parseLines(lines).slice(3)).toEqual(['2 Air @none', '  Wind @9']);
   });
 
+  it('takes a line that a tab indents for a child', () => {
+    const lines = ['Seas 1', 'Why the Highest Tides of the Year Arrive', '\tEquinoxes 4'];
+
+    expect(parseLines(lines)[2]).toBe('  Equinoxes @4');
+  });
+
   it('joins a line with a hanging indent', () => {
     const lines = ['Seas 1', 'Why the Highest Tides of the Year Arrive', '  Near an Equinox 4'];
 
@@ -302,6 +308,10 @@ describe('ambiguous line ends', () => {
 
   it('splits pages that touch their titles', () => {
     expect(parseLines(['Seas1', 'Lakes9', 'Ice20'])).toEqual(['Seas @1', 'Lakes @9', 'Ice @20']);
+  });
+
+  it('splits two numbers at a slash if the other pages follow one', () => {
+    expect(parseLines(['Seas/1', 'The Flood of 1953/9'])[1]).toBe('The Flood of 1953 @9');
   });
 
   it('ignores direction marks around the page', () => {

@@ -51,6 +51,8 @@ describe('the authors in an edited volume', () => {
       'with affiliations',
       ['Seas 1', 'F. Sample, Office of Tides', 'Lakes 13', 'S. Example (Oslo)'],
     ],
+    ['with the surname first', ['Seas 1', 'Sample, F., Example, S.', 'Lakes 13', 'Instance, T.']],
+    ['in Chinese', ['Seas 1', '张三 李四', 'Lakes 13', '王五']],
     ['on two lines', ['Seas 1', 'First Sample,', 'Other Sample', 'Lakes 13', 'Second Example']],
     ['before the pages', ['Seas', 'F. Sample ..... 1', 'Lakes', 'Second Example ..... 13']],
     ['above the pages', ['Seas', 'F. Sample', '1', 'Lakes', 'S. Example', '13']],
@@ -60,7 +62,7 @@ describe('the authors in an edited volume', () => {
   });
 
   it('are skipped between front and back matter', () => {
-    const lines = ['Preface v', 'Seas 1', 'F. Sample', 'Lakes 13', 'Second Example', 'Index 40'];
+    const lines = ['Preface v', 'Seas 1', 'First Sample', 'Lakes 13', 'Second Example', 'Index 40'];
 
     expect(parseLines(lines)).toEqual(['Preface @v', 'Seas @1', 'Lakes @13', 'Index @40']);
   });

@@ -9,6 +9,10 @@ describe('a word before the page', () => {
     expect(parseLines(['Seas 1', 'The last page 4', 'Ice 9'])[1]).toBe('The last page @4');
   });
 
+  it('stays as a whole title before a leader', () => {
+    expect(parseLines(['page ..... 4', 'pages ..... 9'])).toEqual(['page @4', 'pages @9']);
+  });
+
   it('stays in the name of a page', () => {
     expect(parseLines(['Title page 1', 'Seas 4'])[0]).toBe('Title page @1');
   });
@@ -42,6 +46,10 @@ describe('a thousands separator', () => {
 
   it('is read shortly after the previous page', () => {
     expect(parseLines(['Seas 998', 'Ice 1.002'])).toEqual(['Seas @998', 'Ice @1002']);
+  });
+
+  it('makes a page of a number that could be a year', () => {
+    expect(parseLines(['Seas 4', 'Lakes 90', 'Ice (1,250)'])[2]).toBe('Ice @1250');
   });
 
   it('is not taken for the delimiter of a table', () => {

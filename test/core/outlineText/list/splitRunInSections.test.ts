@@ -26,6 +26,18 @@ describe('run-in sections', () => {
     );
   });
 
+  it('may be pairs with a dash below several chapters', () => {
+    const lines = ['1 Seas 1', 'Tides 2 – Waves 7', '2 Lakes 20', 'Reeds 21 – Ice 25'];
+
+    expect(parseLines(lines)).toHaveLength(6);
+  });
+
+  it('do not continue a long heading', () => {
+    const lines = ['The Waters That Cover the Whole Earth', 'Seas 1 • Lakes 20'];
+
+    expect(parseLines(lines)).toEqual([`${lines[0]} @none`, '  Seas @1', '  Lakes @20']);
+  });
+
   it('are at the top level without a chapter', () => {
     expect(parseLines(['Seas 1 • Lakes 20'])).toEqual(['Seas @1', 'Lakes @20']);
   });

@@ -130,6 +130,8 @@ describe('the page column', () => {
     ['a named page count', ['Name,Pages,Start page', 'Seas,1,4', 'Tides,2,5', 'Ice,1,7']],
     ['a page count before it', ['Seas,1,4', 'Tides,2,5', 'Ice,1,7']],
     ['a page count after it', ['Seas,4,1', 'Tides,5,2', 'Ice,7,1']],
+    ['a page count, under an unknown name', ['Name,Pages,At', 'Seas,1,4', 'Tides,2,5', 'Ice,1,7']],
+    ['a book code', ['Seas,RB1,4', 'Tides,RB1,5', 'Ice,RB1,7']],
     ['a year', ['Seas,1921,4', 'Tides,1870,5', 'Ice,2004,7']],
     ['a book name after the title', ['Seas,Atlas,4', 'Tides,Atlas,5', 'Ice,Atlas,7']],
     ['a book name before the title', ['Atlas\tSeas\t4', 'Atlas\tTides\t5', 'Atlas\tIce\t7']],
