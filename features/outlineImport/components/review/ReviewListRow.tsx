@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 
 import { CheckMark } from '@/components/controls/CheckMark';
 import { SpringPressable } from '@/components/controls/SpringPressable';
@@ -116,7 +117,16 @@ export const ReviewListRow = memo(function ReviewListRow({
       </SpringPressable>
     </View>
   );
-});
+}, hasSameContent);
+
+/** Every correction creates new row objects, but changes few of them. */
+function hasSameContent(previous: ReviewListRowProps, next: ReviewListRowProps): boolean {
+  return shallow(flattenProps(previous), flattenProps(next));
+}
+
+function flattenProps({ row: { page, ...row }, ...otherProps }: ReviewListRowProps): object {
+  return { ...page, ...row, ...otherProps };
+}
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', minHeight: 48 },
