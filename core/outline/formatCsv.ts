@@ -27,10 +27,6 @@ export function* formatCsvChunks(entries: readonly OutlineEntry[]): Generator<st
   yield chunk;
 }
 
-export function formatCsv(entries: readonly OutlineEntry[]): string {
-  return [...formatCsvChunks(entries)].join('');
-}
-
 function formatTextCell(text: string): string {
   const cell = escapeFormula(text);
   // A semicolon is quoted too, because some spreadsheets also split unquoted cells there.

@@ -16,7 +16,6 @@ export interface OriginalOutline {
   /** Empty if `exceedsItemLimit` is true. */
   entries: OutlineEntry[];
   adjustedEntries: AdjustedEntry[];
-  adjustedCount: number;
   exceedsItemLimit: boolean;
 }
 
@@ -79,11 +78,10 @@ export function readOriginalOutline(
 
 export function toOriginalOutline(outline: PdfOutline): OriginalOutline {
   const exceedsItemLimit = outline.itemCount > MAX_OUTLINE_ITEM_COUNT;
-  const adjusted = adjustImportedEntries(exceedsItemLimit ? [] : outline.entries);
-  return { ...adjusted, adjustedCount: adjusted.adjustedEntries.length, exceedsItemLimit };
+  return { ...adjustImportedEntries(exceedsItemLimit ? [] : outline.entries), exceedsItemLimit };
 }
 
-/** Exists only for a source that the native viewer cannot open safely. See `importPdf`. */
+/** Exists only for a source that the native viewer cannot open safely. See viewerCopy.ts. */
 export function getViewerCopyPath(draftId: string): string {
   return `${getDraftDirectory(draftId)}/viewer.pdf`;
 }

@@ -6,6 +6,10 @@ import type { ExportRecord } from '@/services/exports/exportRepository';
 import type { ShareAnchor } from '../measureShareAnchor';
 
 const MIME_TYPE_BY_KIND = { pdf: 'application/pdf', csv: 'text/csv' } as const;
+const MESSAGE_BY_SAVE_RESULT = {
+  saved: 'Saved to your device',
+  savedToDownloads: 'Saved to Downloads',
+};
 
 interface ExportSharing {
   shareExport: (record: ExportRecord, anchor: ShareAnchor) => void;
@@ -29,7 +33,7 @@ export function useExportSharing(onError: (error: UserFacingError) => void): Exp
   function saveExportToDevice({ path }: ExportRecord): void {
     fileSharer.saveFileToDevice(path).then(
       (result) => {
-        if (result === 'saved') showToast({ message: 'Saved to your device' });
+        if (result !== 'cancelled') showToast({ message: MESSAGE_BY_SAVE_RESULT[result] });
       },
       (error: unknown) => onError(toUserFacingError(error, 'The file wasn’t saved')),
     );

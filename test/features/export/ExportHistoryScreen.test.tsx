@@ -129,6 +129,15 @@ describe('Save to device', () => {
     expect(screen.getByText('Saved to your device')).toBeOnTheScreen();
   });
 
+  it('names Downloads if the file went there', async () => {
+    const { fileSharer } = await openHistoryWithPair();
+    fileSharer.saveFileToDevice.mockResolvedValue('savedToDownloads');
+
+    await chooseMenuAction('Save to device');
+
+    expect(screen.getByText('Saved to Downloads')).toBeOnTheScreen();
+  });
+
   it('confirms nothing if the user cancels', async () => {
     const { fileSharer } = await openHistoryWithPair();
     fileSharer.saveFileToDevice.mockResolvedValue('cancelled');
