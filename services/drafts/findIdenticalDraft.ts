@@ -41,7 +41,7 @@ async function haveEqualBytes(first: ByteSource, second: ByteSource, task: Task)
   return true;
 }
 
-/** Reads one chunk as 32-bit words, padded with zeros. Without a JIT, words compare 4x faster. */
+/** Reads one chunk as 32-bit words, padded with zeros. Without a JIT, words compare 3x faster. */
 function readWords(source: ByteSource, offset: number): Int32Array {
   const bytes = source.readBytes(offset, CHUNK_BYTES);
   const words = new Int32Array(Math.ceil(bytes.length / Int32Array.BYTES_PER_ELEMENT));

@@ -1,11 +1,13 @@
 // The recovery of a damaged file that has no intact generation. It reads the stored PDF, so it runs
 // as a task, on the user's request.
 
-import { inspectStoredPdf } from '@/core/pdf/PdfIndex';
+import { CancelledError, UserFacingError } from '@/core/errors';
+import { inspectPdf } from '@/core/pdf/PdfIndex';
 import { Task, type TaskOptions } from '@/core/Task';
 import { listExports } from '@/services/exports/exportRepository';
 import type { FileStorage, Services } from '@/services/types';
 
+import { OPEN_FAILED_SUMMARY } from './draftErrors';
 import { getItemsPath, getSourcePdfPath } from './draftPaths';
 import type { Draft } from './draftSchema';
 import { createDraftRecord } from './importPdf';
@@ -32,15 +34,7 @@ export async function readOrRebuildDraft(
   const storedDraft = readUnlessDamaged(() => readOrRestoreDraft(storage, draftId));
   if (storedDraft !== null) return storedDraft;
 
-  const fileName = `${findExportedName(storage, draftId) ?? FALLBACK_NAME}.pdf`;
-  const draft = await withFileReader(storage, getSourcePdfPath(draftId), async (source) =>
-    createDraftRecord(
-      draftId,
-      fileName,
-      await inspectStoredPdf(source, new Task(options)),
-      source.size,
-    ),
-  );
+  const draft = await createRecordFromPdf(storage, draftId, new Task(options));
   return replaceDamagedDraft(storage, { ...draft, recoveryNotice: 'rebuiltSummary' });
 }
 
@@ -56,6 +50,27 @@ export async function restartFromSourcePdf(
   return replaceDamagedFile(storage, getItemsPath(draftId), () =>
     saveDraftEntries(services, draft, entries),
   );
+}
+
+async function createRecordFromPdf(
+  storage: FileStorage,
+  draftId: string,
+  task: Task,
+): Promise<Draft> {
+  const fileName = `${findExportedName(storage, draftId) ?? FALLBACK_NAME}.pdf`;
+  try {
+    // The expected size was lost with the record, so only an import's checks can detect truncation.
+    return await withFileReader(storage, getSourcePdfPath(draftId), async (source) =>
+      createDraftRecord(draftId, fileName, await inspectPdf(source, task), source.size),
+    );
+  } catch (cause) {
+    if (cause instanceof CancelledError) throw cause;
+    throw new UserFacingError(
+      OPEN_FAILED_SUMMARY,
+      'Capitula’s copy of its PDF can’t be read either. Import your original PDF, or your last export of it, again.',
+      { cause },
+    );
+  }
 }
 
 /** Returns the name that the draft had at its latest export. */

@@ -9,6 +9,7 @@ import type { RouteProps } from '@/types/navigation';
 
 import { DamagedOutline } from '../components/DamagedOutline';
 import { EditorLayout } from '../components/EditorLayout';
+import { ViewerCopyCheck } from '../components/ViewerCopyCheck';
 
 export function EditorScreen({ route, navigation }: RouteProps<'Editor'>): ReactElement | null {
   const { draftId } = route.params;
@@ -34,5 +35,10 @@ export function EditorScreen({ route, navigation }: RouteProps<'Editor'>): React
       </Screen>
     );
   }
-  return isOpen ? <EditorLayout key={draftId} /> : null;
+  if (!isOpen) return null;
+  return (
+    <ViewerCopyCheck key={draftId}>
+      <EditorLayout />
+    </ViewerCopyCheck>
+  );
 }

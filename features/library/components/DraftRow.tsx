@@ -8,11 +8,10 @@ import { FileTile } from '@/components/display/FileTile';
 import { StatusBadge } from '@/components/display/StatusBadge';
 import { SPACING, type StatusTone } from '@/constants/theme';
 import type { ValidationState } from '@/core/outline/types';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import type { Draft } from '@/services/drafts/draftSchema';
 import { formatRelativeTime } from '@/utils/formatDate';
 import { formatCount } from '@/utils/formatText';
-
-import { useIsNarrow } from '../hooks/useIsNarrow';
 
 const BADGE_BY_STATE: Record<ValidationState, { tone: StatusTone; label: string } | null> = {
   ok: { tone: 'success', label: 'OK' },

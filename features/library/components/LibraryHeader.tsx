@@ -5,9 +5,8 @@ import { HeaderButton } from '@/components/controls/HeaderButton';
 import { SearchField } from '@/components/fields/SearchField';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useLayout } from '@/hooks/useLayout';
-
-import { useIsNarrow } from '../hooks/useIsNarrow';
 
 interface LibraryHeaderProps {
   showsSearch: boolean;

@@ -14,7 +14,7 @@ export function RecoveryNotice(): ReactElement {
   return (
     <Dialog
       isVisible={draft !== undefined}
-      title={draft ? `“${draft.name}” was damaged` : ''}
+      title={draft ? formatNoticeTitle(draft) : ''}
       message={draft && describeRecovery(draft)}
       closeLabel="OK"
       closesOnScrimPress={false}
@@ -23,7 +23,11 @@ export function RecoveryNotice(): ReactElement {
   );
 }
 
-function describeRecovery({ recoveryNotice, itemCount }: Draft): string {
+function formatNoticeTitle({ recoveryNotice, name }: Draft): string {
+  return recoveryNotice === 'rebuiltSummary' ? 'The document was rebuilt' : `“${name}” was damaged`;
+}
+
+function describeRecovery({ recoveryNotice, name, itemCount }: Draft): string {
   const bookmarks = formatCount(itemCount, 'bookmark');
   if (recoveryNotice === 'earlierOutline') {
     return `Capitula went back to an earlier save, with ${bookmarks}. Your most recent changes may be missing.`;
@@ -31,6 +35,6 @@ function describeRecovery({ recoveryNotice, itemCount }: Draft): string {
   const details =
     recoveryNotice === 'earlierSummary'
       ? 'Its name, reading position and export options went back to an earlier save.'
-      : 'Capitula rebuilt it from its copy of the PDF. Check its name and export options.';
+      : `It’s in your Library as “${name}”, with the default export options.`;
   return itemCount > 0 ? `${details} It still has its ${bookmarks}.` : details;
 }

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { getDraftDirectory } from '@/services/drafts/draftPaths';
 import { readItems } from '@/services/drafts/draftRepository';
@@ -95,6 +95,17 @@ describe('a draft with no intact draft.json', () => {
     expect(getListedNames()).toEqual(['Tides']);
   });
 
+  it('is not rebuilt from a truncated PDF', async () => {
+    const { services, storage, draft } = await seedDamagedDraft({ 'draft.json': '' });
+    const bytes = Buffer.from(storage.readFile(draft.storedPdfPath));
+    storage.writeFile(draft.storedPdfPath, bytes.subarray(0, bytes.lastIndexOf('endstream') - 20));
+    await renderApp({ services });
+
+    await pressControl('Recover');
+
+    expect(await screen.findByText(/copy of its PDF can’t be read/)).toBeOnTheScreen();
+  });
+
   it('can be removed, without its exports, if its PDF is damaged too', async () => {
     const { services, storage, draft } = await seedDamagedDraft({
       'draft.json': '',
@@ -176,4 +187,17 @@ it('saves an edit once a deletion frees the disk, although a read of draft.json 
   await pressControl('Delete');
 
   expect(readItems(storage, draft.id)).toMatchObject([{ title: 'Edited' }]);
+});
+
+it('displays the pages of a draft whose viewer copy was emptied', async () => {
+  const services = createFakeServices();
+  // The native viewer does not find a header this far into the file.
+  const pdfBytes = Buffer.concat([Buffer.alloc(2000, ' '), await buildPdf({ pageCount: 9 })]);
+  const draft = await seedDraft(services, { pdfBytes });
+  services.storage.writeText(`${getDraftDirectory(draft.id)}/viewer.pdf`, '');
+  await renderApp({ services });
+
+  await pressControl(/^Book, 9 pages/);
+
+  await waitFor(() => expect(services.pageRenderer.getDisplayedPage()).toBe(1));
 });
