@@ -35,6 +35,7 @@ export function applyCorrections(
     level: levels[index] ?? 1,
     page: pages[index] ?? entry.guess,
     isChecked: corrected.checkedOrders.has(entry.order),
+    isGroupActive: activeGroupIds.has(entry.groupId),
     flag: undefined,
   }));
   const flags = findReviewFlags(pages, pageCount, (_, index) => {

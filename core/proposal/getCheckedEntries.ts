@@ -5,7 +5,8 @@ import type { ReviewRow } from './types';
 
 /** Returns the outline that the checked rows form. */
 export function getCheckedEntries(rows: readonly ReviewRow[]): OutlineEntry[] {
-  return selectEntries(rows, (row) => row.isChecked).map((row) => ({
+  const activeRows = rows.filter((row) => row.isGroupActive);
+  return selectEntries(activeRows, (row) => row.isChecked).map((row) => ({
     ...row.entry.original,
     level: row.level,
     title: row.entry.title,

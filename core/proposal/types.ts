@@ -68,6 +68,8 @@ export interface ReviewRow {
   level: number;
   page: PageGuess;
   isChecked: boolean;
+  /** False if no entry of its group is checked. The deeper rows after it are then not its children. */
+  isGroupActive: boolean;
   /** Why the user should look at the row. An unchecked row has none. */
   flag: ReviewFlag | undefined;
 }

@@ -43,6 +43,18 @@ describe('checking', () => {
     expect(getRows(proposal).map((row) => row.level)).toEqual([1, 2, 1, 2, 2, 2]);
   });
 
+  it('does not promote the rows below a row of an unchecked group', () => {
+    const rows = [
+      ['Chapter', 2, 'Chapter 1'],
+      ['Motto', 1, 'Know thyself'],
+      ['Rule', 3, 'Rule 1'],
+    ];
+
+    const tree = getCheckedTree(buildProposal(rows, ['Chapter', 'Rule']));
+
+    expect(tree).toEqual(['Chapter 1', '  Rule 1']);
+  });
+
   it('promotes the children of one unchecked entry', () => {
     const proposal = buildProposal(RULE_BOOK_ROWS, ['Part', 'Rule']);
 
