@@ -7,8 +7,8 @@ import type { ParsedOutline, SourceLine } from './types';
 
 const LINE_BREAKS = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
 const LEADING_BYTE_ORDER_MARKS = /^\uFEFF+/gm;
-/** A blank line, or the Markdown code fence around a list that was copied from a chat. */
-const EMPTY_LINE = /^(?:```\w*)?\s*$/;
+/** A blank line, a Markdown code fence, or the "sep=;" with which a spreadsheet names its delimiter. */
+const EMPTY_LINE = /^(?:```\w*|sep=.)?\s*$/;
 
 /** The start of each structured format whose lines would otherwise be taken for titles. */
 const MARKUP_STARTS = {

@@ -3,7 +3,7 @@ import type { PrintedPage } from './types';
 
 /** Regular expression sources, for the `u` flag. */
 export const PAGE_PATTERNS = {
-  label: String.raw`(?:\p{Lu}\p{L}{0,7}[-–‑]|\p{Lu}{1,3}\.?)?\p{Nd}{1,6}|[ivxlc]{1,9}|[IVXLC]{1,9}|[Ⅰ-Ⅻⅰ-ⅻ]{1,3}`,
+  label: String.raw`(?:\p{Lu}\p{L}{0,7}[-–‑−]|\p{Lu}{1,3}\.?)?\p{Nd}{1,6}|[ivxlc]{1,9}|[IVXLC]{1,9}|[Ⅰ-Ⅻⅰ-ⅻ]{1,3}`,
   rangeDash: '[-–—‑−~～〜]',
   wordBefore: String.raw`(?:(?:[Pp]p?|[Pp]g|[Pp][aá]gs?|[Ss]|str|blz|[Сс](?:тр)?)\.|pp?|pg|[Pp]ages?|PAGE|Seite|[Pp][aá]gina|第|ص)\s?`,
   wordAfter: String.raw`\s?(?:ff?\.|ff|[页頁쪽]|ページ)`,
@@ -17,7 +17,7 @@ const PAGE_REFERENCE = new RegExp(
     `(?:${wordAfter})?(?:${closingBracket})?$`,
   'u',
 );
-const PREFIXED_LABEL = /^(.*?)[-–‑. ]?(\p{Nd}{1,6})$/u;
+const PREFIXED_LABEL = /^(.*?)[-–‑−. ]?(\p{Nd}{1,6})$/u;
 const FIRST_YEAR = 1000;
 
 /** A page's position in one of a book's independent page sequences. */

@@ -27,7 +27,7 @@ const MAX_PAGE_REFERENCE_LENGTH = 28;
 const MAX_APPENDIX_NUMBER = 9;
 
 const { label, rangeDash, wordBefore, wordAfter, openingBracket, closingBracket } = PAGE_PATTERNS;
-const UNAMBIGUOUS_LABEL = String.raw`(?:[A-Z]{1,2}[-–‑])?\p{Nd}{1,6}|[ivxl]{1,9}`;
+const UNAMBIGUOUS_LABEL = String.raw`(?:[A-Z]{1,2}[-–‑−])?\p{Nd}{1,6}|[ivxl]{1,9}`;
 
 const PAGE_AFTER_LEADER = createLineEndPattern(
   `(?:${wordBefore})?(?:${label})(?:\\s?${rangeDash}\\s?(?:${label}))?`,

@@ -2,7 +2,7 @@ import { isMajority } from '../../collections';
 import { isOnlyNumbering } from '../../numbering/parseNumbering';
 import { hasPage, type ListLine, matchLineEnd, replacePage } from './listLine';
 
-const NUMBER_PAIR = /(?<![\d-])(\d{1,2})[-–](\d{1,3})$/;
+const NUMBER_PAIR = /(?<![\d-])(\d{1,2})[-–‑−](\d{1,3})$/;
 const SPACED_RANGE = /(?<= )(\d{1,6}) [-–—] (\d{1,6})$/;
 const DASH_BEFORE_PAGE = /\D [-–—] \d+$/;
 const UPPER_CASE_ROMAN_PAGE = / ([IVX]{1,7})$/;
@@ -64,12 +64,23 @@ function readSpacedRanges(lines: readonly ListLine[]): readonly ListLine[] {
   });
 }
 
-/** Manuals number their pages by chapter. "2-1" is no range, so "2-14" beside it is none either. */
+/**
+ * Pairs of numbers are a chapter and its page, and no ranges, if one restarts ("2-1") or if most
+ * repeat the previous first number and count on ("7-7", "7-8").
+ */
 function readChapterPages(lines: readonly ListLine[]): readonly ListLine[] {
-  const pairs = lines.map((line) => (hasPage(line) ? matchLineEnd(line, NUMBER_PAIR) : null));
-  if (!pairs.some((pair) => pair?.[2] === '1' && pair[1] !== '1')) return lines;
+  const matches = lines.map((line) => (hasPage(line) ? matchLineEnd(line, NUMBER_PAIR) : null));
+  const pairs = matches.flatMap((match) =>
+    match ? { chapter: Number(match[1]), page: Number(match[2]) } : [],
+  );
+  const hasRestart = pairs.some(({ chapter, page }) => page === 1 && chapter !== 1);
+  const isCountingOn = isMajority(pairs.slice(1), ({ chapter, page }, index) => {
+    const previous = pairs[index];
+    return chapter === previous?.chapter && page >= previous.page;
+  });
+  if (!hasRestart && !isCountingOn) return lines;
   return lines.map((line, index) => {
-    const pair = pairs[index];
-    return pair ? { ...line, printedPage: pair[0] } : line;
+    const match = matches[index];
+    return match ? { ...line, printedPage: match[0] } : line;
   });
 }

@@ -82,7 +82,7 @@ function findSeparator({ text, title }: ListLine): string | undefined {
   return SEPARATOR.exec(text.slice(parseNumbering(text)?.text.length))?.[0].trim();
 }
 
-/** A paragraph continues after a line that ends inside a title, or at a separator. */
+/** A paragraph continues after a line that ends inside a title or at a separator, up to a chapter. */
 function takeParagraphLines(
   lines: readonly ListLine[],
   index: number,
@@ -91,7 +91,10 @@ function takeParagraphLines(
   const candidates = lines.slice(index, index + MAX_PARAGRAPH_LINE_COUNT);
   const lastIndex = candidates.findIndex((line, position) => {
     const lineEnd = line.text.slice(-LINE_END_LENGTH);
-    const isBulletNext = candidates[position + 1]?.hasMarker === true && !candidates[0]?.hasMarker;
+    const nextLine = candidates[position + 1];
+    if (!nextLine || (parseNumbering(nextLine.title) && !nextLine.text.includes(separator)))
+      {return true;}
+    const isBulletNext = nextLine.hasMarker && !candidates[0]?.hasMarker;
     return (
       PAGE_AT_LINE_END.test(lineEnd) && !(isBulletNext && UNAMBIGUOUS_SEPARATOR.test(separator))
     );

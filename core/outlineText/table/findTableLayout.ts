@@ -78,8 +78,8 @@ function isTabbedRecord(row: TableRow, layout: TableLayout, rows: readonly Table
 
 /** "Tides, Neap and Spring, 12" and "12,Tides" are lines of a list, but "Tides, 12, 14" is a record. */
 function isDelimitedRecord({ cells }: TableRow, layout: TableLayout): boolean {
-  const { pageIndex, levelIndex, numberIndex } = layout;
-  if (levelIndex !== null || numberIndex !== null) return true;
+  const { titleIndexes, pageIndex, levelIndex, numberIndex } = layout;
+  if (titleIndexes.length > 1 || levelIndex !== null || numberIndex !== null) return true;
   if (pageIndex === 0) return cells.length > 2 && !cells.some((cell) => cell.startsWith(' '));
   return pageIndex !== cells.length - 1 || !cells[pageIndex]?.startsWith(' ');
 }

@@ -14,6 +14,8 @@ interface Column {
 
 /** Only the first twelve columns are considered. */
 const COLUMN_INDEXES = createRange(0, 11);
+/** One faulty cell must not turn a column of levels into the pages. */
+const MIN_LEVEL_FRACTION = 0.8;
 const MIN_YEAR = 1500;
 const MAX_YEAR = 2100;
 /** The counter of a label such as "Exhibit A" or "Tab 12". */
@@ -111,10 +113,11 @@ function findPageColumn(numberColumns: readonly Column[], title: Column): Column
  * 1, 2, 3 are chapter numbers. After the page they must rise by at most 1, unlike the grades 3, 1, 5.
  */
 function isLevelColumn(column: Column, title: Column, page: Column): boolean {
-  const { index, values } = column;
-  if (!values.every((value) => value >= 0 && value <= MAX_OUTLINE_LEVEL)) return false;
+  const { index } = column;
+  const values = column.values.filter((value) => value >= 0 && value <= MAX_OUTLINE_LEVEL);
+  if (values.length < MIN_LEVEL_FRACTION * column.values.length) return false;
   const hasRepeats = new Set(values).size < values.length;
-  if (index < title.index) return hasRepeats;
+  if (index < title.index) return hasRepeats && values.length === column.values.length;
   if (isPageCount(column, page) || isRange(column, page) || isRange(page, column)) return false;
   const hasNoJumps = values.every((value, rowIndex) => value <= (values[rowIndex - 1] ?? 0) + 1);
   return hasNoJumps || (hasRepeats && index < page.index);

@@ -8,6 +8,7 @@ import type { PrintedPage } from '../types';
 import type { TableColumns, TableRow } from './types';
 
 const MAX_QUOTED_CELL_LENGTH = 30;
+const MAX_DIGIT_COUNT = 9;
 
 /** Spreadsheets write integers as "12.00", "1,204" or "1.2E+01". "1.204" is 1,204. */
 const PLAIN_INTEGER = /^'?([+-]?\d{1,9})(?:[.,]00?)?$/;
@@ -79,7 +80,8 @@ export function readTitleCells(row: TableRow, { titleIndexes, numberIndex }: Tab
 export function parseInteger(cell: string): number | null {
   if (SCIENTIFIC_NUMBER.test(cell) && Number.isInteger(Number(cell))) return Number(cell);
   const match = PLAIN_INTEGER.exec(cell) ?? GROUPED_INTEGER.exec(cell);
-  return match ? Number(match.slice(1).join('')) : null;
+  if (match) return Number(match.slice(1).join(''));
+  return cell.length <= MAX_DIGIT_COUNT ? parseDigits(cell) : null;
 }
 
 export function parsePageCell(cell: string): PrintedPage {
@@ -96,7 +98,7 @@ export function readPageCell(cell: string, lineNumber: number): PrintedPage {
 }
 
 export function readLevelCell(cell: string, lineNumber: number): number {
-  const level = parseInteger(cell) ?? (cell.length === 1 ? parseDigits(cell) : null);
+  const level = parseInteger(cell);
   if (level !== null && level >= 0) return level;
   throw new UserFacingError(
     cell === ''

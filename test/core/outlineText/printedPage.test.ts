@@ -31,6 +31,7 @@ describe('getPageOrdinal', () => {
     ['xix', 'roman', 19],
     ['XL', 'roman', 40],
     ['B-3', 'prefix:B', 3],
+    ['B−3', 'prefix:B', 3],
     ['b.3', 'prefix:B', 3],
     ['2-14', 'prefix:2', 14],
   ])('puts %s in the sequence %s', (printedPage, sequence, value) => {

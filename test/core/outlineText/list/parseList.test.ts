@@ -306,6 +306,14 @@ describe('ambiguous line ends', () => {
     expect(parseLines(['Hull ... 1-4', 'Engine ... 2-1'])).toEqual(['Hull @1-4', 'Engine @2-1']);
   });
 
+  it('keeps the pages of one such chapter', () => {
+    expect(parseLines(['Hull ... 7−7', 'Engine ... 7−8'])).toEqual(['Hull @7−7', 'Engine @7−8']);
+  });
+
+  it('reads ranges where a chapter and its first section share a page', () => {
+    expect(parseLines(['Hull ... 7-20', 'Keel ... 7-9'])).toEqual(['Hull @7', 'Keel @7']);
+  });
+
   it('splits pages that touch their titles', () => {
     expect(parseLines(['Seas1', 'Lakes9', 'Ice20'])).toEqual(['Seas @1', 'Lakes @9', 'Ice @20']);
   });

@@ -38,6 +38,10 @@ describe('run-in sections', () => {
     expect(parseLines(lines)).toEqual([`${lines[0]} @none`, '  Seas @1', '  Lakes @20']);
   });
 
+  it('never take in the next chapter', () => {
+    expect(parseLines(['1 Seas 1', 'Tides 2 • Waves', '2 Lakes 20']).at(-1)).toBe('2 Lakes @20');
+  });
+
   it('are at the top level without a chapter', () => {
     expect(parseLines(['Seas 1 • Lakes 20'])).toEqual(['Seas @1', 'Lakes @20']);
   });

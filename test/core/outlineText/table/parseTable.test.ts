@@ -100,6 +100,8 @@ describe('a table with a column for each level', () => {
     ['no header', ['Seas,,,4', ',Tides,,9', ',,Neaps,12', 'Ice,,,20']],
     ['a header', ['Chapter;Section;Topic;Page', 'Seas;;;4', ';Tides;;9', ';;Neaps;12', 'Ice;;;20']],
     ['unknown column names', ['L1,L2,L3,Page', 'Seas,,,4', ',Tides,,9', ',,Neaps,12', 'Ice,,,20']],
+    ['a named delimiter', ['sep=;', 'Seas;;;4', ';Tides;;9', ';;Neaps;12', 'Ice;;;20']],
+    ['spaces', ['Seas, , , 4', ', Tides, , 9', ', , Neaps, 12', 'Ice, , , 20']],
     ['repeated ancestors', ['Seas,,,4', 'Seas,Tides,,9', 'Seas,Tides,Neaps,12', 'Ice,,,20']],
     ['tabs', ['Seas\t\t\t4', '\tTides\t\t9', '\t\tNeaps\t12', 'Ice\t\t\t20']],
   ])('is read with %s', (_, lines) => {
@@ -120,6 +122,7 @@ describe('the page column', () => {
     ['before the page', ['Seas,1,4', 'Tides,2,9', 'Ice,1,20']],
     ['before the page, with tabs', ['Seas\t1\t4', 'Tides\t2\t9', 'Ice\t1\t20']],
     ['before the page, with spaces', ['Seas, 1, 4', 'Tides, 2, 9', 'Ice, 1, 20']],
+    ['in full-width digits', ['Seas,１,４', 'Tides,２,９', 'Ice,１,２０']],
     ['after the page', ['Seas;4;0', 'Tides;9;1', 'Ice;20;0']],
     ['before the page and the title', ['1,4,Seas', '2,9,Tides', '1,20,Ice']],
   ])('is told from levels %s', (_, lines) => {
@@ -138,6 +141,12 @@ describe('the page column', () => {
     ['a date', ['3 May 2025\tSeas\t4', '9 May 2025\tTides\t5-6', '2 June 2025\tIce\t7']],
   ])('is found beside %s', (_, lines) => {
     expect(parseLines(lines)).toEqual(['Seas @4', 'Tides @5', 'Ice @7']);
+  });
+
+  it('is not a column of levels that has one faulty cell', () => {
+    const lines = ['Seas,1,4', 'Tides,2,9', 'Waves,x,12', 'Ice,1,20', 'Index,1,30'];
+
+    expect(() => parseLines(lines)).toThrow('Line 3: “x” is not a level');
   });
 
   it('is the first of a range, even if its values could be levels', () => {
