@@ -9,7 +9,8 @@ interface RouteParameters {
   Detect: undefined;
   /** `selectedOrder` is the `ProposalEntry.order` of the row to select. */
   Review: { selectedOrder?: number } | undefined;
-  PickHeading: undefined;
+  /** Without `pageNumber`, opens at the viewer's page. */
+  PickHeading: { pageNumber?: number } | undefined;
   FindSimilar: { itemId: string };
   NewVersion: { draftId: string; previousDraftId: string };
   Export: undefined;

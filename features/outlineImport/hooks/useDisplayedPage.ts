@@ -17,12 +17,14 @@ export interface DisplayedPage {
   lines: readonly string[];
 }
 
-/** The page of a `PagePane`, which starts at the viewer's page. */
-export function useDisplayedPage(): DisplayedPage {
+/** The page of a `PagePane`, which starts at `initialPage` or else at the viewer's page. */
+export function useDisplayedPage(initialPage?: number): DisplayedPage {
   const { storage } = useServices();
   const { editor } = useStores();
   const draft = useOpenDraft();
-  const [pageNumber, setPageNumber] = useState(() => editor.getState().currentPage);
+  const [pageNumber, setPageNumber] = useState(() =>
+    Math.min(Math.max(initialPage ?? editor.getState().currentPage, 1), draft.pageCount),
+  );
   const [result, setResult] = useState<PageLines & { pageNumber: number }>();
 
   useEffect(() => {

@@ -24,7 +24,7 @@ import { useReviewActions } from '../hooks/useReviewActions';
 import { useTaskOnMount } from '../hooks/useTaskOnMount';
 
 /** Lets the user choose a line of a page, and adds the headings like it to the saved review. */
-export function PickHeadingScreen({ navigation }: RouteProps<'PickHeading'>): ReactElement {
+export function PickHeadingScreen({ route, navigation }: RouteProps<'PickHeading'>): ReactElement {
   const { storage } = useServices();
   const draft = useOpenDraft();
   const state = useTaskOnMount((options) => scanDraft(storage, draft, options));
@@ -50,16 +50,23 @@ export function PickHeadingScreen({ navigation }: RouteProps<'PickHeading'>): Re
         />
       )}
       {state.status === 'failed' && <ReadFailure error={state.error} />}
-      {state.status === 'done' && <HeadingPicker scan={state.value} />}
+      {state.status === 'done' && (
+        <HeadingPicker scan={state.value} initialPage={route.params?.pageNumber} />
+      )}
     </Screen>
   );
 }
 
-function HeadingPicker({ scan }: { scan: DocumentScan }): ReactElement {
+interface HeadingPickerProps {
+  scan: DocumentScan;
+  initialPage: number | undefined;
+}
+
+function HeadingPicker({ scan, initialPage }: HeadingPickerProps): ReactElement {
   const navigation = useAppNavigation();
   const showToast = useShowToast();
   const { addCorrection } = useReviewActions();
-  const page = useDisplayedPage();
+  const page = useDisplayedPage(initialPage);
   const task = useTask();
   const [error, setError] = useState<UserFacingError | null>(null);
   const { pageNumber } = page;

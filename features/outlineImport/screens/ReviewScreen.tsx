@@ -62,7 +62,10 @@ function ReviewContent({ review, initialOrder }: ReviewContentProps): ReactEleme
           {isWide && addButton}
         </View>
         <View style={styles.listPanel}>
-          <ReviewFilterBar corrected={corrected} />
+          <ReviewFilterBar
+            corrected={corrected}
+            pageNumber={selectedRow?.page.pageNumber ?? undefined}
+          />
           <ReviewList rows={rows} skippedLines={proposal.skippedLines} {...selection} />
         </View>
       </View>

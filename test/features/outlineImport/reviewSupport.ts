@@ -9,9 +9,28 @@ import { buildTextPdf } from '../../fixtures/textPdf';
 import { formatTreeWithPages } from '../../support/outlineLines';
 import { pressControl, relaunchApp, renderEditor, typeText } from '../../support/renderApp';
 
-export const BODY_TEXT = Array(12).fill({
-  text: 'The water rises and falls along the shore twice in each day.',
-});
+const NOUNS = [
+  'water',
+  'tide',
+  'swell',
+  'surf',
+  'foam',
+  'current',
+  'river',
+  'spray',
+  'flood',
+  'brine',
+  'stream',
+  'wake',
+  'mist',
+];
+
+/** Neighbouring pages get different lines, because repeated lines count as running headers. */
+export function buildBodyText(pageIndex) {
+  return Array.from({ length: 12 }, (_, lineIndex) => ({
+    text: `The ${NOUNS[(pageIndex + lineIndex) % NOUNS.length]} rises and falls with the ${NOUNS[(2 * pageIndex + lineIndex + 5) % NOUNS.length]} along the shore each day.`,
+  }));
+}
 
 /** Builds a PDF of body text, with a large heading on each page that `headingsByPage` names. */
 export function buildBookPdf(pageCount, headingsByPage) {
@@ -19,8 +38,8 @@ export function buildBookPdf(pageCount, headingsByPage) {
     Array.from({ length: pageCount }, (_, index) => {
       const heading = headingsByPage[index + 1];
       return heading
-        ? [{ text: heading, y: 160, size: 22, isBold: true }, ...BODY_TEXT]
-        : BODY_TEXT;
+        ? [{ text: heading, y: 160, size: 22, isBold: true }, ...buildBodyText(index)]
+        : buildBodyText(index);
     }),
   );
 }
@@ -67,9 +86,9 @@ export function buildIllustratedPdf() {
   const subjects = ['A wave', 'A reef', 'A shore', 'A basin', 'A floe', 'A shelf'];
   return buildTextPdf(
     chapterTitles.flatMap((text, chapterIndex) => [
-      [{ text, y: 160, size: 22, isBold: true }, ...BODY_TEXT],
+      [{ text, y: 160, size: 22, isBold: true }, ...buildBodyText(subjects.length + chapterIndex)],
       ...[2 * chapterIndex, 2 * chapterIndex + 1].map((index) => [
-        ...BODY_TEXT,
+        ...buildBodyText(index),
         { text: `Figure ${index + 1}. ${subjects[index]}`, y: 400 + 20 * index, isBold: true },
       ]),
     ]),

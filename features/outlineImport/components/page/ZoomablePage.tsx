@@ -78,6 +78,10 @@ function MovablePage({
   const { gesture, pageStyle } = usePageGestures(pageSize, viewportSize, setSettledZoom);
   // The renderer draws at its layout size, so a sharper page is laid out larger and scaled down.
   const renderScale = getRenderScale(pageSize, settledZoom, PixelRatio.get());
+  const renderSize = {
+    width: Math.floor((isSideways ? height : width) * renderScale),
+    height: Math.floor((isSideways ? width : height) * renderScale),
+  };
 
   return (
     <GestureDetector gesture={gesture}>
@@ -89,13 +93,13 @@ function MovablePage({
         style={styles.viewport}
       >
         <Animated.View style={[styles.page, pageSize, pageStyle]}>
-          <View style={{ transform: [{ scale: 1 / renderScale }, { rotate: `${degrees}deg` }] }}>
-            <PageThumbnail
-              path={path}
-              pageNumber={pageNumber}
-              width={Math.floor((isSideways ? height : width) * renderScale)}
-              height={Math.floor((isSideways ? width : height) * renderScale)}
-            />
+          <View
+            style={{
+              ...renderSize,
+              transform: [{ scale: 1 / renderScale }, { rotate: `${degrees}deg` }],
+            }}
+          >
+            <PageThumbnail path={path} pageNumber={pageNumber} {...renderSize} />
           </View>
         </Animated.View>
       </View>

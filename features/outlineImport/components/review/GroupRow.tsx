@@ -25,19 +25,21 @@ export function GroupRow({ summary }: { summary: GroupSummary }): ReactElement {
   const name = describeGroup(description);
   const samples = sampleTitles.join(' · ');
   const checkState = getCheckState(checkedCount, entryCount);
+  const isMovable = canMove.up || canMove.down;
+  const levels = minLevel === maxLevel ? `Level ${minLevel}` : `Levels ${minLevel}–${maxLevel}`;
 
   return (
-    <View>
+    <View style={styles.row}>
       <SpringPressable
         isRow
         role="checkbox"
         aria-label={`${name}, ${formatCount(entryCount, 'heading')}`}
         aria-checked={checkState}
-        accessibilityHint={samples}
+        accessibilityHint={`${levels}. ${samples}`}
         onPress={() =>
           addCorrection({ kind: 'checkGroup', groupId, isChecked: checkState !== true })
         }
-        style={styles.row}
+        style={styles.checkbox}
       >
         <CheckMark isChecked={checkState} />
         <View style={styles.fill}>
@@ -45,41 +47,44 @@ export function GroupRow({ summary }: { summary: GroupSummary }): ReactElement {
             {name}
           </AppText>
           <AppText variant="label" color="textSecondary" numberOfLines={1}>
+            {isMovable && (
+              <AppText variant="labelStrong" color="primary">
+                {levels} ·{' '}
+              </AppText>
+            )}
             {samples}
           </AppText>
         </View>
-        <AppText variant="labelStrong" color="textSecondary">
-          {formatNumber(entryCount)}
-        </AppText>
       </SpringPressable>
-      {(canMove.up || canMove.down) && (
-        <View style={styles.levelRow}>
-          <AppText variant="labelStrong" color="textSecondary" style={styles.level}>
-            {minLevel === maxLevel ? `Level ${minLevel}` : `Levels ${minLevel}–${maxLevel}`}
-          </AppText>
-          {MOVES.map((move) => (
-            <IconButton
-              key={move.direction}
-              icon={move.icon}
-              iconSize={20}
-              color="primary"
-              label={`Move ${name} ${move.direction} a level`}
-              disabled={!canMove[move.direction]}
-              isRepeatable
-              onPress={() =>
-                addCorrection({ kind: 'moveGroup', groupId, direction: move.direction })
-              }
-            />
-          ))}
-        </View>
-      )}
+      {isMovable &&
+        MOVES.map(({ direction, icon }) => (
+          <IconButton
+            key={direction}
+            icon={icon}
+            iconSize={20}
+            color="primary"
+            label={`Move ${name} ${direction} a level`}
+            disabled={!canMove[direction]}
+            isRepeatable
+            onPress={() => addCorrection({ kind: 'moveGroup', groupId, direction })}
+          />
+        ))}
+      <AppText
+        aria-hidden
+        variant="labelStrong"
+        color="textSecondary"
+        align="right"
+        style={styles.count}
+      >
+        {formatNumber(entryCount)}
+      </AppText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, minHeight: 56 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  checkbox: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md, minHeight: 60 },
   fill: { flex: 1 },
-  levelRow: { flexDirection: 'row', alignItems: 'center', marginLeft: 34, marginTop: -SPACING.md },
-  level: { minWidth: 52, fontVariant: ['tabular-nums'] },
+  count: { minWidth: 28, fontVariant: ['tabular-nums'] },
 });

@@ -6,7 +6,6 @@ import { Chip } from '@/components/controls/Chip';
 import { Sheet } from '@/components/modals/Sheet';
 import { SPACING } from '@/constants/theme';
 import type { GroupSummary } from '@/core/proposal/summarizeGroups';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { formatCount } from '@/utils/formatText';
 
 import { GroupRow } from './GroupRow';
@@ -14,11 +13,16 @@ import { GroupRow } from './GroupRow';
 interface GroupsChipProps {
   summaries: readonly GroupSummary[];
   checkedCount: number;
+  /** Called after the sheet has closed. */
+  onPickHeading: () => void;
 }
 
 /** Counts the heading groups in use, and opens the sheet that lists them. */
-export function GroupsChip({ summaries, checkedCount }: GroupsChipProps): ReactElement | null {
-  const navigation = useAppNavigation();
+export function GroupsChip({
+  summaries,
+  checkedCount,
+  onPickHeading,
+}: GroupsChipProps): ReactElement | null {
   const [isOpen, setIsOpen] = useState(false);
   const isPickRequestedRef = useRef(false);
   if (summaries.length === 0) return null;
@@ -30,7 +34,7 @@ export function GroupsChip({ summaries, checkedCount }: GroupsChipProps): ReactE
   }
 
   function handleClosed(): void {
-    if (isPickRequestedRef.current) navigation.navigate('PickHeading');
+    if (isPickRequestedRef.current) onPickHeading();
     isPickRequestedRef.current = false;
   }
 

@@ -7,12 +7,20 @@ import { AppText } from '@/components/display/AppText';
 import { MIN_TARGET_SIZE, SPACING } from '@/constants/theme';
 import { getMaxLevel } from '@/core/outline/outlineQueries';
 import type { CorrectedProposal } from '@/core/proposal/applyCorrections';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 
 import { useReviewActions } from '../../hooks/useReviewActions';
 import { GroupsChip } from './GroupsChip';
 import { LevelsChip } from './LevelsChip';
 
-export function ReviewFilterBar({ corrected }: { corrected: CorrectedProposal }): ReactElement {
+interface ReviewFilterBarProps {
+  corrected: CorrectedProposal;
+  /** The selected row's page, where the search for a missing heading starts. */
+  pageNumber: number | undefined;
+}
+
+export function ReviewFilterBar({ corrected, pageNumber }: ReviewFilterBarProps): ReactElement {
+  const navigation = useAppNavigation();
   const { addCorrection } = useReviewActions();
   const { rows } = corrected;
   const checkedCount = rows.filter((row) => row.isChecked).length;
@@ -44,7 +52,11 @@ export function ReviewFilterBar({ corrected }: { corrected: CorrectedProposal })
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.chips}
       >
-        <GroupsChip summaries={corrected.groupSummaries} checkedCount={checkedCount} />
+        <GroupsChip
+          summaries={corrected.groupSummaries}
+          checkedCount={checkedCount}
+          onPickHeading={() => navigation.navigate('PickHeading', { pageNumber })}
+        />
         <LevelsChip levelCount={getMaxLevel(corrected.guesses)} maxLevel={corrected.maxLevel} />
       </ScrollView>
     </View>
