@@ -8,7 +8,7 @@ import { after, before, describe, it } from 'node:test';
 import type { Browser, Page } from 'playwright-core';
 
 import { buildPdf } from '../fixtures/pdfFixtures';
-import { buildEntries, formatTreeWithPages } from '../support/outlineLines';
+import { buildEntries, formatTree } from '../support/outlineLines';
 import { readOutlineWithPdfJs } from '../support/readWithPdfJs';
 import { startDevServer, type DevServer } from './devServer';
 import { launchChromium } from './launchChromium';
@@ -79,7 +79,10 @@ describe('the development entry in Chromium', () => {
     });
 
     it('gives a PDF whose bookmarks pdf.js reads as edited', () => {
-      assert.deepEqual(formatTreeWithPages(readOutlineWithPdfJs(files.pdf)), [
+      const items = readOutlineWithPdfJs(files.pdf);
+      const lines = formatTree(items).map((line, index) => `${line} @${items[index].pageNumber}`);
+
+      assert.deepEqual(lines, [
         '前言 Préface @2',
         'Waves @5',
         '  Tides @8',

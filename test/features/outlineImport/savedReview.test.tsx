@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import { readSavedReview } from '@/services/proposals/savedReview';
 
@@ -101,6 +102,18 @@ describe('after Back', () => {
     await pressControls(['Continue', 'Resume the review']);
 
     expect(await screen.findByLabelText('Include 2 Deep Lakes')).not.toBeChecked();
+  });
+});
+
+describe('leaving the foreground', () => {
+  it('saves the review at once', async () => {
+    AppState.addEventListener.mockClear();
+    const { storage, draft } = await resumeProposal(PROPOSAL);
+    await pressControl('Include Rule 1');
+
+    act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('inactive')));
+
+    expect(readSavedReview(storage, draft.id).corrections).toHaveLength(1);
   });
 });
 
