@@ -79,6 +79,8 @@ export function OutlineList(): ReactElement {
           data={rows}
           renderItem={renderRow}
           keyExtractor={(row) => row.node.id}
+          // The scroll range is right even while FlashList measures the rows again.
+          contentContainerStyle={{ minHeight: rows.length * rowHeight }}
           scrollEnabled={drag === null}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}

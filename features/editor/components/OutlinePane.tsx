@@ -13,18 +13,15 @@ import { OutlineList } from './OutlineList';
 import { OutlineToolbar } from './OutlineToolbar';
 import { UnfinishedReviewBanner } from './UnfinishedReviewBanner';
 
-const MIN_HEIGHT_FOR_BAR_AND_PANEL = 640;
-
 export function OutlinePane({ isActive }: { isActive: boolean }): ReactElement {
   const { isSplit, isShort, isKeyboardOpen } = useLayout();
-  const { height, fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
   const isEmpty = useEditorStore((state) => state.outline.length === 0);
   const isDetailOpen = useEditorStore((state) => state.detailMode !== 'closed');
   const isMultiSelect = useEditorStore((state) => state.checkedIds !== null);
   // A tablet has room to keep the selected item's fields on screen.
   const isDetailPinned = isSplit && !isShort && !isMultiSelect;
-  const hidesBar =
-    isDetailOpen && !isDetailPinned && (isKeyboardOpen || height < MIN_HEIGHT_FOR_BAR_AND_PANEL);
+  const hidesBar = isDetailOpen && !isDetailPinned && (isKeyboardOpen || isShort);
   // The panel scrolls rather than cover its own row, unless the keyboard leaves no room for both.
   const minHeight = isKeyboardOpen ? 0 : getRowHeight(fontScale);
 

@@ -1,5 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, type RefObject } from 'react';
+import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
 
 import type { VisibleRow } from '@/core/outline/visibleRows';
 import { useEditorStore } from '@/hooks/useEditorStore';
@@ -23,11 +24,16 @@ export function useRowReveal(
     scrollRowIntoView(listRef.current, index);
   });
 
+  // A covered list cannot scroll, although FlashList would record the offset, so a request waits.
+  const canScroll = useIsFocused() && listHeight > 0;
+  const handledRevealRef = useRef<typeof rowReveal>(null);
   useEffect(() => {
-    if (rowReveal !== null) revealRow(rowReveal.itemId);
-  }, [rowReveal]);
+    if (!canScroll || rowReveal === null || rowReveal === handledRevealRef.current) return;
+    handledRevealRef.current = rowReveal;
+    revealRow(rowReveal.itemId);
+  }, [canScroll, rowReveal]);
 
   useEffect(() => {
-    if (editedId !== null && listHeight > 0) revealRow(editedId);
-  }, [editedId, listHeight]);
+    if (canScroll && editedId !== null) revealRow(editedId);
+  }, [canScroll, editedId, listHeight]);
 }
