@@ -19,12 +19,12 @@ export function buildItemsFromEntries(
     const hasLevelJump = entry.level > (ancestorLevels.at(-1) ?? 0) + 1;
     ancestorLevels.push(entry.level);
     return {
-      ...copyBookmark(entry),
       id: createId(),
       draftId,
       parentId: null,
       position: 0,
       level: Math.min(ancestorLevels.length, MAX_OUTLINE_LEVEL),
+      ...copyBookmark(entry),
       title: normalizeTitle(entry.title),
       collapsed: entry.collapsed ?? false,
       hasLevelJump: hasLevelJump ? true : undefined,

@@ -39,7 +39,10 @@ function listReachableNodes(items: readonly OutlineItem[]): OutlineNode[] {
     // Each group is visited once, even if a damaged file repeats an ID.
     childrenByParentId.delete(parentId);
     children.sort((first, second) => first.position - second.position).reverse();
-    for (const child of children) stack.push({ ...child, level });
+    for (const child of children) {
+      // Every node has every member, because a later copy that adds one is many times slower.
+      stack.push({ style: undefined, hasLevelJump: undefined, ...child, level });
+    }
   }
 
   const nodes: OutlineNode[] = [];

@@ -15,6 +15,7 @@ export function setAllCollapsed(outline: Outline, collapsed: boolean): Outline {
 
 /** Expands the ancestors of the items, so that their rows are visible. */
 export function expandAncestors(outline: Outline, itemIds: ReadonlySet<string>): Outline {
+  if (!outline.some(({ collapsed }) => collapsed)) return outline;
   const ancestorIds = getAncestorIds(outline, itemIds);
   const hidesItem = (node: OutlineNode): boolean => node.collapsed && ancestorIds.has(node.id);
   if (!outline.some(hidesItem)) return outline;

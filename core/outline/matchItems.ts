@@ -1,12 +1,16 @@
-import { appendToGroup } from '../collections';
-import { getPageNumber } from './bookmark';
+import { groupBy } from '../collections';
 import type { Outline, OutlineEntry, OutlineNode } from './types';
 
 /** Returns null for an item that cannot match by this key. */
 type KeyFunction = (entry: OutlineEntry) => string | null;
 
+/** Returns a key that is equal only for the same `value` on the same page. */
+export function createPageKey({ target }: OutlineEntry, value: string | number): string {
+  return `${target.kind === 'page' ? target.pageNumber : ''} ${value}`;
+}
+
 export function getPageAndTitleKey(entry: OutlineEntry): string {
-  return [getPageNumber(entry), entry.title].join('\n');
+  return createPageKey(entry, entry.title);
 }
 
 /**
@@ -19,19 +23,19 @@ export function matchItems(
   keyFunctions: readonly KeyFunction[],
 ): Map<OutlineEntry, OutlineNode> {
   const matches = new Map<OutlineEntry, OutlineNode>();
+  let unmatchedEntries = entries;
   const unmatchedNodes = new Set(outline.toReversed());
   for (const getKey of keyFunctions) {
-    if (matches.size === entries.length || unmatchedNodes.size === 0) break;
-    const candidatesByKey = new Map<string | null, OutlineNode[]>();
-    for (const node of unmatchedNodes) appendToGroup(candidatesByKey, getKey(node), node);
+    if (unmatchedEntries.length === 0 || unmatchedNodes.size === 0) break;
+    const candidatesByKey = groupBy([...unmatchedNodes], getKey);
     candidatesByKey.delete(null);
-
-    for (const entry of entries) {
-      const match = matches.has(entry) ? undefined : candidatesByKey.get(getKey(entry))?.pop();
-      if (match === undefined) continue;
+    unmatchedEntries.forEach((entry) => {
+      const match = candidatesByKey.get(getKey(entry))?.pop();
+      if (match === undefined) return;
       matches.set(entry, match);
       unmatchedNodes.delete(match);
-    }
+    });
+    unmatchedEntries = unmatchedEntries.filter((entry) => !matches.has(entry));
   }
   return matches;
 }

@@ -3,7 +3,7 @@ import { MAX_OUTLINE_LEVEL } from '../limits';
 import { toKeyedTitle } from '../titles/titleMatching';
 import { getPageNumber, getPagePosition } from './bookmark';
 import { appendItems } from './editItems';
-import { getPageAndTitleKey, matchItems } from './matchItems';
+import { createPageKey, getPageAndTitleKey, matchItems } from './matchItems';
 import { findNode, getDepths, getNodeAt } from './outlineQueries';
 import { createPageEndFinder } from './pageOrder';
 import type { Outline, OutlineEntry, OutlineNode } from './types';
@@ -50,10 +50,10 @@ function findDuplicates(outline: Outline, newNodes: Outline): Map<OutlineEntry, 
   const candidates = outline.filter((node) => newPageNumbers.has(getPageNumber(node)));
   return matchItems(newNodes, candidates, [
     getPageAndTitleKey,
-    (node) => [getPageNumber(node), toKeyedTitle(node.title).wordsKey].join('\n'),
+    (node) => createPageKey(node, toKeyedTitle(node.title).wordsKey),
     (node) => {
       const top = getPagePosition(node)?.top;
-      return top === undefined ? null : [getPageNumber(node), Math.round(top)].join('\n');
+      return top === undefined ? null : createPageKey(node, Math.round(top));
     },
   ]);
 }
@@ -68,6 +68,7 @@ function alignLevels(insertions: Insertion[], example: OutlineNode | undefined):
   return insertions.map(({ node, duplicate }) => {
     if (duplicate && !example) offset = duplicate.level - node.level;
     const level = Math.max(1, node.level + offset);
+    if (level === node.level && !node.hasLevelJump) return { node, duplicate };
     return { node: { ...node, level, hasLevelJump: undefined }, duplicate };
   });
 }

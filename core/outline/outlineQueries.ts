@@ -65,17 +65,19 @@ export function countWithDescendants(outline: Outline, itemIds: ReadonlySet<stri
 /** Returns the IDs of the items and of their descendants, in outline order. */
 export function getSubtreeIds(outline: Outline, itemIds: ReadonlySet<string>): Set<string> {
   const subtreeIds = new Set<string>();
-  for (const { id, parentId } of outline) {
-    if (itemIds.has(id) || (parentId !== null && subtreeIds.has(parentId))) subtreeIds.add(id);
+  for (const { start, end } of getSubtreeRanges(outline, itemIds)) {
+    outline.slice(start, end).forEach(({ id }) => subtreeIds.add(id));
   }
   return subtreeIds;
 }
 
 export function getAncestorIds(outline: Outline, itemIds: ReadonlySet<string>): Set<string> {
   const ancestorIds = new Set<string>();
-  for (const { id, parentId } of outline.toReversed()) {
-    if (parentId !== null && (itemIds.has(id) || ancestorIds.has(id))) ancestorIds.add(parentId);
-  }
+  const pathIds: string[] = [];
+  outline.forEach(({ id, level }) => {
+    pathIds[level] = id;
+    if (itemIds.has(id)) pathIds.slice(1, level).forEach((pathId) => ancestorIds.add(pathId));
+  });
   return ancestorIds;
 }
 

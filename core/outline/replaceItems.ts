@@ -1,6 +1,6 @@
-import { getPageNumber, getPagePosition, setTargetPage, type Target } from './bookmark';
+import { getPagePosition, setTargetPage, type Target } from './bookmark';
 import { appendItems } from './editItems';
-import { getPageAndTitleKey, matchItems } from './matchItems';
+import { createPageKey, getPageAndTitleKey, matchItems } from './matchItems';
 import type { Outline, OutlineEntry, OutlineNode } from './types';
 
 /**
@@ -29,7 +29,7 @@ export function matchCopiedEntries(
   const matches = matchItems(entries, outline, [
     getPageAndTitleKey,
     (entry) => entry.title,
-    (entry) => [getPageNumber(entry), entry.level].join('\n'),
+    (entry) => createPageKey(entry, entry.level),
   ]);
   const isCopy = matches.size > Math.max(entries.length, outline.length) / 2;
   return isCopy ? matches : matchItems(entries, outline, [getPageAndTitleKey]);

@@ -1,3 +1,4 @@
+import { findNode } from '@/core/outline/outlineQueries';
 import type { Outline } from '@/core/outline/types';
 import { listMatchingRows, listVisibleRows, type VisibleRow } from '@/core/outline/visibleRows';
 
@@ -39,8 +40,10 @@ export function getDisplayedRows(
  */
 export function getTargetIds(state: SelectionState): ReadonlySet<string> {
   const { checkedIds, selectedId } = state;
-  const targetRows = getDisplayedRows(state).filter(
-    ({ node }) => checkedIds?.has(node.id) ?? node.id === selectedId,
-  );
+  const selectedNode = findNode(state.outline, selectedId);
+  const rows = getDisplayedRows(state);
+  const targetRows = checkedIds
+    ? rows.filter(({ node }) => checkedIds.has(node.id))
+    : rows.filter(({ node }) => node === selectedNode);
   return new Set(targetRows.map(({ node }) => node.id));
 }

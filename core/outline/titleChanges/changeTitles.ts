@@ -1,6 +1,8 @@
+import { groupBy, isMajority } from '../../collections';
+import { isUpperCase } from '../../text';
 import type { BookmarkStyle } from '../bookmark';
 import { patchStyle } from '../bookmarkStyle';
-import { normalizeTitle } from '../normalizeTitle';
+import { sanitizeTitleText, trimTitle } from '../normalizeTitle';
 import type { Outline, OutlineNode } from '../types';
 import { createCaseConverter, type LetterCase } from './convertCase';
 import { createNestedNumbers, createSequentialNumbers } from './createNumbers';
@@ -39,6 +41,8 @@ export interface TitleEdit {
   node: OutlineNode;
   title: string;
   style: BookmarkStyle | undefined;
+  /** The new title was cut at the length limit. */
+  isTruncated: boolean;
 }
 
 const REGEXP_SYNTAX = /[\\^$.*+?()[\]{}|]/g;
@@ -54,9 +58,10 @@ export function listTitleEdits(
   const edits: TitleEdit[] = [];
   nodes.forEach((node, index) => {
     const text = newTitles[index] ?? node.title;
-    const title = text === node.title ? text : normalizeTitle(text);
+    const title = text === node.title ? text : trimTitle(text);
     const style = change.kind === 'style' ? patchStyle(node.style, change.patch) : node.style;
-    if (title !== node.title || style !== node.style) edits.push({ node, title, style });
+    if (title === node.title && style === node.style) return;
+    edits.push({ node, title, style, isTruncated: title.length < text.trim().length });
   });
   return edits;
 }
@@ -81,7 +86,7 @@ function getNewTitles(
     case 'replace':
       return replaceText(nodes, change);
     case 'case':
-      return listTitleParts(outline, itemIds).map(createCaseConverter(change.letterCase));
+      return convertCases(nodes, listTitleParts(outline, itemIds), change);
     case 'number':
       return numberTitles(outline, itemIds, change);
     case 'style':
@@ -98,8 +103,23 @@ function replaceText(
   const source = searchText.replace(REGEXP_SYNTAX, '\\$&');
   const forms = new Set([source, source.normalize('NFC'), source.normalize('NFD')]);
   const pattern = new RegExp([...forms].join('|'), matchesCase ? 'gu' : 'giu');
-  const literalReplacement = replacement.split('$').join('$$');
+  const literalReplacement = sanitizeTitleText(replacement).split('$').join('$$');
   return nodes.map(({ title }) => title.replace(pattern, literalReplacement));
+}
+
+function convertCases(
+  nodes: Outline,
+  titleParts: readonly TitleParts[],
+  { letterCase }: CaseChange,
+): string[] {
+  const convertCase = createCaseConverter(letterCase);
+  const levelsInCapitals = new Set<number | undefined>();
+  for (const [level, levelNodes] of groupBy(nodes, (node) => node.level)) {
+    if (isMajority(levelNodes, ({ title }) => isUpperCase(title))) levelsInCapitals.add(level);
+  }
+  return titleParts.map((parts, index) =>
+    convertCase(parts, levelsInCapitals.has(nodes[index]?.level)),
+  );
 }
 
 /** A title that is only a numbering, such as "Chapter 3", keeps it. An empty title stays empty. */
@@ -110,10 +130,11 @@ function numberTitles(
 ): string[] {
   const titleParts = listTitleParts(outline, itemIds);
   if (format === 'none') return titleParts.map(({ numbering, words }) => words || numbering);
+  const firstNumber = format === 'prefix' ? sanitizeTitleText(firstPrefix).trim() : '1';
   const prefixes =
     format === 'nested'
       ? createNestedNumbers(outline, itemIds)
-      : createSequentialNumbers(format === 'prefix' ? firstPrefix.trim() : '1', titleParts.length);
+      : createSequentialNumbers(firstNumber, titleParts.length);
   return titleParts.map(({ numbering, words }, index) => {
     const title = replacesNumbering ? words || numbering : numbering + words;
     return title === '' ? '' : `${prefixes[index] ?? ''} ${title}`;

@@ -35,16 +35,20 @@ const INNER_CAPITAL = /\p{L}\p{Lu}/u;
 const PHRASE_END = /(?:[:?!–—]|^-|[^.]{4}\.)$/;
 /** "(a)", "iv." and "12a". */
 const LOWER_CASE_COUNTER = /^\(?(?:[\d.]*[a-z]|[ivxl]+)[.:)]?$/;
+const UNCASED_LETTER = /\p{Lo}/u;
 const MAX_ACRONYM_LENGTH = 5;
 
+/** `isAmongCapitals` says that most titles on this one's level are in capitals. */
+type CaseConverter = (parts: TitleParts, isAmongCapitals: boolean) => string;
+
 /** Returns a converter that keeps counters and acronyms. It analyses each distinct word once. */
-export function createCaseConverter(letterCase: LetterCase): (parts: TitleParts) => string {
+export function createCaseConverter(letterCase: LetterCase): CaseConverter {
   if (letterCase === 'upper') return convertToUpperCase;
 
   const analysisByWord = new Map<string, WordAnalysis>();
-  function convertWords(text: string): string {
+  function convertWords(text: string, isAmongCapitals: boolean): string {
     const words = text.split(' ');
-    const keepsInnerCapitals = !isInCapitals(text, words);
+    const keepsInnerCapitals = !isInCapitals(text, words, isAmongCapitals);
     let startsPhrase = true;
     const convertedWords = words.map((word, index) => {
       const analysis = analysisByWord.get(word) ?? analyseWord(word, letterCase === 'title');
@@ -58,9 +62,12 @@ export function createCaseConverter(letterCase: LetterCase): (parts: TitleParts)
     return convertedWords.join(' ');
   }
 
-  return ({ numbering, words }) => {
-    if (!hasCasedLetters(numbering)) return numbering + convertWords(words);
-    return restoreCounters(convertWords(numbering), numbering) + convertWords(words);
+  return ({ numbering, words }, isAmongCapitals) => {
+    if (!hasCasedLetters(numbering)) return numbering + convertWords(words, isAmongCapitals);
+    return (
+      restoreCounters(convertWords(numbering, true), numbering) +
+      convertWords(words, isAmongCapitals)
+    );
   };
 }
 
@@ -81,9 +88,15 @@ function restoreCounters(convertedNumbering: string, numbering: string): string 
   return words.join(' ');
 }
 
-/** "THE BEGINNING (continued)" is in capitals, and "HTTP API use" is not. */
-function isInCapitals(text: string, words: readonly string[]): boolean {
-  if (isUpperCase(text)) return true;
+/**
+ * Whether the capitals are a style and not acronyms. They are in "THE BEGINNING (continued)", and
+ * in "NOTES" among other titles in capitals. They are not in "HTTP API" alone, or in "SQL语句".
+ */
+function isInCapitals(text: string, words: readonly string[], isAmongCapitals: boolean): boolean {
+  if (isUpperCase(text)) {
+    if (UNCASED_LETTER.test(text)) return false;
+    if (isAmongCapitals || words.length > 2) return true;
+  }
   const hasLongWord = words.some((word) => word.length > MAX_ACRONYM_LENGTH && isUpperCase(word));
   return hasLongWord && isMajority(words, isUpperCase);
 }

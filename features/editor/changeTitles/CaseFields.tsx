@@ -7,8 +7,8 @@ import { ChipChoice } from './ChipChoice';
 import type { FieldsProps } from './fieldsProps';
 
 const LETTER_CASES = [
-  { value: 'title', label: 'Title Case' },
-  { value: 'sentence', label: 'Sentence case' },
+  { value: 'title', label: 'Title' },
+  { value: 'sentence', label: 'Sentence' },
   { value: 'upper', label: 'UPPER' },
 ] as const;
 
@@ -21,7 +21,7 @@ export function CaseFields({ change, onChange }: FieldsProps<CaseChange>): React
         onChange={(letterCase) => onChange({ ...change, letterCase })}
       />
       <AppText variant="label" color="textSecondary">
-        Numbering such as “IV” and “A.2” stays as it is. Check names and abbreviations afterwards.
+        Numbering such as “IV” and “A.2” stays as it is. Check names afterwards.
       </AppText>
     </>
   );

@@ -9,6 +9,7 @@ import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { Sheet } from '@/components/modals/Sheet';
 import { listTitleEdits, type TitleChange } from '@/core/outline/titleChanges/changeTitles';
 import { useEditorActions, useEditorStore } from '@/hooks/useEditorStore';
+import { useLayout } from '@/hooks/useLayout';
 import { getSelectionState } from '@/stores/editor/selectors';
 import { formatCount } from '@/utils/formatText';
 
@@ -31,6 +32,7 @@ const INITIAL_CHANGES: Record<TitleChange['kind'], TitleChange> = {
 };
 
 export function ChangeTitlesSheet(): ReactElement {
+  const { isShort, isKeyboardOpen } = useLayout();
   const { changeTitles, setPrompt } = useEditorActions();
   const selection = useEditorStore(
     useShallow((state) =>
@@ -77,7 +79,9 @@ export function ChangeTitlesSheet(): ReactElement {
         />
       }
       footer={
-        !isChoosingScope && (
+        // In landscape, the keyboard leaves room only for the field.
+        !isChoosingScope &&
+        !(isShort && isKeyboardOpen) && (
           <Button
             label={`Change ${formatCount(edits.length, 'title')}`}
             disabled={edits.length === 0}

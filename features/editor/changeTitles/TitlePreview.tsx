@@ -7,10 +7,11 @@ import { BookmarkTitle } from '@/components/display/BookmarkTitle';
 import { Icon } from '@/components/display/Icon';
 import { Card } from '@/components/layout/Card';
 import { MIN_TARGET_SIZE, SPACING } from '@/constants/theme';
+import { MAX_TITLE_LENGTH } from '@/core/limits';
 import type { TextRange } from '@/core/outline/searchTitles';
 import type { TitleChange, TitleEdit } from '@/core/outline/titleChanges/changeTitles';
 import { useTheme } from '@/hooks/useTheme';
-import { formatNumber } from '@/utils/formatText';
+import { formatCount, formatNumber } from '@/utils/formatText';
 
 const INITIAL_ROW_COUNT = 3;
 const ROW_COUNT_STEP = 25;
@@ -24,11 +25,17 @@ interface TitlePreviewProps {
 export function TitlePreview({ change, edits }: TitlePreviewProps): ReactElement {
   const { colors } = useTheme();
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  const truncatedCount = edits.filter(({ isTruncated }) => isTruncated).length;
   return (
     <Card style={[styles.card, { backgroundColor: colors.background }]}>
       {edits.length === 0 && (
         <AppText variant="label" color="textSecondary" align="center" style={styles.hint}>
           {describeNoEdits(change)}
+        </AppText>
+      )}
+      {truncatedCount > 0 && (
+        <AppText variant="labelStrong" color="warning" style={styles.row}>
+          {formatCount(truncatedCount, 'title')} would be cut to {MAX_TITLE_LENGTH} characters.
         </AppText>
       )}
       {edits.slice(0, rowCount).map((edit) => (
@@ -81,7 +88,7 @@ function findNewWords({ node, title }: TitleEdit): TextRange[] {
 const styles = StyleSheet.create({
   // The height of a full preview, so that the fields above do not move while the user types.
   card: { minHeight: 184, paddingHorizontal: SPACING.md },
-  hint: { marginVertical: 'auto' },
+  hint: { marginTop: SPACING.xl },
   row: { paddingTop: 10 },
   moreButton: { flexDirection: 'row', alignItems: 'center', gap: 2, minHeight: MIN_TARGET_SIZE },
 });

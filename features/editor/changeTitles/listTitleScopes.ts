@@ -9,7 +9,7 @@ import {
 } from '@/stores/editor/selectors';
 import { formatCount, formatNumber, formatTitle } from '@/utils/formatText';
 
-export interface TitleScope {
+interface TitleScope {
   label: string;
   description?: string;
   itemIds: ReadonlySet<string>;
@@ -31,7 +31,7 @@ export function listTitleScopes(state: SelectionState): TitleScope[] {
       formatCount(matches.length, 'search result'),
       matches.map(({ node }) => node),
     ),
-    createScope(`All ${formatNumber(outline.length)}`, outline, 'The whole outline'),
+    createScope(`All ${formatCount(outline.length, 'title')}`, outline, 'The whole outline'),
     ...(levelScopes.length > 1 ? levelScopes : []),
   ];
   // A single row is often selected only because its page was viewed.

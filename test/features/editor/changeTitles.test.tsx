@@ -45,6 +45,14 @@ describe('Change titles', () => {
     expect(screen.getAllByTestId('new-title')[1]).toHaveTextContent('Exhibit 8: Reply');
   });
 
+  it('warns before it cuts a title at the length limit', async () => {
+    await renderEditor({ lines: ['x'.repeat(255)] });
+
+    await pressControls([...OPEN_SHEET, 'Number']);
+
+    expect(screen.getByText('1 title would be cut to 255 characters.')).toBeOnTheScreen();
+  });
+
   it('changes nothing if it is closed', async () => {
     await renderEditor({ lines: LINES });
 

@@ -40,6 +40,7 @@ describe('changing the case', () => {
     ['title', 'O’BRIEN DOESN’T MIX', 'O’Brien Doesn’t Mix'],
     ['title', 'THE 2ND U.S. MP3 AND PDF ACT', 'The 2nd U.S. MP3 and PDF Act'],
     ['title', 'using the iPhone API', 'Using the iPhone API'],
+    ['title', 'SQL语句', 'SQL语句'],
     ['title', '(a) the scope', '(a) The Scope'],
     ['title', 'THE BEGINNING (continued)', 'The Beginning (Continued)'],
     ['sentence', 'IV. A LONG ROAD TO VITAMIN C', 'IV. A long road to vitamin C'],
@@ -52,6 +53,12 @@ describe('changing the case', () => {
     ['upper', 'Article 12a Scope', 'ARTICLE 12a SCOPE'],
   ])('to %s converts "%s"', (letterCase, title, expectedTitle) => {
     expect(changeLines([title], { kind: 'case', letterCase })).toEqual([expectedTitle]);
+  });
+
+  it('takes a short title in capitals for an acronym only on a mixed-case level', () => {
+    const lines = changeLines(['NOTES', '  API', '  Setup'], { kind: 'case', letterCase: 'title' });
+
+    expect(lines).toEqual(['Notes', '  API', '  Setup']);
   });
 });
 
