@@ -54,7 +54,7 @@ export function splitTitleAndPage(line: string): TitleAndPage {
 
   const withSpace = splitAtPage(text, PAGE_AFTER_SPACE);
   if (withSpace && !isDivisionNumber(withSpace, text)) return withSpace;
-  if (withLeader && !withSpace && isCompleteTitle(withLeader.title)) return withLeader;
+  if (withLeader && !withSpace && isFrontOrBackMatter(withLeader.title)) return withLeader;
 
   const { title, separator } = splitAtSeparator(text);
   const hasLeader = LEADER.test(separator) && !ELLIPSIS.test(separator);
@@ -65,7 +65,7 @@ export function collapseWhitespace(text: string): string {
   return text.replace(WHITESPACE_TO_COLLAPSE, ' ');
 }
 
-/** A leader may run past its page number, and some languages write an ordinal as "18.". */
+/** After a leader, a dot that follows the page number is removed. Example: "Tides ..... 18.". */
 function removeDotAfterPage(text: string): string {
   const hasDot = LEADER_PAGE_AND_DOT.test(text.slice(-MAX_PAGE_REFERENCE_LENGTH));
   return hasDot ? text.slice(0, -1).trimEnd() : text;
@@ -93,7 +93,10 @@ function isSeparator(character: string): boolean {
   return SEPARATORS.has(character) || WHITESPACE.test(character);
 }
 
-/** Rejects "3.2", "Catch-22", "23:1" and "f(x)". Scripts without letter case need no space. */
+/**
+ * Without a space, a page must follow a closing mark, a script without letter case, or a slash after a
+ * word: "Why?12", "潮汐12", "Tides/12". So "3.2", "Catch-22", "23:1" and "f(x)" have no page.
+ */
 function isWordBoundary(title: string, separator: string, pageText: string): boolean {
   if (WHITESPACE.test(separator)) return true;
   if (!/\p{Nd}/u.test(pageText)) return false;
@@ -102,7 +105,7 @@ function isWordBoundary(title: string, separator: string, pageText: string): boo
   return /[/／,;|]/.test(separator) && !/\p{Nd}/u.test(lastCharacter);
 }
 
-/** "Chapter 2" has no page, but "Appendix 251" has. */
+/** A number that completes a label is no page ("Chapter 2"), unless it is too high ("Appendix 251"). */
 function isDivisionNumber({ title, printedPage }: TitleAndPage, text: string): boolean {
   if (title === '' || title.includes(' ')) return false;
   const numbering = parseNumbering(collapseWhitespace(text));
@@ -110,8 +113,8 @@ function isDivisionNumber({ title, printedPage }: TitleAndPage, text: string): b
   return numbering.kind !== 'appendix' || Number(printedPage) <= MAX_APPENDIX_NUMBER;
 }
 
-/** "Vorwort VII" has a page, unlike "Henry VII" and "Appendix VII". */
-function isCompleteTitle(title: string): boolean {
+/** An upper-case numeral after a known title is a page: "Vorwort VII", unlike "Henry VII". */
+function isFrontOrBackMatter(title: string): boolean {
   const isKnownTitle = isBookMatterTitle(title) || isContentsHeading(title);
   return isKnownTitle && getDivisionKind(title) === undefined;
 }

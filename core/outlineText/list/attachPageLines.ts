@@ -1,9 +1,9 @@
 import { UserFacingError } from '../../errors';
 import { isOnlyNumbering, parseNumbering } from '../../numbering/parseNumbering';
 import { getPageOrder, hasPage, isPageLine, type ListLine } from './listLine';
-import { isSentenceBreak, joinLines } from './wrappedTitles';
+import { isSentenceBreak, joinLines } from './joinLines';
 
-/** One at the foot of a contents page, and one at the head of the next. */
+/** Allows for the number at the foot of one contents page, and at the head of the next. */
 const MAX_SURPLUS_PAGE_COUNT = 2;
 
 /** Consecutive lines with a title, and the lines with only a page that follow them. */
@@ -72,7 +72,7 @@ function attachPages(titleLines: ListLine[], pageLines: readonly ListLine[]): Li
   );
 }
 
-/** A column has fewer pages than lines if titles wrap, or if its parts have no page. */
+/** If there are more lines than pages, joins the wrapped titles, and then skips the likes of "Part I". */
 function attachPageColumn(
   titleLines: ListLine[],
   pageLines: readonly ListLine[],

@@ -9,14 +9,14 @@ import {
 import { getPageOrder, hasPage, isPageLine, type ListLine } from './listLine';
 
 const MAX_HEADER_LENGTH = 150;
-/** Shorter titles, such as "Further Exercises", also repeat as entries. */
+/** Repeated text of this length is a running header. "Further Exercises" is shorter, and stays. */
 const MIN_REPEATED_HEADER_LENGTH = 24;
 const MAX_LINE_COUNT_ABOVE_HEADING = 6;
 
 /** The page number and ornaments of "viii | Contents", and the end of "Contents (continued)". */
 const HEADER_EXTRAS =
   /^(?:[ivxl]+|\d+)[ |•·■–—-]+|[ |•·■]+[ivx]*$|[ ,(–—-]+(?:continued|cont['’]?d?\.?|suite|fortsetzung)\)?$/gi;
-/** A left-hand page of the front matter has its number before the book's title. */
+/** An even roman numeral before a capital starts a running header. Example: "viii Cold Waters". */
 const LEFT_RUNNING_HEADER = /^(?:iv|vi|viii|x{1,2}(?:ii|iv|vi|viii)?) \P{Ll}/u;
 /** The footer "5 / 119" or "Page 5 of 119". */
 const PAGE_COUNTER = /^(?:Page |Seite |P[aá]gina )?\d{1,4} ?(?:\/|of|von|de|sur|di) ?\d{1,4}$/u;
@@ -29,7 +29,7 @@ export function findHeaderLines(lines: readonly ListLine[]): Set<ListLine> {
   const titleLines = lines.filter((line) => !isPageLine(line));
   const inlinePageLines = titleLines.filter(hasPage);
   const usesLeaders = isMajority(inlinePageLines, (line) => line.hasLeader);
-  // A running header may end in a number too, but is not set like these lines.
+  // A line with the list's usual form of page is never a header. Counterexample: "Cold Waters vii".
   const entryLines = new Set(
     inlinePageLines.filter((line) =>
       usesLeaders ? line.hasLeader : typeof line.printedPage === 'number',
@@ -66,7 +66,7 @@ function findContentsHeadings(lines: readonly ListLine[], usesLeaders: boolean):
       previousPageOrder = getPageOrder(line.printedPage) ?? previousPageOrder;
       return;
     }
-    // An entry for the contents themselves is set like the others, and is in page order.
+    // "Contents" stays an entry if its page is in order and set like the others: "Contents ... iii".
     const hasPageBelow = isPageLine(lines[index - 1]) && isPageLine(lines[index + 1]);
     const pageLine = (hasPageBelow ? lines[index + 1] : undefined) ?? line;
     const pageOrder = getPageOrder(pageLine.printedPage);
@@ -86,7 +86,7 @@ function findLinesAboveHeading(
     .slice(0, MAX_LINE_COUNT_ABOVE_HEADING + 1)
     .findIndex((line) => headings.has(line));
   const topLines = lines.slice(0, Math.max(headingIndex, 0));
-  // One number may be that of the contents page itself.
+  // One line with only a number is the contents page's own. Two such lines are pages of entries.
   const hasEntries =
     topLines.filter(isPageLine).length > 1 ||
     topLines.some(
@@ -124,7 +124,7 @@ function getHeaderText({ title }: ListLine): string {
   return title.slice(0, MAX_HEADER_LENGTH).replace(HEADER_EXTRAS, '');
 }
 
-/** A footer may have its page number in the middle. */
+/** Ignores an inner number, so that "Harbour Office 2 Cold Waters" equals the next page's footer. */
 function getHeaderKey(line: ListLine): string {
   return getHeaderText(line).replace(/ \d+ /g, ' ');
 }

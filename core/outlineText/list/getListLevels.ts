@@ -71,7 +71,7 @@ function getIndents(lines: readonly ListLine[]): number[] {
 /** Finds unnumbered headings without a page, such as "SOUPS" above the recipes. */
 function findGroupHeadings(lines: readonly ListLine[]): Set<number> {
   const indexes = new Set<number>();
-  // If the last line has no page, such lines follow their entries, as the names of authors do.
+  // If the last line has no page, such lines follow their entries, like subtitles, and head nothing.
   if (!hasPage(lines.at(-1))) return indexes;
   lines.forEach((line, index) => {
     const nextLine = lines[index + 1];

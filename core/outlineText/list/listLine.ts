@@ -24,7 +24,7 @@ export interface ListLine extends TitleAndPage {
 const INVISIBLE_CHARACTERS =
   /[\u00AD\u061C\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
 const CONTROL_CHARACTERS = /[^\P{Cc}\t]/gu;
-/** One of these characters may end a title, so only a run of them before a page is a leader. */
+/** Three or more of these before a page are a leader: "Seas *** 1". One ends a title: "A* 9". */
 const TYPED_LEADER = /(?<![~=*。])[~=*。]{3,}(?=\s?(?:\p{Nd}{1,6}|[ivx]{1,7})$)/u;
 const LONG_LEADER = String.raw`(?:\.{4}|\. \. \.|……|····)`;
 const SPACE_BETWEEN_ENTRIES = new RegExp(

@@ -3,6 +3,7 @@ import { attachPageLines } from './attachPageLines';
 import { findHeaderLines } from './findHeaderLines';
 import { getListLevels } from './getListLevels';
 import { joinChapterNumbers } from './joinChapterNumbers';
+import { joinWrappedTitles } from './joinWrappedTitles';
 import { type ListLine, readListLines } from './listLine';
 import { readLeadingPages } from './readLeadingPages';
 import { removeAuthorLines } from './removeAuthorLines';
@@ -10,7 +11,6 @@ import { resolvePageForms } from './resolvePageForms';
 import { resolvePageNumbers } from './resolvePageNumbers';
 import { restoreTitleNumbers } from './restoreTitleNumbers';
 import { splitRunInSections } from './splitRunInSections';
-import { joinWrappedTitles } from './wrappedTitles';
 
 /** Reads a contents list as it is printed, typed or recognized from a picture. */
 export function parseList(sourceLines: readonly SourceLine[]): ParsedOutline {

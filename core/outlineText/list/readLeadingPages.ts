@@ -2,7 +2,7 @@ import { isMajority } from '../../collections';
 import { isPageSequence, parsePrintedPage } from '../printedPage';
 import { collapseWhitespace, LEADER_CHARACTERS } from '../splitTitleAndPage';
 import { hasPage, isPageLine, type ListLine } from './listLine';
-import { isSentenceBreak, joinLines } from './wrappedTitles';
+import { isSentenceBreak, joinLines } from './joinLines';
 
 const LEADING_PAGE = new RegExp(
   String.raw`^((?:pp?\.\s?)?\p{Nd}{1,3}(?:[-–]\p{Nd}{1,4})?|\p{Nd}{4}|[ivxl]{1,7})` +
@@ -38,7 +38,7 @@ function splitLeadingPage(line: ListLine): ListLine {
   return { ...line, title: collapseWhitespace(title.trim()), printedPage };
 }
 
-/** Right-aligned pages start with spaces that are not an indent. */
+/** If all pages end in one column, the spaces before them are no indent. Example: "  9" above "120". */
 function removeAlignment(entries: ListLine[]): ListLine[] {
   const pageEnds = entries
     .filter(hasPage)

@@ -16,7 +16,7 @@ export function resolvePageForms(lines: readonly ListLine[]): readonly ListLine[
   );
 }
 
-/** "Introduction12", from a source whose tabs were lost. */
+/** If most lines end in digits that touch a letter, those digits are pages: "Introduction12". */
 function readJoinedPages(lines: readonly ListLine[]): readonly ListLine[] {
   const findPage = (line: ListLine): string | undefined =>
     hasPage(line) ? undefined : matchLineEnd(line, JOINED_PAGE)?.[0];

@@ -40,6 +40,7 @@ export function restoreTitleNumbers(lines: readonly ListLine[]): ListLine[] {
   );
 }
 
+/** Without leaders, the numbers are no pages if all are years, or if they are rare and few or unordered. */
 function isListWithoutPages(lines: readonly ListLine[]): boolean {
   const numberLines = lines.filter(hasPage);
   if (numberLines.some((line) => line.hasLeader)) return false;
@@ -81,7 +82,7 @@ function findYearLines(lines: readonly ListLine[]): Set<ListLine> {
     if (step > MAX_PAGE_STEP && isYear && !isBookMatterTitle(line.title)) yearLines.add(line);
     else previousPage = line.printedPage;
   });
-  // A list that really continues at such a page has many of them.
+  // If half of the lines have such a number, the list does continue at that page, and none is a year.
   return yearLines.size * 2 < lines.length ? yearLines : new Set();
 }
 

@@ -15,7 +15,7 @@ const PLAIN_INTEGER = /^'?([+-]?\d{1,9})(?:[.,]00?)?$/;
 const GROUPED_INTEGER = /^(\d{1,3})[.,'’\s](\d{3})(?:[.,]00?)?$/;
 const SCIENTIFIC_NUMBER = /^\d(?:\.\d+)?E\+0\d$/;
 const MISSING_VALUE = /^(?:[-–—?]?|#?n\/?a|null|none|nan)$/i;
-/** A sheet music index lists a piece's pages as "3,5-6". */
+/** A list of pages gives its first. Example: "3,5-6" in a sheet music index. */
 const PAGE_LIST = /^(\d+(?:-\d+)?)(?:, ?\d+(?:-\d+)?)+$/;
 const LETTER = /\p{L}/u;
 /** "3 March 2025", "March 3, 2025" and "3-Mar-25". */
