@@ -1,4 +1,4 @@
-import { appendToGroup, forEachInSlices, mapInSlices } from '../collections';
+import { appendToGroup, forEachInSlices, getFraction, mapInSlices } from '../collections';
 import type { DocumentText, TextLine } from '../pdf/text/types';
 import type { Task } from '../Task';
 
@@ -18,9 +18,17 @@ const MIN_RIVAL_FRACTION = 0.9;
 const WORD = /[\u0e00-\u0e7f\u3040-\u9fff]|[^\s\u0e00-\u0e7f\u3040-\u9fff]+/g;
 
 /** Returns the passage that starts with the first of `lines`. */
-export function createPassage(lines: readonly TextLine[]): Passage {
+export function createPassage(lines: readonly Pick<TextLine, 'text'>[]): Passage {
   const shingles = listShingles(lines.slice(0, PASSAGE_LINE_COUNT));
   return [...new Set(shingles)].slice(0, MAX_PASSAGE_SHINGLE_COUNT);
+}
+
+/** Returns the fraction of the shorter passage, which a page's end may have cut, that the other has. */
+export function getSharedFraction(first: Passage, second: Passage): number {
+  const [short, long] = first.length < second.length ? [first, second] : [second, first];
+  // A heading that ends its page has no shingles. It ranks above one that other text follows.
+  if (short.length === 0) return MIN_PASSAGE_FRACTION;
+  return getFraction(short, (shingle) => long.includes(shingle));
 }
 
 /** Returns for each passage the page of `text` that has it: none, one, or several if it is ambiguous. */
@@ -63,7 +71,7 @@ function selectBestPages(
   return [...countByPage].filter(([, count]) => count >= minCount).map(([page]) => page);
 }
 
-function listShingles(lines: readonly TextLine[]): string[] {
+function listShingles(lines: readonly Pick<TextLine, 'text'>[]): string[] {
   const words = lines.flatMap((line) => line.text.match(WORD) ?? []);
   return words.slice(2).map((word, index) => `${words[index]} ${words[index + 1]} ${word}`);
 }

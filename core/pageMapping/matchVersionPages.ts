@@ -8,7 +8,12 @@ import {
   type KeyedTitle,
   toKeyedTitle,
 } from '../titles/titleMatching';
-import { createPassage, findPassagePages, type Passage } from './findPassagePages';
+import {
+  createPassage,
+  findPassagePages,
+  getSharedFraction,
+  type Passage,
+} from './findPassagePages';
 import { findPartitionPoint } from './pageOrder';
 import type { MappedPage } from './types';
 
@@ -27,11 +32,19 @@ interface OldTarget {
   passage: Passage;
 }
 
-type KeyedLine = KeyedTitle & { line: TextLine };
+interface NewHeading {
+  pageNumber: number;
+  destinationTop?: number;
+  /** How much of the text after this line is the target's. It decides among equal headings. */
+  sharedFraction: number;
+}
+
+type KeyedLine = KeyedTitle & Pick<TextLine, 'text' | 'destinationTop'>;
 type ReadLines = (pageNumber: number) => Promise<KeyedLine[]>;
 
 /** A destination is often set slightly inside the line that it points at. */
 const POSITION_TOLERANCE_POINTS = 6;
+const MAX_CACHED_PAGE_COUNT = 16;
 
 /**
  * Finds the text that each bookmark points at in `oldText` again in `newText`. An unmatched bookmark
@@ -85,8 +98,7 @@ async function readOldTargets(
       if (task.isYieldDue()) await task.yieldToEventLoop();
       const lines = await readLines(pageNumber);
       const heading = findHeadingLine(bookmark, lines);
-      const passageLines = lines.slice(heading ? lines.indexOf(heading) : 0);
-      const passage = createPassage(passageLines.map(({ line }) => line));
+      const passage = createPassage(lines.slice(heading ? lines.indexOf(heading) : 0));
       targets.push({ bookmark, pageNumber, heading, passage });
     }
   }
@@ -98,14 +110,14 @@ function findHeadingLine(
   { title, destinationTop }: VersionBookmark,
   lines: readonly KeyedLine[],
 ): KeyedLine | undefined {
-  const isAtPosition = ({ line }: KeyedLine): boolean =>
+  const isAtPosition = (line: KeyedLine): boolean =>
     Math.abs((line.destinationTop ?? NaN) - (destinationTop ?? NaN)) <= POSITION_TOLERANCE_POINTS;
   const positionedLines = lines.filter(isAtPosition);
   return findBestMatch(toKeyedTitle(title), [...positionedLines, ...lines]) ?? positionedLines[0];
 }
 
 async function matchTarget(
-  { pageNumber: oldPage, heading }: OldTarget,
+  target: OldTarget,
   passagePages: readonly number[],
   predictedPages: readonly number[],
   readLines: ReadLines,
@@ -113,36 +125,62 @@ async function matchTarget(
   const toMatch = (pageNumber: number, destinationTop?: number): MappedPage => ({
     pageNumber,
     destinationTop,
-    basis: pageNumber === oldPage ? 'samePage' : 'movedPage',
+    basis: pageNumber === target.pageNumber ? 'samePage' : 'movedPage',
   });
   const passagePage =
     passagePages.length === 1
       ? passagePages[0]
       : predictedPages.find((page) => passagePages.includes(page));
+  if (!target.heading && passagePage !== undefined) return toMatch(passagePage);
 
-  // The heading may now end the page before its text, or head a section that was rewritten.
-  if (heading) {
-    for (const page of passagePage === undefined
-      ? predictedPages
-      : [passagePage, passagePage - 1]) {
-      const lines = (await readLines(page)).filter((line) => hasSameWords(heading, line));
-      const match = findBestMatch(heading, lines);
-      if (match) return toMatch(page, match.line.destinationTop);
-    }
-  }
-  if (passagePage !== undefined) return toMatch(passagePage);
-  return { pageNumber: predictedPages[0] ?? oldPage, basis: 'unmatchedPage' };
+  // The heading may now head a section that was rewritten, or end the page before its text.
+  const pages = passagePage === undefined ? predictedPages : [passagePage, passagePage - 1];
+  const headings = await findNewHeadings(target, pages, readLines);
+  const [heading] = headings.sort((first, second) => second.sharedFraction - first.sharedFraction);
+  if (heading) return toMatch(heading.pageNumber, heading.destinationTop);
+  return {
+    pageNumber: passagePage ?? predictedPages[0] ?? target.pageNumber,
+    basis: 'unmatchedPage',
+  };
 }
 
-/** Keeps the last page, because consecutive bookmarks often share one. A page outside `text` is empty. */
+/** Returns the lines on `pageNumbers` that have the words of the target's heading. */
+async function findNewHeadings(
+  { heading, passage }: OldTarget,
+  pageNumbers: readonly number[],
+  readLines: ReadLines,
+): Promise<NewHeading[]> {
+  if (heading === undefined) return [];
+  const identicalHeadings: NewHeading[] = [];
+  const renumberedHeadings: NewHeading[] = [];
+  for (const pageNumber of pageNumbers) {
+    const lines = await readLines(pageNumber);
+    lines.forEach((line, index) => {
+      if (!hasSameWords(heading, line)) return;
+      const sharedFraction = getSharedFraction(passage, createPassage(lines.slice(index)));
+      const headings = line.key === heading.key ? identicalHeadings : renumberedHeadings;
+      headings.push({ pageNumber, destinationTop: line.destinationTop, sharedFraction });
+    });
+  }
+  return [...identicalHeadings, ...renumberedHeadings];
+}
+
+/** Caches a few pages, because consecutive bookmarks share them. A page outside `text` has no lines. */
 function createLineReader(text: DocumentText): ReadLines {
-  let lastPage: { pageNumber: number; lines: KeyedLine[] } | undefined;
+  const linesByPage = new Map<number, KeyedLine[]>();
   return async (pageNumber) => {
     if (!isPageInRange(pageNumber, text.pageCount)) return [];
-    if (lastPage?.pageNumber !== pageNumber) {
-      const { lines } = await text.readPageText(pageNumber);
-      lastPage = { pageNumber, lines: lines.map((line) => ({ ...toKeyedTitle(line.text), line })) };
-    }
-    return lastPage.lines;
+    const cachedLines = linesByPage.get(pageNumber);
+    if (cachedLines) return cachedLines;
+
+    const page = await text.readPageText(pageNumber);
+    const lines = page.lines.map((line) => ({
+      ...toKeyedTitle(line.text),
+      text: line.text,
+      destinationTop: line.destinationTop,
+    }));
+    if (linesByPage.size >= MAX_CACHED_PAGE_COUNT) linesByPage.clear();
+    linesByPage.set(pageNumber, lines);
+    return lines;
   };
 }

@@ -65,12 +65,24 @@ describe('matchVersionPages', () => {
     expect(pages).toEqual(['1 samePage']);
   });
 
+  it('passes over an equal heading that starts another text', async () => {
+    const newPages = [['Tides', ...WAVES.slice(1)], TIDES];
+
+    expect(await matchPages({ Tides: 1 }, [TIDES], newPages)).toEqual(['2 movedPage']);
+  });
+
   it('matches a rewritten section by its heading', async () => {
     const newPages = [PREFACE, TIDES, ['Waves', 'All of this text is new']];
 
     expect(await matchPages({ Tides: 1, Waves: 2 }, [TIDES, WAVES], newPages)).toEqual([
       '2 movedPage',
       '3 movedPage',
+    ]);
+  });
+
+  it('reports a heading that is gone as unmatched, on the page of its text', async () => {
+    expect(await matchPages({ Tides: 1 }, [TIDES], [PREFACE, TIDES.slice(1)])).toEqual([
+      '2 unmatchedPage',
     ]);
   });
 
