@@ -1,6 +1,5 @@
 import type { ByteSource } from '@/core/pdf/ByteSource';
-import { openPdf } from '@/core/pdf/openPdf';
-import { readPageRefs } from '@/core/pdf/pageTree';
+import { inspectStoredPdf } from '@/core/pdf/PdfIndex';
 import { openDocumentText } from '@/core/pdf/text/openDocumentText';
 import type { DocumentText, PageText } from '@/core/pdf/text/types';
 import { Task } from '@/core/Task';
@@ -51,8 +50,8 @@ export function createPageTextSource(storage: FileStorage): PageTextSource {
 
 async function openDocument(storage: FileStorage, path: string): Promise<DocumentText> {
   const task = new Task();
-  const reader = await openPdf(createByteSource(storage, path), task);
-  return openDocumentText(reader, await readPageRefs(reader, task), task);
+  const { reader, pageRefs } = await inspectStoredPdf(createByteSource(storage, path), task);
+  return openDocumentText(reader, pageRefs, task);
 }
 
 /** Opens the file for each read, so that the cached document holds no file handle. */

@@ -6,7 +6,7 @@ import type { Task } from '@/core/Task';
 import { withStoredText } from '../pageText/withStoredText';
 import type { FileStorage } from '../types';
 import type { Draft } from './draftSchema';
-import { withSourcePdf } from './sourcePdf';
+import { openSourcePdf, withFileReader } from './sourcePdf';
 
 /**
  * Calls `read` with the text of the draft's PDF, without line numbers, and closes the file when it
@@ -18,8 +18,9 @@ export function withDraftText<T>(
   task: Task,
   read: (text: DocumentText) => Promise<T>,
 ): Promise<T> {
-  return withSourcePdf(storage, draft, task, ({ reader, pageRefs }) => {
+  return withFileReader(storage, draft.storedPdfPath, (source) => {
     async function openSourceText(): Promise<DocumentText> {
+      const { reader, pageRefs } = await openSourcePdf(storage, draft, source, task);
       return omitLineNumbers(await openDocumentText(reader, pageRefs, task));
     }
     return withStoredText(storage, draft, openSourceText, read);

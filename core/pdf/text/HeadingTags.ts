@@ -1,7 +1,8 @@
-import { PDFArray, type PDFDict, PDFName, type PDFObject, PDFRef } from 'pdf-lib';
+import { PDFArray, type PDFDict, type PDFObject, PDFRef } from 'pdf-lib';
 
 import type { Task } from '@/core/Task';
 
+import { getUnresolved } from '../objects/ObjectResolver';
 import type { PdfReader } from '../PdfReader';
 import { type NumberTree, readNumberTree } from './numberTree';
 
@@ -19,6 +20,7 @@ const PARENT_ENTRY_PATTERN = /\/P\s+(\d+)\s+\d+\s+R/;
 
 /** Ends the search in a cyclic /P or /RoleMap chain. */
 const MAX_CHAIN_LENGTH = 8;
+const MAX_CACHED_LEVEL_COUNT = 10_000;
 
 /**
  * Finds heading tags from the text upwards, through the /ParentTree (ISO 32000-1, 14.7.4.4), so
@@ -29,6 +31,8 @@ export class HeadingTags {
   private readonly task: Task;
   private parentTree: NumberTree | undefined;
   private roleMap: PDFDict | undefined;
+  /** By object number. One large element can be the parent of thousands. */
+  private readonly levels = new Map<number, number | undefined>();
   private readonly standardTypes = new Map<string, string>();
 
   constructor(reader: PdfReader, task: Task) {
@@ -44,30 +48,39 @@ export class HeadingTags {
     const elements = this.reader.resolve(this.parentTree.get(key));
     if (!(elements instanceof PDFArray)) return null;
 
-    const levels = new Map<PDFRef, number | undefined>();
+    if (this.levels.size > MAX_CACHED_LEVEL_COUNT) this.levels.clear();
     return (markedContentId) => {
       const element = elements.get(markedContentId);
-      if (!(element instanceof PDFRef)) return undefined;
-      if (!levels.has(element)) levels.set(element, this.findLevel(element.objectNumber));
-      return levels.get(element);
+      return element instanceof PDFRef ? this.getLevel(element.objectNumber, 0) : undefined;
     };
   }
 
   private async readParentTree(): Promise<NumberTree> {
     const { reader } = this;
-    const root = reader.getDict(reader.getCatalog(), 'StructTreeRoot');
+    const root = await reader.loadDict(
+      getUnresolved(reader.getCatalog(), 'StructTreeRoot'),
+      ['ParentTree'],
+      this.task,
+    );
     this.roleMap = reader.getDict(root, 'RoleMap');
     return readNumberTree(reader, reader.getValue(root, 'ParentTree'), this.task);
   }
 
-  private findLevel(objectNumber: number, depth = 0): number | undefined {
+  private getLevel(objectNumber: number, depth: number): number | undefined {
+    if (!this.levels.has(objectNumber)) {
+      this.levels.set(objectNumber, this.readLevel(objectNumber, depth));
+    }
+    return this.levels.get(objectNumber);
+  }
+
+  private readLevel(objectNumber: number, depth: number): number | undefined {
     const source = this.reader.readObjectText(objectNumber) ?? '';
     const type = this.getStandardType(TYPE_ENTRY_PATTERN.exec(source)?.[1] ?? '');
     const headingMatch = HEADING_TYPE_PATTERN.exec(type);
     if (headingMatch !== null) return Number(headingMatch[1] ?? 1);
     if (!INLINE_TYPE_PATTERN.test(type) || depth === MAX_CHAIN_LENGTH) return undefined;
     const parentMatch = PARENT_ENTRY_PATTERN.exec(source);
-    return parentMatch === null ? undefined : this.findLevel(Number(parentMatch[1]), depth + 1);
+    return parentMatch === null ? undefined : this.getLevel(Number(parentMatch[1]), depth + 1);
   }
 
   private getStandardType(type: string): string {
@@ -75,7 +88,7 @@ export class HeadingTags {
     if (standardType === undefined) {
       standardType = type;
       for (let length = 0; length < MAX_CHAIN_LENGTH; length++) {
-        const mappedType: PDFObject | undefined = this.roleMap?.get(PDFName.of(standardType));
+        const mappedType: PDFObject | undefined = getUnresolved(this.roleMap, standardType);
         standardType = this.reader.resolveName(mappedType) ?? standardType;
       }
       this.standardTypes.set(type, standardType);

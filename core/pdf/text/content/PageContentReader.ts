@@ -11,13 +11,12 @@ import { RunCollector } from '../layout/RunCollector';
 import type { TextRun } from '../layout/types';
 import { type Matrix, multiplyMatrices, toMatrix } from '../matrix';
 import { readStreamOrEmpty } from '../readStreamOrEmpty';
-import { ContentLexer } from './ContentLexer';
-import { createGraphicsState, type GraphicsState } from './graphicsState';
+import { ContentLexer, type Operand, toNumber } from '../syntax/ContentLexer';
+import { findInlineImageEnd, findPathEnd, findShapeEnd } from '../syntax/skipGraphics';
+import { createGraphicsState, type GraphicsState, setStateParameter } from './graphicsState';
 import { describeImage, type PaintedImage } from './ocrLayer';
 import type { ResourceCache } from './ResourceCache';
-import { findInlineImageEnd, findPathEnd, findShapeEnd } from './skipGraphics';
 import { TextInterpreter } from './TextInterpreter';
-import type { Operand } from './tokens';
 
 // Forms that each paint several others multiply, so their depth and their count are limited.
 const MAX_FORM_DEPTH = 16;
@@ -84,42 +83,72 @@ export class PageContentReader {
     const interpreter = new TextInterpreter(initialState, this.collector);
     const fontsByName = new Map<Operand | undefined, TextFont | null>();
     let hasTextOrImage = false;
+    // Word wraps each piece of text in q and Q, so the q after a text object is rarely a shape.
+    let followsText = false;
     let nextCheckOffset = 0;
 
     for (let operator = lexer.readOperator(); operator !== null; operator = lexer.readOperator()) {
-      const { operands } = lexer;
-      const shapeEnd = operator === 'q' ? findShapeEnd(content, lexer.offset) : null;
-      if (shapeEnd !== null) {
-        lexer.offset = shapeEnd;
-      } else if (operator === 'm' || operator === 're') {
-        lexer.offset = findPathEnd(content, lexer.offset);
-      } else if (operator === 'Tf') {
-        const name = operands[0];
-        if (!fontsByName.has(name)) {
-          fontsByName.set(name, await this.cache.getFont(resources, name));
-        }
-        interpreter.setFont(fontsByName.get(name) ?? null, operands[1]);
-      } else if (operator === 'Do') {
-        if (await this.paintXObject(resources, operands[0], interpreter.state)) {
-          hasTextOrImage = true;
-        }
-      } else if (operator === 'cs') {
-        interpreter.state.spotColor = this.cache.getSpotColor(resources, operands[0]);
-        interpreter.state.fillColor = interpreter.state.spotColor ?? 0;
-      } else if (operator === 'gs') {
-        const { state } = interpreter;
-        state.fillAlpha = this.cache.getFillAlpha(resources, operands[0]) ?? state.fillAlpha;
-      } else if (operator === 'ID') {
-        lexer.offset = await this.skipInlineImage(content, lexer.offset);
-      } else {
-        if (operator === 'BT') hasTextOrImage = true;
-        interpreter.executeOperator(operator, operands);
-      }
-
       if (lexer.offset >= nextCheckOffset) {
         if (this.collector.isFull()) return true;
         if (this.task.isYieldDue()) await this.task.yieldToEventLoop();
         nextCheckOffset = lexer.offset + YIELD_CHECK_INTERVAL_BYTES;
+      }
+      const { operands } = lexer;
+      if (interpreter.showOrMoveText(operator, operands)) continue;
+      const state = interpreter.editState();
+      switch (operator) {
+        case 'Tf': {
+          const name = operands[0];
+          let font = fontsByName.get(name);
+          if (font === undefined) {
+            font = await this.cache.getFont(resources, name);
+            fontsByName.set(name, font);
+          }
+          state.font = font;
+          state.fontSize = toNumber(operands[1]);
+          break;
+        }
+        case 'BT':
+          hasTextOrImage = true;
+          followsText = true;
+          interpreter.beginText();
+          break;
+        case 'q': {
+          const shapeEnd = followsText ? null : findShapeEnd(content, lexer.offset);
+          followsText = false;
+          if (shapeEnd === null) interpreter.saveState();
+          else lexer.offset = shapeEnd;
+          break;
+        }
+        case 'm':
+        case 're':
+          lexer.offset = findPathEnd(content, lexer.offset);
+          break;
+        case 'Q':
+          interpreter.restoreState();
+          break;
+        case 'BDC':
+        case 'BMC':
+          interpreter.beginMarkedContent(operands);
+          break;
+        case 'EMC':
+          interpreter.endMarkedContent();
+          break;
+        case 'cs':
+          state.spotColor = this.cache.getSpotColor(resources, operands[0]);
+          state.fillColor = state.spotColor ?? 0;
+          break;
+        case 'gs':
+          state.fillAlpha = this.cache.getFillAlpha(resources, operands[0]) ?? state.fillAlpha;
+          break;
+        case 'Do':
+          if (await this.paintXObject(resources, operands[0], state)) hasTextOrImage = true;
+          break;
+        case 'ID':
+          lexer.offset = await this.skipInlineImage(content, lexer.offset);
+          break;
+        default:
+          setStateParameter(state, operator, operands);
       }
     }
     return hasTextOrImage;

@@ -1,14 +1,15 @@
-import { type PDFDict, PDFName, type PDFObject, PDFRef } from 'pdf-lib';
+import { type PDFDict, type PDFObject, PDFRef } from 'pdf-lib';
 
 import type { Task } from '@/core/Task';
 
 import { LazyStream } from '../../objects/LazyStream';
+import { getUnresolved } from '../../objects/ObjectResolver';
 import type { PdfReader } from '../../PdfReader';
 import { loadCompositeFont } from '../fonts/loadCompositeFont';
 import { loadSimpleFont } from '../fonts/loadSimpleFont';
 import type { TextFont } from '../fonts/types';
+import type { Operand } from '../syntax/ContentLexer';
 import { readSpotColor } from './colors';
-import type { Operand } from './tokens';
 
 /** A book uses a few dozen fonts, but a PDF merged from single pages has new ones on each page. */
 const MAX_CACHED_FONT_COUNT = 100;
@@ -33,9 +34,9 @@ export class ResourceCache {
   /** Returns null if the font is missing or none of its text can be read. */
   async getFont(resources: PDFDict | undefined, name?: Operand): Promise<TextFont | null> {
     const fontObject = this.findResource(resources, 'Font', name);
-    if (fontObject === undefined) return null;
+    if (fontObject === undefined || typeof name !== 'string') return null;
     let font = this.fonts.get(fontObject);
-    if (font === undefined) font = await this.loadFont(fontObject, String(name));
+    if (font === undefined) font = await this.loadFont(fontObject, name);
 
     this.fonts.delete(fontObject);
     this.fonts.set(fontObject, font);
@@ -77,7 +78,7 @@ export class ResourceCache {
     name?: Operand,
   ): PDFObject | undefined {
     if (typeof name !== 'string' || name.length > MAX_NAME_LENGTH) return undefined;
-    return this.reader.getDict(resources, category)?.get(PDFName.of(name.slice(1)));
+    return getUnresolved(this.reader.getDict(resources, category), name.slice(1));
   }
 
   private async loadFont(fontObject: PDFObject, name: string): Promise<TextFont | null> {

@@ -1,16 +1,9 @@
-import type { Glyph } from '../fonts/glyph';
 import type { TextFont } from '../fonts/types';
 import type { RunCollector } from '../layout/RunCollector';
-import {
-  IDENTITY_MATRIX,
-  type Matrix,
-  multiplyMatrices,
-  toMatrix,
-  translateMatrix,
-} from '../matrix';
-import { getActualText, replaceGlyphTexts } from './actualText';
-import { applyTint, toColor } from './colors';
-import type { Operand } from './tokens';
+import type { TextFormat } from '../layout/types';
+import { IDENTITY_MATRIX, type Matrix, multiplyMatrices, toMatrix } from '../matrix';
+import { type Operand, toNumber } from '../syntax/ContentLexer';
+import { getActualText } from './actualText';
 import type { GraphicsState } from './graphicsState';
 
 /** About 5 degrees: a skewed scan is level enough, and a diagonal watermark is not. */
@@ -21,14 +14,18 @@ const MAX_NESTING_DEPTH = 10_000;
 
 /** Executes the operators that position and show text (ISO 32000-1, 9.3 and 9.4). */
 export class TextInterpreter {
-  state: GraphicsState;
+  private state: GraphicsState;
   private readonly collector: RunCollector;
   private readonly savedStates: GraphicsState[] = [];
-  private lineMatrix = IDENTITY_MATRIX;
-  /** The distance in text space from the start of the line to the next glyph. */
-  private lineOffset = 0;
-  /** What the glyphs stand for until the marked content ends. */
-  private actualText: string | null = null;
+  private textMatrix = IDENTITY_MATRIX;
+  // The start of the line, and the x of the next glyph, in the space of `textMatrix`.
+  private lineX = 0;
+  private lineY = 0;
+  private x = 0;
+  /** Derived from the state and `textMatrix`. Undefined after a change; null if text is left out. */
+  private format: TextFormat | null | undefined;
+  /** From the space of `textMatrix` to the page. It is valid while `format` is. */
+  private pageMatrix = IDENTITY_MATRIX;
   /** The /MCID that applies in each open marked-content sequence, outermost first. */
   private readonly markedContentIds: (number | undefined)[] = [];
 
@@ -37,9 +34,8 @@ export class TextInterpreter {
     this.collector = collector;
   }
 
-  /** Ignores other operators. An operand of the wrong type counts as 0. */
-  executeOperator(operator: string, operands: Operand[]): void {
-    const { state } = this;
+  /** Returns false, and does nothing, if `operator` neither shows text nor moves its position. */
+  showOrMoveText(operator: string, operands: Operand[]): boolean {
     switch (operator) {
       case 'TJ':
       case 'Tj':
@@ -49,147 +45,120 @@ export class TextInterpreter {
         this.moveLine(toNumber(operands[0]), toNumber(operands[1]));
         break;
       case 'Tm':
-        this.startLine(toMatrix(operands));
-        break;
-      case 'BT':
-        this.startLine(IDENTITY_MATRIX);
-        break;
-      case 'q':
-        if (this.savedStates.length < MAX_NESTING_DEPTH) this.savedStates.push({ ...state });
-        break;
-      case 'Q':
-        this.state = this.savedStates.pop() ?? state;
-        break;
-      case 'cm':
-        state.matrix = multiplyMatrices(toMatrix(operands), state.matrix);
-        break;
-      case 'Tc':
-        state.characterSpacing = toNumber(operands[0]);
-        break;
-      case 'Tw':
-        state.wordSpacing = toNumber(operands[0]);
+        this.setTextMatrix(toMatrix(operands));
         break;
       case 'TD':
-        state.leading = -toNumber(operands[1]);
-        this.moveLine(toNumber(operands[0]), -state.leading);
+        this.state.leading = -toNumber(operands[1]);
+        this.moveLine(toNumber(operands[0]), -this.state.leading);
         break;
       case 'T*':
-        this.moveLine(0, -state.leading);
-        break;
-      case 'BDC':
-      case 'BMC':
-        this.beginMarkedContent(operands);
-        break;
-      case 'EMC':
-        this.actualText = null;
-        this.markedContentIds.pop();
-        break;
-      case 'TL':
-        state.leading = toNumber(operands[0]);
-        break;
-      case 'Tz':
-        state.horizontalScale = toNumber(operands[0]) / 100;
-        break;
-      case 'Ts':
-        state.rise = toNumber(operands[0]);
-        break;
-      case 'Tr':
-        state.renderMode = toNumber(operands[0]);
-        break;
-      case 'g':
-      case 'rg':
-      case 'k':
-        state.fillColor = toColor(operands);
-        break;
-      case 'sc':
-      case 'scn':
-        state.fillColor =
-          state.spotColor === null
-            ? toColor(operands)
-            : applyTint(state.spotColor, toNumber(operands[0]));
+        this.moveLine(0, -this.state.leading);
         break;
       case "'":
-        this.moveLine(0, -state.leading);
+        this.moveLine(0, -this.state.leading);
         this.showText(operands);
         break;
       case '"':
-        state.wordSpacing = toNumber(operands[0]);
-        state.characterSpacing = toNumber(operands[1]);
-        this.executeOperator("'", operands.slice(2));
-        break;
+        this.editState().wordSpacing = toNumber(operands[0]);
+        this.editState().characterSpacing = toNumber(operands[1]);
+        return this.showOrMoveText("'", operands.slice(2));
+      default:
+        return false;
     }
+    return true;
   }
 
-  setFont(font: TextFont | null, fontSize: Operand | undefined): void {
-    this.state.font = font;
-    this.state.fontSize = toNumber(fontSize);
+  /** Returns the current state for the caller to modify. */
+  editState(): GraphicsState {
+    this.format = undefined;
+    return this.state;
   }
 
-  private beginMarkedContent(operands: Operand[]): void {
+  saveState(): void {
+    if (this.savedStates.length < MAX_NESTING_DEPTH) this.savedStates.push({ ...this.state });
+  }
+
+  restoreState(): void {
+    this.state = this.savedStates.pop() ?? this.state;
+    this.format = undefined;
+  }
+
+  beginText(): void {
+    this.setTextMatrix(IDENTITY_MATRIX);
+  }
+
+  beginMarkedContent(operands: Operand[]): void {
     const { markedContentIds } = this;
-    this.actualText ??= getActualText(operands);
     if (markedContentIds.length >= MAX_NESTING_DEPTH) return;
     const keyIndex = operands.indexOf('/MCID');
     markedContentIds.push(
       keyIndex < 0 ? markedContentIds.at(-1) : toNumber(operands[keyIndex + 1]),
     );
+    this.collector.actualText ??= getActualText(operands);
+    this.format = undefined;
   }
 
-  private startLine(lineMatrix: Matrix): void {
-    this.lineMatrix = lineMatrix;
-    this.lineOffset = 0;
+  endMarkedContent(): void {
+    this.markedContentIds.pop();
+    this.collector.actualText = null;
+    this.format = undefined;
   }
 
-  private moveLine(x: number, y: number): void {
-    this.startLine(translateMatrix(this.lineMatrix, x, y));
+  private setTextMatrix(textMatrix: Matrix): void {
+    this.textMatrix = textMatrix;
+    this.x = this.lineX = this.lineY = 0;
+    this.format = undefined;
   }
 
-  /** `elements` are strings, and adjustments in thousandths of the font size. */
+  private moveLine(offsetX: number, offsetY: number): void {
+    this.x = this.lineX += offsetX;
+    this.lineY += offsetY;
+  }
+
   private showText(elements: Operand[]): void {
-    const { collector, state } = this;
-    const { font, horizontalScale } = state;
+    const { state, textMatrix } = this;
+    const { font } = state;
     if (font === null) return;
-    const lineMatrix = multiplyMatrices(this.lineMatrix, state.matrix);
-    const { a, b, d, e, f } = translateMatrix(lineMatrix, this.lineOffset, state.rise);
-    const scale = a * horizontalScale;
-    const emWidth = scale * state.fontSize;
-    const fontSize = Math.round(Math.abs(d * state.fontSize * font.emSize) * 100) / 100;
-    const isLevel = emWidth > 0 && Math.abs(b / a) <= MAX_BASELINE_SLOPE;
-    if (!(isLevel && fontSize > 0 && fontSize <= MAX_FONT_SIZE)) return;
-
-    const format = {
-      baseline: f,
-      fontSize,
-      style: font.style,
-      isBold: font.style.isBold || state.renderMode === 2 || state.renderMode === 6,
-      color: state.fillColor,
-      isInvisible: state.renderMode === 3 || state.fillAlpha === 0,
-      markedContentId: this.markedContentIds.at(-1),
-      emWidth,
-      characterSpacing: scale * state.characterSpacing,
-      wordSpacing: scale * state.wordSpacing,
-    };
-    let x = e;
-    for (let index = 0; index < elements.length; index++) {
-      const element = elements[index];
-      if (typeof element === 'number') {
-        x -= (element / 1000) * emWidth;
-      } else if (typeof element === 'object') {
-        x = collector.addGlyphs(this.decodeGlyphs(font, element), x, format);
-      }
+    if (this.format === undefined) {
+      this.pageMatrix =
+        textMatrix === IDENTITY_MATRIX ? state.matrix : multiplyMatrices(textMatrix, state.matrix);
+      this.format = createFormat(state, font, this.pageMatrix, this.markedContentIds.at(-1));
     }
-    this.lineOffset += (x - e) / a;
-  }
+    if (this.format === null) return;
 
-  private decodeGlyphs(font: TextFont, bytes: number[]): Glyph[] {
-    const glyphs = font.decodeGlyphs(bytes);
-    if (this.actualText === null || glyphs.length === 0) return glyphs;
-    const text = this.actualText;
-    this.actualText = '';
-    return replaceGlyphTexts(glyphs, text);
+    const { a, b, c, d, e, f } = this.pageMatrix;
+    const { x } = this;
+    const y = this.lineY + state.rise;
+    const startX = x * a + y * c + e;
+    const baseline = x * b + y * d + f;
+    const endX = this.collector.addText(elements, font.glyphs, this.format, startX, baseline);
+    this.x += (endX - startX) / a;
   }
 }
 
-function toNumber(operand: Operand | undefined): number {
-  return typeof operand === 'number' ? operand : 0;
+/** Returns null for text that is not level, or has no size. */
+function createFormat(
+  state: GraphicsState,
+  { style, emSize }: TextFont,
+  { a, b, d }: Matrix,
+  markedContentId: number | undefined,
+): TextFormat | null {
+  const scale = a * state.horizontalScale;
+  const emWidth = scale * state.fontSize;
+  const fontSize = Math.round(Math.abs(d * state.fontSize * emSize) * 100) / 100;
+  const isLevel = emWidth > 0 && (b === 0 || Math.abs(b / a) <= MAX_BASELINE_SLOPE);
+  if (!(isLevel && fontSize > 0 && fontSize <= MAX_FONT_SIZE)) return null;
+
+  const { renderMode, characterSpacing, wordSpacing } = state;
+  return {
+    style,
+    fontSize,
+    isBold: style.isBold || renderMode === 2 || renderMode === 6,
+    color: state.fillColor,
+    isInvisible: renderMode === 3 || state.fillAlpha === 0,
+    markedContentId,
+    emWidth,
+    characterSpacing: scale * characterSpacing,
+    wordSpacing: scale * wordSpacing,
+  };
 }

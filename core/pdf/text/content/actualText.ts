@@ -1,8 +1,9 @@
 import { PDFHexString, toHexString } from 'pdf-lib';
 
 import { decodeTextString } from '../../objects/textString';
-import { createGlyph, type Glyph, normalizeGlyphText } from '../fonts/glyph';
-import type { Operand } from './tokens';
+import { normalizeGlyphText } from '../fonts/glyph';
+import type { Operand } from '../syntax/ContentLexer';
+import { getStringBytes } from '../syntax/StringReader';
 
 /** Enough for a ligature, a syllable or a word. A longer text can span lines. */
 const MAX_ACTUAL_TEXT_BYTES = 64;
@@ -13,17 +14,10 @@ const MAX_ACTUAL_TEXT_BYTES = 64;
  */
 export function getActualText(operands: Operand[]): string | null {
   const keyIndex = operands.indexOf('/ActualText');
-  const bytes = keyIndex < 0 ? undefined : operands[keyIndex + 1];
-  if (!Array.isArray(bytes) || bytes.length > MAX_ACTUAL_TEXT_BYTES) return null;
-  const hexString = PDFHexString.of(bytes.map(toHexString).join(''));
+  const value = keyIndex < 0 ? undefined : operands[keyIndex + 1];
+  if (typeof value !== 'object' || value.end - value.start > MAX_ACTUAL_TEXT_BYTES) return null;
+  const hexString = PDFHexString.of(getStringBytes(value).map(toHexString).join(''));
   const text = normalizeGlyphText(decodeTextString(hexString));
   // Hyphens and leaders are marked as empty or as a tab, but a reader sees them.
   return text !== undefined && /[\p{L}\p{N}]/u.test(text) && !text.includes(' ') ? text : null;
-}
-
-/** Gives `text` to the first glyph and no text to the others. The widths stay. */
-export function replaceGlyphTexts(glyphs: Glyph[], text: string): Glyph[] {
-  return glyphs.map(({ width, takesWordSpacing }, index) =>
-    createGlyph(index === 0 ? text : '', width, takesWordSpacing),
-  );
 }

@@ -40,16 +40,17 @@ export function describeImage(
  * most of them, or if bilevel images fill the page. Visible text over a photograph is typeset.
  */
 export function isOcrLayer(runs: TextRun[], images: PaintedImage[], pageArea: number): boolean {
-  let characterCount = 0;
-  let invisibleCharacterCount = 0;
-  for (const run of runs) {
-    characterCount += run.text.length;
-    if (run.isInvisible) invisibleCharacterCount += run.text.length;
+  const invisibleRuns = runs.filter((run) => run.format.isInvisible);
+  if (invisibleRuns.length > 0 && countCharacters(invisibleRuns) > countCharacters(runs) / 2) {
+    return true;
   }
-  if (invisibleCharacterCount > characterCount / 2) return true;
 
   const scanArea = images
     .filter((image) => image.isBilevel || image.coveredRunCount > runs.length / 2)
     .reduce((area, image) => area + image.area, 0);
-  return characterCount > 0 && scanArea >= MIN_SCAN_AREA_FRACTION * pageArea;
+  return runs.length > 0 && scanArea >= MIN_SCAN_AREA_FRACTION * pageArea;
+}
+
+function countCharacters(runs: TextRun[]): number {
+  return runs.reduce((count, run) => count + run.text.length, 0);
 }

@@ -1,5 +1,6 @@
-import { isAccent } from '../layout/mergeAccents';
-import { hasRightToLeftText, reverseText } from '../layout/rightToLeft';
+import { COMBINING_MARKS } from '../unicode/accents';
+import { CJK_PATTERN } from '../unicode/cjk';
+import { hasRightToLeftText, reverseText } from '../unicode/rightToLeft';
 
 /** Stands for a glyph without a known text until line assembly removes it. */
 export const UNDECODABLE_CHARACTER = '\ufffd';
@@ -13,6 +14,12 @@ export interface Glyph {
   kind: 'regular' | 'space' | 'accent' | 'mark';
   /** Word spacing applies to the one-byte code 32, whatever it shows (ISO 32000-1, 9.3.3). */
   takesWordSpacing: boolean;
+  /** A regular glyph that takes no word spacing, as nearly all letters are. */
+  isPlain: boolean;
+  /** It belongs to a script without word spaces. */
+  isCjk: boolean;
+  /** The byte count of its character code. */
+  codeLength: number;
 }
 
 /** A glyph stands for a word at most. */
@@ -43,19 +50,25 @@ export function normalizeGlyphText(rawText: string | undefined): string | undefi
 export function createGlyph(
   text: string | undefined,
   width: number,
-  takesWordSpacing: boolean,
+  code: number,
+  codeLength: number,
 ): Glyph {
+  const takesWordSpacing = code === 0x20 && codeLength === 1;
   const logicalText = text ?? UNDECODABLE_CHARACTER;
+  const kind = getGlyphKind(logicalText, width);
   return {
     text: hasRightToLeftText(logicalText) ? reverseText(logicalText) : logicalText,
     width,
-    kind: getGlyphKind(logicalText, width),
+    kind,
     takesWordSpacing,
+    isPlain: kind === 'regular' && !takesWordSpacing,
+    isCjk: CJK_PATTERN.test(logicalText),
+    codeLength,
   };
 }
 
 function getGlyphKind(text: string, width: number): Glyph['kind'] {
   if (text === ' ') return 'space';
-  if (isAccent(text)) return 'accent';
+  if (COMBINING_MARKS.has(text)) return 'accent';
   return width === 0 && /^\p{M}*$/u.test(text) ? 'mark' : 'regular';
 }

@@ -5,6 +5,7 @@ import type { Task } from '@/core/Task';
 import { decodeTextString } from '../../objects/textString';
 import type { PdfReader } from '../../PdfReader';
 import { readStreamOrEmpty } from '../readStreamOrEmpty';
+import { getStringBytes } from '../syntax/StringReader';
 import { getBaseEncoding } from './baseEncodings';
 import { getCollectionText } from './characterCollections';
 import {
@@ -14,7 +15,15 @@ import {
 } from './compositeEncodings';
 import { getFontName, getFontStyle } from './fontStyle';
 import { createGlyph, type Glyph, normalizeGlyphText } from './glyph';
-import { type CMap, decodeUtf16, getMappedText, MAX_GLYPH_COUNT, parseCMap } from './parseCMap';
+import { GlyphTable } from './GlyphTable';
+import {
+  type CMap,
+  decodeUtf16,
+  getMappedText,
+  MAX_GLYPH_COUNT,
+  parseCMap,
+  toInteger,
+} from './parseCMap';
 import { RangeMap } from './RangeMap';
 import type { TextFont } from './types';
 
@@ -34,7 +43,6 @@ export async function loadCompositeFont(
   const widths = await readWidths(reader, cidFont, task);
   const systemInfo = reader.getDict(cidFont, 'CIDSystemInfo');
   const ordering = decodeTextString(reader.getValue(systemInfo, 'Ordering')) ?? '';
-  const glyphs = new Map<number, Glyph>();
 
   function getWidth(code: number): number {
     const cid = getCid(code);
@@ -43,33 +51,21 @@ export async function loadCompositeFont(
     return code <= 0xff ? defaultWidth / 2 : defaultWidth;
   }
 
-  function loadGlyph(code: number, codeBytes: number[]): Glyph {
+  function loadGlyph(bytes: Uint8Array, index: number): Glyph {
+    const codeLength = getCodeLength(bytes[index] ?? 0, bytes[index + 1] ?? 0);
+    const codeBytes = getStringBytes({ bytes, start: index, end: index + codeLength });
+    const code = toInteger(codeBytes);
     const mappedText =
       getMappedText(toUnicode, code) ??
       decodeCode?.(Uint8Array.from(codeBytes)) ??
       getCollectionText(ordering, getCid(code) ?? 0);
     const text = normalizeGlyphText(mappedText) ?? getSymbolText(fontName, mappedText);
-    const glyph = createGlyph(text, getWidth(code), code === 0x20 && codeBytes.length === 1);
-    if (glyphs.size < MAX_GLYPH_COUNT) glyphs.set(code, glyph);
-    return glyph;
-  }
-
-  function decodeGlyphs(bytes: number[]): Glyph[] {
-    const decodedGlyphs: Glyph[] = [];
-    for (let start = 0; start < bytes.length;) {
-      const end = start + getCodeLength(bytes[start] ?? 0, bytes[start + 1] ?? 0);
-      if (end > bytes.length) break;
-      let code = 0;
-      for (let index = start; index < end; index++) code = code * 256 + (bytes[index] ?? 0);
-      decodedGlyphs.push(glyphs.get(code) ?? loadGlyph(code, bytes.slice(start, end)));
-      start = end;
-    }
-    return decodedGlyphs;
+    return createGlyph(text, getWidth(code), code, codeLength);
   }
 
   const descriptor = reader.getDict(cidFont, 'FontDescriptor');
   const style = getFontStyle(reader, descriptor, fontName, widths.listValues());
-  return { style, emSize: 1, decodeGlyphs };
+  return { style, emSize: 1, glyphs: new GlyphTable(loadGlyph) };
 }
 
 async function readEncoding(

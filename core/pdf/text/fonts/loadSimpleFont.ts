@@ -6,6 +6,7 @@ import type { PdfReader } from '../../PdfReader';
 import { readStreamOrEmpty } from '../readStreamOrEmpty';
 import { getFontName, getFontStyle } from './fontStyle';
 import { createGlyph, type Glyph, normalizeGlyphText } from './glyph';
+import { GlyphTable } from './GlyphTable';
 import { getMappedText, parseCMap } from './parseCMap';
 import { readSimpleEncoding } from './readSimpleEncoding';
 import { getStandardWidth } from './standardWidths';
@@ -46,14 +47,13 @@ export async function loadSimpleFont(
     const isMapped = mappedText !== undefined && !(isType3 && DINGBAT_PATTERN.test(mappedText));
     const text = isMapped ? mappedText : (normalizeGlyphText(encoding[code]) ?? mappedText);
     const width = widths.length > 0 ? widths[code - firstCode] : getStandardWidth(style, text);
-    return createGlyph(text, width ?? missingWidth, code === 0x20);
+    return createGlyph(text, width ?? missingWidth, code, 1);
   }
 
-  const glyphs = new Array<Glyph | undefined>(256).fill(undefined);
   return {
     style,
     emSize: isType3 ? estimateEmSize(widths) : 1,
-    decodeGlyphs: (bytes) => bytes.map((code) => (glyphs[code] ??= loadGlyph(code))),
+    glyphs: new GlyphTable((bytes, index) => loadGlyph(bytes[index] ?? 0)),
   };
 }
 

@@ -1,7 +1,7 @@
 import type { Task } from '@/core/Task';
 
-import { ContentLexer, NO_OPERATOR } from '../content/ContentLexer';
-import type { Operand } from '../content/tokens';
+import { ContentLexer, NO_OPERATOR } from '../syntax/ContentLexer';
+import { getStringBytes } from '../syntax/StringReader';
 import { RangeMap } from './RangeMap';
 
 /** The mappings of an /Encoding or /ToUnicode CMap (ISO 32000-1, 9.7.5 and 9.10.3). */
@@ -13,6 +13,9 @@ export interface CMap {
   /** The value is the CID of the range's first code. */
   cids: RangeMap<number>;
 }
+
+/** An operand of the lexer, with a string as its bytes. */
+type Operand = number | number[] | string;
 
 /** A font has no more glyphs than this, although it can have 2^32 codes. */
 export const MAX_GLYPH_COUNT = 65_536;
@@ -32,7 +35,9 @@ export async function parseCMap(bytes: Uint8Array, task: Task): Promise<CMap> {
   let operands: Operand[] = [];
   for (let operator = lexer.readOperator(); operator !== null; operator = lexer.readOperator()) {
     if (task.isYieldDue()) await task.yieldToEventLoop();
-    operands = operands.concat(lexer.operands);
+    for (const operand of lexer.operands) {
+      operands.push(typeof operand === 'object' ? getStringBytes(operand) : operand);
+    }
     if (operator === NO_OPERATOR) continue;
 
     const readEntry = ENTRY_READERS.get(operator);
@@ -110,7 +115,7 @@ function isCode(operand: Operand | undefined): operand is number[] {
   return Array.isArray(operand) && operand.length >= 1 && operand.length <= MAX_CODE_BYTES;
 }
 
-function toInteger(bytes: number[]): number {
+export function toInteger(bytes: number[]): number {
   return bytes.reduce((value, byte) => value * 256 + byte, 0);
 }
 

@@ -1,5 +1,5 @@
 import type { TextSpan } from '../types';
-import type { Glyph } from './glyph';
+import type { GlyphTable } from './GlyphTable';
 
 export type FontStyle = Pick<TextSpan, 'fontName' | 'isBold' | 'isItalic' | 'isMonospace'>;
 
@@ -7,6 +7,5 @@ export interface TextFont {
   style: FontStyle;
   /** The height of the glyphs at font size 1. Only a Type 3 font has a value other than 1. */
   emSize: number;
-  /** Splits the bytes of a shown string into character codes and returns their glyphs. */
-  decodeGlyphs: (bytes: number[]) => Glyph[];
+  glyphs: GlyphTable;
 }

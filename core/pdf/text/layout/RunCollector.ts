@@ -1,122 +1,202 @@
-import type { Glyph } from '../fonts/glyph';
+import { createGlyph, type Glyph } from '../fonts/glyph';
+import type { GlyphTable } from '../fonts/GlyphTable';
+import type { Operand } from '../syntax/ContentLexer';
 import { MAX_OVERPRINT_OFFSET_EM } from './removeOverprints';
-import type { TextRun } from './types';
+import type { TextFormat, TextRun } from './types';
 import { MIN_SPAN_GAP_EM, MIN_WORD_GAP_EM } from './wordGaps';
-
-/** How one operator shows its glyphs. Lengths are in points on the page. */
-interface GlyphFormat extends Omit<TextRun, 'text' | 'left' | 'right' | 'hasLeadingSpace'> {
-  emWidth: number;
-  characterSpacing: number;
-  wordSpacing: number;
-}
 
 // These limits bound the memory and the assembly time of a page. A dense page has 5,000 runs.
 const MAX_RUN_COUNT = 20_000;
-const MAX_GLYPH_COUNT = 200_000;
+const MAX_STRING_BYTE_COUNT = 200_000;
 
 /** Absorbs rounding in coordinates, and is below any superscript or subscript offset. */
 const MAX_BASELINE_DRIFT_EM = 0.05;
 
+const MAX_PLAIN_WORD_GAP_EM = 0.6;
+const MIN_PLAIN_WORD_LENGTH = 3;
+
 /** Joins the glyphs of one page into runs, in the order in which they are shown. */
 export class RunCollector {
   readonly runs: TextRun[] = [];
+  /** What the next glyphs stand for, while marked content with /ActualText is open. */
+  actualText: string | null = null;
   /** The last run, while the next glyph can extend it. */
   private openRun: TextRun | null = null;
-  private format: GlyphFormat | null = null;
-  private lastGlyph: Glyph | undefined;
-  private glyphCount = 0;
+  private followsSpace = false;
+  private byteCount = 0;
 
   isFull(): boolean {
-    return this.runs.length >= MAX_RUN_COUNT || this.glyphCount >= MAX_GLYPH_COUNT;
+    return this.runs.length >= MAX_RUN_COUNT || this.byteCount >= MAX_STRING_BYTE_COUNT;
   }
 
-  /** Adds the glyphs of a string that starts at `startX`, and returns the x where it ends. */
-  addGlyphs(glyphs: Glyph[], startX: number, format: GlyphFormat): number {
-    if (format !== this.format) this.setFormat(format);
-    const { emWidth, characterSpacing, fontSize } = format;
-    const minWordGap = MIN_WORD_GAP_EM * fontSize;
+  /**
+   * Adds the operands of TJ or Tj: strings, and adjustments in thousandths of an em. They start at
+   * `startX` on `baseline`. Returns the x at which they end.
+   */
+  addText(
+    elements: Operand[],
+    glyphs: GlyphTable,
+    format: TextFormat,
+    startX: number,
+    baseline: number,
+  ): number {
+    if (this.openRun !== null && !continuesRun(this.openRun, format, baseline)) this.openRun = null;
+    const { emWidth, characterSpacing } = format;
+    const { oneByteGlyphs, twoByteGlyphs } = glyphs;
+    const adjustmentUnit = emWidth / 1000;
+    const minWordGap = MIN_WORD_GAP_EM * format.fontSize;
     const minKerning = -minWordGap;
-    let { openRun, lastGlyph } = this;
+    const canExtendWords =
+      this.actualText === null && characterSpacing > minKerning && characterSpacing < minWordGap;
+    // The run whose word the next plain glyph continues. Four glyphs in five need no other test.
+    let wordRun: TextRun | null = null;
+    let previousGlyph: Glyph | undefined;
     let x = startX;
-    for (let index = 0, glyph = glyphs[0]; glyph !== undefined; glyph = glyphs[++index]) {
-      const right = x + glyph.width * emWidth;
-      if (glyph.kind === 'regular' && openRun !== null) {
-        const gap = x - openRun.right;
-        const followsSpace = lastGlyph?.kind === 'space';
-        const isAdjacent = followsSpace
-          ? gap >= minWordGap && gap < MIN_SPAN_GAP_EM * fontSize
-          : gap > minKerning && gap < minWordGap;
-        if (isAdjacent) {
-          openRun.text += followsSpace ? ` ${glyph.text}` : glyph.text;
-          openRun.right = right;
-        } else if (glyph === lastGlyph && isOverprint(right, openRun)) {
-          openRun.isBold = true;
-        } else {
-          openRun = this.startRun(glyph, x, right, format, lastGlyph);
-        }
-      } else if (glyph.kind !== 'space' && !this.attachMark(glyph, x, lastGlyph)) {
-        openRun = this.startRun(glyph, x, right, format, lastGlyph);
+    for (
+      let position = 0, element = elements[0];
+      element !== undefined;
+      element = elements[++position]
+    ) {
+      if (typeof element === 'number') {
+        x -= element * adjustmentUnit;
+        const gap = wordRun === null ? 0 : x - wordRun.right;
+        if (gap >= minWordGap || gap <= minKerning) wordRun = null;
       }
-      x = right + characterSpacing;
-      if (glyph.takesWordSpacing) x += format.wordSpacing;
-      lastGlyph = glyph;
+      if (typeof element !== 'object') continue;
+
+      const { bytes, start, end } = element;
+      this.byteCount += end - start;
+      for (let index = start; index < end;) {
+        const byte = bytes[index] ?? 0;
+        const glyph =
+          oneByteGlyphs[byte] ??
+          twoByteGlyphs[byte]?.[bytes[index + 1] ?? 0] ??
+          glyphs.getGlyph(bytes, index);
+        index += glyph.codeLength;
+        if (index > end) break;
+        const right = x + glyph.width * emWidth;
+        if (wordRun !== null && glyph.isPlain) {
+          wordRun.text += glyph.text;
+          wordRun.right = right;
+          x = right + characterSpacing;
+          previousGlyph = glyph;
+          continue;
+        }
+        if (glyph.kind === 'space' && this.actualText === null) {
+          this.followsSpace = true;
+          wordRun = null;
+        } else {
+          const startsWord =
+            canExtendWords &&
+            previousGlyph?.isCjk === false &&
+            !glyph.isCjk &&
+            (index < end || glyph.text === '.');
+          this.addGlyph(glyph, format, x, right, baseline, startsWord);
+          wordRun = canExtendWords && glyph.isPlain ? this.openRun : null;
+        }
+        x =
+          right +
+          (glyph.takesWordSpacing ? characterSpacing + format.wordSpacing : characterSpacing);
+        previousGlyph = glyph;
+      }
     }
-    this.openRun = openRun;
-    this.lastGlyph = lastGlyph;
-    this.glyphCount += glyphs.length;
     return x;
   }
 
-  private setFormat(format: GlyphFormat): void {
-    const run = this.openRun;
-    const continuesRun =
-      run?.style === format.style &&
-      run.fontSize === format.fontSize &&
-      run.isInvisible === format.isInvisible &&
-      run.color === format.color &&
-      this.format?.isBold === format.isBold &&
-      Math.abs(run.baseline - format.baseline) < MAX_BASELINE_DRIFT_EM * run.fontSize;
-    if (!continuesRun) this.openRun = null;
-    this.format = format;
-  }
-
-  /** Returns the new run, or null if no glyph may extend it. */
-  private startRun(
-    { text, kind }: Glyph,
+  /** `startsWord`: the glyph is inside a TJ array, and is no single letter of a letter-spaced word. */
+  private addGlyph(
+    shownGlyph: Glyph,
+    format: TextFormat,
     left: number,
     right: number,
-    { baseline, fontSize, style, isBold, color, isInvisible, markedContentId }: GlyphFormat,
-    lastGlyph: Glyph | undefined,
-  ): TextRun | null {
-    if (this.runs.length >= MAX_RUN_COUNT) return null;
-    const hasLeadingSpace = lastGlyph?.kind === 'space';
+    baseline: number,
+    startsWord: boolean,
+  ): void {
+    const glyph =
+      this.actualText === null ? shownGlyph : this.applyActualText(shownGlyph, this.actualText);
+    const { text, kind } = glyph;
+    const { fontSize } = format;
+    const { openRun, followsSpace: hasLeadingSpace } = this;
+    this.followsSpace = false;
+    if (kind === 'regular' && openRun !== null) {
+      const gapEm = (left - openRun.right) / fontSize;
+      const isWordGap = gapEm >= MIN_WORD_GAP_EM;
+      const extendsRun = hasLeadingSpace
+        ? isWordGap && gapEm < MIN_SPAN_GAP_EM
+        : gapEm > -MIN_WORD_GAP_EM &&
+          (!isWordGap || (startsWord && isPlainWordGap(openRun, gapEm)));
+      if (extendsRun) {
+        openRun.text += isWordGap ? ' ' + text : text;
+        openRun.right = right;
+        return;
+      }
+      if (isOverprint(glyph, right, openRun)) {
+        openRun.isBold = true;
+        return;
+      }
+    }
+    if (kind === 'mark' && !hasLeadingSpace && this.attachMark(glyph, left)) return;
+
     const run = {
       text,
       left,
       right,
       baseline,
       fontSize,
-      style,
-      isBold,
-      color,
-      isInvisible,
-      markedContentId,
+      isBold: format.isBold,
       hasLeadingSpace,
+      format,
     };
-    this.runs.push(run);
-    return kind === 'accent' ? null : run;
+    if (this.runs.length < MAX_RUN_COUNT) this.runs.push(run);
+    // No glyph extends the run of an accent, which `mergeAccents` joins to its letter.
+    this.openRun = kind === 'accent' ? null : run;
+  }
+
+  /** Gives `actualText` to the first glyph and no text to the later ones. The widths stay. */
+  private applyActualText({ width, codeLength }: Glyph, actualText: string): Glyph {
+    this.actualText = '';
+    return createGlyph(actualText, width, 0, codeLength);
   }
 
   /** A mark belongs to the last run, although it is moved back, up or down onto its letter. */
-  private attachMark(glyph: Glyph, x: number, lastGlyph: Glyph | undefined): boolean {
-    if (glyph.kind !== 'mark' || lastGlyph?.kind === 'space') return false;
+  private attachMark(mark: Glyph, x: number): boolean {
     const run = this.runs.at(-1);
     if (run === undefined || Math.abs(x - run.right) > run.fontSize) return false;
-    run.text += glyph.text;
+    run.text += mark.text;
     return true;
   }
 }
 
-function isOverprint(glyphRight: number, run: TextRun): boolean {
-  return Math.abs(glyphRight - run.right) < MAX_OVERPRINT_OFFSET_EM * run.fontSize;
+function continuesRun(run: TextRun, format: TextFormat, baseline: number): boolean {
+  const sharesBaseline =
+    run.baseline === baseline ||
+    Math.abs(run.baseline - baseline) < MAX_BASELINE_DRIFT_EM * run.fontSize;
+  return sharesBaseline && (run.format === format || hasSameAppearance(run.format, format));
+}
+
+function hasSameAppearance(first: TextFormat, second: TextFormat): boolean {
+  return (
+    first.style === second.style &&
+    first.fontSize === second.fontSize &&
+    first.color === second.color &&
+    first.isBold === second.isBold &&
+    first.isInvisible === second.isInvisible
+  );
+}
+
+/**
+ * TeX shows no space glyphs. Joining its words here spares line assembly a run for each word, which
+ * is safe if the run is too long for a letter-spaced word and the gap too narrow for a symbol that
+ * is shown later.
+ */
+function isPlainWordGap(run: TextRun, gapEm: number): boolean {
+  return gapEm < MAX_PLAIN_WORD_GAP_EM && run.text.length >= MIN_PLAIN_WORD_LENGTH;
+}
+
+/** Whether `glyph`, which ends at `right`, repeats the end of `run` in the same position. */
+function isOverprint(glyph: Glyph, right: number, run: TextRun): boolean {
+  return (
+    Math.abs(right - run.right) < MAX_OVERPRINT_OFFSET_EM * run.fontSize &&
+    run.text.endsWith(glyph.text)
+  );
 }

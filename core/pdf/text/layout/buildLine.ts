@@ -1,9 +1,10 @@
 import { findMode } from '@/core/collections';
 
+import { createLine } from '../createLine';
 import { UNDECODABLE_CHARACTER } from '../fonts/glyph';
 import type { HeadingLevelLookup } from '../HeadingTags';
 import type { TextLine, TextSpan } from '../types';
-import { hasRightToLeftText, isRightToLeftLine, toLogicalOrder } from './rightToLeft';
+import { hasRightToLeftText, isRightToLeftLine, toLogicalOrder } from '../unicode/rightToLeft';
 import type { TextRun } from './types';
 import { isWordGap, measureLetterSpacing, MIN_SPAN_GAP_EM } from './wordGaps';
 
@@ -20,41 +21,36 @@ export function buildLine(
   runs: TextRun[],
   getHeadingLevel: HeadingLevelLookup | null,
 ): TextLine | null {
-  const joinedRuns = joinRuns(runs);
-  if (joinedRuns.some(hasUndecodableWord)) return null;
-  const spanRuns = removeUndecodableSymbols(joinedRuns);
+  const spanRuns = keepReadableRuns(runs.length === 1 ? runs : joinRuns(runs));
   const mainRun = findMainRun(spanRuns);
   if (mainRun === undefined) return null;
 
-  let text = '';
-  let { left, right } = mainRun;
-  for (const run of spanRuns) {
-    text += run.hasLeadingSpace && text !== '' ? ` ${run.text}` : run.text;
-    left = Math.min(left, run.left);
-    right = Math.max(right, run.right);
-  }
-  if (text.length > MAX_LINE_LENGTH) return null;
+  const line = createLine(toSpan(mainRun), mainRun.baseline, spanRuns.map(toSpan));
+  if (spanRuns.length > 1) summarizeRuns(line, spanRuns);
+  if (line.text.length > MAX_LINE_LENGTH) return null;
+  const { markedContentId } = mainRun.format;
+  if (markedContentId !== undefined) line.headingLevel = getHeadingLevel?.(markedContentId);
+  return hasRightToLeftText(line.text) ? reorderLine(line) : line;
+}
 
-  const spans = spanRuns.map(toSpan);
-  const { fontSize, isBold, baseline, markedContentId } = mainRun;
-  const { fontName, isItalic, isMonospace } = mainRun.style;
-  const line: TextLine = {
-    text,
-    left,
-    right,
-    fontSize,
-    fontName,
-    isBold,
-    isItalic,
-    isMonospace,
-    color: findMainColor(spans, mainRun.color),
-    baseline,
-    spans,
-  };
-  const headingLevel =
-    markedContentId === undefined ? undefined : getHeadingLevel?.(markedContentId);
-  if (headingLevel !== undefined) line.headingLevel = headingLevel;
-  return hasRightToLeftText(text) ? reorderLine(line) : line;
+/** Sets the text, the extent and the colour of `line` from all of its runs. */
+function summarizeRuns(line: TextLine, runs: TextRun[]): void {
+  let text = '';
+  let hasOneColor = true;
+  for (let index = 0, run = runs[0]; run !== undefined; run = runs[++index]) {
+    text += run.hasLeadingSpace && index > 0 ? ' ' + run.text : run.text;
+    if (run.left < line.left) line.left = run.left;
+    if (run.right > line.right) line.right = run.right;
+    if (run.format.color !== line.color) hasOneColor = false;
+  }
+  line.text = text;
+  if (hasOneColor) return;
+  line.color =
+    findMode(
+      line.spans,
+      (span) => span.color,
+      (span) => span.text.length,
+    ) ?? line.color;
 }
 
 /** Returns one run per span. `hasLeadingSpace` then also stands for a word gap. */
@@ -62,48 +58,52 @@ function joinRuns(runs: TextRun[]): TextRun[] {
   const letterSpacingEm = measureLetterSpacing(runs);
   const spanRuns: TextRun[] = [];
   let spanRun: TextRun | undefined;
-  let previousRun: TextRun | undefined;
-  for (const run of runs) {
-    const gapEm = spanRun ? (run.left - spanRun.right) / spanRun.fontSize : 0;
-    const hasLeadingSpace =
-      previousRun !== undefined && isWordGap(previousRun, run, gapEm, letterSpacingEm);
-    if (spanRun?.color === run.color && gapEm < MIN_SPAN_GAP_EM && hasSameFormat(spanRun, run)) {
-      spanRun.text += hasLeadingSpace ? ` ${run.text}` : run.text;
-      if (run.right > spanRun.right) spanRun.right = run.right;
-    } else {
-      spanRun = { ...run, hasLeadingSpace };
-      spanRuns.push(spanRun);
+  for (let index = 0, run = runs[0]; run !== undefined; run = runs[++index]) {
+    if (spanRun !== undefined) {
+      const gapEm = (run.left - spanRun.right) / spanRun.fontSize;
+      run.hasLeadingSpace = isWordGap(spanRun, run, gapEm, letterSpacingEm);
+      if (
+        gapEm < MIN_SPAN_GAP_EM &&
+        hasSameFont(spanRun, run) &&
+        spanRun.format.color === run.format.color
+      ) {
+        spanRun.text += run.hasLeadingSpace ? ' ' + run.text : run.text;
+        if (run.right > spanRun.right) spanRun.right = run.right;
+        continue;
+      }
     }
-    previousRun = run;
+    spanRun = run;
+    spanRuns.push(run);
   }
   return spanRuns;
 }
 
-function hasSameFormat(run: TextRun, otherRun: TextRun): boolean {
+function hasSameFont(run: TextRun, otherRun: TextRun): boolean {
   return (
-    run.style.fontName === otherRun.style.fontName &&
+    run.format.style.fontName === otherRun.format.style.fontName &&
     run.isBold === otherRun.isBold &&
     Math.abs(run.fontSize - otherRun.fontSize) <= MAX_SIZE_DIFFERENCE_RATIO * run.fontSize
   );
 }
 
-/** Without the word or one of its letters, the line would be a garbled title. */
-function hasUndecodableWord({ text }: TextRun): boolean {
-  return text.includes(UNDECODABLE_CHARACTER) && UNDECODABLE_WORD_PATTERN.test(text);
-}
-
-/** Replaces an unknown bullet, icon or mathematical sign with a word gap. */
-function removeUndecodableSymbols(runs: TextRun[]): TextRun[] {
-  return runs.filter((run, index) => {
+/**
+ * Replaces an unknown bullet, icon or mathematical sign with a word gap. Returns [] if a word or one
+ * of its letters is unknown, because the line would then be a garbled title.
+ */
+function keepReadableRuns(runs: TextRun[]): TextRun[] {
+  const readableRuns: TextRun[] = [];
+  for (let index = 0, run = runs[0]; run !== undefined; run = runs[++index]) {
     if (run.text.includes(UNDECODABLE_CHARACTER)) {
+      if (UNDECODABLE_WORD_PATTERN.test(run.text)) return [];
       run.text = run.text.replace(/[ \ufffd]+/g, ' ');
       run.hasLeadingSpace = true;
       const nextRun = runs[index + 1];
       if (nextRun !== undefined) nextRun.hasLeadingSpace = true;
     }
     run.text = run.text.trim();
-    return run.text !== '';
-  });
+    if (run.text !== '') readableRuns.push(run);
+  }
+  return readableRuns;
 }
 
 /** Returns the first run in the font and size of the most characters. */
@@ -111,7 +111,7 @@ function findMainRun(runs: TextRun[]): TextRun | undefined {
   if (runs.length <= 1) return runs[0];
   const formats: { run: TextRun; characterCount: number }[] = [];
   for (const run of runs) {
-    const format = formats.find((candidate) => hasSameFormat(candidate.run, run));
+    const format = formats.find((candidate) => hasSameFont(candidate.run, run));
     if (format === undefined) formats.push({ run, characterCount: run.text.length });
     else format.characterCount += run.text.length;
   }
@@ -120,20 +120,19 @@ function findMainRun(runs: TextRun[]): TextRun | undefined {
   ).run;
 }
 
-function findMainColor(spans: TextSpan[], likelyColor: number): number {
-  if (spans.every((span) => span.color === likelyColor)) return likelyColor;
-  return (
-    findMode(
-      spans,
-      (span) => span.color,
-      (span) => span.text.length,
-    ) ?? likelyColor
-  );
-}
-
-function toSpan({ text, left, right, fontSize, style, isBold, color }: TextRun): TextSpan {
-  const { fontName, isItalic, isMonospace } = style;
-  return { text, left, right, fontSize, fontName, isBold, isItalic, isMonospace, color };
+function toSpan({ text, left, right, fontSize, isBold, format }: TextRun): TextSpan {
+  const { fontName, isItalic, isMonospace } = format.style;
+  return {
+    text,
+    left,
+    right,
+    fontSize,
+    fontName,
+    isBold,
+    isItalic,
+    isMonospace,
+    color: format.color,
+  };
 }
 
 function reorderLine(line: TextLine): TextLine {

@@ -1,28 +1,8 @@
+import { COMBINING_MARKS } from '../unicode/accents';
 import type { TextRun } from './types';
-
-/** The combining form of each spacing accent. */
-const COMBINING_MARKS = new Map([
-  ['`', '\u0300'],
-  ['´', '\u0301'],
-  ['ˆ', '\u0302'],
-  ['˜', '\u0303'],
-  ['¯', '\u0304'],
-  ['˘', '\u0306'],
-  ['˙', '\u0307'],
-  ['¨', '\u0308'],
-  ['˚', '\u030a'],
-  ['˝', '\u030b'],
-  ['ˇ', '\u030c'],
-  ['¸', '\u0327'],
-  ['˛', '\u0328'],
-]);
 
 /** The centre of a letter is at most this far from its edge. */
 const MAX_HALF_LETTER_EM = 0.7;
-
-export function isAccent(text: string): boolean {
-  return COMBINING_MARKS.has(text);
-}
 
 /**
  * TeX shows "é" as an accent and an "e" at the same position. Each accent is a run of its own,

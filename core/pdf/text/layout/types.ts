@@ -1,20 +1,32 @@
 import type { FontStyle } from '../fonts/types';
 
-/** Adjacent glyphs in one font, size and colour, in visual order. Coordinates are those of `TextSpan`. */
+/** How an operation shows its glyphs. Lengths are in points on the page. */
+export interface TextFormat {
+  style: FontStyle;
+  fontSize: number;
+  /** The font is bold, or the glyphs are filled and stroked. */
+  isBold: boolean;
+  color: number;
+  /** The glyphs are in render mode 3, or fully transparent. */
+  isInvisible: boolean;
+  /** The /MCID that links the glyphs to a structure element (ISO 32000-1, 14.7.4). */
+  markedContentId: number | undefined;
+  emWidth: number;
+  characterSpacing: number;
+  wordSpacing: number;
+}
+
+/** Adjacent glyphs in one font, size and colour, in visual order. Coordinates as in `TextSpan`. */
 export interface TextRun {
   text: string;
   left: number;
   right: number;
   baseline: number;
   fontSize: number;
-  style: FontStyle;
-  /** The font is bold, or the glyphs are stroked or overprinted. */
+  /** The format is bold, or the glyphs are overprinted. */
   isBold: boolean;
-  color: number;
-  /** The glyphs are in render mode 3, or fully transparent. */
-  isInvisible: boolean;
-  /** The /MCID of the first glyph, which links it to a structure element (ISO 32000-1, 14.7.4). */
-  markedContentId: number | undefined;
   /** A space glyph was shown just before the run. */
   hasLeadingSpace: boolean;
+  /** That of the first glyph. */
+  format: TextFormat;
 }

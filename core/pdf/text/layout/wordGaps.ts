@@ -1,3 +1,4 @@
+import { CJK_PATTERN, CJK_PUNCTUATION_PATTERN } from '../unicode/cjk';
 import type { TextRun } from './types';
 
 /** Kerning and italic corrections stay below this gap. The thinnest space, TeX's, is 0.167 em. */
@@ -17,19 +18,15 @@ const MAX_LETTER_SPACING_EM = 0.5;
 /** Fewer single letters, as in "a b c", are more likely words. */
 const MIN_LETTER_GAP_COUNT = 3;
 
-/** Ideographs, kana and full-width forms. Hangul is written with spaces. */
-const CJK_PATTERN = /[\u2e80-\u312f\u3190-\u9fff\uf900-\ufaff\uff00-\uff9f]/;
-/** Full-width punctuation is half blank, and typesetters add or remove that half. */
-const CJK_PUNCTUATION_PATTERN = /[\u3001-\u301f\u30fb\uff01-\uff0f\uff1a-\uff1f]/;
-
 /** Returns the gap between the letters of a letter-spaced line in em, or 0 for any other line. */
 export function measureLetterSpacing(runs: TextRun[]): number {
+  if (runs.length <= MIN_LETTER_GAP_COUNT) return 0;
   const singleLetterRuns = runs.filter(({ text }) => text.length === 1 && text >= 'A');
   if (singleLetterRuns.length < MIN_LETTER_GAP_COUNT) return 0;
 
   const letterGaps = runs.flatMap((run, index) => {
     const leftRun = runs[index - 1];
-    if (leftRun?.style !== run.style || run.hasLeadingSpace) return [];
+    if (leftRun?.format.style !== run.format.style || run.hasLeadingSpace) return [];
     const gapEm = (run.left - leftRun.right) / run.fontSize;
     const isBetweenLetters = /^\p{L}{2}$/u.test(getAdjacentCharacters(leftRun, run));
     return isBetweenLetters && gapEm > 0 && gapEm <= MAX_LETTER_SPACING_EM ? [gapEm] : [];

@@ -24,9 +24,9 @@ describe('headingLevel', () => {
   });
 
   it('follows the role map', async () => {
-    const roleMap = '/Heading#202/Subhead /Subhead/H2';
+    const roleMap = '/#c3#9cberschrift#202/Subhead /Subhead/H2';
 
-    expect(await readLevels({ 10: '<</S/Heading#202>>' }, { roleMap })).toEqual([2]);
+    expect(await readLevels({ 10: '<</S/#c3#9cberschrift#202>>' }, { roleMap })).toEqual([2]);
   });
 
   it('is that of the heading around an inline element', async () => {

@@ -1,10 +1,13 @@
-import { ContentLexer, NO_OPERATOR } from '@/core/pdf/text/content/ContentLexer';
+import { ContentLexer, NO_OPERATOR } from '@/core/pdf/text/syntax/ContentLexer';
+import { getStringBytes } from '@/core/pdf/text/syntax/StringReader';
 import { toBytes } from '@/test/fixtures/pdfBuilder';
 
 function readOperands(source) {
   const lexer = new ContentLexer(toBytes(`${source} op`));
   expect(lexer.readOperator()).toBe('op');
-  return lexer.operands;
+  return lexer.operands.map((operand) =>
+    typeof operand === 'object' ? getStringBytes(operand) : operand,
+  );
 }
 
 describe('ContentLexer', () => {
@@ -29,6 +32,23 @@ describe('ContentLexer', () => {
     ['an odd number of hex digits', '<414>', 'A@'],
   ])('reads a string with %s', (_description, source, expected) => {
     expect(readOperands(source)).toEqual([[...toBytes(expected)]]);
+  });
+
+  it('keeps an earlier string intact when later ones fill the buffer', () => {
+    const lexer = new ContentLexer(toBytes(`<41> Tj ${'<42424242> Tj '.repeat(20_000)}`));
+    lexer.readOperator();
+    const [firstString] = lexer.operands;
+
+    while (lexer.readOperator() !== null);
+
+    expect(getStringBytes(firstString)).toEqual([0x41]);
+  });
+
+  it('tells apart long names that differ in their last byte', () => {
+    expect(readOperands('/LongFontName1 /LongFontName2')).toEqual([
+      '/LongFontName1',
+      '/LongFontName2',
+    ]);
   });
 
   it('flattens arrays and dictionaries', () => {

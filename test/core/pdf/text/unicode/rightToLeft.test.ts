@@ -1,4 +1,4 @@
-import { isRightToLeftLine, toLogicalOrder } from '@/core/pdf/text/layout/rightToLeft';
+import { isRightToLeftLine, toLogicalOrder } from '@/core/pdf/text/unicode/rightToLeft';
 
 /** Capitals stand for Hebrew letters and "^" for a vowel mark, so that editors keep the order. */
 function toHebrew(text) {
