@@ -51,6 +51,11 @@ export function isMajority<Item>(
   return getFraction(items, predicate) > 0.5;
 }
 
+/** Returns the value at `fraction` of the sorted `values`, such as the median for 0.5. */
+export function getQuantile(values: readonly number[], fraction: number): number | undefined {
+  return Float64Array.from(values).sort()[Math.floor((values.length - 1) * fraction)];
+}
+
 /** Returns the integers from `first` to `last`, inclusive. */
 export function createRange(first: number, last: number): number[] {
   return Array.from({ length: last - first + 1 }, (_, index) => first + index);

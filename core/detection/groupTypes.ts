@@ -16,6 +16,10 @@ export type GroupDescription =
     }
   /** The first heading of each page, as on slides. */
   | { kind: 'pageTitles' }
+  /** The slides that each start a section. */
+  | { kind: 'dividerSlides' }
+  /** Titles such as "Preface" and "Index". */
+  | { kind: 'bookMatter' }
   /** The pages on which the running header changes. */
   | { kind: 'runningHeaders' };
 
@@ -44,7 +48,7 @@ export interface DetectedHeading {
 }
 
 export interface DetectedHeadings {
-  /** At most eight, in the order in which Review lists them. */
+  /** About eight at most, in the order in which Review lists them. */
   groups: DetectedGroup[];
   /** Sorted by `order`. */
   headings: DetectedHeading[];

@@ -1,15 +1,16 @@
+import { createRange } from '../collections';
 import { normalizeTitle } from '../outline/normalizeTitle';
 import type { DocumentText, PageText } from '../pdf/text/types';
 import type { Task } from '../Task';
-import { createRange } from '../collections';
-import { compareProminence } from './headings/compareProminence';
-import { findPageHeadings } from './headings/findPageHeadings';
-import { joinNumberLabels } from './headings/joinNumberLabels';
-import { analyzeMargins, isRunningLine } from './pages/analyzeMargins';
-import { findBodyStyle } from './pages/findBodyStyle';
-import { readMarginLines } from './pages/readMarginLines';
-import { hasLetter } from './titleText';
-import type { TitleSuggestion } from './types';
+import { findBodyStyle } from './scan/bodyStyle';
+import { FontTable } from './scan/FontTable';
+import { finishPages, scanPage } from './scan/scanPages';
+import { hasLetter, isCaption } from './titleText';
+
+export interface TitleSuggestion {
+  title: string;
+  destinationTop?: number;
+}
 
 /** Two pages on each side show the body style and the headers of left and right pages. */
 const CONTEXT_PAGE_COUNT = 2;
@@ -25,27 +26,25 @@ export async function suggestTitles(
     Math.max(pageNumber - CONTEXT_PAGE_COUNT, 1),
     Math.min(pageNumber + CONTEXT_PAGE_COUNT, text.pageCount),
   );
-  const pages: PageText[] = [];
+  const pageTexts: PageText[] = [];
   for (const contextPageNumber of pageNumbers) {
-    pages.push(await text.readPageText(contextPageNumber));
+    pageTexts.push(await text.readPageText(contextPageNumber));
     if (task.isYieldDue()) await task.yieldToEventLoop();
   }
-  const pageIndex = pageNumbers.indexOf(pageNumber);
-  const page = pages[pageIndex];
-  if (!page) return [];
+  const body = findBodyStyle(pageTexts);
+  const fonts = new FontTable(body);
+  const pages = pageTexts.map((page) => scanPage(page, body, fonts));
+  await finishPages(pages, body, task);
 
-  const body = findBodyStyle(pages);
-  const margins = await analyzeMargins(pages.map(readMarginLines), body, task);
-  const blocks = findPageHeadings(page, body).filter(
-    ({ baseline }) => !isRunningLine(baseline, margins[pageIndex]),
-  );
-  const headings = joinNumberLabels(blocks)
-    .filter(({ title }) => hasLetter(title))
-    .filter(({ key }, index, all) => all.findIndex((other) => other.key === key) === index);
-  const prominentHeadings = [...headings]
-    .sort((first, second) => compareProminence(second.style, first.style, body))
-    .slice(0, MAX_SUGGESTION_COUNT);
+  const headings = (pages[pageNumbers.indexOf(pageNumber)]?.blocks ?? [])
+    .filter((block) => block.isHeading && hasLetter(block.text) && !isCaption(block.text))
+    .filter((block, index, all) => all.findIndex((other) => other.text === block.text) === index);
   return headings
-    .filter((heading) => prominentHeadings.includes(heading))
-    .map(({ title, destinationTop }) => ({ title: normalizeTitle(title), destinationTop }));
+    .sort(
+      ({ font: first }, { font: second }) =>
+        second.sizeRatio - first.sizeRatio || Number(second.isBold) - Number(first.isBold),
+    )
+    .slice(0, MAX_SUGGESTION_COUNT)
+    .sort((first, second) => first.order - second.order)
+    .map((block) => ({ title: normalizeTitle(block.text), destinationTop: block.destinationTop }));
 }

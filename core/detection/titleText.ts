@@ -1,13 +1,27 @@
-import { createTermMatcher } from '../numbering/vocabulary';
-import type { TextLine } from '../pdf/text/types';
-
-/** A gap of this many ems separates table cells; justified word spaces stay below it. */
-const MIN_CELL_GAP_EMS = 1.2;
+import { type Numbering, parsePossibleNumbering } from '../numbering/parseNumbering';
+import {
+  createTermMatcher,
+  getDivisionKind,
+  isBookMatterTitle,
+  isContentsHeading,
+  isIndexHeading,
+} from '../numbering/vocabulary';
 
 const LETTER = /\p{L}/u;
+const DOT_LEADER = /[.·…] ?[.·…] ?[.·…] ?[.·…] ?[.·…]/;
+/** Two capitals in a row, and no three lower-case letters in a row, which allows an OCR error. */
+const CAPITALS = /^(?!.*\p{Ll}{3}).*\p{Lu}{4}/u;
+const TITLE_START = /^[\p{Lu}\p{Lo}\d“"（]/u;
+const NOT_TITLE_CASE = /[=:;]| \p{Ll}\p{L}{4}| \p{L} \p{L} /u;
+const SENTENCE_END = /[.,;。，；]$/;
+/** Letters, digits, spaces and the punctuation of a title. */
+const TITLE_CHARACTERS = /[\p{L}\p{M}\p{N}\s.()（）-]/gu;
 /** Unlike the variables of a formula. One letter of a script without case can be a word. */
-const WORD = /[\p{L}\p{M}]{3}|\p{Lo}|\p{Lu}{2}/u;
-const DOT_LEADER = /(?:[.·…] ?){5}/;
+const WORD = /[\p{L}\p{M}]{3}|\p{Lo}/u;
+const FORMULA_SIGN = /[=±∀-⋿⎛-⎭]/;
+const POSSIBLE_NUMBERING =
+  /^(?:[\d(（#第제§]|[^ a-z][^ ]{0,13} (?:[^ a-zA-Z]|[IVXLC]*[A-Z]\b)|[IVX]*[A-Za-z](?:[.)]|$)|[IVX]+ |.{1,3}、)/;
+const SPACED_NUMBER = /^\d+(?: ?\. ?\d+)+(?= ?\.? \p{Lu})/u;
 const UNSPACED_NUMBER = /^\d+\.[\d.]*(?=\p{Lu}\p{L}|[\p{Lo}「])/u;
 const WORD_AND_NUMBER = /^(\p{L}{1,12})\.?\s?(?:[A-Z][-–.]?)?\p{Nd}|^(\p{L}{3,12}) [IVX]+\b/u;
 
@@ -21,16 +35,36 @@ const isCaptionWord = createTermMatcher(`
   lemme, corollaire, teorema, lema, corolario, definición, definizione, теорема, лемма, определение,
   定理, 引理, 定义, 定義`);
 
-export function hasWord(text: string): boolean {
-  return WORD.test(text);
-}
-
 export function hasLetter(text: string): boolean {
   return LETTER.test(text);
 }
 
 export function hasDotLeader(text: string): boolean {
   return DOT_LEADER.test(text);
+}
+
+export function isInCapitals(text: string): boolean {
+  return CAPITALS.test(text);
+}
+
+export function endsLikeClause(text: string): boolean {
+  return SENTENCE_END.test(text.slice(-1));
+}
+
+/** A quick test that spares most lines the parsing of a numbering. It misses numbers in words. */
+export function mayStartWithNumbering(text: string): boolean {
+  return POSSIBLE_NUMBERING.test(text);
+}
+
+/** Whether `text` ends like a sentence or a clause. A title in capitals may end in a full stop. */
+export function isSentence(text: string): boolean {
+  return endsLikeClause(text) && !isInCapitals(text);
+}
+
+/** Whether `text` is mostly words, unlike a formula, a row of figures or misread text. */
+export function isReadable(text: string): boolean {
+  const otherCount = text.replace(TITLE_CHARACTERS, '').length;
+  return WORD.test(text) && !FORMULA_SIGN.test(text) && otherCount < text.length / 5;
 }
 
 /** Whether `text` starts like "Figure 3", "Таблица 2.1" or "Lemma 4". */
@@ -40,40 +74,46 @@ export function isCaption(text: string): boolean {
   return word !== undefined && isCaptionWord(word);
 }
 
+/** Whether `text` starts with a capital, a digit or a quotation mark, or its script has no case. */
+export function startsLikeTitle(text: string): boolean {
+  return TITLE_START.test(text);
+}
+
+/** Whether each long word of `text` has a capital, and it has no sign of a formula or a definition. */
+export function isTitleCase(text: string): boolean {
+  return startsLikeTitle(text) && !NOT_TITLE_CASE.test(text);
+}
+
+/** Whether `text` is a title such as "Contents", "Preface" or "Index". */
+export function isFrontOrBackMatter(text: string): boolean {
+  return isBookMatterTitle(text) || isContentsHeading(text) || isIndexHeading(text);
+}
+
+/** Whether `numbering` can only be a section's, as "2.1" and "Chapter 2" can and "2." cannot. */
+export function isSectionNumber({ kind, isNamed, style }: Numbering): boolean {
+  return kind !== 'other' || (isNamed && getDivisionKind(style) !== undefined);
+}
+
+/** Whether `text` starts with a number such as "2.1" or "Chapter 2", and so starts a new title. */
+export function startsNumberedTitle(text: string): boolean {
+  const numbering = parsePossibleNumbering(text);
+  if (!numbering?.isNamed) return numbering?.kind === 'decimal' && numbering.text !== text;
+  return (
+    isSectionNumber(numbering) ||
+    /[.:—]/.test(text.slice(numbering.text.length - 1, numbering.text.length + 1))
+  );
+}
+
 /** PostScript-based producers print the hyphen of a page such as "A-1" as a minus sign. */
 export function normalizeMinusSigns(text: string): string {
   return text.replaceAll('−', '-');
 }
 
-/** Restores the space after a section number that is set off only by a margin. */
+/** Restores the spaces of a section number: "2.1Tides" and, from OCR, "2. 1 Tides" are "2.1 Tides". */
 export function separateNumbering(title: string): string {
-  return title.replace(UNSPACED_NUMBER, '$& ');
-}
-
-export interface Cell {
-  text: string;
-  left: number;
-  right: number;
-}
-
-/** Splits `line` at its wide gaps. The cells are in reading order. */
-export function splitIntoCells(line: TextLine): Cell[] {
-  const cells: Cell[] = [];
-  let cellStart = 0;
-  let spanEnd = 0;
-  for (const span of line.spans) {
-    const spanStart = Math.max(line.text.indexOf(span.text, spanEnd), spanEnd);
-    spanEnd = spanStart + span.text.length;
-    const cell = cells.at(-1);
-    const gap = cell ? Math.max(span.left - cell.right, cell.left - span.right) : Infinity;
-    if (cell && gap < MIN_CELL_GAP_EMS * line.fontSize) {
-      cell.text = line.text.slice(cellStart, spanEnd);
-      cell.left = Math.min(cell.left, span.left);
-      cell.right = Math.max(cell.right, span.right);
-    } else {
-      cellStart = spanStart;
-      cells.push({ text: span.text, left: span.left, right: span.right });
-    }
-  }
-  return cells;
+  return /^\d/.test(title)
+    ? title
+        .replace(SPACED_NUMBER, (number) => number.replaceAll(' ', ''))
+        .replace(UNSPACED_NUMBER, '$& ')
+    : title;
 }

@@ -25,8 +25,9 @@ const UNNUMBERED_CHAPTER: Numbering = { ...NO_NUMBER, style: 'chapter', kind: 'c
 export function getLevelsFromNumbering(
   titles: readonly string[],
   groupIndexes: ReadonlySet<number> = new Set(),
+  titleNumberings: readonly (Numbering | null)[] = resolveNumberings(titles),
 ): number[] {
-  const numberings = resolveNumberings(titles);
+  const numberings = [...titleNumberings];
   for (const index of findChapterAppendices(numberings)) numberings[index] = null;
   for (const index of findUnnumberedChapters(numberings)) numberings[index] = UNNUMBERED_CHAPTER;
   for (const index of groupIndexes) numberings[index] ??= UNNUMBERED_PART;

@@ -39,7 +39,7 @@ const FIRST_TWO_WORDS = new RegExp(
   'u',
 );
 const COUNTER = new RegExp(
-  String.raw`^([(（]?)(\p{Nd}{1,4}|[IVXL]{2,8}|[ivxl]{2,8}|[A-Za-zⅠ-Ⅻ]|${CJK_NUMBER})` +
+  String.raw`^([(（#]?)(\p{Nd}{1,4}|[IVXL]{2,8}|[ivxl]{2,8}|[A-Za-zⅠ-Ⅻ]|${CJK_NUMBER})` +
     String.raw`(?:([)）、]|[.．](?!\p{Nd}|\p{L}\.))|:?(?=\s|$))`,
   'u',
 );
@@ -131,7 +131,7 @@ function parseNamedDivision(title: string, getKind: GetKind): Numbering | null {
   const isOrdinal = isComplete && text.startsWith(`${firstWord}.`);
   if (!isOrdinal && parseNumberWord(firstWord) === null) return null;
   const division = createDivision(text, getKind, secondWord, firstWord);
-  return division?.kind === 'appendix' ? null : division;
+  return isOrdinal && division?.kind === 'appendix' ? null : division;
 }
 
 function createDivision(text: string, getKind: GetKind, word = '', counter = ''): Numbering | null {
@@ -147,7 +147,7 @@ function parseBareCounter(title: string): Numbering | null {
   const match = COUNTER.exec(title);
   if (!match) return null;
   const [text, opening = '', counter = '', closing = ''] = match;
-  if (closing === '' && (opening !== '' || LOWER_CASE_LETTERS.test(counter))) return null;
+  if (closing === '' && (/[(（]/.test(opening) || LOWER_CASE_LETTERS.test(counter))) return null;
   const style = `${opening}${getFirstCounter(counter)}${closing}`.normalize('NFKC');
   return createBareCounter(text, style, counter);
 }

@@ -4,11 +4,16 @@ export type DivisionKind = 'part' | 'chapter' | 'appendix' | 'other';
 
 /** The longest term below has fewer characters, so longer text is not folded for a lookup. */
 const MAX_TERM_LENGTH = 40;
+/** Most lookups are one such word, for which folding is several times slower than needed. */
+const ASCII_WORD = /^[A-Za-z\d]+$/;
 const IGNORED_CHARACTERS = /[\s.:：'’_-]/g;
 
 /** Returns `text` without case, accents, spaces and punctuation, or "" if it is too long. */
 export function toTermKey(text: string): string {
-  return text.length > MAX_TERM_LENGTH ? '' : foldForSearch(text).replace(IGNORED_CHARACTERS, '');
+  if (text.length > MAX_TERM_LENGTH) return '';
+  return ASCII_WORD.test(text)
+    ? text.toUpperCase()
+    : foldForSearch(text).replace(IGNORED_CHARACTERS, '');
 }
 
 /** Returns a predicate for the comma-separated `terms`, which compares by `toTermKey`. */
@@ -19,7 +24,7 @@ export function createTermMatcher(terms: string): (text: string) => boolean {
 
 export const isContentsHeading = createTermMatcher(`
   contents, table of contents, brief contents, detailed contents, contents at a glance, toc,
-  table of content, short contents, contents in detail, summary of contents,
+  table of content, arrangement of sections, short contents, contents in detail, summary of contents,
   inhalt, inhaltsverzeichnis, inhaltsübersicht, sommaire, table des matières, contenido,
   contenidos, tabla de contenido, tabla de contenidos, índice general, índice de contenidos,
   sumario, sommario, indice generale, conteúdo, inhoud, inhoudsopgave, innehåll,
@@ -34,7 +39,7 @@ export const isIndexHeading = createTermMatcher('index, índice, الفهرس, �
 
 /** Titles that belong to the whole book and not to a chapter. */
 export const isBookMatterTitle = createTermMatcher(`
-  cover, title page, copyright, dedication, foreword, preface, prologue, introduction, abstract,
+  cover, title page, copyright, dedication, foreword, preface, prologue, preamble, préambule, introduction, abstract,
   acknowledgments, acknowledgements, abbreviations, list of figures, list of tables, conclusion,
   conclusions, epilogue, afterword, postscript, appendix, appendices, appendixes, notes, endnotes,
   glossary, bibliography, references, works cited, further reading, index, subject index,

@@ -1,11 +1,12 @@
 import { z } from 'zod';
 
+import type { DocumentScan } from '@/core/detection/scan/types';
+import { MAX_OUTLINE_LEVEL } from '@/core/limits';
 import { getPageNumber } from '@/core/outline/bookmark';
 import { applyCorrections } from '@/core/proposal/applyCorrections';
 import { findEntry } from '@/core/proposal/findEntry';
 import { getCheckedEntries } from '@/core/proposal/getCheckedEntries';
 import type { Correction, ReviewRow } from '@/core/proposal/types';
-import type { DocumentScan } from '@/services/proposals/detectionAdapter';
 import {
   findSimilarEntries,
   proposeFromHeadings,
@@ -24,6 +25,7 @@ const userActionSchema = z.discriminatedUnion('kind', [
   }),
   z.object({ kind: z.literal('maxLevel'), level: z.int().min(1) }),
 ]);
+export type UserAction = z.infer<typeof userActionSchema>;
 const correctionsFileSchema = z.object({ corrections: z.array(userActionSchema) });
 
 /** Imports `FILE.pdf` and returns the rows that are checked in Review after the corrections. */
@@ -37,27 +39,35 @@ export async function runDetectCommand(
   const { draft } = await importPdfFile(storage, pdfPath);
   const startTime = performance.now();
   const scan = await scanDraft(storage, draft, {});
+  const outline = await detectWithActions(scan, actions);
+  return { outline, elapsedMs: performance.now() - startTime };
+}
+
+/** Returns the rows that are checked in Review after the user's `actions`. */
+export async function detectWithActions(
+  scan: DocumentScan,
+  actions: readonly UserAction[],
+): Promise<{ level: number; title: string; pageNumber: number | null; collapsed: boolean }[]> {
   const proposal = await proposeFromHeadings(scan, {});
   const corrections: Correction[] = [];
   const getRows = (): readonly ReviewRow[] =>
-    proposal ? applyCorrections(proposal, corrections, draft.pageCount).rows : [];
+    proposal ? applyCorrections(proposal, corrections, scan.pages.length).rows : [];
   for (const action of actions) {
     const correction = await toCorrection(scan, action, getRows());
     if (correction) corrections.push(correction);
   }
-  const outline = getCheckedEntries(getRows()).map((entry) => ({
-    level: entry.level,
+  return getCheckedEntries(getRows()).map((entry) => ({
+    level: Math.min(entry.level, MAX_OUTLINE_LEVEL),
     title: entry.title,
     pageNumber: getPageNumber(entry),
     collapsed: false,
   }));
-  return { outline, elapsedMs: performance.now() - startTime };
 }
 
 /** Resolves to null if the action names no line or row of its page. */
 async function toCorrection(
   scan: DocumentScan,
-  action: z.infer<typeof userActionSchema>,
+  action: UserAction,
   rows: readonly ReviewRow[],
 ): Promise<Correction | null> {
   if (action.kind === 'maxLevel') return action;

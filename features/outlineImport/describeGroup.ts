@@ -8,7 +8,11 @@ export function describeGroup(description: GroupDescription): string {
     case 'contents':
       return 'Printed contents';
     case 'pageTitles':
-      return 'Page titles';
+      return 'Slide titles';
+    case 'dividerSlides':
+      return 'Section slides';
+    case 'bookMatter':
+      return 'Opening and closing sections';
     case 'runningHeaders':
       return 'Page headers';
     case 'series':

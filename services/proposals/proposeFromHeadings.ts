@@ -1,16 +1,14 @@
+import { detectHeadings } from '@/core/detection/detectHeadings';
+import { findSimilarHeadings } from '@/core/detection/findSimilarHeadings';
 import type { DetectedHeadings } from '@/core/detection/groupTypes';
+import type { DocumentScan } from '@/core/detection/scan/types';
+import { scanDocument } from '@/core/detection/scanDocument';
 import type { GroupedEntries, OutlineProposal } from '@/core/proposal/types';
 import { Task, type TaskOptions } from '@/core/Task';
 
 import type { Draft } from '../drafts/draftSchema';
 import { withDraftText } from '../drafts/draftText';
 import type { FileStorage } from '../types';
-import {
-  detectHeadings,
-  findSimilarHeadings,
-  scanDocument,
-  type DocumentScan,
-} from './detectionAdapter';
 
 /** Reads every page of the draft's PDF. */
 export function scanDraft(

@@ -1,4 +1,4 @@
-import { scanSearchableDocument } from '@/core/detection/scanSearchableDocument';
+import { scanDocument } from '@/core/detection/scanDocument';
 import { createDocumentWithoutText } from '@/core/pageMapping/locateEntries';
 import { mapListPages } from '@/core/pageMapping/mapListPages';
 import { buildListProposal, type ListSource } from '@/core/proposal/listProposal';
@@ -17,9 +17,7 @@ export async function proposeFromList(
   options: TaskOptions,
 ): Promise<OutlineProposal> {
   const task = new Task(options);
-  const { document } = await withDraftText(storage, draft, task, (text) =>
-    scanSearchableDocument(text, task),
-  );
+  const document = await withDraftText(storage, draft, task, (text) => scanDocument(text, task));
   return buildListProposal(source, await mapListPages(source.list, document, task));
 }
 

@@ -12,7 +12,9 @@ const groupSchema = z.object({
   id: z.string(),
   description: z
     .discriminatedUnion('kind', [
-      z.object({ kind: z.enum(['contents', 'pageTitles', 'runningHeaders']) }),
+      z.object({
+        kind: z.enum(['contents', 'pageTitles', 'dividerSlides', 'bookMatter', 'runningHeaders']),
+      }),
       z.object({ kind: z.literal('series'), pattern: z.string() }),
       z.object({
         kind: z.literal('style'),

@@ -1,6 +1,6 @@
 import type { Task } from '../../Task';
 import { mapInSlices } from '../../collections';
-import type { MatchedEntry } from './types';
+import type { LocatedEntry } from './types';
 
 const INDENT_TOLERANCE_POINTS = 2;
 /** Bounds the search where titles are centred, so that each has its own indent. */
@@ -10,12 +10,12 @@ const MAX_INDENTS_PER_STYLE = 4;
  * Pages and columns may have different margins. Shifts the indents of each column so that as many
  * entries as possible line up with earlier entries whose headings have the same style.
  */
-export async function alignIndents<Item extends MatchedEntry>(
+export async function alignIndents<Item extends LocatedEntry>(
   items: readonly Item[],
   task: Task,
 ): Promise<Item[]> {
   const indentsByStyle = new Map<string, number[]>();
-  const getDeviations = (item: MatchedEntry): number[] =>
+  const getDeviations = (item: LocatedEntry): number[] =>
     (indentsByStyle.get(getStyleKey(item)) ?? []).map((indent) =>
       Math.round(item.entry.indent - indent),
     );
@@ -26,7 +26,7 @@ export async function alignIndents<Item extends MatchedEntry>(
       const alignedItem = { ...item, entry: { ...item.entry, indent: item.entry.indent - shift } };
       const indents = indentsByStyle.get(getStyleKey(item)) ?? [];
       if (
-        item.heading &&
+        item.block?.isHeading &&
         indents.length < MAX_INDENTS_PER_STYLE &&
         !includesShift(getDeviations(alignedItem), 0)
       ) {
@@ -38,7 +38,7 @@ export async function alignIndents<Item extends MatchedEntry>(
   return columns.flat();
 }
 
-function splitIntoColumns<Item extends MatchedEntry>(items: readonly Item[]): Item[][] {
+function splitIntoColumns<Item extends LocatedEntry>(items: readonly Item[]): Item[][] {
   const columns: Item[][] = [];
   items.forEach((item, index) => {
     const previous = items[index - 1]?.entry;
@@ -50,8 +50,8 @@ function splitIntoColumns<Item extends MatchedEntry>(items: readonly Item[]): It
   return columns;
 }
 
-function getStyleKey({ heading }: MatchedEntry): string {
-  return heading ? `${heading.style.fontName} ${Math.round(heading.style.fontSize)}` : '';
+function getStyleKey({ block }: LocatedEntry): string {
+  return block?.isHeading ? String(block.font.id) : '';
 }
 
 /** Returns 0 unless another shift aligns more entries, and most of the column. */

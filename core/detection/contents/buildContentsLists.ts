@@ -1,20 +1,28 @@
-import { appendToGroup, forEachInSlices, isMajority } from '../../collections';
+import { appendToGroup, forEachInSlices, getFraction, isMajority } from '../../collections';
 import { createTermMatcher, isContentsHeading, isIndexHeading } from '../../numbering/vocabulary';
 import type { Task } from '../../Task';
 import { toKeyedTitle } from '../../titles/titleMatching';
-import { separateNumbering } from '../titleText';
+import { isCaption, isReadable, separateNumbering } from '../titleText';
 import { joinWrappedRows } from './joinWrappedRows';
-import { hasTarget, isBackwardStep } from './rowTargets';
+import { getBackwardFraction, hasTarget, isBackwardStep, MIN_ENTRY_COUNT } from './rowTargets';
 import type { ContentsList, ContentsPage, ContentsRow } from './types';
 
 const isFigureListHeading = createTermMatcher(`
   figures, tables, illustrations, plates, maps, listings, list of figures, list of tables,
   list of illustrations, list of listings, list of examples, table of figures`);
 
-/** Outvotes a year or a version number that a footer adds to the rows. */
+/** A new list must step back from most of this many rows, so one year in a footer starts none. */
 const RECENT_ROW_COUNT = 5;
+/** Up to this fraction of steps back, a list counts as ordered by page or by title. */
+const MAX_UNORDERED_FRACTION = 0.08;
+/** Fewer titles may be in alphabetical order by chance. */
+const MIN_SORTED_COUNT = 8;
+const MIN_DISTINCT_FRACTION = 0.7;
 
-/** Joins the entries of consecutive pages, and starts a new list wherever their pages start again. */
+/**
+ * Joins the entries of consecutive pages, and starts a new list wherever their pages start again.
+ * Returns the lists that could be contents, the likeliest first.
+ */
 export async function buildContentsLists(
   pages: readonly ContentsPage[],
   task: Task,
@@ -55,5 +63,38 @@ export async function buildContentsLists(
       }
     }
   });
-  return lists;
+  return lists
+    .map(trimList)
+    .filter(isPossibleContents)
+    .sort(
+      (first, second) =>
+        Number(second.hasContentsHeading) - Number(first.hasContentsHeading) ||
+        second.entries.length - first.entries.length,
+    );
+}
+
+/** Removes captions, and the text around the entries. The row before the first page may be a part. */
+function trimList(list: ContentsList): ContentsList {
+  const rows = list.entries.filter(({ key, title }) => key !== '' && !isCaption(title));
+  const firstIndex = Math.max(rows.findIndex(hasTarget) - 1, 0);
+  return { ...list, entries: rows.slice(firstIndex, rows.findLastIndex(hasTarget) + 1) };
+}
+
+/** Without a heading, a list that is alphabetical, out of page order or repetitive is an index or a table. */
+function isPossibleContents({ entries: rows, hasContentsHeading }: ContentsList): boolean {
+  const entries = rows.filter(hasTarget);
+  if (entries.length < MIN_ENTRY_COUNT || !isMajority(entries, ({ title }) => isReadable(title)))
+    return false;
+  const backwardFraction = getBackwardFraction(entries);
+  const unsortedFraction = getFraction(
+    entries,
+    ({ wordsKey }, index) => wordsKey.charAt(0) < (entries[index - 1]?.wordsKey.charAt(0) ?? ''),
+  );
+  if (backwardFraction > unsortedFraction) return false;
+  const isSorted = entries.length >= MIN_SORTED_COUNT && unsortedFraction <= MAX_UNORDERED_FRACTION;
+  const isRepetitive =
+    new Set(entries.map(({ key }) => key)).size < MIN_DISTINCT_FRACTION * entries.length;
+  return (
+    hasContentsHeading || !(isSorted || isRepetitive || backwardFraction > MAX_UNORDERED_FRACTION)
+  );
 }

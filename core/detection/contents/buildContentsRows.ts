@@ -1,8 +1,9 @@
+import { getFraction } from '../../collections';
 import { getPageOrdinal } from '../../outlineText/printedPage';
 import { splitTitleAndPage, type TitleAndPage } from '../../outlineText/splitTitleAndPage';
 import type { PageLink, PageText } from '../../pdf/text/types';
-import { getFraction } from '../../collections';
-import { hasDotLeader, hasLetter, normalizeMinusSigns, splitIntoCells } from '../titleText';
+import { splitIntoCells } from '../scan/splitIntoCells';
+import { hasDotLeader, hasLetter, normalizeMinusSigns } from '../titleText';
 import { arrangeColumns } from './arrangeColumns';
 import { joinRowCells, type LineCell } from './joinRowCells';
 import type { ColumnRow, ContentsRow } from './types';
@@ -59,7 +60,9 @@ function createRow(
   pageNumber: number,
   links: readonly PageLink[],
 ): ContentsRow {
-  const { baseline, fontSize } = line;
+  const { baseline } = line;
+  // The font is the title's, because leaders in another font may outnumber its letters.
+  const { fontSize, isBold } = line.spans.find((span) => hasLetter(span.text)) ?? line;
   const middle = baseline - fontSize / 3;
   const rowLinks = links.filter(
     (box) => box.top <= middle && middle <= box.bottom && box.left < right && left < box.right,
@@ -76,8 +79,7 @@ function createRow(
     left,
     right,
     fontSize,
-    // The leaders of a bold title may be light, and outnumber its letters.
-    isBold: (line.spans.find((span) => hasLetter(span.text)) ?? line).isBold,
+    isBold,
     hasDots: hasDotLeader(text),
     ordinal: getPageOrdinal(printedPage),
     linkedPageNumber: link?.targetPageNumber ?? null,

@@ -1,8 +1,9 @@
-import { isOnlyNumbering } from '../../numbering/parseNumbering';
+import { isOnlyNumbering, parsePossibleNumbering } from '../../numbering/parseNumbering';
 import { parsePrintedPage } from '../../outlineText/printedPage';
 import { splitTitleAndPage } from '../../outlineText/splitTitleAndPage';
 import type { TextLine } from '../../pdf/text/types';
-import { type Cell, hasLetter } from '../titleText';
+import type { Cell } from '../scan/splitIntoCells';
+import { hasLetter } from '../titleText';
 
 export interface LineCell extends Cell {
   line: TextLine;
@@ -36,7 +37,7 @@ export function joinRowCells(cells: readonly LineCell[]): LineCell[] {
 }
 
 function continuesRow(row: LineCell, cell: LineCell, isLastCell: boolean): boolean {
-  if (!hasLetter(row.text) || isOnlyNumbering(row.text)) return true;
+  if (!hasLetter(row.text) || isLabel(row.text)) return true;
   const isPageOrLeader =
     !hasLetter(cell.text) ||
     parsePrintedPage(cell.text) !== null ||
@@ -49,7 +50,14 @@ function continuesRow(row: LineCell, cell: LineCell, isLastCell: boolean): boole
   return isPageOrLeader || (isClose && cell.line === row.line);
 }
 
-function groupByBaseline(cells: readonly LineCell[]): LineCell[][] {
+/** "Item 1." is a label, but "Tides 1" is a title and its page. */
+function isLabel(text: string): boolean {
+  return (
+    isOnlyNumbering(text) || (text.endsWith('.') && parsePossibleNumbering(text)?.text === text)
+  );
+}
+
+export function groupByBaseline(cells: readonly LineCell[]): LineCell[][] {
   const groups: LineCell[][] = [];
   let baseline = -Infinity;
   for (const cell of [...cells].sort(

@@ -1,8 +1,8 @@
 import { getFraction } from '../../collections';
 import { parseNumbering } from '../../numbering/parseNumbering';
 import { isContentsHeading } from '../../numbering/vocabulary';
-import { startsNumberedTitle } from '../sectionNumbers';
 import { joinWrappedText } from '../../titles/joinWrappedText';
+import { startsNumberedTitle } from '../titleText';
 import type { ColumnRow } from './types';
 
 /** A title wraps only after it has filled this fraction of its column. */

@@ -1,6 +1,9 @@
 import { getFraction } from '../../collections';
 import type { ContentsRow } from './types';
 
+/** Fewer titles with page numbers are no contents. */
+export const MIN_ENTRY_COUNT = 3;
+
 /** Whether `row` has a title and points to a page, by a printed number or by a link. */
 export function hasTarget(row: ContentsRow): boolean {
   return row.title !== '' && (row.printedPage !== null || row.linkedPageNumber !== null);

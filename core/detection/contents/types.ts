@@ -1,7 +1,8 @@
 import type { PageOrdinal } from '../../outlineText/printedPage';
 import type { TitleAndPage } from '../../outlineText/splitTitleAndPage';
+import type { EntryLocation } from '../../pageMapping/types';
 import type { KeyedTitle } from '../../titles/titleMatching';
-import type { Heading } from '../headings/types';
+import type { TextBlock } from '../scan/types';
 
 /** One printed line of one column. On a right-to-left page, `left` and `right` are mirrored. */
 export interface ContentsRow extends TitleAndPage {
@@ -42,8 +43,6 @@ export interface ContentsList {
   entries: ContentsEntry[];
 }
 
-/** An entry with the heading that it points to, if that was found. */
-export interface MatchedEntry {
+export interface LocatedEntry extends EntryLocation<TextBlock> {
   entry: ContentsEntry;
-  heading?: Heading;
 }

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import type { TitleSuggestion } from '@/core/detection/types';
+import type { TitleSuggestion } from '@/core/detection/suggestTitles';
 import { isPageInRange } from '@/core/outline/validateOutline';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useOpenDraft } from '@/hooks/useEditorStore';

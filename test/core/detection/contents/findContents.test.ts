@@ -1,5 +1,3 @@
-import { findContents } from '@/core/detection/contents/findContents';
-import { Task } from '@/core/Task';
 import {
   createContentsPage,
   createHeading,
@@ -13,13 +11,13 @@ const CHAPTERS = TITLES.map((title) => createSection(title));
 const ROWS = TITLES.map((title, index) => ({ text: `${title}\t${index + 1}` }));
 
 async function findEntryTitles(pages) {
-  const { contentsEntries } = await findContents(await scanPages(pages), new Task());
-  return contentsEntries.map((entry) => entry.title);
+  const { contents } = await scanPages(pages);
+  return contents.map((entry) => entry.title);
 }
 
 async function findHeadingTitles(pages) {
-  const { headings } = await findContents(await scanPages(pages), new Task());
-  return headings.map((heading) => heading.title);
+  const blocks = (await scanPages(pages)).pages.flatMap((page) => page.blocks);
+  return blocks.filter((block) => block.isHeading).map((block) => block.text);
 }
 
 describe('findContents', () => {
@@ -65,6 +63,29 @@ describe('findContents', () => {
     const contentsPages = [createContentsPage(ROWS.slice(0, 3)), createContentsPage(ROWS)];
 
     expect(await findEntryTitles([...contentsPages, ...CHAPTERS])).toEqual(TITLES);
+  });
+
+  it('reads the index of a bundle without its tab and date columns', async () => {
+    const cellRows = [
+      ['Tab', 'Document', 'Date', 'Pages'],
+      ['1', 'Claim', '3 March 2025', '2-3'],
+      ['2', 'Defence', '9 April 2025', '4-4'],
+      ['3', 'Reply', '1 May 2025', '5-5'],
+    ];
+    const lines = cellRows.flatMap((cells, rowIndex) =>
+      cells.map((text, index) => ({ text, x: 72 + 120 * index, y: 150 + 24 * rowIndex })),
+    );
+
+    expect(
+      await findEntryTitles([[createHeading('Index to the bundle'), lines], ...CHAPTERS]),
+    ).toEqual(['Claim', 'Defence', 'Reply']);
+  });
+
+  it('reads contents that print the page first', async () => {
+    const rows = TITLES.map((title, index) => ({ text: `${2 * index + 2}\t${title}`, right: 200 }));
+    const pages = CHAPTERS.flatMap((chapter) => [chapter, createParagraph()]);
+
+    expect(await findEntryTitles([createContentsPage(rows), ...pages])).toEqual(TITLES);
   });
 
   it('ignores a table of ascending numbers', async () => {
