@@ -5,10 +5,12 @@ const MAX_ARGUMENT_COUNT = 8192;
 
 /** Returns one character per byte, so that string indexes are byte offsets. */
 export function decodeLatin1(bytes: Uint8Array): string {
+  if (bytes.length <= MAX_ARGUMENT_COUNT) {
+    return Reflect.apply(String.fromCharCode, null, bytes) as string;
+  }
   let text = '';
   for (let start = 0; start < bytes.length; start += MAX_ARGUMENT_COUNT) {
-    const chunk = bytes.subarray(start, start + MAX_ARGUMENT_COUNT);
-    text += Reflect.apply(String.fromCharCode, null, chunk) as string;
+    text += decodeLatin1(bytes.subarray(start, start + MAX_ARGUMENT_COUNT));
   }
   return text;
 }

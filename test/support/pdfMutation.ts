@@ -1,12 +1,11 @@
 import assert from 'node:assert';
 
 import fc from 'fast-check';
-import { PDFRef } from 'pdf-lib';
 
 import { UserFacingError } from '@/core/errors';
 import { createPageTarget, getPageNumber } from '@/core/outline/bookmark';
 import { LazyStream } from '@/core/pdf/objects/LazyStream';
-import { getUnresolved } from '@/core/pdf/objects/ObjectResolver';
+import { decodeByteString } from '@/core/pdf/objects/textString';
 import { isOutlineItem } from '@/core/pdf/outline/isOutlineItem';
 import type { InspectedPdf } from '@/core/pdf/PdfIndex';
 import type { PdfReader } from '@/core/pdf/PdfReader';
@@ -182,7 +181,7 @@ async function checkExport(source: InspectedPdf, result: InspectedPdf): Promise<
   const { reader, index } = source;
   const replacedNumbers = new Set([
     reader.getCatalogRef().objectNumber,
-    ...(await listOutlineObjectNumbers(reader)),
+    ...(await listErasableObjectNumbers(reader)),
     ...index.erasurePlan.objectStreams.map((stream) => stream.objectNumber),
   ]);
   await reader.xref.visitEntries(new Task(), (objectNumber) => {
@@ -192,19 +191,19 @@ async function checkExport(source: InspectedPdf, result: InspectedPdf): Promise<
   });
 }
 
-/** Returns the outline items, linked or not, and the strings that are their titles. */
-async function listOutlineObjectNumbers(reader: PdfReader): Promise<number[]> {
-  const objectNumbers: number[] = [];
+/** Returns the outline items, linked or not, and the strings that no other object refers to. */
+async function listErasableObjectNumbers(reader: PdfReader): Promise<number[]> {
+  const itemNumbers: number[] = [];
+  const stringNumbers: number[] = [];
+  let contentText = reader.xref.trailer.toString();
   await reader.xref.visitEntries(new Task(), (objectNumber) => {
     const value = reader.readObject(objectNumber)?.value;
-    if (!isOutlineItem(value)) return;
-    objectNumbers.push(objectNumber);
-    const title = getUnresolved(reader.resolveDict(value), 'Title');
-    if (title instanceof PDFRef && reader.resolveDict(title) === undefined) {
-      objectNumbers.push(title.objectNumber);
-    }
+    if (isOutlineItem(value)) itemNumbers.push(objectNumber);
+    else if (decodeByteString(value) !== undefined) stringNumbers.push(objectNumber);
+    else contentText += ` ${String(value instanceof LazyStream ? value.dict : value)}`;
   });
-  return objectNumbers;
+  const isUnused = (objectNumber: number): boolean => !contentText.includes(` ${objectNumber} 0 R`);
+  return [...itemNumbers, ...stringNumbers.filter(isUnused)];
 }
 
 function formatObject(reader: PdfReader, objectNumber: number): string | undefined {

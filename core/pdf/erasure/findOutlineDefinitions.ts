@@ -3,7 +3,7 @@ import { PDFDict, PDFRef } from 'pdf-lib';
 import { forEachInSlices } from '../../collections';
 import type { Task } from '../../Task';
 import type { Inventory } from '../inventory/takeInventory';
-import type { Definition } from '../inventory/types';
+import { isCurrent, type Definition } from '../inventory/Definition';
 import { getUnresolved } from '../objects/ObjectResolver';
 import { getMemberSource } from '../objects/ObjectStream';
 import { parseObject, type ByteRange, type ObjectBody } from '../objects/parseObject';
@@ -32,14 +32,15 @@ export async function findOutlineDefinitions(
   const unlinkedItemNumbers = new Set<number>();
   const referencedTitleNumbers = new Set(outline.titleObjectNumbers);
   await forEachInSlices(inventory.titledDefinitions, task, (definition) => {
-    const { objectNumber, isCurrent } = definition;
-    const linkedRange = isCurrent ? outline.itemRanges.get(objectNumber) : undefined;
+    const { objectNumber } = definition;
+    const isInUse = isCurrent(reader.xref, definition);
+    const linkedRange = isInUse ? outline.itemRanges.get(objectNumber) : undefined;
     const body = linkedRange === undefined ? parseItem(reader, definition) : undefined;
     const valueRange = linkedRange ?? body;
     if (valueRange !== undefined) found.push({ definition, valueRange });
     if (body === undefined) return;
 
-    if (isCurrent) unlinkedItemNumbers.add(objectNumber);
+    if (isInUse) unlinkedItemNumbers.add(objectNumber);
     const title = getUnresolved(reader.resolveDict(body.value), 'Title');
     if (title instanceof PDFRef) referencedTitleNumbers.add(title.objectNumber);
   });
@@ -49,21 +50,23 @@ export async function findOutlineDefinitions(
     if (!referencedTitleNumbers.has(definition.objectNumber)) return;
     const valueRange = parseDefinition(reader, definition);
     if (valueRange !== undefined) found.push({ definition, valueRange });
-    if (definition.isCurrent) titleNumbers.add(definition.objectNumber);
+    if (isCurrent(reader.xref, definition)) titleNumbers.add(definition.objectNumber);
   });
 
   const itemNumbers = new Set([...outline.itemRanges.keys(), ...unlinkedItemNumbers]);
   const candidates = { itemNumbers, unlinkedItemNumbers, titleNumbers };
   const sharedNumbers = await findSharedObjects(reader, candidates, task);
   return found.filter(
-    ({ definition }) => !(definition.isCurrent && sharedNumbers.has(definition.objectNumber)),
+    ({ definition }) =>
+      !(sharedNumbers.has(definition.objectNumber) && isCurrent(reader.xref, definition)),
   );
 }
 
 function parseItem(reader: PdfReader, definition: Definition): ObjectBody | undefined {
   const body = parseDefinition(reader, definition);
   // An item that is cut off can have lost every key but /Title. No content uses such a remnant.
-  const isRemnant = !definition.isCurrent && body?.value instanceof PDFDict && body.isUnbalanced;
+  const isRemnant =
+    !isCurrent(reader.xref, definition) && body?.value instanceof PDFDict && body.isUnbalanced;
   return isRemnant || isOutlineItem(body?.value) ? body : undefined;
 }
 

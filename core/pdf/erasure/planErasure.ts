@@ -1,8 +1,7 @@
 import { appendToGroup, forEachInSlices } from '../../collections';
 import type { Task } from '../../Task';
+import { isCurrent, type Container, type Definition } from '../inventory/Definition';
 import type { Inventory } from '../inventory/takeInventory';
-import type { Container, Definition } from '../inventory/types';
-import { isCurrentMember } from '../inventory/visitDefinitions';
 import { LazyStream } from '../objects/LazyStream';
 import { STREAM_END_PATTERN } from '../objects/objectSyntax';
 import { parseObject, type ByteRange } from '../objects/parseObject';
@@ -48,7 +47,7 @@ export async function planErasure(
   await forEachInSlices([...membersByContainer], task, ([container, erasedMembers]) => {
     const range = findStreamRange(reader, container.definition);
     if (range === undefined) return;
-    if (container.definition.isCurrent) {
+    if (container.definition.isListed) {
       const erasure = planStreamCopy(reader, container, new Set(erasedMembers));
       if (erasure === undefined) return;
       objectStreams.push(erasure);
@@ -70,19 +69,25 @@ function findStreamRange(reader: PdfReader, definition: Definition): ByteRange |
 
 function planStreamCopy(
   reader: PdfReader,
-  { definition, stream }: Container,
+  container: Container,
   erasedMembers: ReadonlySet<ByteRange>,
 ): ObjectStreamErasure | undefined {
+  const { definition, stream } = container;
   const memberNumbers: (number | null)[] = [];
   const retainedIndexes: number[] = [];
   for (const member of stream.members) {
-    const isCurrent = isCurrentMember(reader, definition, member.objectNumber);
-    if (isCurrent && !erasedMembers.has(member)) {
+    const isInUse = isCurrent(reader.xref, {
+      objectNumber: member.objectNumber,
+      isListed: true,
+      body: member,
+      container,
+    });
+    if (isInUse && !erasedMembers.has(member)) {
       // A copy of a partly decodable stream would lose what another reader might still recover.
       if (member.start >= stream.data.length) return undefined;
       retainedIndexes.push(memberNumbers.length);
     }
-    memberNumbers.push(isCurrent ? member.objectNumber : null);
+    memberNumbers.push(isInUse ? member.objectNumber : null);
   }
   const { objectNumber, body } = definition;
   return { objectNumber, bodyOffset: body.start, memberNumbers, retainedIndexes };

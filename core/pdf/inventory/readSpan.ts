@@ -5,7 +5,7 @@ import { matchObjectHeader, type ObjectHeader } from '../objects/objectSyntax';
 import type { ByteRange } from '../objects/parseObject';
 import { MAX_OBJECT_BYTES, type PdfReader } from '../PdfReader';
 
-const HEAD_BYTES = 384;
+const HEAD_BYTES = 256;
 /** `endstream` and `endobj` with their line breaks, which leaves no room for another object. */
 const MAX_STREAM_TAIL_BYTES = 24;
 
@@ -28,25 +28,32 @@ export function readSpan(reader: PdfReader, span: ByteRange): Span | undefined {
 
   let text = head.slice(header.bodyOffset - span.start);
   if (spanLength > HEAD_BYTES) {
-    if (isSoleStream(reader, head, spanLength)) return { header, soleObjectText: text };
+    const dictText = findSoleStreamDict(reader, text, span.end - header.bodyOffset);
+    if (dictText !== undefined) return { header, soleObjectText: dictText };
     const tail = source.readText(span.end - MAX_STREAM_TAIL_BYTES, MAX_STREAM_TAIL_BYTES);
     if (tail.includes('endstream') || spanLength > MAX_OBJECT_BYTES) {
       return { header, soleObjectText: undefined };
     }
-    text = source.readText(header.bodyOffset, span.end - header.bodyOffset);
+    text += source.readText(span.start + HEAD_BYTES, spanLength - HEAD_BYTES);
   }
   return { header, soleObjectText: mayContainHeader(text) ? undefined : text };
 }
 
-function isSoleStream(reader: PdfReader, head: string, spanLength: number): boolean {
+/** Returns the dictionary at the start of `head` if its stream takes up all of `bodyLength`. */
+function findSoleStreamDict(
+  reader: PdfReader,
+  head: string,
+  bodyLength: number,
+): string | undefined {
   const keyword = STREAM_KEYWORD_PATTERN.exec(head);
   const lengthEntry = keyword && LENGTH_PATTERN.exec(head);
-  if (keyword === null || lengthEntry === null) return false;
+  if (keyword === null || lengthEntry === null) return undefined;
 
   const number = Number(lengthEntry[1]);
   const dataLength = lengthEntry[2] === undefined ? number : Number(reader.readObjectText(number));
-  const tailLength = spanLength - (keyword.index + keyword[0].length + dataLength);
-  return tailLength >= 0 && tailLength <= MAX_STREAM_TAIL_BYTES;
+  const tailLength = bodyLength - (keyword.index + keyword[0].length + dataLength);
+  const fillsBody = tailLength >= 0 && tailLength <= MAX_STREAM_TAIL_BYTES;
+  return fillsBody ? head.slice(0, keyword.index) : undefined;
 }
 
 /** Tells whether `obj` occurs other than in one `endobj`. */

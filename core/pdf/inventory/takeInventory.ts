@@ -1,7 +1,7 @@
 import type { Task } from '../../Task';
 import type { PdfReader } from '../PdfReader';
 import { DanglingReferences } from './DanglingReferences';
-import type { Definition } from './types';
+import { isCurrent, type Definition } from './Definition';
 import { visitDefinitions, type InventoryOptions } from './visitDefinitions';
 
 const PAGE_TYPE_PATTERN = /\/Type\s*\/Page[\s/>]/;
@@ -34,10 +34,12 @@ export async function takeInventory(
   await visitDefinitions(reader, options, task, (definition, text) => {
     if (LEADING_STRING_PATTERN.test(text)) stringDefinitions.push(definition);
     else if (text.includes('/Title')) titledDefinitions.push(definition);
-    if (!definition.isCurrent) return;
+    if (!definition.isListed) return;
 
     danglingReferences.addFromText(text);
-    if (text.includes('/Page') && PAGE_TYPE_PATTERN.test(text) && !text.includes('/Kids')) {
+    const isPage =
+      text.includes('/Page') && PAGE_TYPE_PATTERN.test(text) && !text.includes('/Kids');
+    if (isPage && isCurrent(reader.xref, definition)) {
       pageObjectNumbers.add(definition.objectNumber);
     }
   });

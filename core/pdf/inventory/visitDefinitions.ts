@@ -9,7 +9,7 @@ import { runStepsInSlices } from '../steps';
 import { scanObjects } from '../xref/scanObjects';
 import { listObjectOffsets } from './listObjectOffsets';
 import { readSpan } from './readSpan';
-import type { Definition, DefinitionVisitor } from './types';
+import type { Definition, DefinitionVisitor } from './Definition';
 
 export interface InventoryOptions {
   /** Skips an object stream that exceeds a limit, where `StreamLimitError` would be thrown. */
@@ -31,24 +31,13 @@ export async function visitDefinitions(
     const stream = decodeObjectStream(reader, definition, options);
     if (stream === undefined) continue;
     const container = { definition, stream };
+    const { isListed } = definition;
     for (const member of stream.members) {
-      const { objectNumber } = member;
-      const isCurrent = isCurrentMember(reader, definition, objectNumber);
       const text = decodeLatin1(stream.data.subarray(member.start, member.end));
-      visit({ objectNumber, isCurrent, body: member, container }, text);
+      visit({ objectNumber: member.objectNumber, isListed, body: member, container }, text);
       if (task.isYieldDue()) await task.yieldToEventLoop();
     }
   }
-}
-
-/** Tells whether the xref leads to the member `objectNumber` of the object stream at `definition`. */
-export function isCurrentMember(
-  reader: PdfReader,
-  definition: Definition,
-  objectNumber: number,
-): boolean {
-  const entry = definition.isCurrent ? reader.xref.getEntry(objectNumber) : undefined;
-  return entry?.type === 'compressed' && entry.streamObjectNumber === definition.objectNumber;
 }
 
 /** Returns the definitions that may be object streams. */
@@ -83,7 +72,7 @@ async function visitUncompressed(
       throw new DamagedPdfError(`The xref entry for offset ${start} or ${end} is wrong`);
     }
     const { objectNumber, bodyOffset } = span.header;
-    const definition = { objectNumber, isCurrent: true, body: { start: bodyOffset, end } };
+    const definition = { objectNumber, isListed: true, body: { start: bodyOffset, end } };
     if (span.soleObjectText === undefined) await visitSharedSpan(reader, definition, task, visit);
     else visit(definition, span.soleObjectText);
     if (task.isYieldDue()) await task.yieldToEventLoop({ completed: start, total: size });
@@ -115,7 +104,7 @@ async function visitUnlisted(
 ): Promise<void> {
   for (const { objectNumber, body } of (await scanObjects(source, range, task)).objects) {
     // The scanned body ends at the first keyword, which can be text inside a title.
-    const definition = { objectNumber, isCurrent: false, body: { ...body, end: range.end } };
+    const definition = { objectNumber, isListed: false, body: { ...body, end: range.end } };
     visit(definition, source.readText(body.start, body.end - body.start));
     if (task.isYieldDue()) await task.yieldToEventLoop();
   }
@@ -123,11 +112,11 @@ async function visitUnlisted(
 
 function decodeObjectStream(
   reader: PdfReader,
-  { objectNumber, isCurrent, body }: Definition,
+  { objectNumber, isListed, body }: Definition,
   { skipsOversizedStreams }: InventoryOptions,
 ): ObjectStream | undefined {
   try {
-    if (isCurrent) return reader.getObjectStream(objectNumber);
+    if (isListed) return reader.getObjectStream(objectNumber);
     const value = parseObject(reader.source, body.start)?.value;
     return ignoreDamage(() => reader.readObjectStream(value));
   } catch (error) {

@@ -9,6 +9,8 @@ const MAX_WINDOW_LENGTH = 65_536;
 /** A token this near the window's end can be the start of a longer one, as `12` is of `12 0 R`. */
 const LOOKAHEAD_LENGTH = 32;
 const MAX_TOKEN_LENGTH = 32_000_000;
+/** Each is scanned to the end of its object, so many of them would take quadratic time. */
+const MAX_UNBALANCED_STRING_COUNT = 8;
 
 const TOKEN_PATTERNS = [
   /\/[^\0\t\n\f\r ()<>[\]{}/%]*/,
@@ -38,6 +40,7 @@ export class ObjectLexer {
   private readonly source: TextSource;
   private window: string;
   private windowOffset: number;
+  private unbalancedStringCount = 0;
 
   constructor(source: TextSource, offset: number) {
     this.source = source;
@@ -46,7 +49,7 @@ export class ObjectLexer {
     this.window = source.readText(offset, FIRST_WINDOW_LENGTH);
   }
 
-  /** Skips white space and comments. Returns '' at the end of the source. */
+  /** Skips white space and comments. Returns '' where nothing more can be read. */
   readToken(): string {
     for (;;) {
       TOKEN_PATTERN.lastIndex = this.offset - this.windowOffset;
@@ -56,8 +59,12 @@ export class ObjectLexer {
       if (token === '(') ({ token, scannedIndex } = scanString(this.window, startIndex));
 
       if (scannedIndex > this.window.length - LOOKAHEAD_LENGTH && this.advanceWindow()) continue;
-      this.offset = this.windowOffset + startIndex + token.length;
-      if (!token.startsWith('%')) return token;
+      const endIndex = startIndex + token.length;
+      if (scannedIndex > endIndex && ++this.unbalancedStringCount > MAX_UNBALANCED_STRING_COUNT) {
+        return '';
+      }
+      this.offset = this.windowOffset + endIndex;
+      if (token.charAt(0) !== '%') return token;
     }
   }
 
@@ -75,7 +82,7 @@ export class ObjectLexer {
 
 /**
  * Reads the literal string at `startIndex`. One whose parentheses do not balance before the next
- * object's header ends at its first `)`, and one without any `)` is returned as a lone `(`.
+ * object's header ends at its first `)`, and one without any `)` ends before the next delimiter.
  */
 function scanString(text: string, startIndex: number): { token: string; scannedIndex: number } {
   let index = startIndex + 1;
@@ -93,6 +100,9 @@ function scanString(text: string, startIndex: number): { token: string; scannedI
       index = STRING_PART_PATTERN.lastIndex;
     }
   }
-  const endIndex = depth === 0 ? index : (firstCloseEnd ?? startIndex + 1);
-  return { token: text.slice(startIndex, endIndex), scannedIndex: index };
+  const scannedText = text.slice(startIndex, index);
+  if (depth === 0) return { token: scannedText, scannedIndex: index };
+  const length =
+    firstCloseEnd === undefined ? scannedText.search(/[/>\]\\\r\n]|$/) : firstCloseEnd - startIndex;
+  return { token: scannedText.slice(0, length), scannedIndex: index };
 }

@@ -17,11 +17,29 @@ import { getPdfName } from './pdfName';
 /** pdf-lib's containers need a context. This one stays empty, so their `lookup` finds nothing. */
 export const EMPTY_CONTEXT = PDFContext.create();
 
+/** What follows an object or a trailer, also one that lacks `endobj`. */
+const KEYWORD_PATTERN = /^(?:|endobj|stream\s*|(?:start)?xref|trailer|[\d\s\0]*obj)$/;
+
+const MAX_CACHED_SCALAR_COUNT = 4096;
+const MAX_CACHED_TOKEN_LENGTH = 12;
+/** Scalars are immutable, and most tokens of an object also occur in the objects around it. */
+const scalarsByToken = new Map<string, PDFObject>();
+
+/** Returns undefined for a keyword, and for the empty token at the end of the source. */
+export function getScalar(token: string): PDFObject | undefined {
+  let scalar = scalarsByToken.get(token);
+  if (scalar !== undefined || KEYWORD_PATTERN.test(token)) return scalar;
+  scalar = buildScalar(token);
+  if (scalarsByToken.size >= MAX_CACHED_SCALAR_COUNT) scalarsByToken.clear();
+  if (token.length <= MAX_CACHED_TOKEN_LENGTH) scalarsByToken.set(token, scalar);
+  return scalar;
+}
+
 /** An invalid token, such as the `NaN` or `--3` that producers write, becomes the null object. */
-export function buildScalar(token: string): PDFObject {
+function buildScalar(token: string): PDFObject {
   const firstCharacter = token.charAt(0);
   if (firstCharacter === '/') return getPdfName(token.slice(1));
-  if (firstCharacter === '(') return token === '(' ? PDFNull : PDFString.of(token.slice(1, -1));
+  if (firstCharacter === '(') return buildString(token);
   if (firstCharacter === '<') return PDFHexString.of(token.slice(1).replace(/[\s\0>]/g, ''));
   if (token === 'true') return PDFBool.True;
   if (token === 'false') return PDFBool.False;
@@ -30,6 +48,13 @@ export function buildScalar(token: string): PDFObject {
   if (!Number.isFinite(number)) return PDFNull;
   if (!token.endsWith('R')) return PDFNumber.of(number);
   return PDFRef.of(number, token.endsWith(' 0 R') ? 0 : Number(/\d+(?=\D*$)/.exec(token)?.[0]));
+}
+
+/** Escapes the parentheses that a damaged string leaves open, so that it can be written again. */
+function buildString(token: string): PDFString {
+  const text = token.slice(1, token.endsWith(')') ? -1 : undefined);
+  const isBalanced = !text.includes('(') || text.replace(/\\[^]/g, '').includes(')');
+  return PDFString.of(isBalanced ? text : text.replace(/\\([^])|(\()/g, '\\$1$2'));
 }
 
 export function buildArray(elements: readonly PDFObject[]): PDFArray {

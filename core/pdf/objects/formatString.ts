@@ -1,7 +1,6 @@
 import { pdfDocEncodingDecode } from 'pdf-lib';
 
 import { createRange } from '../../collections';
-import { decodeLatin1 } from '../bytes';
 
 /** PDFDocEncoding has typographic characters at these codes, where Latin-1 has controls. */
 const TYPOGRAPHIC_CODES = [...createRange(0x80, 0x9e), 0xa0];
@@ -37,11 +36,10 @@ function escapeByte(byte: string): string {
 }
 
 function encodeUtf16(text: string): string {
-  const bytes = new Uint8Array(2 * text.length);
+  let bytes = '\xfe\xff';
   for (let index = 0; index < text.length; index++) {
     const codeUnit = text.charCodeAt(index);
-    bytes[2 * index] = codeUnit >> 8;
-    bytes[2 * index + 1] = codeUnit;
+    bytes += String.fromCharCode(codeUnit >> 8, codeUnit & 0xff);
   }
-  return `\xfe\xff${decodeLatin1(bytes)}`;
+  return bytes;
 }

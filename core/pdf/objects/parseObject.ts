@@ -3,8 +3,9 @@
 
 import { PDFDict, type PDFObject } from 'pdf-lib';
 
-import { runSteps, type Steps } from '../steps';
-import { buildArray, buildDict, buildScalar } from './buildObject';
+import { BufferedSource } from '../BufferedSource';
+import type { Steps } from '../steps';
+import { buildArray, buildDict, getScalar } from './buildObject';
 import { LazyStream } from './LazyStream';
 import { ObjectLexer, type TextSource } from './ObjectLexer';
 
@@ -13,9 +14,6 @@ const TOKENS_PER_STEP = 1000;
 const MAX_TOKEN_COUNT = 8_000_000;
 /** Keeps pdf-lib's recursive `toString` within the stack limit. */
 const MAX_NESTING_DEPTH = 200;
-
-/** What follows an object or a trailer, also one that lacks `endobj`. */
-const KEYWORD_PATTERN = /^(?:|endobj|stream\s*|(?:start)?xref|trailer|\d[\d\s\0]+obj)$/;
 
 export interface ByteRange {
   start: number;
@@ -32,85 +30,118 @@ export interface ObjectBody extends ByteRange {
 interface OpenContainer {
   closingToken: ']' | '>>';
   elements: PDFObject[];
+  parent: OpenContainer | undefined;
+  depth: number;
 }
 
 /** Parses the value at `offset`. Returns undefined if there is none, or if it exceeds a limit. */
 export function parseObject(source: TextSource, offset: number): ObjectBody | undefined {
-  return runSteps(parseObjectInSteps(source, offset));
+  const parser = new ObjectParser(source, offset);
+  parser.readTokens(MAX_TOKEN_COUNT);
+  return parser.getBody();
 }
 
 export function* parseObjectInSteps(
   source: TextSource,
   offset: number,
 ): Steps<ObjectBody | undefined> {
-  const lexer = new ObjectLexer(source, offset);
-  const builder = new ValueBuilder();
-  let token = lexer.readToken();
-  const start = lexer.offset - token.length;
-  let end = start;
-  for (let count = 1; builder.value === undefined && !KEYWORD_PATTERN.test(token); count++) {
-    end = lexer.offset;
-    const nextToken = lexer.readToken();
-    // No name can follow an object, so in `<</Title(A)>>/Next 7 0 R>>` the first `>>` is surplus.
-    const isSurplus =
-      token === '>>' && builder.containers.length === 1 && nextToken.startsWith('/');
-    if (!isSurplus) builder.addToken(token);
-    if (builder.containers.length > MAX_NESTING_DEPTH || count > MAX_TOKEN_COUNT) return undefined;
-    token = nextToken;
-    if (count % TOKENS_PER_STEP === 0) yield;
+  const parser = new ObjectParser(source, offset);
+  for (let count = 0; count < MAX_TOKEN_COUNT; count += TOKENS_PER_STEP) {
+    if (parser.readTokens(TOKENS_PER_STEP) === 'finished') break;
+    yield;
   }
-  builder.closeContainers();
-
-  const { value, isUnbalanced } = builder;
-  if (value === undefined) return undefined;
-  const isStream = value instanceof PDFDict && token.startsWith('stream');
-  return {
-    value: isStream ? new LazyStream(value, lexer.offset) : value,
-    start,
-    end,
-    isUnbalanced,
-  };
+  return parser.getBody();
 }
 
-class ValueBuilder {
+class ObjectParser {
+  private readonly lexer: ObjectLexer;
+  private readonly start: number;
+  /** An object stream cannot contain streams (ISO 32000-1, 7.5.7). */
+  private readonly allowsStream: boolean;
+  private end: number;
+  private nextToken: string;
+  /** The innermost array or dictionary that is not closed yet. */
+  private container: OpenContainer | undefined;
   /** Set once the outermost value is complete. */
-  value: PDFObject | undefined;
-  isUnbalanced = false;
-  readonly containers: OpenContainer[] = [];
-  private innermost: OpenContainer | undefined;
+  private value: PDFObject | undefined;
+  private isUnbalanced = false;
 
-  addToken(token: string): void {
-    if (token === '[' || token === '<<') {
-      this.innermost = { closingToken: token === '[' ? ']' : '>>', elements: [] };
-      this.containers.push(this.innermost);
-    } else if (token === this.innermost?.closingToken) {
-      this.closeInnermost(this.innermost);
-    } else if (token === ']' || token === '>>') {
-      if (this.containers.some(({ closingToken }) => closingToken === token)) {
-        this.closeContainers(token);
+  constructor(source: TextSource, offset: number) {
+    this.lexer = new ObjectLexer(source, offset);
+    this.allowsStream = source instanceof BufferedSource;
+    this.nextToken = this.lexer.readToken();
+    this.start = this.lexer.offset - this.nextToken.length;
+    this.end = this.start;
+  }
+
+  readTokens(maxCount: number): 'finished' | 'paused' {
+    const { lexer } = this;
+    for (let count = 0; count < maxCount; count++) {
+      const token = this.nextToken;
+      const isDelimiter = token === '<<' || token === '>>' || token === '[' || token === ']';
+      const scalar = isDelimiter ? undefined : getScalar(token);
+      if (!isDelimiter && scalar === undefined) {
+        this.closeUnclosedContainers(undefined);
+        return 'finished';
       }
-    } else {
-      this.addValue(buildScalar(token));
+      this.end = lexer.offset;
+      this.nextToken = lexer.readToken();
+
+      if (scalar !== undefined) this.addValue(scalar);
+      else if (token === ']' || token === '>>') this.addClosingToken(token);
+      else if (this.container?.depth === MAX_NESTING_DEPTH) return 'finished';
+      else this.openContainer(token === '[' ? ']' : '>>');
+      if (this.value !== undefined) return 'finished';
     }
+    return 'paused';
   }
 
-  /** Closes the containers whose own closing token is missing, up to one that has `closingToken`. */
-  closeContainers(closingToken?: string): void {
-    for (let container = this.innermost; container !== undefined; container = this.innermost) {
-      this.closeInnermost(container);
-      if (container.closingToken === closingToken) return;
+  getBody(): ObjectBody | undefined {
+    const { value, start, end, isUnbalanced } = this;
+    if (value === undefined) return undefined;
+    const isStream =
+      this.allowsStream && value instanceof PDFDict && this.nextToken.startsWith('stream');
+    return {
+      value: isStream ? new LazyStream(value, this.lexer.offset) : value,
+      start,
+      end,
+      isUnbalanced,
+    };
+  }
+
+  private openContainer(closingToken: OpenContainer['closingToken']): void {
+    const parent = this.container;
+    this.container = { closingToken, elements: [], parent, depth: (parent?.depth ?? 0) + 1 };
+  }
+
+  private addClosingToken(token: string): void {
+    let container = this.container;
+    while (container !== undefined && container.closingToken !== token) {
+      container = container.parent;
+    }
+    // No name can follow an object, so in `<</Title(A)>>/Next 7 0 R>>` the first `>>` is surplus.
+    if (container === undefined || (container.depth === 1 && this.nextToken.startsWith('/'))) {
+      return;
+    }
+    this.closeUnclosedContainers(container);
+    this.closeContainer(container);
+  }
+
+  /** Closes the containers inside `outer`, whose own closing tokens are missing. */
+  private closeUnclosedContainers(outer: OpenContainer | undefined): void {
+    while (this.container !== undefined && this.container !== outer) {
       this.isUnbalanced = true;
+      this.closeContainer(this.container);
     }
   }
 
-  private closeInnermost({ closingToken, elements }: OpenContainer): void {
-    this.containers.pop();
-    this.innermost = this.containers.at(-1);
+  private closeContainer({ closingToken, elements, parent }: OpenContainer): void {
+    this.container = parent;
     this.addValue(closingToken === ']' ? buildArray(elements) : buildDict(elements));
   }
 
   private addValue(value: PDFObject): void {
-    if (this.innermost === undefined) this.value = value;
-    else this.innermost.elements.push(value);
+    if (this.container === undefined) this.value = value;
+    else this.container.elements.push(value);
   }
 }

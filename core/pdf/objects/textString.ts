@@ -14,8 +14,8 @@ const MAX_STRING_BYTES = 32_767;
 const ESCAPE_PATTERN = /\\(?:([0-7]{1,3})|\r\n?|\n|([^]))/g;
 const ESCAPED_CHARACTERS: Record<string, string> = { n: '\n', r: '\r', t: '\t', b: '\b', f: '\f' };
 
-/** A byte order mark, or a byte at which PDFDocEncoding differs from Latin-1. */
-const NON_LATIN1_PATTERN = /[^ -~¡-¬®-ÿ]|^(?:þÿ|ÿþ|ï»¿)/;
+/** The bytes at which PDFDocEncoding can differ from Latin-1. */
+const NON_LATIN1_PATTERN = /[^ -~¡-¬®-ÿ]+/g;
 
 const ESCAPE = '\u001b';
 /** The 2- or 4-byte language code takes 1 or 2 characters in UTF-16, and 2 or 4 in UTF-8. */
@@ -40,11 +40,11 @@ export function decodeByteString(value: PDFObject | undefined): string | undefin
 /** Decodes a text string (ISO 32000-2, 7.9.2.2), or returns undefined for another object. */
 export function decodeTextString(value: PDFObject | undefined): string | undefined {
   const byteString = decodeByteString(value)?.slice(0, MAX_STRING_BYTES);
-  if (byteString === undefined || !NON_LATIN1_PATTERN.test(byteString)) return byteString;
+  if (byteString === undefined) return undefined;
   const unicodeText = decodeUnicode(byteString);
   return (
     unicodeText?.replace(LANGUAGE_ESCAPE_PATTERN, '') ??
-    pdfDocEncodingDecode(typedArrayFor(byteString))
+    byteString.replace(NON_LATIN1_PATTERN, (bytes) => pdfDocEncodingDecode(typedArrayFor(bytes)))
   );
 }
 

@@ -83,7 +83,7 @@ export async function readOutline(
     if (outline.itemCount <= MAX_OUTLINE_ITEM_COUNT) {
       const bookmark = await readBookmark(reader, destinations, node.dict);
       const collapsed = (reader.getNumber(node.dict, 'Count') ?? 0) < 0;
-      outline.entries.push({ ...bookmark, level, collapsed });
+      outline.entries.push({ level, collapsed, ...bookmark });
     }
     pendingLinks.push(getFirstChildLink(node.dict, level + 1));
     if (task.isYieldDue()) await task.yieldToEventLoop();

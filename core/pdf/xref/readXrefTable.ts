@@ -7,10 +7,11 @@ import { DamagedPdfError } from '../pdfErrors';
 import type { XrefEntry, XrefSection, XrefSubsection } from './types';
 
 const ENTRY_BYTES = 20;
+const ENTRIES_PER_CHUNK = 50;
 const MAX_LINE_BYTES = 64;
 
 const LINE_PATTERN = /^\s*(?:(\d+)[ \t]+(\d+)\s+|trailer)/;
-const ENTRY_PATTERN = /^(\d{10}) (\d{5}) ([nf])\s\s$/;
+const ENTRY_PATTERN = /(\d{10}) (\d{5}) ([nf])\s\s/y;
 
 /**
  * Reads the table whose `xref` keyword ends at `startOffset` (ISO 32000-1, 7.5.4). Entries have a
@@ -25,12 +26,11 @@ export function readXrefTable(source: BufferedSource, startOffset: number): Xref
     offset += line[0].length;
     if (line[1] === undefined) break;
 
-    const entriesOffset = offset;
     const entryCount = Number(line[2]);
     subsections.push({
       firstObjectNumber: Number(line[1]),
       entryCount,
-      readEntry: (index) => readEntry(source, entriesOffset + index * ENTRY_BYTES),
+      readEntry: createEntryReader(source, offset),
     });
     offset += entryCount * ENTRY_BYTES;
   }
@@ -48,9 +48,32 @@ export function readTrailer(source: BufferedSource, offset: number): PDFDict | u
   return trailer instanceof PDFDict ? trailer : undefined;
 }
 
-function readEntry(source: BufferedSource, entryOffset: number): XrefEntry {
-  const fields = ENTRY_PATTERN.exec(source.readText(entryOffset, ENTRY_BYTES));
-  if (fields === null) throw new DamagedPdfError(`No xref entry at offset ${entryOffset}`);
+/** Entries are mostly read in order, so the text of the last chunk is kept. */
+function createEntryReader(
+  source: BufferedSource,
+  entriesOffset: number,
+): XrefSubsection['readEntry'] {
+  let firstIndexInChunk = -1;
+  let chunk = '';
+  return (index) => {
+    const indexInChunk = index % ENTRIES_PER_CHUNK;
+    if (firstIndexInChunk !== index - indexInChunk) {
+      firstIndexInChunk = index - indexInChunk;
+      const chunkOffset = entriesOffset + firstIndexInChunk * ENTRY_BYTES;
+      chunk = source.readText(chunkOffset, ENTRIES_PER_CHUNK * ENTRY_BYTES);
+    }
+    return parseEntry(chunk, indexInChunk * ENTRY_BYTES);
+  };
+}
+
+function parseEntry(text: string, startIndex: number): XrefEntry {
+  ENTRY_PATTERN.lastIndex = startIndex;
+  const fields = ENTRY_PATTERN.exec(text);
+  if (fields === null) {
+    throw new DamagedPdfError(
+      `Invalid xref entry "${text.slice(startIndex, startIndex + ENTRY_BYTES)}"`,
+    );
+  }
   const offset = Number(fields[1]);
   // Quartz lists an unused object as in use at offset 0.
   if (fields[3] === 'f' || offset === 0) return { type: 'free' };

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 
-import { PDFRef } from 'pdf-lib';
+import { PDFDict, PDFRef } from 'pdf-lib';
 
 import { MAX_DECODED_STREAM_BYTES } from '@/core/limits';
 import { DamagedPdfError } from '@/core/pdf/pdfErrors';
@@ -32,6 +32,13 @@ describe('resolve', () => {
 });
 
 describe('getObjectStream', () => {
+  it('takes no member for a stream', async () => {
+    const file = assembleBook({ 20: '<</Length 1>>stream\nA' }, { xrefForm: 'stream' });
+    const { reader } = await inspectFile(file);
+
+    expect(reader.resolve(PDFRef.of(20))).toBeInstanceOf(PDFDict);
+  });
+
   it('rejects a small file whose object streams together exceed the limit', async () => {
     const data = deflateText(' '.repeat(MAX_DECODED_STREAM_BYTES));
     const stream = formatStream('/Type/ObjStm/N 0/First 0/Filter/FlateDecode', data);

@@ -51,6 +51,16 @@ describe('parseObject', () => {
     expect(parseObject(toSource('/Caf#e9'), 0).value.decodeText()).toBe('Café');
   });
 
+  it('builds a valid string from one whose parentheses do not balance', () => {
+    expect(parseObject(toSource('(a ( b)'), 0).value.toString()).toBe('(a \\( b)');
+  });
+
+  it('gives up on an object that is full of unclosed strings', () => {
+    const body = parseObject(toSource(`[${'(a/B'.repeat(10_000)}]`), 0);
+
+    expect(body.end).toBeLessThan(100);
+  });
+
   it('ends an unclosed dictionary at the next object', () => {
     const body = parseObject(toSource('<</A 1\n2 0 obj\n<</B 2>>'), 0);
 

@@ -69,10 +69,13 @@ describe.each(['table', 'stream'])('a malformed item in a file with an xref %s',
     ]);
   });
 
-  it('keeps a title with an unmatched opening parenthesis', async () => {
-    const file = assembleWithFirstItem('<</Title(Sad :-( face)/Next 13 0 R>>');
+  it.each([
+    ['(Sad :-( face)', 'Sad :-( face'],
+    ['(Unclosed', 'Unclosed'],
+  ])('keeps the unbalanced title %s', async (source, expectedTitle) => {
+    const file = assembleWithFirstItem(`<</Title${source}/Next 13 0 R>>`);
 
-    expect(await readTitles(file)).toEqual(['Sad :-( face', 'Old index']);
+    expect(await readTitles(file)).toEqual([expectedTitle, 'Old index']);
   });
 
   it('is skipped if nothing of it is readable', async () => {
