@@ -3,12 +3,14 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { parseArgs } from 'node:util';
 
 import { UserFacingError } from '@/core/errors';
 import type { FileStorage } from '@/services/types';
 
 import { runDetectCommand } from './detectCommand';
 import { runEditCommand } from './editCommand';
+import { runExplainCommand } from './explainCommand';
 import { runExportCommand } from './exportCommand';
 import { runImportCommand } from './importCommand';
 import { runMapCommand } from './mapCommand';
@@ -33,9 +35,16 @@ const COMMANDS: Command[] = [
   { name: 'map', parameters: ['FILE.pdf', 'LIST', 'ANCHORS.json'], run: runMapCommand },
   { name: 'detect', parameters: ['FILE.pdf'], run: runDetectCommand },
   { name: 'detect', parameters: ['FILE.pdf', 'CORRECTIONS.json'], run: runDetectCommand },
+  { name: 'detect --explain', parameters: ['FILE.pdf'], run: runExplainCommand },
 ];
 
-async function runCommand([commandName, ...args]: string[]): Promise<object> {
+async function runCommand(): Promise<object> {
+  const { values, positionals } = parseArgs({
+    options: { explain: { type: 'boolean' } },
+    allowPositionals: true,
+  });
+  const [verb = '', ...args] = positionals;
+  const commandName = values.explain ? `${verb} --explain` : verb;
   const command = COMMANDS.find(
     ({ name, parameters }) => name === commandName && parameters.length === args.length,
   );
@@ -60,7 +69,4 @@ function reportFailure(error: unknown): void {
   process.exitCode = 1;
 }
 
-runCommand(process.argv.slice(2)).then(
-  (result) => console.log(JSON.stringify(result)),
-  reportFailure,
-);
+runCommand().then((result) => console.log(JSON.stringify(result)), reportFailure);

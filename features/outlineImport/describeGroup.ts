@@ -2,8 +2,15 @@ import type { GroupDescription } from '@/core/detection/groupTypes';
 
 const SIZE_WORDS = { large: 'Large', medium: 'Medium', small: 'Small' };
 
-/** Returns the group's name on screen, such as "Rule …" or "Small bold headings". */
-export function describeGroup(description: GroupDescription): string {
+/** Returns each group's name on screen. A repeated name gets a number: "Large headings, style 2". */
+export function getGroupNames(descriptions: readonly GroupDescription[]): string[] {
+  return descriptions.map(describeGroup).map((name, index, names) => {
+    const earlierCount = names.slice(0, index).filter((other) => other === name).length;
+    return earlierCount === 0 ? name : `${name}, style ${earlierCount + 1}`;
+  });
+}
+
+function describeGroup(description: GroupDescription): string {
   switch (description.kind) {
     case 'contents':
       return 'Printed contents';

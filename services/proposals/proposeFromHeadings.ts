@@ -1,6 +1,6 @@
 import { detectHeadings } from '@/core/detection/detectHeadings';
 import { findSimilarHeadings } from '@/core/detection/findSimilarHeadings';
-import type { DetectedHeadings } from '@/core/detection/groupTypes';
+import type { DetectedGroup, DetectedHeadings } from '@/core/detection/groupTypes';
 import type { DocumentScan } from '@/core/detection/scan/types';
 import { scanDocument } from '@/core/detection/scanDocument';
 import type { GroupedEntries, OutlineProposal } from '@/core/proposal/types';
@@ -40,9 +40,12 @@ export async function findSimilarEntries(
   return similar && toGroupedEntries(similar);
 }
 
+/** Sorts the groups by the rank of their first heading, so that parents come before children. */
 function toGroupedEntries({ groups, headings }: DetectedHeadings): GroupedEntries {
+  const getRank = ({ id }: DetectedGroup): number =>
+    headings.find(({ groupId }) => groupId === id)?.rank ?? 0;
   return {
-    groups,
+    groups: [...groups].sort((first, second) => getRank(first) - getRank(second)),
     entries: headings.map((heading) => ({
       order: heading.order,
       groupId: heading.groupId,

@@ -70,6 +70,7 @@ function HeadingPicker({ scan, initialPage }: HeadingPickerProps): ReactElement 
   const task = useTask();
   const [error, setError] = useState<UserFacingError | null>(null);
   const { pageNumber } = page;
+  const { blocks = [], runningBlocks = [] } = scan.pages[pageNumber - 1] ?? {};
 
   async function includeSimilar(title: string): Promise<void> {
     const outcome = await task.runTask((options) =>
@@ -95,7 +96,7 @@ function HeadingPicker({ scan, initialPage }: HeadingPickerProps): ReactElement 
     <PagePane page={page}>
       <PageLineList
         key={pageNumber}
-        blocks={scan.pages[pageNumber - 1]?.blocks ?? []}
+        blocks={[...blocks, ...runningBlocks]}
         onChoose={(title) => void includeSimilar(title)}
       />
       <ErrorDialog error={error} onClose={() => setError(null)} />

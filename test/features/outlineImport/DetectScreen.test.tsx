@@ -50,6 +50,15 @@ describe('DetectScreen', () => {
     expect(await screen.findByLabelText('Contents list')).toBeOnTheScreen();
   });
 
+  it('explains a scan whose only text is a watermark as a scan', async () => {
+    const pages = Array(8).fill([{ text: 'Scanned with a trial version', y: 760 }]);
+    await renderEditor({ pdfBytes: await buildTextPdf(pages) });
+
+    await pressControl('Find chapters for me');
+
+    expect(await screen.findByText('This PDF has no text')).toBeOnTheScreen();
+  });
+
   it('ticks nothing if the text has no headings', async () => {
     await renderEditor({ pdfBytes: await buildBookPdf(6, {}) });
 

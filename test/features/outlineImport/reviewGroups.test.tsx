@@ -35,6 +35,16 @@ describe('the groups sheet', () => {
     expect(screen.getByText('Rule 1 · Rule 2 · Rule 3')).toBeOnTheScreen();
   });
 
+  it('numbers a name that two groups share', async () => {
+    const proposal = buildProposal(RULE_BOOK_ROWS, ['Part']);
+    proposal.groups[1].description = proposal.groups[0].description;
+    await resumeProposal(proposal);
+
+    await pressControl('1 of 3 groups');
+
+    expect(screen.getByText('Part …, style 2')).toBeOnTheScreen();
+  });
+
   it('makes a newly ticked group the parent of a lower one', async () => {
     const app = await resumeProposal(buildProposal(RULE_BOOK_ROWS, ['Rule']));
 

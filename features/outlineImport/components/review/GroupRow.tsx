@@ -9,7 +9,6 @@ import { SPACING } from '@/constants/theme';
 import type { GroupSummary } from '@/core/proposal/summarizeGroups';
 import { formatCount, formatNumber } from '@/utils/formatText';
 
-import { describeGroup } from '../../describeGroup';
 import { useReviewActions } from '../../hooks/useReviewActions';
 
 const MOVES = [
@@ -18,11 +17,10 @@ const MOVES = [
 ] as const;
 
 /** A group's checkbox. A group in use also shows its level, with the buttons that change it. */
-export function GroupRow({ summary }: { summary: GroupSummary }): ReactElement {
+export function GroupRow({ name, summary }: { name: string; summary: GroupSummary }): ReactElement {
   const { addCorrection } = useReviewActions();
-  const { groupId, description, entryCount, checkedCount, sampleTitles } = summary;
+  const { groupId, entryCount, checkedCount, sampleTitles } = summary;
   const { minLevel, maxLevel, canMove } = summary;
-  const name = describeGroup(description);
   const samples = sampleTitles.join(' · ');
   const checkState = getCheckState(checkedCount, entryCount);
   const isMovable = canMove.up || canMove.down;
@@ -65,7 +63,6 @@ export function GroupRow({ summary }: { summary: GroupSummary }): ReactElement {
             color="primary"
             label={`Move ${name} ${direction} a level`}
             disabled={!canMove[direction]}
-            isRepeatable
             onPress={() => addCorrection({ kind: 'moveGroup', groupId, direction })}
           />
         ))}

@@ -8,6 +8,7 @@ import { SPACING } from '@/constants/theme';
 import type { GroupSummary } from '@/core/proposal/summarizeGroups';
 import { formatCount } from '@/utils/formatText';
 
+import { getGroupNames } from '../../describeGroup';
 import { GroupRow } from './GroupRow';
 
 interface GroupsChipProps {
@@ -26,6 +27,7 @@ export function GroupsChip({
   const [isOpen, setIsOpen] = useState(false);
   const isPickRequestedRef = useRef(false);
   if (summaries.length === 0) return null;
+  const names = getGroupNames(summaries.map((summary) => summary.description));
   const activeCount = summaries.filter((summary) => summary.checkedCount > 0).length;
 
   function handlePickHeading(): void {
@@ -68,8 +70,8 @@ export function GroupsChip({
         onClosed={handleClosed}
       >
         <View>
-          {summaries.map((summary) => (
-            <GroupRow key={summary.groupId} summary={summary} />
+          {summaries.map((summary, index) => (
+            <GroupRow key={summary.groupId} name={names[index] ?? ''} summary={summary} />
           ))}
         </View>
       </Sheet>
