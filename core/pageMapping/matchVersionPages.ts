@@ -17,7 +17,7 @@ import {
 import { findPartitionPoint } from './pageOrder';
 import type { MappedPage } from './types';
 
-export interface VersionBookmark {
+interface VersionBookmark {
   title: string;
   pageNumber: number | null;
   destinationTop?: number;

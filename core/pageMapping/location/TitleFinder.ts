@@ -9,7 +9,7 @@ import {
 import type { SearchableDocument } from '../types';
 import type { KeyedBlock, PageRange } from './types';
 
-export type BlockKind = 'heading' | 'paragraph';
+type BlockKind = 'heading' | 'paragraph';
 
 /** Returns the blocks with the words of `title` in reading order; only those with its number, if any. */
 export type FindOccurrences = (title: KeyedTitle) => readonly KeyedBlock[];

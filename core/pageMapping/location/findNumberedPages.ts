@@ -2,7 +2,7 @@ import { appendToGroup, getFraction, groupBy } from '../../collections';
 import { getOrdinalKey, getPageOrdinal, type PageOrdinal } from '../../outlineText/printedPage';
 
 /** One numbering of a document, such as its page labels, with one element per page. */
-export type PageNumbering = readonly (PageOrdinal | null)[];
+type PageNumbering = readonly (PageOrdinal | null)[];
 
 /** Chapter openings and part pages print no number, but a page this near does. */
 const NEIGHBOUR_DISTANCES = [1, -1, 2, -2, 3, -3];

@@ -6,7 +6,7 @@ import { listGaps } from './listGaps';
 import type { TitleFinder } from './TitleFinder';
 import type { KeyedBlock, Matches, PageRange, SearchEntry } from './types';
 
-export interface GapMatch {
+interface GapMatch {
   block: KeyedBlock;
   /** The block is a heading with the title's words, and no other heading competes with it. */
   isCertain: boolean;
