@@ -7,7 +7,7 @@ import { isArchive } from './isArchive';
 import { isSignedPdf } from './isSignedPdf';
 import { formatEntries, formatEntry } from './objects/formatObject';
 import { getUnresolved } from './objects/ObjectResolver';
-import { openAndRepairPdf, reopenPdf, type OpenedPdf } from './openPdf';
+import { openPdf, reopenPdf, type OpenedPdf } from './openPdf';
 import { readOutline, type PdfOutline } from './outline/readOutline';
 import { ArchiveError, DamagedPdfError, IncompletePdfError } from './pdfErrors';
 import type { PdfReader } from './PdfReader';
@@ -43,7 +43,7 @@ export interface InspectedPdf extends IndexedPdf {
 /** Reads a PDF for the first time. Throws `UserFacingError` if the app cannot work with it. */
 export async function inspectPdf(source: ByteSource, task: Task): Promise<InspectedPdf> {
   if (isArchive(source)) throw new ArchiveError();
-  const pdf = await openAndRepairPdf(source, { skipsOversizedStreams: false }, task).catch(
+  const pdf = await openPdf(source, { skipsOversizedStreams: false }, task).catch(
     (error: unknown) => {
       const isIncomplete = error instanceof DamagedPdfError && isUnfinishedPdf(source);
       throw isIncomplete ? new IncompletePdfError({ cause: error }) : error;
@@ -55,7 +55,7 @@ export async function inspectPdf(source: ByteSource, task: Task): Promise<Inspec
 
 /** Reads the PDF of an existing draft, which a release with fewer checks may have imported. */
 export async function inspectStoredPdf(source: ByteSource, task: Task): Promise<InspectedPdf> {
-  return indexPdf(await openAndRepairPdf(source, { skipsOversizedStreams: true }, task), task);
+  return indexPdf(await openPdf(source, { skipsOversizedStreams: true }, task), task);
 }
 
 async function indexPdf(

@@ -21,7 +21,7 @@ export interface OpenedPdf {
 }
 
 /** Opens a PDF of unknown condition. Rebuilds the xref if it is wrong or if it omits pages. */
-export async function openAndRepairPdf(
+export async function openPdf(
   byteSource: ByteSource,
   options: InventoryOptions,
   task: Task,
@@ -37,10 +37,6 @@ export async function openAndRepairPdf(
   }
   task.startStage('repairing');
   return readStructure(new PdfReader(source, await rebuildXref(source, task)), options, task);
-}
-
-export async function openPdf(byteSource: ByteSource, task: Task): Promise<PdfReader> {
-  return (await openAndRepairPdf(byteSource, { skipsOversizedStreams: true }, task)).reader;
 }
 
 async function readStructure(

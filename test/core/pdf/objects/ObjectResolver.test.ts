@@ -20,9 +20,14 @@ async function readStream(stream, objects = {}) {
 }
 
 describe('resolve', () => {
+  it('ends an unterminated string before the next object', async () => {
+    const { reader } = await inspectFile(assembleBook({ 20: '(Text', 21: '(Next \\(object))' }));
+
+    expect(reader.resolve(PDFRef.of(20)).toString()).toBe('(Text)');
+  });
+
   it.each([
     ['a reference to itself', '20 0 R'],
-    ['an unterminated string', '(Text'],
     ['arrays nested deeper than the call stack', '['.repeat(50_000) + ']'.repeat(50_000)],
   ])('returns undefined for %s', async (_description, body) => {
     const { reader } = await inspectFile(assembleBook({ 20: body, 21: '(Next \\(object))' }));
