@@ -37,16 +37,24 @@ export async function openDocumentText(
     return reader.resolveDict(getPageRef(pageRefs, pageNumber));
   }
 
-  async function readPageText(pageNumber: number): Promise<PageText> {
+  /** `extraRotation` is in degrees, on top of the page's /Rotate. */
+  async function readRotatedPage(pageNumber: number, extraRotation: number): Promise<PageText> {
     const page = loadPage(pageNumber);
-    const view = getPageView(getPageGeometry(reader, page));
+    const view = getPageView(getPageGeometry(reader, page), extraRotation);
     const contentReader = new PageContentReader(reader, resourceCache, task);
-    const { runs, images } = await contentReader.readContent(page, view.matrix);
+    const { runs, images, readingRotation } = await contentReader.readContent(page, view.matrix);
+    if (extraRotation === 0 && readingRotation !== 0) {
+      return readRotatedPage(pageNumber, readingRotation);
+    }
+
     const isOcr = isOcrLayer(runs, images, view.width * view.height);
     const visibleRuns = runs.filter((run) => isOnPage(run, view));
-    const lines = await assembleLines(visibleRuns, await headingTags.createLookup(page), task);
-    for (const line of lines) {
-      line.destinationTop = toUserSpaceY(view, Math.max(line.baseline - line.fontSize, 0));
+    const getHeadingLevel = await headingTags.createLookup(page);
+    const lines = await assembleLines(visibleRuns, isOcr, getHeadingLevel, task);
+    if (extraRotation === 0) {
+      for (const line of lines) {
+        line.destinationTop = toUserSpaceY(view, Math.max(line.baseline - line.fontSize, 0));
+      }
     }
     return { pageNumber, width: view.width, height: view.height, isOcr, lines };
   }
@@ -60,7 +68,12 @@ export async function openDocumentText(
     return labelRanges.length > 0 ? formatPageLabels(labelRanges, pageRefs.length) : null;
   }
 
-  return { pageCount: pageRefs.length, readPageText, readPageLinks, readPageLabels };
+  return {
+    pageCount: pageRefs.length,
+    readPageText: (pageNumber) => readRotatedPage(pageNumber, 0),
+    readPageLinks,
+    readPageLabels,
+  };
 }
 
 function isOnPage({ left, right, baseline }: TextRun, { width, height }: PageView): boolean {

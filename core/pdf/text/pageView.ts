@@ -9,17 +9,20 @@ export interface PageView {
   matrix: Matrix;
 }
 
-export function getPageView({ left, bottom, right, top, rotation }: PageGeometry): PageView {
+export function getPageView(
+  { left, bottom, right, top, rotation }: PageGeometry,
+  extraRotation = 0,
+): PageView {
   const uprightSize = { width: right - left, height: top - bottom };
   const turnedSize = { width: top - bottom, height: right - left };
-  switch (rotation) {
+  switch ((rotation + extraRotation) % 360) {
     case 0:
       return { ...uprightSize, matrix: { a: 1, b: 0, c: 0, d: -1, e: -left, f: top } };
     case 90:
       return { ...turnedSize, matrix: { a: 0, b: 1, c: 1, d: 0, e: -bottom, f: -left } };
     case 180:
       return { ...uprightSize, matrix: { a: -1, b: 0, c: 0, d: 1, e: right, f: -bottom } };
-    case 270:
+    default:
       return { ...turnedSize, matrix: { a: 0, b: -1, c: -1, d: 0, e: top, f: right } };
   }
 }

@@ -1,4 +1,5 @@
-// Coordinates are in points from the top left corner of the page as displayed, after /Rotate.
+// Coordinates are in points from the top left corner of the page as displayed, after /Rotate. A page
+// whose text is sideways, upside down or in vertical writing is turned further, so that it is level.
 
 /** A part of a line in one font, size and colour, without a wide gap. */
 export interface TextSpan {
@@ -18,7 +19,7 @@ export interface TextSpan {
 /** Consecutive text on one baseline. The font and colour are those of most of its characters. */
 export interface TextLine extends TextSpan {
   baseline: number;
-  /** See `PagePosition.top`. Absent on a page rotated by 90 or 270 degrees. */
+  /** See `PagePosition.top`. Absent on a page rotated by 90 or 270 degrees, or turned further. */
   destinationTop?: number;
   /** 1 to 6 if the line is tagged H1 to H6. Some producers also tag body text so. */
   headingLevel?: number;

@@ -29,9 +29,11 @@ const INLINE_IMAGE_SCAN_BYTES = 65_536;
 
 const LINE_FEED = Uint8Array.of(0x0a);
 
-export interface PageContent {
+interface PageContent {
   runs: TextRun[];
   images: PaintedImage[];
+  /** See `TurnedTextCounter.findReadingRotation`. */
+  readingRotation: number;
 }
 
 /** Collects the text runs and images of one page from its content streams and the forms that they paint. */
@@ -56,7 +58,8 @@ export class PageContentReader {
     const resources = getPageResources(this.reader, page);
     const content = await this.readContentStreams(page);
     await this.interpretContent(content, resources, createGraphicsState(pageMatrix));
-    return { runs: this.collector.runs, images: this.images };
+    const { runs, turnedText } = this.collector;
+    return { runs, images: this.images, readingRotation: turnedText.findReadingRotation(runs) };
   }
 
   /** The streams are joined because an operator and its operands can be in different ones. */

@@ -18,10 +18,11 @@ export class TextInterpreter {
   private readonly collector: RunCollector;
   private readonly savedStates: GraphicsState[] = [];
   private textMatrix = IDENTITY_MATRIX;
-  // The start of the line, and the x of the next glyph, in the space of `textMatrix`.
+  // The start of the line, and the position of the next glyph, in the space of `textMatrix`.
   private lineX = 0;
   private lineY = 0;
   private x = 0;
+  private y = 0;
   /** Derived from the state and `textMatrix`. Undefined after a change; null if text is left out. */
   private format: TextFormat | null | undefined;
   /** From the space of `textMatrix` to the page. It is valid while `format` is. */
@@ -106,13 +107,13 @@ export class TextInterpreter {
 
   private setTextMatrix(textMatrix: Matrix): void {
     this.textMatrix = textMatrix;
-    this.x = this.lineX = this.lineY = 0;
+    this.x = this.y = this.lineX = this.lineY = 0;
     this.format = undefined;
   }
 
   private moveLine(offsetX: number, offsetY: number): void {
     this.x = this.lineX += offsetX;
-    this.lineY += offsetY;
+    this.y = this.lineY += offsetY;
   }
 
   private showText(elements: Operand[]): void {
@@ -124,29 +125,36 @@ export class TextInterpreter {
         textMatrix === IDENTITY_MATRIX ? state.matrix : multiplyMatrices(textMatrix, state.matrix);
       this.format = createFormat(state, font, this.pageMatrix, this.markedContentIds.at(-1));
     }
-    if (this.format === null) return;
+    if (this.format === null) {
+      this.collector.turnedText.addText(elements, font, this.pageMatrix);
+      return;
+    }
 
     const { a, b, c, d, e, f } = this.pageMatrix;
     const { x } = this;
-    const y = this.lineY + state.rise;
+    const y = this.y + state.rise;
     const startX = x * a + y * c + e;
     const baseline = x * b + y * d + f;
     const endX = this.collector.addText(elements, font.glyphs, this.format, startX, baseline);
-    this.x += (endX - startX) / a;
+    if (font.isVertical) this.y += (endX - startX) / c;
+    else this.x += (endX - startX) / a;
   }
 }
 
 /** Returns null for text that is not level, or has no size. */
 function createFormat(
   state: GraphicsState,
-  { style, emSize }: TextFont,
-  { a, b, d }: Matrix,
+  { style, emSize, isVertical }: TextFont,
+  { a, b, c, d }: Matrix,
   markedContentId: number | undefined,
 ): TextFormat | null {
-  const scale = a * state.horizontalScale;
+  // The axis of writing is x, or y for a vertical font.
+  const scale = isVertical ? c : a * state.horizontalScale;
+  const slope = isVertical ? d / c : b / a;
   const emWidth = scale * state.fontSize;
-  const fontSize = Math.round(Math.abs(d * state.fontSize * emSize) * 100) / 100;
-  const isLevel = emWidth > 0 && (b === 0 || Math.abs(b / a) <= MAX_BASELINE_SLOPE);
+  const fontSize = Math.round(Math.abs((isVertical ? b : d) * state.fontSize * emSize) * 100) / 100;
+  const runsRight = isVertical ? emWidth < 0 : emWidth > 0;
+  const isLevel = runsRight && (slope === 0 || Math.abs(slope) <= MAX_BASELINE_SLOPE);
   if (!(isLevel && fontSize > 0 && fontSize <= MAX_FONT_SIZE)) return null;
 
   const { renderMode, characterSpacing, wordSpacing } = state;

@@ -1,6 +1,7 @@
 import { PDFBool, type PDFDict } from 'pdf-lib';
 
 import type { PdfReader } from '../../PdfReader';
+import { countCharacters } from '../layout/ocrWords';
 import type { TextRun } from '../layout/types';
 import type { GraphicsState } from './graphicsState';
 
@@ -49,8 +50,4 @@ export function isOcrLayer(runs: TextRun[], images: PaintedImage[], pageArea: nu
     .filter((image) => image.isBilevel || image.coveredRunCount > runs.length / 2)
     .reduce((area, image) => area + image.area, 0);
   return runs.length > 0 && scanArea >= MIN_SCAN_AREA_FRACTION * pageArea;
-}
-
-function countCharacters(runs: TextRun[]): number {
-  return runs.reduce((count, run) => count + run.text.length, 0);
 }

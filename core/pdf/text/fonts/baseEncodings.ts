@@ -17,6 +17,7 @@ const ENCODING_BUILDERS = {
   // The unused code 127 shows a bullet, and ReportLab relies on that.
   WinAnsiEncoding: () => buildPlatformEncoding('windows-1252').with(0x7f, '•'),
   MacRomanEncoding: () => buildPlatformEncoding('macintosh'),
+  OT1: buildTexTextEncoding,
   Symbol: () => invertEncoding(Encodings.Symbol),
   ZapfDingbats: () => invertEncoding(Encodings.ZapfDingbats),
 };
@@ -29,7 +30,7 @@ export function isEncodingName(name: string): name is EncodingName {
   return Object.hasOwn(ENCODING_BUILDERS, name);
 }
 
-/** Returns an encoding of ISO 32000-1, Annex D. */
+/** Returns an encoding of ISO 32000-1, Annex D, or TeX's OT1. */
 export function getBaseEncoding(name: EncodingName): Encoding {
   return (encodingsByName[name] ??= ENCODING_BUILDERS[name]());
 }
@@ -41,6 +42,22 @@ function buildStandardEncoding(): Encoding {
       ? getGlyphNameText(glyphNames.shift() ?? '')
       : undefined,
   );
+}
+
+function buildTexTextEncoding(): Encoding {
+  const lowTexts = 'Γ Δ Θ Λ Ξ Π Σ Υ Φ Ψ Ω ff fi fl ffi ffl ı ȷ ` ´ ˇ ˘ ¯ ˚ ¸ ß æ œ ø Æ Œ Ø'.split(
+    ' ',
+  );
+  const punctuation = {
+    0x22: '”',
+    0x5c: '“',
+    0x5e: 'ˆ',
+    0x7b: '–',
+    0x7c: '—',
+    0x7e: '˜',
+    0x7f: '¨',
+  };
+  return Object.assign([...buildStandardEncoding()], lowTexts, punctuation);
 }
 
 function buildPlatformEncoding(label: string): Encoding {

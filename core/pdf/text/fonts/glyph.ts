@@ -29,8 +29,9 @@ const PRINTABLE_ASCII_PATTERN = /^[!-~]+$/;
 const INVISIBLE_PATTERN = /[\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
 /** Control characters, private use, lone surrogates and the "specials" block. */
 const UNDECODABLE_PATTERN = /(?![\t\n\r])[\p{Cc}\p{Co}\p{Cs}\ufff0-\uffff]/u;
-/** Ligatures, Arabic letter forms, and the radicals that share a glyph with an ideograph. */
-const PRESENTATION_FORM_PATTERN = /[\u2e80-\u2fd5\ufb00-\ufdff\ufe70-\ufefc]/g;
+/** Ligatures, Arabic and vertical forms, and the radicals that share a glyph with an ideograph. */
+const PRESENTATION_FORM_PATTERN =
+  /[\u2e80-\u2fd5\ufb00-\ufdff\ufe10-\ufe19\ufe30-\ufe48\ufe70-\ufefc]/g;
 /** Adobe maps small capitals and old-style digits to U+F700 plus their Latin-1 code. */
 const ADOBE_VARIANT_PATTERN = /[\uf730-\uf739\uf761-\uf77a\uf7e0-\uf7ff]/g;
 

@@ -27,7 +27,10 @@ import {
 import { RangeMap } from './RangeMap';
 import type { TextFont } from './types';
 
-/** Loads a Type 0 font. Returns null if it writes vertically or its encoding is unknown. */
+/** In em (ISO 32000-1, 9.7.4.3). */
+const DEFAULT_VERTICAL_ADVANCE = -1;
+
+/** Loads a Type 0 font. Returns null if its encoding is unknown. */
 export async function loadCompositeFont(
   reader: PdfReader,
   font: PDFDict,
@@ -44,7 +47,10 @@ export async function loadCompositeFont(
   const systemInfo = reader.getDict(cidFont, 'CIDSystemInfo');
   const ordering = decodeTextString(reader.getValue(systemInfo, 'Ordering')) ?? '';
 
+  const isVertical = isVerticalFont(reader, font);
+
   function getWidth(code: number): number {
+    if (isVertical) return DEFAULT_VERTICAL_ADVANCE;
     const cid = getCid(code);
     if (cid !== undefined) return widths.findRange(cid)?.value ?? defaultWidth;
     // In a legacy character set, a one-byte character has half the width of the others.
@@ -65,7 +71,12 @@ export async function loadCompositeFont(
 
   const descriptor = reader.getDict(cidFont, 'FontDescriptor');
   const style = getFontStyle(reader, descriptor, fontName, widths.listValues());
-  return { style, emSize: 1, glyphs: new GlyphTable(loadGlyph) };
+  return { style, emSize: 1, isVertical, glyphs: new GlyphTable(loadGlyph) };
+}
+
+function isVerticalFont(reader: PdfReader, font: PDFDict): boolean {
+  const writingMode = reader.getNumber(reader.getStream(font, 'Encoding')?.dict, 'WMode');
+  return writingMode === 1 || reader.getName(font, 'Encoding')?.endsWith('-V') === true;
 }
 
 async function readEncoding(
@@ -73,12 +84,11 @@ async function readEncoding(
   font: PDFDict,
   task: Task,
 ): Promise<CompositeEncoding | null> {
-  const cmapStream = reader.getStream(font, 'Encoding');
-  if (cmapStream !== undefined) {
-    const isVertical = reader.getNumber(cmapStream.dict, 'WMode') === 1;
-    return isVertical ? null : getEmbeddedEncoding(await readCMap(reader, font, 'Encoding', task));
+  if (reader.getStream(font, 'Encoding') !== undefined) {
+    return getEmbeddedEncoding(await readCMap(reader, font, 'Encoding', task));
   }
-  const cmapName = reader.getName(font, 'Encoding') ?? '';
+  // A vertical CMap has the codes of its horizontal one.
+  const cmapName = reader.getName(font, 'Encoding')?.replace(/-V$/, '-H') ?? '';
   const encoding = getPredefinedEncoding(cmapName);
   // Some OCR programs use Unicode values as codes and name the identity CMap as /ToUnicode.
   const hasUnicodeCodes =

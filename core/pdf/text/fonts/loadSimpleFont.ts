@@ -53,6 +53,7 @@ export async function loadSimpleFont(
   return {
     style,
     emSize: isType3 ? estimateEmSize(widths) : 1,
+    isVertical: false,
     glyphs: new GlyphTable((bytes, index) => loadGlyph(bytes[index] ?? 0)),
   };
 }

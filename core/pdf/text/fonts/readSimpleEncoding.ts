@@ -10,6 +10,8 @@ import { parseType1Encoding } from './parseType1Encoding';
 
 const SYMBOLIC_FLAG = 1 << 2;
 
+const COMPUTER_MODERN_TEXT_PATTERN = /^CM(R|B|BX|BXSL|BXTI|SL|SS|SSBX|SSI|TI)\d/i;
+
 /** The ligatures at the codes 11 to 15 in TeX's OT1 encoding, and at 27 to 31 in its T1. */
 const TEX_LIGATURES = ['ff', 'fi', 'fl', 'ffi', 'ffl'];
 
@@ -56,6 +58,8 @@ async function readBaseEncoding(
   );
   const builtInEncoding = parseType1Encoding(type1Program);
   if (builtInEncoding !== null) return builtInEncoding;
+  // The encoding inside a compact font program is not read, but that of these fonts is known.
+  if (COMPUTER_MODERN_TEXT_PATTERN.test(fontName)) return getBaseEncoding('OT1');
 
   // A symbolic TrueType subset numbers its glyphs in order of first use.
   const isSymbolic = ((reader.getNumber(descriptor, 'Flags') ?? 0) & SYMBOLIC_FLAG) !== 0;

@@ -7,5 +7,7 @@ export interface TextFont {
   style: FontStyle;
   /** The height of the glyphs at font size 1. Only a Type 3 font has a value other than 1. */
   emSize: number;
+  /** It writes columns from top to bottom. Its glyph widths are then negative advances in y. */
+  isVertical: boolean;
   glyphs: GlyphTable;
 }

@@ -1,7 +1,9 @@
 import { createGlyph, type Glyph } from '../fonts/glyph';
 import type { GlyphTable } from '../fonts/GlyphTable';
 import type { Operand } from '../syntax/ContentLexer';
-import { MAX_OVERPRINT_OFFSET_EM } from './removeOverprints';
+import { continuesRun } from './continuesRun';
+import { isGlyphOverprint, isOverprint } from './removeOverprints';
+import { TurnedTextCounter } from './TurnedTextCounter';
 import type { TextFormat, TextRun } from './types';
 import { MIN_SPAN_GAP_EM, MIN_WORD_GAP_EM } from './wordGaps';
 
@@ -9,15 +11,13 @@ import { MIN_SPAN_GAP_EM, MIN_WORD_GAP_EM } from './wordGaps';
 const MAX_RUN_COUNT = 20_000;
 const MAX_STRING_BYTE_COUNT = 200_000;
 
-/** Absorbs rounding in coordinates, and is below any superscript or subscript offset. */
-const MAX_BASELINE_DRIFT_EM = 0.05;
-
 const MAX_PLAIN_WORD_GAP_EM = 0.6;
 const MIN_PLAIN_WORD_LENGTH = 3;
 
 /** Joins the glyphs of one page into runs, in the order in which they are shown. */
 export class RunCollector {
   readonly runs: TextRun[] = [];
+  readonly turnedText = new TurnedTextCounter();
   /** What the next glyphs stand for, while marked content with /ActualText is open. */
   actualText: string | null = null;
   /** The last run, while the next glyph can extend it. */
@@ -40,11 +40,13 @@ export class RunCollector {
     startX: number,
     baseline: number,
   ): number {
-    if (this.openRun !== null && !continuesRun(this.openRun, format, baseline)) this.openRun = null;
+    if (!this.canContinueRun(format, baseline)) this.openRun = null;
     const { emWidth, characterSpacing } = format;
     const { oneByteGlyphs, twoByteGlyphs } = glyphs;
     const adjustmentUnit = emWidth / 1000;
-    const minWordGap = MIN_WORD_GAP_EM * format.fontSize;
+    // An OCR layer uses character spacing to stretch a word over its image.
+    const stretch = format.isInvisible ? Math.abs(characterSpacing) : 0;
+    const minWordGap = MIN_WORD_GAP_EM * format.fontSize + stretch;
     const minKerning = -minWordGap;
     const canExtendWords =
       this.actualText === null && characterSpacing > minKerning && characterSpacing < minWordGap;
@@ -86,12 +88,12 @@ export class RunCollector {
           this.followsSpace = true;
           wordRun = null;
         } else {
-          const startsWord =
+          const isWordInitial =
             canExtendWords &&
             previousGlyph?.isCjk === false &&
             !glyph.isCjk &&
             (index < end || glyph.text === '.');
-          this.addGlyph(glyph, format, x, right, baseline, startsWord);
+          this.addGlyph(glyph, format, x, right, baseline, isWordInitial);
           wordRun = canExtendWords && glyph.isPlain ? this.openRun : null;
         }
         x =
@@ -103,14 +105,24 @@ export class RunCollector {
     return x;
   }
 
-  /** `startsWord`: the glyph is inside a TJ array, and is no single letter of a letter-spaced word. */
+  /** Each operation of an OCR layer is a run, and so is each copy of an overprinted word. */
+  private canContinueRun(format: TextFormat, baseline: number): boolean {
+    const { openRun, runs } = this;
+    if (openRun === null || format.isInvisible || !continuesRun(openRun, format, baseline)) {
+      return false;
+    }
+    const previousRun = runs.at(-2);
+    return previousRun === undefined || !isOverprint(openRun, previousRun);
+  }
+
+  /** `isWordInitial`: the glyph is inside a TJ array, and is no single letter of a letter-spaced word. */
   private addGlyph(
     shownGlyph: Glyph,
     format: TextFormat,
     left: number,
     right: number,
     baseline: number,
-    startsWord: boolean,
+    isWordInitial: boolean,
   ): void {
     const glyph =
       this.actualText === null ? shownGlyph : this.applyActualText(shownGlyph, this.actualText);
@@ -121,16 +133,18 @@ export class RunCollector {
     if (kind === 'regular' && openRun !== null) {
       const gapEm = (left - openRun.right) / fontSize;
       const isWordGap = gapEm >= MIN_WORD_GAP_EM;
+      // A single letter stays a run, so that `joinSpacedCapitals` can measure the gap after it.
+      const isSingleLetter = openRun.text.length === 1 && openRun.text >= 'A';
       const extendsRun = hasLeadingSpace
-        ? isWordGap && gapEm < MIN_SPAN_GAP_EM
+        ? isWordGap && gapEm < MIN_SPAN_GAP_EM && !isSingleLetter
         : gapEm > -MIN_WORD_GAP_EM &&
-          (!isWordGap || (startsWord && isPlainWordGap(openRun, gapEm)));
+          (!isWordGap || (isWordInitial && isPlainWordGap(openRun, gapEm)));
       if (extendsRun) {
         openRun.text += isWordGap ? ' ' + text : text;
         openRun.right = right;
         return;
       }
-      if (isOverprint(glyph, right, openRun)) {
+      if (isGlyphOverprint(glyph, right, openRun)) {
         openRun.isBold = true;
         return;
       }
@@ -145,6 +159,7 @@ export class RunCollector {
       fontSize,
       isBold: format.isBold,
       hasLeadingSpace,
+      startsWord: false,
       format,
     };
     if (this.runs.length < MAX_RUN_COUNT) this.runs.push(run);
@@ -167,23 +182,6 @@ export class RunCollector {
   }
 }
 
-function continuesRun(run: TextRun, format: TextFormat, baseline: number): boolean {
-  const sharesBaseline =
-    run.baseline === baseline ||
-    Math.abs(run.baseline - baseline) < MAX_BASELINE_DRIFT_EM * run.fontSize;
-  return sharesBaseline && (run.format === format || hasSameAppearance(run.format, format));
-}
-
-function hasSameAppearance(first: TextFormat, second: TextFormat): boolean {
-  return (
-    first.style === second.style &&
-    first.fontSize === second.fontSize &&
-    first.color === second.color &&
-    first.isBold === second.isBold &&
-    first.isInvisible === second.isInvisible
-  );
-}
-
 /**
  * TeX shows no space glyphs. Joining its words here spares line assembly a run for each word, which
  * is safe if the run is too long for a letter-spaced word and the gap too narrow for a symbol that
@@ -191,12 +189,4 @@ function hasSameAppearance(first: TextFormat, second: TextFormat): boolean {
  */
 function isPlainWordGap(run: TextRun, gapEm: number): boolean {
   return gapEm < MAX_PLAIN_WORD_GAP_EM && run.text.length >= MIN_PLAIN_WORD_LENGTH;
-}
-
-/** Whether `glyph`, which ends at `right`, repeats the end of `run` in the same position. */
-function isOverprint(glyph: Glyph, right: number, run: TextRun): boolean {
-  return (
-    Math.abs(right - run.right) < MAX_OVERPRINT_OFFSET_EM * run.fontSize &&
-    run.text.endsWith(glyph.text)
-  );
 }

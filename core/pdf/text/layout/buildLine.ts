@@ -5,8 +5,9 @@ import { UNDECODABLE_CHARACTER } from '../fonts/glyph';
 import type { HeadingLevelLookup } from '../HeadingTags';
 import type { TextLine, TextSpan } from '../types';
 import { hasRightToLeftText, isRightToLeftLine, toLogicalOrder } from '../unicode/rightToLeft';
+import { joinSpacedCapitals } from './joinSpacedCapitals';
 import type { TextRun } from './types';
-import { isWordGap, measureLetterSpacing, MIN_SPAN_GAP_EM } from './wordGaps';
+import { isWordGap, measureLetterSpacing, MIN_SPAN_GAP_EM, MIN_WORD_GAP_EM } from './wordGaps';
 
 /** OCR layers and scaled text vary the size slightly within a span. */
 const MAX_SIZE_DIFFERENCE_RATIO = 0.02;
@@ -55,12 +56,16 @@ function summarizeRuns(line: TextLine, runs: TextRun[]): void {
 
 /** Returns one run per span. `hasLeadingSpace` then also stands for a word gap. */
 function joinRuns(runs: TextRun[]): TextRun[] {
+  const spacedTitle = joinSpacedCapitals(runs);
+  if (spacedTitle !== null) return [spacedTitle];
+
   const letterSpacingEm = measureLetterSpacing(runs);
   const spanRuns: TextRun[] = [];
   let spanRun: TextRun | undefined;
   for (let index = 0, run = runs[0]; run !== undefined; run = runs[++index]) {
     if (spanRun !== undefined) {
       const gapEm = (run.left - spanRun.right) / spanRun.fontSize;
+      if (run.hasLeadingSpace && gapEm < MIN_WORD_GAP_EM) run.text = restoreSaraAm(run.text);
       run.hasLeadingSpace = isWordGap(spanRun, run, gapEm, letterSpacingEm);
       if (
         gapEm < MIN_SPAN_GAP_EM &&
@@ -76,6 +81,14 @@ function joinRuns(runs: TextRun[]): TextRun[] {
     spanRuns.push(run);
   }
   return spanRuns;
+}
+
+/**
+ * Thai fonts show the vowel sara am as a ring and a sara aa, and Word maps the ring to a space. So
+ * `text`, which follows a space without width, starts with sara am if it seems to start with sara aa.
+ */
+function restoreSaraAm(text: string): string {
+  return text.replace(/^([\u0e48-\u0e4b]?)\u0e32/, '$1\u0e33');
 }
 
 function hasSameFont(run: TextRun, otherRun: TextRun): boolean {

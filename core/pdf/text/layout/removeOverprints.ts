@@ -1,3 +1,4 @@
+import type { Glyph } from '../fonts/glyph';
 import type { TextRun } from './types';
 
 /** A copy of a glyph or a run within this distance is an overprint. "ll" is 0.2 em apart. */
@@ -35,11 +36,19 @@ export function removeOverprints(runs: TextRun[]): TextRun[] {
   });
 }
 
-function isOverprint(run: TextRun, original: TextRun): boolean {
+export function isOverprint(run: TextRun, original: TextRun): boolean {
   const maxOffset = MAX_OVERPRINT_OFFSET_EM * run.fontSize;
   return (
     run.text === original.text &&
     Math.abs(run.left - original.left) < maxOffset &&
     Math.abs(run.baseline - original.baseline) < maxOffset
+  );
+}
+
+/** Whether `glyph`, which ends at `right`, repeats the end of `run` in the same position. */
+export function isGlyphOverprint(glyph: Glyph, right: number, run: TextRun): boolean {
+  return (
+    Math.abs(right - run.right) < MAX_OVERPRINT_OFFSET_EM * run.fontSize &&
+    run.text.endsWith(glyph.text)
   );
 }

@@ -27,6 +27,8 @@ export interface TextRun {
   isBold: boolean;
   /** A space glyph was shown just before the run. */
   hasLeadingSpace: boolean;
+  /** A word gap precedes the run, however near the previous run is. */
+  startsWord: boolean;
   /** That of the first glyph. */
   format: TextFormat;
 }

@@ -45,7 +45,7 @@ export function isWordGap(
   gapEm: number,
   letterSpacingEm: number,
 ): boolean {
-  if (gapEm >= MIN_SPAN_GAP_EM || gapEm <= -MIN_SPAN_GAP_EM) return true;
+  if (rightRun.startsWord || gapEm >= MIN_SPAN_GAP_EM || gapEm <= -MIN_SPAN_GAP_EM) return true;
   if (rightRun.hasLeadingSpace) return Math.abs(gapEm) >= MIN_SPACE_WIDTH_EM;
   if (gapEm < letterSpacingEm + MIN_WORD_GAP_EM) return false;
 

@@ -14,6 +14,7 @@ describe('loadSimpleFont', () => {
     ['/Encoding/MacRomanEncoding', '<8ed1de>', 'é—fi'],
     ['/BaseFont/Times-Roman', '<27aeb1e8fb>', '’fi–Łß'],
     ['/BaseFont/Symbol', '<61b7>', 'α•'],
+    ['/BaseFont/ABCDEF+CMBX12', '<0c6e06>', 'finΣ'],
     ['/BaseFont/ZapfDingbats', '<34>', '✔'],
     ['/Encoding<</BaseEncoding/WinAnsiEncoding/Differences[1/Zcaron/ff]>>', '<0102e9>', 'Žffé'],
   ])('decodes with %s', async (entries, string, text) => {

@@ -27,6 +27,14 @@ describe('word gaps', () => {
       '[(Vitamins) -300 (A) -300 (B) -300 (C) -300 (D)] TJ',
       'Vitamins A B C D',
     ],
+    ['joins capitals that were typed with spaces', '(P A R T  O N E) Tj', 'PART ONE'],
+    ['keeps the letters of an index bar apart', '(A B C D E F) Tj', 'A B C D E F'],
+    ['keeps the letters of a truth table apart', '(T F F T T) Tj', 'T F F T T'],
+    [
+      'restores a Thai sara am whose ring is a space',
+      '/C 10 Tf [<0e01 0020> 1000 <0e32>] TJ',
+      'กำ',
+    ],
     [
       'puts no space between CJK and Latin text',
       '/C 10 Tf [<7b2c> -250 <0031> -250 <7ae0>] TJ',
@@ -89,6 +97,12 @@ describe('overprinted bold', () => {
     ['glyph', '[(A) 640 (Al) 200 (ll) 200 (l)] TJ'],
   ])('keeps one bold copy of each %s', async (_unit, operations) => {
     expect(await showLines(operations)).toMatchObject([{ text: 'All', isBold: true }]);
+  });
+
+  it('keeps one bold copy of each word', async () => {
+    const operations = '(Low ) Tj .3 0 Td (Low ) Tj 21 0 Td (tide) Tj .3 0 Td (tide) Tj';
+
+    expect(await showLines(operations)).toMatchObject([{ text: 'Low tide', isBold: true }]);
   });
 
   it('keeps a double letter', async () => {
