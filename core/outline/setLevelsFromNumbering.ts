@@ -14,7 +14,7 @@ export function setLevelsFromNumbering(outline: Outline, itemIds: ReadonlySet<st
   const subtreeIds = getSubtreeIds(outline, itemIds);
   const titles = outline.map(({ title }) => title);
   const numberings = resolveNumberings(titles);
-  const depths = getLevelsFromNumbering(titles);
+  const depths = getLevelsFromNumbering(titles, new Set(), numberings);
   const minLevels = listMinLevels(outline, subtreeIds);
 
   /** The new level of the latest numbered item at each depth of the numbering. */
