@@ -20,7 +20,7 @@ const TITLE_CHARACTERS = /[\p{L}\p{M}\p{N}\s.()（）-]/gu;
 const WORD = /[\p{L}\p{M}]{3}|\p{Lo}/u;
 const FORMULA_SIGN = /[=±∀-⋿⎛-⎭]/;
 const POSSIBLE_NUMBERING =
-  /^(?:[\d(（#第제§]|[^ a-z][^ ]{0,13} (?:[^ a-zA-Z]|[IVXLC]*[A-Z]\b)|[IVX]*[A-Za-z](?:[.)]|$)|[IVX]+ |.{1,3}、)/;
+  /^(?:[\d(（#第제§]|[^ a-z][^ ]{0,13} (?:[^ a-zA-Z]|[IVXLC]*[A-Z]\b)|[IVX]*[A-Za-z](?:[.)]|$)|[IVX]+ |[A-Z]{3,8} [A-Z]{3}|.{1,3}、)/;
 const SPACED_NUMBER = /^\d+(?: ?\. ?\d+)+(?= ?\.? \p{Lu})/u;
 const UNSPACED_NUMBER = /^\d+\.[\d.]*(?=\p{Lu}\p{L}|[\p{Lo}「])/u;
 const WORD_AND_NUMBER = /^(\p{L}{1,12})\.?\s?(?:[A-Z][-–.]?)?\p{Nd}|^(\p{L}{3,12}) [IVX]+\b/u;

@@ -6,6 +6,8 @@ import type { HeadingGroup } from './types';
 
 /** A group contains another if at least this fraction of its members each open a run of the other. */
 const MIN_OPENING_FRACTION = 0.3;
+/** More unnumbered headings than this fraction of a series are its subsections. */
+const MAX_INTERLUDE_FRACTION = 0.2;
 /** Differences between size ratios: below the first they are rounding, and up to the second slight. */
 const SIZE_DIFFERENCES = { none: 0.04, slight: 0.21 };
 
@@ -102,6 +104,6 @@ function isOuterSeries({ numbering, members }: HeadingGroup, other: HeadingGroup
   if (other.numbering)
     return numbering.kind !== 'decimal' && other.members.slice(0, 1).some(isInside);
   return (
-    other.members.filter(isInside).length > MIN_GROUP_SIZE + MIN_OPENING_FRACTION * members.length
+    other.members.filter(isInside).length > MIN_GROUP_SIZE + MAX_INTERLUDE_FRACTION * members.length
   );
 }

@@ -13,7 +13,7 @@ import { getBlockRole } from './blockRoles';
 import { createGroup, MIN_GROUP_SIZE } from './createGroup';
 import { groupHeaderChanges } from './groupHeaderChanges';
 import { groupSlideTitles } from './groupSlideTitles';
-import { groupBySeries, hasSectionNumber } from './series';
+import { groupBySeries, hasSectionNumber, mergeSplitSeries } from './series';
 import type { BlockRole, HeadingGroup } from './types';
 
 /** A title that occurs this often is a field name, and has its own group. Example: "Synopsis". */
@@ -34,7 +34,8 @@ export async function groupBlocks(scan: DocumentScan, task: Task): Promise<Headi
     }),
   );
 
-  const groups = scan.isSlideDeck ? groupSlideTitles(scan.pages) : groupHeaderChanges(scan.pages);
+  const groups = scan.isSlideDeck ? groupSlideTitles(scan.pages) : groupHeaderChanges(scan);
+  const allSeries: HeadingGroup[] = [];
   // OCR may give each chapter title another size, so there a section number alone decides.
   const getFontKey = (block: TextBlock): string =>
     scan.isOcr && hasSectionNumber(block) ? 'ocr' : String(block.font.id);
@@ -50,10 +51,15 @@ export async function groupBlocks(scan: DocumentScan, task: Task): Promise<Headi
         ({ isHeading, order, text }) =>
           isHeading && !seriesOrders.has(order) && text.length > 1 && hasLetter(text),
       );
-      groups.push(...series, ...groupByStyle(id, role, otherBlocks));
+      allSeries.push(...series);
+      groups.push(...groupByStyle(id, role, otherBlocks));
     });
   }
-  return [...groups, ...groupBookMatter(blocksByRole.get('heading') ?? [], scan)];
+  return [
+    ...groups,
+    ...mergeSplitSeries(allSeries),
+    ...groupBookMatter(blocksByRole.get('heading') ?? [], scan),
+  ];
 }
 
 function groupByStyle(id: string, role: BlockRole, blocks: readonly TextBlock[]): HeadingGroup[] {

@@ -1,24 +1,32 @@
 import { groupBy } from '../../collections';
-import type { ScannedPage, TextBlock } from '../scan/types';
+import type { DocumentScan, TextBlock } from '../scan/types';
 import { hasLetter } from '../titleText';
-import { createGroup } from './createGroup';
+import { createGroup, MIN_GROUP_SIZE } from './createGroup';
 import type { HeadingGroup } from './types';
 
-const PAGE_NUMBER = /^\d+\s|\s\d+$/g;
+const PAGE_NUMBER = /^(?:\d+|[ivx]+)\s|\s(?:\d+|[ivx]+)$/g;
 /** A header that returns within this many pages alternates between left and right pages. */
 const MAX_ALTERNATION_PAGE_COUNT = 4;
+const ROW_HEIGHT_POINTS = 10;
 
-/** Returns the running headers that differ from those of the preceding pages, in one position. */
-export function groupHeaderChanges(pages: readonly ScannedPage[]): HeadingGroup[] {
-  const headers = pages.flatMap((page) =>
-    page.runningBlocks.filter((block) => block.baseline < page.height / 2 && hasLetter(block.text)),
+/** Groups the running headers that differ from those of the preceding pages, in one row of headers. */
+export function groupHeaderChanges({ pages, isOcr }: DocumentScan): HeadingGroup[] {
+  // OCR misreads a header differently on each page.
+  if (isOcr) return [];
+  const headers = pages.flatMap(({ runningBlocks, height }) =>
+    runningBlocks.filter((block) => block.baseline < height / 2 && hasLetter(block.text)),
   );
-  const rows = [...groupBy(headers, (block) => Math.round(block.baseline / 10)).values()]
+  const members = [
+    ...groupBy(headers, (block) => Math.round(block.baseline / ROW_HEIGHT_POINTS)).values(),
+  ]
     .filter((row) => row.length > pages.length / 2)
     .sort((first, second) => second.length - first.length)
-    .map(findChanges);
-  const members = rows.find((changes) => changes.length > 2) ?? [];
-  return createGroup({ id: 'runningHeaders', kind: 'runningHeaders', role: 'heading' }, members);
+    .map(findChanges)
+    .find((changes) => changes.length >= MIN_GROUP_SIZE);
+  return createGroup(
+    { id: 'runningHeaders', kind: 'runningHeaders', role: 'heading' },
+    members ?? [],
+  );
 }
 
 function findChanges(headers: readonly TextBlock[]): TextBlock[] {

@@ -119,6 +119,21 @@ export const RULES: readonly Rule[] = [
     result: 'hidden',
   },
   {
+    // A series of paragraphs that restarts or has gaps is hidden, unless it has section numbers or
+    // bold titles. Example: the clauses "(a)", "(b)" of a statute.
+    name: 'clauses',
+    matches: (group) =>
+      group.kind === 'series' &&
+      !group.hasSectionNumbers &&
+      !group.isLarger &&
+      !group.isBold &&
+      (group.completeness < HALF ||
+        (group.role === 'runIn' &&
+          (group.restartFraction > 0 || group.memberCount <= MIN_GROUP_SIZE)) ||
+        group.numberingStyle.endsWith(')')),
+    result: 'hidden',
+  },
+  {
     // The author chose the depth of the contents, so a deeper level is only offered, unless the
     // contents are brief. Example: subsections under listed sections.
     name: 'belowContents',

@@ -1,4 +1,4 @@
-import { getFraction, groupBy } from '../../collections';
+import { getFraction, groupBy, isMajority } from '../../collections';
 import type { Numbering } from '../../numbering/parseNumbering';
 import { isNextNumber } from '../../numbering/relations';
 import { resolveLetters } from '../../numbering/resolveNumberings';
@@ -34,6 +34,42 @@ export function groupBySeries(
         (standsOut(block) && (isComplete || hasSectionNumber(block) || isCaption(block.text))),
     );
     return createGroup({ id: `${id} ${key}`, kind: 'series', role }, members);
+  });
+}
+
+/**
+ * Merges a series into a larger one of the same numbering style if most of its members fill gaps
+ * there. Example: the one chapter whose title is set in a smaller size.
+ */
+export function mergeSplitSeries(series: readonly HeadingGroup[]): HeadingGroup[] {
+  return [...groupBy(series, (group) => group.numbering?.style).values()].flatMap((groups) => {
+    const [main, ...others] = groups.sort(
+      (first, second) => second.members.length - first.members.length,
+    );
+    if (!main) return [];
+    const parts = others.filter((other) => fillsGaps(other.members, main.members));
+    if (parts.length === 0) return groups;
+    const members = [main, ...parts]
+      .flatMap((group) => group.members)
+      .sort((first, second) => first.order - second.order);
+    return [...createGroup(main, members), ...others.filter((other) => !parts.includes(other))];
+  });
+}
+
+/** A block fills a gap if it continues a neighbour in `series`, and those are not consecutive. */
+function fillsGaps(blocks: readonly TextBlock[], series: readonly TextBlock[]): boolean {
+  const areConsecutive = (earlier?: TextBlock, later?: TextBlock): boolean =>
+    Boolean(
+      earlier?.numbering && later?.numbering && isNextNumber(earlier.numbering, later.numbering),
+    );
+  let index = 0;
+  return isMajority(blocks, (block) => {
+    while ((series[index]?.order ?? Infinity) < block.order) index += 1;
+    const [previous, next] = [series[index - 1], series[index]];
+    return (
+      !areConsecutive(previous, next) &&
+      (areConsecutive(previous, block) || areConsecutive(block, next))
+    );
   });
 }
 

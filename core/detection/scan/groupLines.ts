@@ -1,6 +1,7 @@
 import { isOnlyNumbering } from '../../numbering/parseNumbering';
 import type { TextLine } from '../../pdf/text/types';
-import { mayStartWithNumbering, startsNumberedTitle } from '../titleText';
+import { isUpperCase } from '../../text';
+import { isInCapitals, mayStartWithNumbering, startsNumberedTitle } from '../titleText';
 import type { BodyStyle } from './bodyStyle';
 import type { FontTable } from './FontTable';
 import type { Font } from './types';
@@ -87,6 +88,8 @@ function isWrapped({ lastLine, lines, font }: LineGroup, line: TextLine, body: B
   if (font.isCode && !font.isEmphasized) return true;
 
   const { left, right, fontSize, text } = line;
+  // Without fonts, only the change of case shows where a heading in capitals ends.
+  if (body.isOcr && lines.length === 1 && isUpperCase(lastLine.text) && !isInCapitals(text)) return false;
   const lastWidth = lastLine.right - lastLine.left;
   if (right - left - lastWidth > MAX_WORD_WIDTH_EMS * fontSize) return false;
   if (lastWidth < MIN_PROSE_WIDTH_EMS * fontSize) {

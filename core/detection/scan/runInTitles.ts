@@ -28,7 +28,7 @@ export function readRunIn({ firstLine, lines, font }: LineGroup, fonts: FontTabl
       return { text: title.replace(TITLE_END, ''), numbering, font: titleFont, isHeading };
   }
   if (!numbering) return null;
-  const title = findPlainTitle(numbering, lines);
+  const title = lines.length > 1 ? findPlainTitle(numbering, lines) : null;
   return { text: title ?? text, numbering, font: titleFont, isHeading: title !== null };
 }
 
