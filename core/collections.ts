@@ -85,16 +85,3 @@ export async function mapInSlices<Item, Result>(
   await forEachInSlices(items, task, (item, index) => results.push(convert(item, index)));
   return results;
 }
-
-/** `Array.prototype.filter` for a list that grows with the document. */
-export async function filterInSlices<Item>(
-  items: readonly Item[],
-  task: Task,
-  predicate: (item: Item) => boolean,
-): Promise<Item[]> {
-  const results: Item[] = [];
-  await forEachInSlices(items, task, (item) => {
-    if (predicate(item)) results.push(item);
-  });
-  return results;
-}

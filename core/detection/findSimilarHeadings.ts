@@ -80,7 +80,7 @@ function hasSameLayout(block: TextBlock, example: TextBlock): boolean {
     block.font === example.font &&
     block.shape === example.shape &&
     block.isInRow === example.isInRow &&
-    (block.hasSpaceAbove || !example.hasSpaceAbove) &&
+    (block.isSetApart || !example.isSetApart) &&
     (isAligned || example.font.isEmphasized || example.numbering !== null)
   );
 }

@@ -117,3 +117,14 @@ export function separateNumbering(title: string): string {
         .replace(UNSPACED_NUMBER, '$& ')
     : title;
 }
+
+/** Returns the text after the numbering, which is "" for a label such as "Chapter 3". */
+export function getTitleWords({
+  text,
+  numbering,
+}: {
+  text: string;
+  numbering: Numbering | null;
+}): string {
+  return numbering ? text.slice(numbering.text.length).trimStart() : text;
+}

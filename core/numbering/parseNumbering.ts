@@ -26,7 +26,7 @@ const DECIMAL = new RegExp(
   'u',
 );
 const CJK_DIVISION = new RegExp(
-  String.raw`^(?:[第제]\s?(${CJK_NUMBER}|\p{Nd}{1,4}|[IVXⅠ-Ⅻ]{1,4})\s?|(\p{Nd}{1,3}))(部分|[单單]元|分[编編]|\p{Lo})`,
+  String.raw`^(?:[第제]\s?(${CJK_NUMBER}|\p{Nd}{1,4}|[IVXⅠ-Ⅻ]{1,4})(?:-\d)?\s?|(\p{Nd}{1,3}))(部分|[单單]元|分[编編]|\p{Lo})`,
   'u',
 );
 const CJK_PART = /^([上中下])([篇编編卷巻部])(?=[\s:：]|$)/;
@@ -43,6 +43,9 @@ const COUNTER = new RegExp(
     String.raw`(?:([)）、]|[.．](?!\p{Nd}|\p{L}\.))|:?(?=\s|$))`,
   'u',
 );
+/** Quick tests that spare most titles the slower patterns. */
+const SECOND_WORD_COUNTER = /^[^ ]*(?:[\d第제]| (?:[^a-zA-Z]|[IVXLC]*[A-Z]\b|[A-Za-z-]+[.:]?$))/;
+const LATIN_WORD_START = /^[A-Z][a-z]+(?: [A-Za-z][a-z]|[^ .\w]|$)/;
 const CIRCLED_NUMBER = /^[①-⑳]/;
 /** A letter after the digits marks an inserted division, such as "Article 21A". */
 const DIGIT_COUNTER = /^(\p{Nd}{1,6})[a-zA-Z]?$/u;
@@ -65,7 +68,11 @@ export function parseNumbering(title: string): Numbering | null {
  * This also matches "May 12", so the caller must check that the titles form a series.
  */
 export function parsePossibleNumbering(title: string): Numbering | null {
-  return parseNumbering(title) ?? parseWithVocabulary(title, () => 'other');
+  const numbering = parseNumbering(title);
+  return (
+    numbering ??
+    (SECOND_WORD_COUNTER.test(title) ? parseWithVocabulary(title, () => 'other') : null)
+  );
 }
 
 /** Whether `text` is a number without a title, such as "Chapter 3" or "2.1". */
@@ -81,6 +88,7 @@ export function getLetterValue(letter: string): number {
 type GetKind = (word: string) => DivisionKind | undefined;
 
 function parseWithVocabulary(title: string, getKind: GetKind): Numbering | null {
+  if (LATIN_WORD_START.test(title)) return parseNamedDivision(title, getKind);
   return (
     parseDecimalNumbering(title, getKind) ??
     parseCjkDivision(title, getKind) ??

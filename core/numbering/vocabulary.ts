@@ -40,7 +40,9 @@ export const isIndexHeading = createTermMatcher('index, índice, الفهرس, �
 /** Titles that belong to the whole book and not to a chapter. */
 export const isBookMatterTitle = createTermMatcher(`
   cover, title page, copyright, dedication, foreword, preface, prologue, preamble, préambule, introduction, abstract,
-  acknowledgments, acknowledgements, abbreviations, list of figures, list of tables, conclusion,
+  acknowledgments, acknowledgements, abbreviations, list of figures, list of tables, list of illustrations,
+  list of symbols, list of abbreviations, acknowledgment, acknowledgement, dramatis personae,
+  conclusion,
   conclusions, epilogue, afterword, postscript, appendix, appendices, appendixes, notes, endnotes,
   glossary, bibliography, references, works cited, further reading, index, subject index,
   author index, credits, contributors, about the author, about the authors, colophon, vorwort,
@@ -69,7 +71,8 @@ export const isInterludeWord = createTermMatcher(
 const DIVISION_WORDS: [DivisionKind, string][] = [
   [
     'part',
-    `volume vol book part unit band buch teil tome livre partie tomo libro livro parte unidad deel
+    `volume vol book title subtitle division part unit
+     band buch teil tome livre partie tomo libro livro parte unidad deel
      del osa część část rész kısım bagian phần том книга часть частина μέρος חלק الجزء الباب بخش
      भाग 卷 巻 编 編 篇 部 部分 单元 單元 부 편`,
   ],
@@ -86,7 +89,7 @@ const DIVISION_WORDS: [DivisionKind, string][] = [
   ],
   [
     'other',
-    `section sec subsection subchapter subpart title subtitle division article art rule lesson
+    `section sec subsection subchapter subpart article art rule lesson
      lecture module week day act scene 分编 分編 조 관 หมวด ส่วนที่ มาตรา mục điều άρθρο المادة ماده
      § abschnitt unterabschnitt artikel titel lektion titre leçon sección título artículo
      lección tema seção sezione lezione раздел статья урок المبحث المطلب الدرس 节 節 条 條 款 项 項

@@ -131,7 +131,12 @@ function removeTrailingPages(items: readonly LocatedEntry[]): LocatedEntry[] {
 function isSection({ entry, block, basis }: LocatedEntry, body: BodyStyle): boolean {
   if (hasTarget(entry)) return body.isOcr ? block !== null : basis !== 'none' || entry.hasLeader;
   if (!block?.isHeading) return entry.numbering?.kind === 'part' && !body.isOcr;
-  return block.pageNumber > entry.pageNumber + 1 || entry.numbering !== null || block.font.isLarge;
+  const standsOut = block.font.isLarger || block.font.isBold || block.isCentered;
+  return (
+    entry.numbering !== null ||
+    block.font.isLarge ||
+    (standsOut && block.pageNumber > entry.pageNumber + 1)
+  );
 }
 
 /** The heading's text is used if it has lower-case letters, is read better or is the whole title. */

@@ -1,65 +1,74 @@
 import { forEachInSlices } from '../../collections';
 import { isContentsHeading } from '../../numbering/vocabulary';
 import type { Task } from '../../Task';
-import { toKeyedTitle, toTitleKey } from '../../titles/titleMatching';
+import { toTitleKey } from '../../titles/titleMatching';
 import type { ScannedPage, TextBlock } from '../scan/types';
-import { startsNumberedTitle } from '../titleText';
+import { getTitleWords, isSectionNumber } from '../titleText';
 import { FRONT_PAGE_COUNT } from './readContentsPage';
+import { MIN_ENTRY_COUNT } from './rowTargets';
 
-const MIN_ROW_COUNT = 4;
-/** The contents end after this many rows in a row that no later heading repeats. */
-const MAX_UNREPEATED_ROW_COUNT = 12;
+/** The contents end after this many consecutive blocks that no later heading repeats. */
+const MAX_UNREPEATED_BLOCK_COUNT = 12;
+/** A row may be cut off where it wraps, so only the start of a title is compared. */
+const KEY_LENGTH = 20;
 
-/** Removes contents without page numbers: the rows under a contents heading that recur as headings. */
+/**
+ * Removes contents without page numbers from `pages`: the run of blocks that recur as headings, after
+ * a contents heading or from the first "Chapter 1" on.
+ */
 export async function removeUnpagedContents(
   pages: readonly ScannedPage[],
   task: Task,
 ): Promise<void> {
   const frontBlocks = pages.slice(0, FRONT_PAGE_COUNT).flatMap((page) => page.blocks);
-  const heading = frontBlocks.find((block) => isContentsHeading(block.text));
-  const firstOrder = heading
-    ? heading.order + 1
-    : frontBlocks.find(
-        (block) =>
-          block.numbering?.isNamed &&
-          startsNumberedTitle(block.text) &&
-          block.numbering.counters[0] === 1,
-      )?.order;
-  if (!firstOrder) return;
+  const heading = frontBlocks.find(
+    (block) => block.shape === 'standalone' && isContentsHeading(block.text),
+  );
+  const firstOrder = heading ? heading.order + 1 : frontBlocks.find(isFirstDivision)?.order;
+  if (firstOrder === undefined) return;
+
+  /** Without a heading, a repeated label is no evidence, because each part has a "Chapter 1". */
+  function listKeys(block: TextBlock): string[] {
+    const label = heading && block.numbering?.isNamed ? block.numbering.text : '';
+    return [getTitleWords(block), label]
+      .map((text) => toTitleKey(text).slice(0, KEY_LENGTH))
+      .filter((key) => key !== '');
+  }
   const blocks = pages.flatMap((page) => page.blocks).filter((block) => block.order >= firstOrder);
   const lastOrderByKey = new Map<string, number>();
   await forEachInSlices(
     blocks.filter((block) => block.isHeading),
     task,
     (block) => {
-      for (const key of getKeys(block)) lastOrderByKey.set(key, block.order);
+      for (const key of listKeys(block)) lastOrderByKey.set(key, block.order);
     },
   );
 
-  let rowCount = 0;
-  let repeatedCount = 0;
+  const repeatedIndexes: number[] = [];
   let firstKey: string | undefined;
   for (const [index, block] of blocks.entries()) {
-    const keys = getKeys(block);
+    const keys = listKeys(block);
+    const isFirstHeading = firstKey !== undefined && keys[0] === firstKey;
+    const isText = !heading && block.shape === 'paragraph' && block.lineCount > MIN_ENTRY_COUNT;
     if (
-      index - rowCount > MAX_UNREPEATED_ROW_COUNT ||
-      (firstKey && keys[0] === firstKey) ||
-      (!heading && block.shape === 'paragraph' && block.lineCount > 3)
+      isFirstHeading ||
+      isText ||
+      index - (repeatedIndexes.at(-1) ?? 0) > MAX_UNREPEATED_BLOCK_COUNT
     )
       break;
-    if (!heading && block.numbering?.text === block.text) continue;
-    if (!keys.slice(0, heading ? 2 : 1).some((key) => (lastOrderByKey.get(key) ?? 0) > block.order))
-      continue;
-    firstKey ??= keys[0];
-    rowCount = index + 1;
-    repeatedCount += 1;
+    if (keys.some((key) => (lastOrderByKey.get(key) ?? 0) > block.order)) {
+      firstKey ??= keys[0];
+      repeatedIndexes.push(index);
+    }
+    if (task.isYieldDue()) await task.yieldToEventLoop();
   }
-  if (repeatedCount < MIN_ROW_COUNT) return;
-  const rows = new Set(blocks.slice(0, rowCount));
-  for (const page of pages) page.blocks = page.blocks.filter((block) => !rows.has(block));
+  if (repeatedIndexes.length <= MIN_ENTRY_COUNT) return;
+  const rows = new Set(blocks.slice(0, (repeatedIndexes.at(-1) ?? 0) + 1));
+  await forEachInSlices(pages, task, (page) => {
+    page.blocks = page.blocks.filter((block) => !rows.has(block));
+  });
 }
 
-function getKeys({ text }: TextBlock): string[] {
-  const { wordsKey, numbering } = toKeyedTitle(text);
-  return [wordsKey.slice(0, 20), ...(numbering?.isNamed ? [toTitleKey(numbering.text)] : [])];
+function isFirstDivision({ numbering }: TextBlock): boolean {
+  return numbering?.isNamed === true && isSectionNumber(numbering) && numbering.counters[0] === 1;
 }

@@ -6,7 +6,7 @@ import type { DocumentScan } from '../scan/types';
 import { compareGroups } from './compareGroups';
 import { MIN_GROUP_SIZE } from './createGroup';
 import { getListedLevels, type RatedGroup } from './rateGroups';
-import { MIN_SPREAD } from './rules';
+import { LIMITS } from './ruleConditions';
 import type { HeadingGroup } from './types';
 
 /** Gives each group a `DetectedHeading.rank` that agrees with those of the selected groups. */
@@ -114,7 +114,7 @@ export class GroupRanks {
 function isMainLevel({ kind, rule, features }: RatedGroup): boolean {
   if (rule.result !== 'selected' || kind === 'bookMatter') return false;
   return kind === 'style'
-    ? features.memberCount >= MIN_GROUP_SIZE && features.spread >= MIN_SPREAD
+    ? features.memberCount >= MIN_GROUP_SIZE && features.spread >= LIMITS.localSpread
     : features.memberCount > 1;
 }
 

@@ -1,6 +1,5 @@
 import type { DocumentScan, TextBlock } from '../scan/types';
-import { isCaption, isFrontOrBackMatter, isReadable } from '../titleText';
-import { getTitleWords } from './createGroup';
+import { getTitleWords, isCaption, isFrontOrBackMatter, isReadable } from '../titleText';
 import { hasSectionNumber } from './series';
 import type { BlockRole } from './types';
 
@@ -76,16 +75,16 @@ function isPartOfText({ block }: BlockContext): boolean {
   if (block.numbering) return false;
   if (block.lineCount > MAX_UNNUMBERED_LINE_COUNT) return true;
   if (block.font.isLarge) return false;
-  const isSetApart = block.hasSpaceAbove || block.isCentered || block.startsPage;
+  const isSetApart = block.isSetApart || block.isCentered || block.startsPage;
   return !isSetApart || OPEN_CLAUSE.test(block.text) || isCaption(block.text);
 }
 
 /** On a cover, a line without text below it is the title or an author, unless it is "Contents". */
 function isCoverLine({ block, getNeighbour, scan }: BlockContext): boolean {
-  if (block.pageNumber > scan.lastCoverPage || block.numbering?.isNamed) return false;
+  if (block.pageNumber > scan.lastCoverPage || block.numbering?.counters.at(-1) === 1) return false;
   const next = getNeighbour(1);
   const hasText = next !== undefined && next.shape !== 'standalone' && hasTextBelow(getNeighbour);
-  return !hasText && !block.numbering && !isFrontOrBackMatter(block.text);
+  return !hasText && !isFrontOrBackMatter(block.text);
 }
 
 /** Plain or OCR text that is not made of words, or OCR text far from any prose, labels a figure. */
@@ -93,7 +92,7 @@ function isFigureText({ block, getNeighbour, scan }: BlockContext): boolean {
   if ((block.font.isEmphasized && !scan.isOcr) || block.numbering?.isNamed) return false;
   const words = getTitleWords(block);
   if (words === '')
-    return block.numbering?.kind === 'decimal' || (!block.isCentered && !block.hasSpaceAbove);
+    return block.numbering?.kind === 'decimal' || (!block.isCentered && !block.isSetApart);
   if (!isReadable(words) || NO_TITLE_START.test(words)) return true;
   if (!scan.isOcr || isFrontOrBackMatter(block.text)) return false;
   return (

@@ -1,6 +1,6 @@
 import { findMode, getFraction, isMajority } from '../../collections';
 import type { TextBlock } from '../scan/types';
-import { isInCapitals } from '../titleText';
+import { getTitleWords, isInCapitals } from '../titleText';
 import type { HeadingGroup } from './types';
 
 /** Bounds the cost of the text tests on a group with thousands of members. */
@@ -37,9 +37,4 @@ export function createGroup(
 export function sampleMembers(members: readonly TextBlock[]): TextBlock[] {
   const step = Math.ceil(members.length / MAX_SAMPLE_COUNT);
   return members.filter((_, index) => index % step === 0);
-}
-
-/** Returns the text after the numbering, which is "" for a label such as "Chapter 3". */
-export function getTitleWords({ text, numbering }: TextBlock): string {
-  return numbering ? text.slice(numbering.text.length).trimStart() : text;
 }

@@ -1,6 +1,6 @@
 import { getFraction, getQuantile, isMajority } from '../../collections';
 import type { DocumentScan, Font, TextBlock } from '../scan/types';
-import { isCaption, isReadable, isSentence } from '../titleText';
+import { getTitleWords, isCaption, isReadable, isSentence } from '../titleText';
 import { hasTextBelow } from './blockRoles';
 import {
   compareGroups,
@@ -8,7 +8,7 @@ import {
   countOpenedSections,
   isNumberedWithin,
 } from './compareGroups';
-import { getTitleWords, sampleMembers } from './createGroup';
+import { sampleMembers } from './createGroup';
 import { isWrittenAsTitle } from './groupBlocks';
 import { getCompleteness, hasSectionNumber } from './series';
 import type { HeadingGroup } from './types';
@@ -52,24 +52,29 @@ export interface GroupFeatures
   /** The fraction that the printed contents list. */
   listedFraction: number;
 
-  /** The deepest level of the printed contents, or 0 if there are none. */
-  contentsLevelCount: number;
+  /** How deep the printed contents go. */
+  contents: 'none' | 'chapters' | 'sections';
   /** The document's pages divided by the headings that are selected before this group. */
   pagesPerSection: number;
   /** A selected group is a higher level. */
   hasSelectedParent: boolean;
+  /** See `Rule.limitsDepth`. */
+  isBelowDepthLimit: boolean;
   /** The members of selected groups in the same font and style. */
   selectedPeerCount: number;
-  /** The fraction that has selected sections under its number, as "2" has "2.1". */
-  subdividedFraction: number;
+  /** The members that have sections under their number, as "2" has "2.1". */
+  subdividedCount: number;
 }
 
 export interface SelectionContext {
   scan: DocumentScan;
   /** The level of each block that the contents list, by its `order`. */
   listedLevels: ReadonlyMap<number, number>;
-  contentsLevelCount: number;
-  selectedGroups: readonly HeadingGroup[];
+  contents: GroupFeatures['contents'];
+  /** The series that are numbered like "2.1". */
+  sectionGroups: readonly HeadingGroup[];
+  selectedGroups: HeadingGroup[];
+  depthLimitGroups: HeadingGroup[];
   selectedHeadingCount: number;
 }
 
@@ -85,7 +90,7 @@ export function measureGroup(group: HeadingGroup, context: SelectionContext): Gr
   const peers = selectedGroups.filter(
     (other) => hasOwnStyle && other.font === font && compareProminence(other, group) === 0,
   );
-  const subdividedCounts = selectedGroups.map((other) =>
+  const subdividedCounts = context.sectionGroups.map((other) =>
     numbering ? countOpenedSections(group, other, isNumberedWithin) : 0,
   );
 
@@ -133,11 +138,14 @@ export function measureGroup(group: HeadingGroup, context: SelectionContext): Gr
     taggedFraction: getFraction(samples, (member) => member.headingLevel !== undefined),
     listedFraction: getFraction(members, (member) => context.listedLevels.has(member.order)),
 
-    contentsLevelCount: context.contentsLevelCount,
+    contents: context.contents,
     pagesPerSection: scan.pages.length / Math.max(context.selectedHeadingCount, 1),
+    isBelowDepthLimit: context.depthLimitGroups.some(
+      (other) => compareProminence(other, group) >= 0,
+    ),
     hasSelectedParent: selectedGroups.some((other) => compareGroups(other, group) > 0),
     selectedPeerCount: peers.reduce((sum, peer) => sum + peer.members.length, 0),
-    subdividedFraction: Math.max(0, ...subdividedCounts) / members.length,
+    subdividedCount: Math.max(0, ...subdividedCounts),
   };
 }
 

@@ -92,9 +92,9 @@ export function isWrittenAsTitle({ font, text, headingLevel }: TextBlock): boole
 
 /** Groups titles such as "Preface" and "Index" that stand out, and that chapters do not repeat. */
 function groupBookMatter(headings: readonly TextBlock[], { isOcr }: DocumentScan): HeadingGroup[] {
-  const candidates = headings.filter(({ font, text, isCentered, startsPage, hasSpaceAbove }) => {
+  const candidates = headings.filter(({ font, text, isCentered, startsPage, isSetApart }) => {
     if (!isFrontOrBackMatter(text)) return false;
-    if (isOcr) return hasSpaceAbove;
+    if (isOcr) return isSetApart;
     return isInCapitals(text)
       ? startsPage || isCentered
       : startsPage && (font.isLarge || font.isBold || isCentered);

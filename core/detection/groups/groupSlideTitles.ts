@@ -15,7 +15,7 @@ const MIN_TITLE_SIZE_FRACTION = 0.7;
 export function groupSlideTitles(pages: readonly ScannedPage[]): HeadingGroup[] {
   const topTitles = pages.map((page) =>
     findLargestBlock(
-      [...page.blocks, ...page.runningBlocks.filter((block) => block.font.isLarge)].filter(
+      [...page.blocks, ...page.runningBlocks.filter((block) => block.font.isLarger)].filter(
         (block) => block.baseline <= TITLE_AREA_FRACTION * page.height,
       ),
     ),

@@ -31,6 +31,7 @@ export function groupBySeries(
     const members = peers.filter(
       (block) =>
         consecutiveBlocks.has(block) ||
+        (role === 'heading' && block.numbering?.isNamed === true && hasSectionNumber(block)) ||
         (standsOut(block) && (isComplete || hasSectionNumber(block) || isCaption(block.text))),
     );
     return createGroup({ id: `${id} ${key}`, kind: 'series', role }, members);

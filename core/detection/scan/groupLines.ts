@@ -89,7 +89,8 @@ function isWrapped({ lastLine, lines, font }: LineGroup, line: TextLine, body: B
 
   const { left, right, fontSize, text } = line;
   // Without fonts, only the change of case shows where a heading in capitals ends.
-  if (body.isOcr && lines.length === 1 && isUpperCase(lastLine.text) && !isInCapitals(text)) return false;
+  if (body.isOcr && lines.length === 1 && isUpperCase(lastLine.text) && !isInCapitals(text))
+    return false;
   const lastWidth = lastLine.right - lastLine.left;
   if (right - left - lastWidth > MAX_WORD_WIDTH_EMS * fontSize) return false;
   if (lastWidth < MIN_PROSE_WIDTH_EMS * fontSize) {
@@ -98,7 +99,7 @@ function isWrapped({ lastLine, lines, font }: LineGroup, line: TextLine, body: B
       Math.abs(lastLine.left + lastLine.right - left - right) <
         fontSize * body.tolerances.alignmentEms;
     if (!isAligned || (lines.length === 1 && isOnlyNumbering(lastLine.text))) return false;
-  } else if (!font.isEmphasized) {
+  } else if (!font.isEmphasized && !(body.isOcr && lines.length === 1)) {
     return true;
   }
   return !(

@@ -1,12 +1,13 @@
 import { parseNumberWord } from '../../numbering/numberWords';
-import { parseNumbering, parsePossibleNumbering } from '../../numbering/parseNumbering';
+import { parsePossibleNumbering } from '../../numbering/parseNumbering';
 import { getDivisionKind } from '../../numbering/vocabulary';
-import { isSentence, startsNumberedTitle } from '../titleText';
+import { isSectionNumber, isSentence, startsNumberedTitle } from '../titleText';
 import type { BodyStyle } from './bodyStyle';
 import type { TextBlock } from './types';
 
 /** The distance from a label to its title, in the larger of their font sizes. */
 const MAX_LABEL_DISTANCE_EMS = 7;
+const MAX_LABEL_LENGTH = 30;
 /** A bare number that is much smaller than the title is a footnote mark or a table cell. */
 const MIN_BARE_NUMBER_SIZE_RATIO = 0.7;
 
@@ -15,21 +16,12 @@ export function joinLabels(pageBlocks: readonly TextBlock[], body: BodyStyle): T
   const blocks: TextBlock[] = [];
   for (const block of pageBlocks) {
     const label = blocks[blocks.length - 1];
-    if (label?.shape === 'standalone' && isLabelOf(label, block, body)) {
-      const text = `${label.text} ${block.text}`;
-      blocks[blocks.length - 1] = {
-        ...label,
-        text,
-        numbering: label.numbering ?? parsePossibleNumbering(text),
-        font:
-          block.font.isLarge || block.font.sizeRatio > label.font.sizeRatio
-            ? block.font
-            : label.font,
-        lastBaseline: block.lastBaseline,
-        lineCount: label.lineCount + block.lineCount,
-        isInRow:
-          label.isInRow && block.isInRow && label.baseline < block.baseline - body.font.fontSize,
-      };
+    if (
+      label?.shape === 'standalone' &&
+      block.shape === 'standalone' &&
+      isLabelOf(label, block, body)
+    ) {
+      blocks[blocks.length - 1] = joinBlocks(label, block, body);
     } else {
       blocks.push(block);
     }
@@ -37,38 +29,56 @@ export function joinLabels(pageBlocks: readonly TextBlock[], body: BodyStyle): T
   return blocks;
 }
 
+function joinBlocks(label: TextBlock, title: TextBlock, body: BodyStyle): TextBlock {
+  const text = `${label.text} ${title.text}`;
+  const isAbove = label.baseline < title.baseline - body.font.fontSize;
+  return {
+    ...label,
+    text,
+    numbering: label.numbering ?? parsePossibleNumbering(text),
+    font: title.font.isLarge || compareFonts(title, label) > 0 ? title.font : label.font,
+    lastBaseline: title.lastBaseline,
+    lineCount: label.lineCount + title.lineCount,
+    isInRow: label.isInRow && title.isInRow && isAbove,
+  };
+}
+
 function isLabelOf(label: TextBlock, title: TextBlock, body: BodyStyle): boolean {
-  const { numbering } = label;
-  if (numbering && numbering.text.length < label.text.length) return false;
+  if (!isLabel(label) || title.text.length < 2 || /^[[(]/.test(title.text)) return false;
   const fontSize = Math.max(label.font.sizeRatio, title.font.sizeRatio) * body.font.fontSize;
   if (Math.abs(title.baseline - label.lastBaseline) > MAX_LABEL_DISTANCE_EMS * fontSize)
     return false;
-  if (title.shape !== 'standalone') return false;
-  // A label may be a single word. Example: "Chapter" above "Two", or "Two" above the title.
-  if (!numbering) {
-    return (
-      label.font.isEmphasized &&
-      (getDivisionKind(label.text) === 'chapter' || parseNumberWord(label.text) !== null)
-    );
-  }
 
+  const { numbering } = label;
   // Another division starts its own heading. Example: "Act I" above "Scene 1".
-  if (title.numbering?.text === title.text || startsNumberedTitle(title.text)) return false;
-  if (title.text.length < 2) return false;
-  const isProminent = title.font.isLarge
-    ? title.font.sizeRatio >= label.font.sizeRatio
-    : title.font.isBold;
-  if (!isProminent && !(title.font === label.font && title.isCentered) && isSentence(title.text))
+  if (startsNumberedTitle(title.text) || (numbering && title.numbering?.text === title.text))
     return false;
-  if (numbering.isNamed) {
-    const isDivision = parseNumbering(label.text) !== null;
-    if (!isDivision)
-      return title.font.sizeRatio > label.font.sizeRatio || (title.isCentered && label.isCentered);
-    return (
-      title.font.isEmphasized || title.font === label.font || (title.isCentered && label.isCentered)
-    );
+  // A less prominent sentence is text. Example: a stage direction below "Scene 1".
+  const areCentered = title.isCentered && label.isCentered;
+  const isProminent = title.font.isLarge ? compareFonts(title, label) >= 0 : title.font.isBold;
+  if (!isProminent && !(areCentered && title.font === label.font) && isSentence(title.text))
+    return false;
+
+  if (!numbering || (numbering.isNamed && isSectionNumber(numbering))) {
+    return title.font.isEmphasized || title.font === label.font || areCentered;
   }
+  // An unknown word may be a title itself. Example: "Windows 10" above a smaller "Setup".
+  if (numbering.isNamed) return compareFonts(title, label) > 0 || areCentered;
   // A letter in another font heads a part of an index. Example: "A" above "Anchor".
   if (numbering.style === 'A' && label.font !== title.font && !title.font.isLarge) return false;
   return label.font.sizeRatio >= MIN_BARE_NUMBER_SIZE_RATIO * title.font.sizeRatio;
+}
+
+/** A prominent label may lack a known counter. Examples: "Appendix", "Two", "Birinci Bölüm". */
+function isLabel({ text, numbering, font, isCentered }: TextBlock): boolean {
+  if (numbering) return numbering.text === text;
+  if (text.length > MAX_LABEL_LENGTH || !(font.isLarger || isCentered)) return false;
+  const kind = getDivisionKind(text.slice(text.lastIndexOf(' ') + 1));
+  return (
+    kind === 'chapter' || (kind === 'appendix' && isCentered) || parseNumberWord(text) !== null
+  );
+}
+
+function compareFonts({ font: first }: TextBlock, { font: second }: TextBlock): number {
+  return first.sizeRatio - second.sizeRatio || Number(first.isBold) - Number(second.isBold);
 }

@@ -38,8 +38,8 @@ export function readPageBlocks(page: PageText, body: BodyStyle, fonts: FontTable
       Math.abs(distance) > geometry.maxLineDistance,
     );
     if (group.font.sizeRatio < MIN_HEADING_SIZE_RATIO) return block;
-    if (isStandalone(group, block.hasSpaceAbove, geometry, fonts)) {
-      return Object.assign(block, readStandalone(group, geometry, fonts));
+    if (isStandalone(group, block.isSetApart, geometry, fonts)) {
+      return Object.assign(block, readStandalone(group, groups[index - 1], geometry, fonts));
     }
     const runIn = group.font.isCode ? null : readRunIn(group, fonts);
     return runIn ? Object.assign(block, runIn, { shape: 'runIn' }) : block;
@@ -73,7 +73,7 @@ function createParagraph(
     startsPage: false,
     isHeading: false,
     isCentered: false,
-    hasSpaceAbove,
+    isSetApart: hasSpaceAbove,
     isInRow: false,
     headingLevel: firstLine.headingLevel,
   };
@@ -117,6 +117,7 @@ function isEmphasizedLine(line: TextLine, fonts: FontTable): boolean {
 
 function readStandalone(
   { lines, firstLine, lastLine }: LineGroup,
+  previous: LineGroup | undefined,
   geometry: PageGeometry,
   fonts: FontTable,
 ): Partial<TextBlock> {
@@ -129,14 +130,21 @@ function readStandalone(
     font.isLarger || (!isInRow && !font.isCode && (isCentered || font.isBold || isUpperCase(text)));
   return {
     shape: 'standalone',
-    isHeading: true,
+    isHeading: !isInRow || font.isLarger || mayStartWithNumbering(text),
     text,
     numbering: isProminent || mayStartWithNumbering(text) ? parsePossibleNumbering(text) : null,
     font,
     isCentered,
-    hasSpaceAbove: geometry.hasSpaceAbove(firstLine),
+    isSetApart:
+      geometry.hasSpaceAbove(firstLine) ||
+      ((font.isBold || isUpperCase(text)) && isComplete(previous)),
     isInRow,
   };
+}
+
+/** Whether `group` ends with a full stop or is a title, so that no line can continue it. */
+function isComplete(group: LineGroup | undefined): boolean {
+  return !group || group.font.isLarger || group.font.isBold || group.lastLine.text.endsWith('.');
 }
 
 function comparePositions(first: TextBlock, second: TextBlock): number {

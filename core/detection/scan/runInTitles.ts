@@ -28,7 +28,8 @@ export function readRunIn({ firstLine, lines, font }: LineGroup, fonts: FontTabl
       return { text: title.replace(TITLE_END, ''), numbering, font: titleFont, isHeading };
   }
   if (!numbering) return null;
-  const title = lines.length > 1 ? findPlainTitle(numbering, lines) : null;
+  // A named division on one line is whole. Example: "SCENE I. Rome. A street."
+  const title = lines.length > 1 || !numbering.isNamed ? findPlainTitle(numbering, lines) : null;
   return { text: title ?? text, numbering, font: titleFont, isHeading: title !== null };
 }
 

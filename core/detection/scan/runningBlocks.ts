@@ -84,6 +84,8 @@ export async function separateRunningBlocks(
   }
 
   await forEachInSlices([...groupBy(marginBlocks, getPositionKey).values()], task, (blocks) => {
+    // Larger text in one position may be the titles of slides, of which only some repeat.
+    if (blocks[0]?.font.isLarger) return;
     const isRunning =
       getFraction(blocks, (block) => runningBlocks.has(block)) >= MIN_RUNNING_FRACTION;
     if (isRunning || isChangingHeader(blocks, pages))

@@ -48,11 +48,11 @@ export interface TextBlock {
   lineOffset: number;
   /** No other text precedes it on its page, apart from a header. */
   startsPage: boolean;
-  /** The block is standalone, or a run-in title in an emphasized font. */
+  /** The block is a run-in title, or is standalone and no plain table cell. */
   isHeading: boolean;
   isCentered: boolean;
-  /** The gap above is wider than that between the lines of a paragraph. */
-  hasSpaceAbove: boolean;
+  /** A space precedes it. For bold text or capitals, the end of a sentence or a title counts too. */
+  isSetApart: boolean;
   /** Other short text shares its baseline, as in a table or a diagram. */
   isInRow: boolean;
   /** From 1 to 6, if a structure tag marks it as a heading. */

@@ -27,6 +27,17 @@ describe('getLevelsFromNumbering', () => {
       ['Chapter 1 Seas', '  Part 1 Tides', '  Part 2 Waves', 'Chapter 2 Lakes'],
     ],
     ['appendices after parts', ['Part I Water', '  1 Seas', 'Appendix A Tables', '  A.1 Depths']],
+    [
+      'a bill',
+      [
+        'TITLE I Seas',
+        '  Subtitle A Tides',
+        '    SEC. 101. Aims',
+        '    PART 1 Ebb',
+        '      SEC. 111. Rates',
+        'TITLE II Lakes',
+      ],
+    ],
     ['bare LaTeX numbers', ['I Water', '  1 Seas', 'II Air', '  2 Wind', 'A Proofs', 'B Data']],
     [
       'legal numbering',

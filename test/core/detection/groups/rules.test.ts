@@ -22,6 +22,12 @@ function buildLinePages(buildLine) {
   return buildPages((title, number) => [TEXT, { gap: 12, ...buildLine(title, number) }, TEXT]);
 }
 
+/** Six papers of two pages, each with the sections 1, 1.1 and 2. */
+const PROCEEDINGS = [...TITLES, 'Reefs', 'Bays'].flatMap((title) => [
+  [createSection(title), TEXT, createSection('1 Aims', 12), createSection('1.1 Scope', 10)],
+  [TEXT, createSection('2 Results', 12)],
+]);
+
 /** For each rule, a document and the start of one line that the rule decides on. */
 const CASES = {
   slideTitles: [
@@ -62,13 +68,35 @@ const CASES = {
     '1.1',
     buildLinePages((title, number) => ({ text: `1.${number} ${title}`, size: 7, isBold: true })),
   ],
-  bodyText: [
+  sentences: [
     '--tides',
     buildLinePages((title) => ({ text: `--${title.toLowerCase()}`, isBold: true })),
   ],
   local: [
     'Tides',
     [...Array(30).fill(TEXT), [TEXT, ...TITLES.map((title) => createSection(title))]],
+  ],
+  clauses: ['(1)', buildLinePages((title, number) => ({ text: `(${number}) ${title}` }))],
+  plainText: [
+    'About Tides',
+    buildPages((title) => [createSection(title), { text: `About ${title}`, gap: 12 }, TEXT]),
+  ],
+  shortArticles: [
+    'Article 1',
+    buildPages((title, number) => [
+      createSection(`Chapter ${number} ${title}`),
+      createSection(`Article ${number}`, 10),
+    ]),
+  ],
+  paperSections: ['1 Aims', PROCEEDINGS],
+  belowDepthLimit: ['1.1 Scope', PROCEEDINGS],
+  plainTitles: [
+    'TIDES',
+    [...TITLES, 'Reefs', 'Bays'].map((title) => [
+      TEXT,
+      { text: title.toUpperCase(), gap: 12 },
+      TEXT,
+    ]),
   ],
   belowContents: [
     'Deep Tides',
