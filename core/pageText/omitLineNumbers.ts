@@ -17,6 +17,8 @@ const MAX_WORD_GAP_EM = 1.5;
 const MAX_BASELINE_OFFSET_EM = 0.5;
 const MIN_INTERVAL_NUMBER_COUNT = 3;
 const MAX_SMALL_TYPE_RATIO = 0.8;
+/** Fewer small numbers on a page count sections or paragraphs, as in a legal commentary. */
+const MIN_SMALL_TYPE_LINE_COUNT = 12;
 
 /**
  * Returns `text` without the line numbers of bills, pleadings, drafts and verse. A number column is
@@ -67,7 +69,7 @@ function findCandidateColumns(page: PageText): NumberColumn[] {
 
 /**
  * Returns the columns of `pages` that count lines. Verse has no wrapped sentences to prove that, so
- * a column in small type also counts if most pages have it.
+ * a long column in small type also counts if most pages have it.
  */
 function findLineNumberColumns(pages: PageText[]): NumberColumn[] {
   const columnsByPage = pages.map(findCandidateColumns);
@@ -76,7 +78,8 @@ function findLineNumberColumns(pages: PageText[]): NumberColumn[] {
   return pages.flatMap((page, index) =>
     (columnsByPage[index] ?? []).filter(
       (column) =>
-        countsLines(column, page) || (isOnMostPages(column) && isInSmallType(column, page)),
+        countsLines(column, page) ||
+        (isOnMostPages(column) && isInMargin(column, page) && isLongAndInSmallType(column, page)),
     ),
   );
 }
@@ -85,7 +88,8 @@ function isSameColumn(first: NumberColumn, second: NumberColumn): boolean {
   return first.step === second.step && first.left < second.right && second.left < first.right;
 }
 
-function isInSmallType({ numbers }: NumberColumn, { lines }: PageText): boolean {
+function isLongAndInSmallType({ numbers, step }: NumberColumn, { lines }: PageText): boolean {
+  if (numbers.length * step < MIN_SMALL_TYPE_LINE_COUNT) return false;
   const bodySize =
     findMode(
       lines,
@@ -95,10 +99,15 @@ function isInSmallType({ numbers }: NumberColumn, { lines }: PageText): boolean 
   return numbers.every(({ span }) => span.fontSize <= MAX_SMALL_TYPE_RATIO * bodySize);
 }
 
+/** False for the hanging numbers of a list or of footnotes, which start where paragraphs do. */
+function isInMargin(column: NumberColumn, page: PageText): boolean {
+  const headerHeight = HEADER_HEIGHT_FRACTION * page.height;
+  return isOutermost(column, page, headerHeight, page.height - headerHeight);
+}
+
 /** Whether `page` alone proves that `column` numbers lines, and not items, sections or pages. */
 function countsLines(column: NumberColumn, page: PageText): boolean {
-  const headerHeight = HEADER_HEIGHT_FRACTION * page.height;
-  if (!isOutermost(column, page, headerHeight, page.height - headerHeight)) return false;
+  if (!isInMargin(column, page)) return false;
   const body = { ...page, lines: removeColumns(page.lines, [column]) };
   return column.step === 1 ? hasWrappedLines(column, body) : hasLinesBetweenNumbers(column, body);
 }

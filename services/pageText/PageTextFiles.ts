@@ -7,7 +7,9 @@ import { hasFreeSpace } from '@/services/storage/diskSpace';
 import { readDerivedJsonFile, writeJsonFile } from '@/services/storage/jsonFile';
 import type { FileStorage } from '@/services/types';
 
-/** Increase it when a release changes the extracted text or its packing, so that files are rebuilt. */
+/**
+ * Increase it when a release changes the extracted text or its packing, so that files are rebuilt.
+ */
 const TEXT_VERSION = 2;
 
 /** Stored text only saves time, so it leaves this much free space to autosave and to exports. */
@@ -84,7 +86,10 @@ export class PageTextFiles {
     }
   }
 
-  /** If a write fails despite the check, the free space is unknown and these files may have used it up. */
+  /**
+   * If a write fails despite the check, the free space is unknown and these files may have used it
+   * up.
+   */
   private deleteFiles(): void {
     try {
       this.storage.deletePath(this.directory);

@@ -84,6 +84,18 @@ describe('omitLineNumbers', () => {
     expect(await readFirstPageTexts(page, page, page)).toContain('2 Argument');
   });
 
+  it('keeps small section numbers that every page has in its margin', async () => {
+    const page = createNumberedRows(TITLES, { size: 7 });
+
+    expect(await readFirstPageTexts(page, page, page)).toContain('2 Argument');
+  });
+
+  it('keeps the small numbers of many footnotes', async () => {
+    const page = [{ text: PROSE, x: 36, y: 85 }, ...createNumberedRows(verse, { size: 7 })];
+
+    expect(await readFirstPageTexts(page, page, page)).toContain(`2 ${VERSE}`);
+  });
+
   it('keeps the numbers of paragraphs that wrap', async () => {
     const numbers = createNumbers(5).map((number, index) => ({
       ...number,

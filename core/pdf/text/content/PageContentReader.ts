@@ -36,7 +36,10 @@ interface PageContent {
   readingRotation: number;
 }
 
-/** Collects the text runs and images of one page from its content streams and the forms that they paint. */
+/**
+ * Collects the text runs and images of one page from its content streams and the forms that they
+ * paint.
+ */
 export class PageContentReader {
   private readonly reader: PdfReader;
   private readonly cache: ResourceCache;
@@ -132,7 +135,7 @@ export class PageContentReader {
           break;
         case 'BDC':
         case 'BMC':
-          interpreter.beginMarkedContent(operands);
+          interpreter.beginMarkedContent(operands, this.openForms.length > 0);
           break;
         case 'EMC':
           interpreter.endMarkedContent();

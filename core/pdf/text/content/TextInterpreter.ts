@@ -23,7 +23,9 @@ export class TextInterpreter {
   private lineY = 0;
   private x = 0;
   private y = 0;
-  /** Derived from the state and `textMatrix`. Undefined after a change; null if text is left out. */
+  /**
+   * Derived from the state and `textMatrix`. Undefined after a change; null if text is left out.
+   */
   private format: TextFormat | null | undefined;
   /** From the space of `textMatrix` to the page. It is valid while `format` is. */
   private pageMatrix = IDENTITY_MATRIX;
@@ -88,10 +90,13 @@ export class TextInterpreter {
     this.setTextMatrix(IDENTITY_MATRIX);
   }
 
-  beginMarkedContent(operands: Operand[]): void {
+  /**
+   * An /MCID in a form indexes the form's structure elements and not the page's, so it is ignored.
+   */
+  beginMarkedContent(operands: Operand[], isInForm: boolean): void {
     const { markedContentIds } = this;
     if (markedContentIds.length >= MAX_NESTING_DEPTH) return;
-    const keyIndex = operands.indexOf('/MCID');
+    const keyIndex = isInForm ? -1 : operands.indexOf('/MCID');
     markedContentIds.push(
       keyIndex < 0 ? markedContentIds.at(-1) : toNumber(operands[keyIndex + 1]),
     );

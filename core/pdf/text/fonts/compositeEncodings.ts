@@ -24,7 +24,7 @@ const LEGACY_CHARACTER_SETS = [
   { namePattern: /^KSC.*-(EUC|UHC)(-HW)?-H$/, label: 'euc-kr' },
 ];
 
-/** Returns null for a vertical or an unknown CMap. */
+/** `cmapName` is that of a horizontal CMap. Returns null if it is unknown. */
 export function getPredefinedEncoding(cmapName: string): CompositeEncoding | null {
   if (cmapName === 'Identity-H') return IDENTITY_ENCODING;
   if (/^Uni.+-(UCS2|UTF16)(-HW)?-H$/.test(cmapName)) {

@@ -115,7 +115,10 @@ export class RunCollector {
     return previousRun === undefined || !isOverprint(openRun, previousRun);
   }
 
-  /** `isWordInitial`: the glyph is inside a TJ array, and is no single letter of a letter-spaced word. */
+  /**
+   * `isWordInitial`: the glyph is inside a TJ array, and is no single letter of a letter-spaced
+   * word.
+   */
   private addGlyph(
     shownGlyph: Glyph,
     format: TextFormat,

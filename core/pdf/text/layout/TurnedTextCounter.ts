@@ -29,9 +29,9 @@ export class TurnedTextCounter {
   }
 
   /**
-   * Returns the clockwise rotation in degrees at which the page must be read, or 0. A page is turned
-   * if most of its text is in vertical writing, or if all of it is sideways or upside down. So a
-   * sideways table under a level heading is left out, and the heading is kept.
+   * Returns the clockwise rotation in degrees at which the page must be read, or 0. A page is
+   * turned if most of its text is in vertical writing, or if all of it is sideways or upside down.
+   * So a sideways table under a level heading is left out, and the heading is kept.
    */
   findReadingRotation(levelRuns: TextRun[]): number {
     const maxByteCount = Math.max(...this.byteCounts);

@@ -9,7 +9,7 @@ import { joinSpacedCapitals } from './joinSpacedCapitals';
 import type { TextRun } from './types';
 import { isWordGap, measureLetterSpacing, MIN_SPAN_GAP_EM, MIN_WORD_GAP_EM } from './wordGaps';
 
-/** OCR layers and scaled text vary the size slightly within a span. */
+/** Sizes that differ by at most this ratio are one size. Example: 9.96 and 10.02 points in Word. */
 const MAX_SIZE_DIFFERENCE_RATIO = 0.02;
 
 /** No legible line is longer. Later stages match patterns whose time grows faster than linearly. */
@@ -54,7 +54,9 @@ function summarizeRuns(line: TextLine, runs: TextRun[]): void {
     ) ?? line.color;
 }
 
-/** Returns one run per span. `hasLeadingSpace` then also stands for a word gap. */
+/**
+ * Returns one run per span. `hasLeadingSpace` then also stands for a word gap. Modifies the runs.
+ */
 function joinRuns(runs: TextRun[]): TextRun[] {
   const spacedTitle = joinSpacedCapitals(runs);
   if (spacedTitle !== null) return [spacedTitle];
@@ -85,7 +87,8 @@ function joinRuns(runs: TextRun[]): TextRun[] {
 
 /**
  * Thai fonts show the vowel sara am as a ring and a sara aa, and Word maps the ring to a space. So
- * `text`, which follows a space without width, starts with sara am if it seems to start with sara aa.
+ * `text`, which follows a space without width, starts with sara am if it seems to start with sara
+ * aa.
  */
 function restoreSaraAm(text: string): string {
   return text.replace(/^([\u0e48-\u0e4b]?)\u0e32/, '$1\u0e33');
@@ -100,8 +103,8 @@ function hasSameFont(run: TextRun, otherRun: TextRun): boolean {
 }
 
 /**
- * Replaces an unknown bullet, icon or mathematical sign with a word gap. Returns [] if a word or one
- * of its letters is unknown, because the line would then be a garbled title.
+ * Replaces an unknown bullet, icon or mathematical sign with a word gap. Returns [] if a word or
+ * one of its letters is unknown, because the line would then be a garbled title.
  */
 function keepReadableRuns(runs: TextRun[]): TextRun[] {
   const readableRuns: TextRun[] = [];

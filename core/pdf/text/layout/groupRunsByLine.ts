@@ -1,6 +1,6 @@
 import type { TextRun } from './types';
 
-/** A superscript is raised by less than this part of the size of the text beside it. */
+/** Runs whose baselines are closer than this, such as a word and its superscript, share a line. */
 const MAX_BASELINE_OFFSET_EM = 0.5;
 /** The offset is also limited by the smaller size, so that a drop cap does not join two lines. */
 const MAX_SMALLER_BASELINE_OFFSET_EM = 0.9;

@@ -8,8 +8,9 @@ const MIN_WORD_GAP_RATIO = 1.5;
 const MAX_SPACED_CAPITAL_GAP_EM = 0.9;
 
 /**
- * Returns the one run of a title that was typed with a space after each capital, as "O P I N I O N",
- * or null for any other line. Letters in alphabetical order are the bar of an index, and stay apart.
+ * Returns the one run of a title that was typed with a space after each capital, as "O P I N I O
+ * N", or null for any other line. Letters in alphabetical order are the bar of an index, and stay
+ * apart.
  */
 export function joinSpacedCapitals(lineRuns: TextRun[]): TextRun | null {
   const firstRun = lineRuns[0];

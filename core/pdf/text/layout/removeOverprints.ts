@@ -2,7 +2,7 @@ import type { Glyph } from '../fonts/glyph';
 import type { TextRun } from './types';
 
 /** A copy of a glyph or a run within this distance is an overprint. "ll" is 0.2 em apart. */
-export const MAX_OVERPRINT_OFFSET_EM = 0.08;
+const MAX_OVERPRINT_OFFSET_EM = 0.08;
 
 /** Runs are indexed in a grid, so each is compared only with the runs in four cells. */
 const CELL_SIZE_POINTS = 3;

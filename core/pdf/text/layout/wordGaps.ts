@@ -1,13 +1,13 @@
 import { CJK_PATTERN, CJK_PUNCTUATION_PATTERN } from '../unicode/cjk';
 import type { TextRun } from './types';
 
-/** Kerning and italic corrections stay below this gap. The thinnest space, TeX's, is 0.167 em. */
+/** A gap this wide is a space, and a narrower one is kerning. TeX's thin space is 0.167 em. */
 export const MIN_WORD_GAP_EM = 0.12;
 
-/** A quad or more separates a number, a title, a page number or a column from the next. */
+/** A gap this wide starts a span. Example: the quad between a section number and its title. */
 export const MIN_SPAN_GAP_EM = 0.95;
 
-/** CJK text has no word spaces, but has 0.25 em beside Latin text and is justified by spacing. */
+/** Beside a CJK character, only a gap this wide is a space. Example: "第1章" has gaps of 0.25 em. */
 const MIN_CJK_WORD_GAP_EM = 0.45;
 
 /** A space glyph between runs that are closer than this was cancelled, or shown elsewhere. */

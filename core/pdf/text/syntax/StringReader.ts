@@ -119,7 +119,9 @@ export class StringReader {
   }
 }
 
-/** `offset` is after the backslash. An escape has up to three octal digits, a line end or one byte. */
+/**
+ * `offset` is after the backslash. An escape has up to three octal digits, a line end or one byte.
+ */
 function findEscapeEnd(bytes: Uint8Array, offset: number): number {
   let end = offset;
   while (end < offset + 3 && ((bytes[end] ?? 0) & 0xf8) === 0x30 /* 0 to 7 */) end++;

@@ -21,7 +21,9 @@ export function hasRightToLeftText(text: string): boolean {
   return RIGHT_TO_LEFT_PATTERN.test(text);
 }
 
-/** Latin terms are common in right-to-left titles, so a third of the letters is enough. */
+/**
+ * A line is right-to-left if over a third of its letters are, since Latin terms are common in it.
+ */
 export function isRightToLeftLine(text: string): boolean {
   const letters = text.match(/\p{L}/gu) ?? [];
   return letters.filter(hasRightToLeftText).length * 3 > letters.length;
@@ -43,12 +45,18 @@ function reverseSegment(visualText: string): string {
   return correctBrackets(correctMarkOrder(text));
 }
 
-/** Producers show a vowel mark before or after its letter. No word starts with a mark. */
+/**
+ * If a word starts with a vowel mark, the marks precede their letters, and each is moved after its
+ * letter.
+ */
 function correctMarkOrder(text: string): string {
   return /(^| )\p{M}/u.test(text) ? text.replace(/(\p{M}{1,4})(\p{L})/gu, '$2$1') : text;
 }
 
-/** Producers map a mirrored bracket to its shape or to its meaning. No pair starts closed. */
+/**
+ * If the first bracket is a closing one, as in ")a(", the font maps brackets to their shapes, and
+ * all are mirrored.
+ */
 function correctBrackets(text: string): string {
   const hasMirroredBrackets = /^[^()[\]{}]*[)\]}].*[([{]/.test(text);
   return hasMirroredBrackets ? text.replace(/[()[\]{}]/g, mirrorBracket) : text;

@@ -1,4 +1,4 @@
-import type { PdfObjects } from '@/test/fixtures/pdfBuilder';
+import { formatStream, type PdfObjects } from '@/test/fixtures/pdfBuilder';
 import { formatTextObject, readLines } from '@/test/fixtures/textPdfObjects';
 
 const TAGGED_TITLE = '/P <</MCID 1>> BDC (Title) Tj EMC';
@@ -8,6 +8,7 @@ async function readLevels(objects: PdfObjects, { roleMap = '', operations = TAGG
   const lines = await readLines(formatTextObject(operations), {
     pageEntries: '/StructParents 7',
     catalogEntries: `/StructTreeRoot<</RoleMap<<${roleMap}>>/ParentTree<</Nums[7[null 10 0 R]]>>>>`,
+    xObjects: '/X 12 0 R',
     objects,
   });
   return lines.map((line) => line.headingLevel);
@@ -37,6 +38,14 @@ describe('headingLevel', () => {
     const operations = '/P <</MCID 1>> BDC /Span BMC (Title) Tj EMC EMC 0 -20 Td (Body) Tj';
 
     expect(await readLevels({ 10: '<</S/H2>>' }, { operations })).toEqual([2, undefined]);
+  });
+
+  it("is not taken from the page's element for a form's own /MCID", async () => {
+    const form = formatStream('/Subtype/Form', formatTextObject(TAGGED_TITLE));
+
+    const levels = await readLevels({ 10: '<</S/H1>>', 12: form }, { operations: '/X Do' });
+
+    expect(levels).toEqual([undefined]);
   });
 
   it('is absent if the parents form a cycle', async () => {
