@@ -2,6 +2,11 @@ import type { StoreApi } from 'zustand';
 
 import type { Review } from '@/core/proposal/types';
 import {
+  getPastedTextPath,
+  getPreviousTextPath,
+  getReviewPath,
+} from '@/services/drafts/draftPaths';
+import {
   readPastedText,
   readPreviousText,
   savePastedText,
@@ -30,16 +35,19 @@ export function createProposalStores(
   return {
     review: createDraftFileStore(storage, editor, library, {
       emptyValue: null,
+      getPath: getReviewPath,
       read: readSavedReview,
       save: saveReview,
     }),
     listText: createDraftFileStore(storage, editor, library, {
       emptyValue: '',
+      getPath: getPastedTextPath,
       read: readPastedText,
       save: savePastedText,
     }),
     previousListText: createDraftFileStore(storage, editor, library, {
       emptyValue: '',
+      getPath: getPreviousTextPath,
       read: readPreviousText,
       save: savePreviousText,
     }),

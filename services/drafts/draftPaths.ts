@@ -24,3 +24,11 @@ export function getSourceIndexPath(draftId: string): string {
 export function getPastedTextPath(draftId: string): string {
   return `${getDraftDirectory(draftId)}/pastedText.json`;
 }
+
+export function getPreviousTextPath(draftId: string): string {
+  return `${getDraftDirectory(draftId)}/previousText.json`;
+}
+
+export function getReviewPath(draftId: string): string {
+  return `${getDraftDirectory(draftId)}/review.json`;
+}

@@ -3,15 +3,13 @@ import type { z } from 'zod';
 import type { OutlineItem } from '@/core/outline/types';
 import { parseContent, writeJsonFiles } from '@/services/storage/jsonFile';
 import { readJson } from '@/services/storage/readJson';
-import { recoverFiles, type SaveOptions } from '@/services/storage/saveProtocol';
+import { recoverFiles } from '@/services/storage/saveProtocol';
 import type { FileStorage } from '@/services/types';
 
 import { deleteDraftDirectory, isDraftDirectory } from './draftDirectory';
 import { DamagedDraftError, toDraftReadError } from './draftErrors';
 import { DRAFTS_DIRECTORY, getDraftDirectory, getDraftFilePath, getItemsPath } from './draftPaths';
 import { type Draft, draftSchema, itemsFileSchema } from './draftSchema';
-
-const SAVE_OPTIONS: SaveOptions = { keepsGenerations: true };
 
 export interface DraftListing {
   /** The most recently edited draft is first. */
@@ -70,7 +68,7 @@ export function readItems(storage: FileStorage, draftId: string): OutlineItem[] 
 /** Saves a change that leaves the items as they are, such as a new name or last viewed page. */
 export function saveDraft(storage: FileStorage, draft: Draft): void {
   recoverDraftSave(storage, draft.id);
-  writeJsonFiles(storage, [{ path: getDraftFilePath(draft.id), value: draft }], SAVE_OPTIONS);
+  writeJsonFiles(storage, [{ path: getDraftFilePath(draft.id), value: draft }]);
 }
 
 /** Creates or updates a draft. Both files change or neither does, so the summary stays correct. */
@@ -83,7 +81,7 @@ export function saveDraftWithItems(
     { path: getItemsPath(draft.id), value: { items } },
     { path: getDraftFilePath(draft.id), value: { ...draft, itemCount: items.length } },
   ];
-  writeJsonFiles(storage, files, SAVE_OPTIONS);
+  writeJsonFiles(storage, files);
 }
 
 /** Also deletes a corrupt draft or a failed import. Succeeds on a full disk. */
@@ -98,7 +96,7 @@ export function deleteDraft(
 
 /** Finishes or discards an interrupted `saveDraft` or `saveDraftWithItems`. */
 export function recoverDraftSave(storage: FileStorage, draftId: string): void {
-  recoverFiles(storage, [getItemsPath(draftId), getDraftFilePath(draftId)], SAVE_OPTIONS);
+  recoverFiles(storage, [getItemsPath(draftId), getDraftFilePath(draftId)]);
 }
 
 /** Returns null if the file is missing. */

@@ -1,27 +1,32 @@
 import { z } from 'zod';
 
-import {
-  deleteJsonFile,
-  readOrQuarantineJsonFile,
-  writeJsonFile,
-} from '@/services/storage/jsonFile';
+import { replaceGenerations } from '@/services/storage/generations';
+import { deleteJsonFile, writeJsonFile } from '@/services/storage/jsonFile';
+import { readFileOrGeneration, type StoredValue } from '@/services/storage/restoreFile';
 import type { FileStorage } from '@/services/types';
 
-import { getDraftDirectory, getPastedTextPath } from './draftPaths';
+import { getPastedTextPath, getPreviousTextPath } from './draftPaths';
 
 const textFileSchema = z.object({ text: z.string() });
 
 /** Returns the text that the user has not yet added to the outline, or "" if there is none. */
-export function readPastedText(storage: FileStorage, draftId: string): string {
+export function readPastedText(storage: FileStorage, draftId: string): StoredValue<string> {
   return readTextFile(storage, getPastedTextPath(draftId));
 }
 
 export function savePastedText(storage: FileStorage, draftId: string, text: string): void {
-  saveTextFile(storage, getPastedTextPath(draftId), text);
+  const [path, previousPath] = [getPastedTextPath(draftId), getPreviousTextPath(draftId)];
+  const hasFile = (filePath: string): boolean => storage.getFileSize(filePath) !== null;
+  // An added or cleared list was just copied to `previousPath`, which a power loss can still empty.
+  // Its own files are on the disk already, so they become the generations of that copy.
+  if (text === '' && hasFile(path) && hasFile(previousPath)) {
+    replaceGenerations(storage, previousPath, path);
+  }
+  saveTextFile(storage, path, text);
 }
 
 /** Returns the text that was last added to the outline, cleared or replaced, or else "". */
-export function readPreviousText(storage: FileStorage, draftId: string): string {
+export function readPreviousText(storage: FileStorage, draftId: string): StoredValue<string> {
   return readTextFile(storage, getPreviousTextPath(draftId));
 }
 
@@ -29,12 +34,9 @@ export function savePreviousText(storage: FileStorage, draftId: string, text: st
   saveTextFile(storage, getPreviousTextPath(draftId), text);
 }
 
-function getPreviousTextPath(draftId: string): string {
-  return `${getDraftDirectory(draftId)}/previousText.json`;
-}
-
-function readTextFile(storage: FileStorage, path: string): string {
-  return readOrQuarantineJsonFile(storage, path, textFileSchema)?.text ?? '';
+function readTextFile(storage: FileStorage, path: string): StoredValue<string> {
+  const { value, recovery } = readFileOrGeneration(storage, path, textFileSchema);
+  return { value: value?.text ?? '', recovery };
 }
 
 /** Throws if the write fails. Saving "" deletes the file, so it succeeds on a full disk. */

@@ -1,15 +1,12 @@
 // The automatic part of the recovery of a damaged draft: each damaged file is quarantined and
 // replaced with its newest intact generation. `rebuildDraft.ts` handles a file that has none.
 
-import type { z } from 'zod';
-
 import { UserFacingError } from '@/core/errors';
 import { buildOutline } from '@/core/outline/buildOutline';
 import type { OutlineItem } from '@/core/outline/types';
 import { getValidationState, validateOutline } from '@/core/outline/validateOutline';
-import { listGenerations } from '@/services/storage/generations';
-import { parseContent, quarantineFile } from '@/services/storage/jsonFile';
-import { CorruptFileError, readJson } from '@/services/storage/readJson';
+import { quarantineFile } from '@/services/storage/jsonFile';
+import { readIntactGeneration } from '@/services/storage/restoreFile';
 import type { FileStorage } from '@/services/types';
 
 import { DamagedDraftError, OPEN_FAILED_SUMMARY } from './draftErrors';
@@ -47,6 +44,7 @@ export function readOrRestoreDraft(storage: FileStorage, draftId: string): Draft
   if (draft !== null) return draft;
 
   const earlierDraft = readIntactGeneration(storage, getDraftFilePath(draftId), draftSchema);
+  if (earlierDraft === null) throw new DamagedDraftError();
   return replaceDamagedDraft(storage, { ...earlierDraft, recoveryNotice: 'earlierSummary' });
 }
 
@@ -58,7 +56,8 @@ export function readOrRestoreItems(
   const storedItems = readUnlessDamaged(() => readItems(storage, draft.id));
   if (storedItems !== null) return { draft, items: storedItems };
 
-  const { items } = readIntactGeneration(storage, getItemsPath(draft.id), itemsFileSchema);
+  const items = readIntactGeneration(storage, getItemsPath(draft.id), itemsFileSchema)?.items;
+  if (items === undefined) throw new DamagedDraftError();
   const restoredDraft = updateSummary({ ...draft, recoveryNotice: 'earlierOutline' }, items);
   replaceDamagedFile(storage, getItemsPath(draft.id), () =>
     saveDraftWithItems(storage, restoredDraft, items),
@@ -105,21 +104,4 @@ export function readUnlessDamaged<T>(read: () => T): T | null {
 function updateSummary(draft: Draft, items: readonly OutlineItem[]): Draft {
   const issues = validateOutline(buildOutline(items), draft.pageCount);
   return { ...draft, itemCount: items.length, validationState: getValidationState(issues) };
-}
-
-/** Returns the newest intact generation of the file at `path`, or throws `DamagedDraftError`. */
-function readIntactGeneration<T>(storage: FileStorage, path: string, schema: z.ZodType<T>): T {
-  const damagedPaths: string[] = [];
-  for (const generation of listGenerations(storage, path)) {
-    try {
-      const value = parseContent(path, readJson(storage, generation.path), schema);
-      // They would otherwise be retained in place of the intact one.
-      for (const damagedPath of damagedPaths) storage.deletePath(damagedPath);
-      return value;
-    } catch (error) {
-      if (!(error instanceof CorruptFileError && error.reason === 'invalidContent')) throw error;
-      damagedPaths.push(generation.path);
-    }
-  }
-  throw new DamagedDraftError();
 }

@@ -4,8 +4,9 @@ import { PAGE_BASES } from '@/core/pageMapping/types';
 import type { Review } from '@/core/proposal/types';
 
 import { bookmarkSchema } from '../drafts/bookmarkSchema';
-import { getDraftDirectory } from '../drafts/draftPaths';
-import { deleteJsonFile, readOrQuarantineJsonFile, writeJsonFile } from '../storage/jsonFile';
+import { getReviewPath } from '../drafts/draftPaths';
+import { deleteJsonFile, writeJsonFile } from '../storage/jsonFile';
+import { readFileOrGeneration, type StoredValue } from '../storage/restoreFile';
 import type { FileStorage } from '../types';
 
 const groupSchema = z.object({
@@ -87,17 +88,13 @@ const reviewSchema: z.ZodType<Review> = z.compile(
   z.object({ proposal: proposalSchema, corrections: z.array(correctionSchema) }),
 );
 
-/** Returns null if the draft has no saved review. A corrupt file is moved aside. */
-export function readSavedReview(storage: FileStorage, draftId: string): Review | null {
-  return readOrQuarantineJsonFile(storage, getReviewPath(draftId), reviewSchema);
+/** The value is null if the draft has no saved review. */
+export function readSavedReview(storage: FileStorage, draftId: string): StoredValue<Review | null> {
+  return readFileOrGeneration(storage, getReviewPath(draftId), reviewSchema);
 }
 
 /** Throws if the write fails. Saving null deletes the file, so it succeeds on a full disk. */
 export function saveReview(storage: FileStorage, draftId: string, review: Review | null): void {
   if (review === null) deleteJsonFile(storage, getReviewPath(draftId));
   else writeJsonFile(storage, getReviewPath(draftId), review);
-}
-
-function getReviewPath(draftId: string): string {
-  return `${getDraftDirectory(draftId)}/review.json`;
 }

@@ -8,6 +8,15 @@ import { splitPath } from './splitPath';
 
 export const GENERATIONS_DIRECTORY_NAME = 'generations';
 
+/** The files that hold the user's work. */
+const ARCHIVED_FILE_NAMES = new Set([
+  'draft.json',
+  'items.json',
+  'pastedText.json',
+  'previousText.json',
+  'review.json',
+]);
+
 /** Twice the 30 s for which Linux, by default, lets written data stay in the page cache. */
 const WRITEBACK_DELAY_MS = 60_000;
 
@@ -15,6 +24,10 @@ interface Generation {
   path: string;
   /** In milliseconds since the epoch. */
   archiveTime: number;
+}
+
+export function keepsGenerations(path: string): boolean {
+  return ARCHIVED_FILE_NAMES.has(splitPath(path).name);
 }
 
 /** Returns the earlier generations of the file at `path`, newest first. */
@@ -29,19 +42,35 @@ export function listGenerations(storage: FileStorage, path: string): Generation[
     .map((archiveTime) => ({ path: getGenerationPath(path, archiveTime), archiveTime }));
 }
 
-/** Makes the file at `path`, if it exists, the newest generation, and deletes the obsolete ones. */
-export function archiveFile(storage: FileStorage, path: string): void {
+/**
+ * Makes the file at `sourcePath`, if it exists, the newest generation of the file at `path`, and
+ * deletes the obsolete ones.
+ */
+export function archiveFile(storage: FileStorage, path: string, sourcePath = path): void {
   const generations = listGenerations(storage, path);
-  if (storage.getFileSize(path) !== null) {
+  if (storage.getFileSize(sourcePath) !== null) {
     // The order of the generations must not change if the clock is set back.
     const archiveTime = Math.max(Date.now(), (generations[0]?.archiveTime ?? 0) + 1);
     const generation = { path: getGenerationPath(path, archiveTime), archiveTime };
-    storage.moveFile(path, generation.path);
+    storage.moveFile(sourcePath, generation.path);
     generations.unshift(generation);
   }
   for (const generation of selectObsoleteGenerations(generations)) {
     storage.deletePath(generation.path);
   }
+}
+
+export function deleteGenerations(storage: FileStorage, path: string): void {
+  for (const generation of listGenerations(storage, path)) storage.deletePath(generation.path);
+}
+
+/** Replaces the generations of the file at `path` with the file at `sourcePath` and its generations. */
+export function replaceGenerations(storage: FileStorage, path: string, sourcePath: string): void {
+  deleteGenerations(storage, path);
+  for (const generation of listGenerations(storage, sourcePath)) {
+    storage.moveFile(generation.path, getGenerationPath(path, generation.archiveTime));
+  }
+  archiveFile(storage, path, sourcePath);
 }
 
 /**

@@ -2,8 +2,9 @@ import { z } from 'zod';
 
 import type { FileStorage } from '@/services/types';
 
+import { deleteGenerations } from './generations';
 import { CorruptFileError, readJson } from './readJson';
-import { recoverFiles, replaceFiles, type SaveOptions } from './saveProtocol';
+import { recoverFiles, replaceFiles } from './saveProtocol';
 import { FORMAT_VERSION, migrateContent } from './storageFormat';
 
 const versionSchema = z.object({ formatVersion: z.int().min(1) });
@@ -80,9 +81,11 @@ export function readDerivedJsonFile<T>(
   }
 }
 
-/** Also deletes the temporary file of an interrupted save. Needs no free space. */
+/** Also deletes its generations and the temporary file of an interrupted save. Needs no free space. */
 export function deleteJsonFile(storage: FileStorage, path: string): void {
   recoverFiles(storage, [path]);
+  // The generations go first, because a missing file that has any counts as damaged.
+  deleteGenerations(storage, path);
   storage.deletePath(path);
 }
 
@@ -91,17 +94,16 @@ export function writeJsonFile(storage: FileStorage, path: string, value: object)
 }
 
 /**
- * Replaces all of the files or none. Pass the same paths, in the same order, and the same `options`
- * to `recoverFiles` before reading or writing one of them alone.
+ * Replaces all of the files or none. Pass the same paths, in the same order, to `recoverFiles`
+ * before reading or writing one of them alone.
  */
 export function writeJsonFiles(
   storage: FileStorage,
   files: readonly { path: string; value: object }[],
-  options: SaveOptions = {},
 ): void {
   const serializedFiles = files.map(({ path, value }) => ({
     path,
     json: JSON.stringify({ formatVersion: FORMAT_VERSION, ...value }),
   }));
-  replaceFiles(storage, serializedFiles, options);
+  replaceFiles(storage, serializedFiles);
 }

@@ -5,25 +5,19 @@
 
 import type { FileStorage } from '@/services/types';
 
-import { archiveFile, listGenerations } from './generations';
+import { archiveFile, keepsGenerations, listGenerations } from './generations';
 import { CorruptFileError, readJson } from './readJson';
 
 const TEMPORARY_SUFFIX = '.tmp';
-
-export interface SaveOptions {
-  /** Archives each replaced file as a generation. */
-  keepsGenerations?: boolean;
-}
 
 /** Replaces all of the JSON files or none, even if the disk fills up or the process is killed. */
 export function replaceFiles(
   storage: FileStorage,
   files: readonly { path: string; json: string }[],
-  options: SaveOptions = {},
 ): void {
   const paths = files.map((file) => file.path);
   // After a failed move, a temporary file is the only copy, and writing would truncate it.
-  recoverFiles(storage, paths, options);
+  recoverFiles(storage, paths);
 
   try {
     for (const { path, json } of files) writeVerifiedText(storage, getTemporaryPath(path), json);
@@ -31,15 +25,11 @@ export function replaceFiles(
     for (const path of paths.toReversed()) storage.deletePath(getTemporaryPath(path));
     throw error;
   }
-  for (const path of paths) commitFile(storage, path, options);
+  for (const path of paths) commitFile(storage, path);
 }
 
 /** Finishes or discards an interrupted `replaceFiles` of `paths`. Needs no free space. */
-export function recoverFiles(
-  storage: FileStorage,
-  paths: readonly string[],
-  options: SaveOptions = {},
-): void {
+export function recoverFiles(storage: FileStorage, paths: readonly string[]): void {
   const pendingPaths = paths.filter((path) => storage.getFileSize(getTemporaryPath(path)) !== null);
   const completePaths = pendingPaths.filter((path) =>
     isCompleteJson(storage, getTemporaryPath(path)),
@@ -50,7 +40,7 @@ export function recoverFiles(
     // After a power loss, a file of a committed save can be incomplete. It is moved all the same,
     // so that its reader detects and reports the loss.
     if (isCommitted || (completePaths.includes(path) && !hasAnyVersion(storage, path))) {
-      commitFile(storage, path, options);
+      commitFile(storage, path);
     } else {
       storage.deletePath(getTemporaryPath(path));
     }
@@ -72,8 +62,8 @@ function hasAnyVersion(storage: FileStorage, path: string): boolean {
   return storage.getFileSize(path) !== null || listGenerations(storage, path).length > 0;
 }
 
-function commitFile(storage: FileStorage, path: string, options: SaveOptions): void {
-  if (options.keepsGenerations) archiveFile(storage, path);
+function commitFile(storage: FileStorage, path: string): void {
+  if (keepsGenerations(path)) archiveFile(storage, path);
   storage.moveFile(getTemporaryPath(path), path);
 }
 

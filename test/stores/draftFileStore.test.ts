@@ -39,7 +39,7 @@ describe('an unsaved value', () => {
 
     listText.getState().flushChanges();
 
-    expect(readPastedText(storage, draft.id)).toBe('Seas 1');
+    expect(readPastedText(storage, draft.id).value).toBe('Seas 1');
   });
 
   it('does not recreate a deleted draft', async () => {

@@ -5,6 +5,8 @@ import { useLibraryStore } from '@/hooks/useStores';
 import type { Draft } from '@/services/drafts/draftSchema';
 import { formatCount } from '@/utils/formatText';
 
+import { ProposalRecoveryNotice } from './ProposalRecoveryNotice';
+
 /** Reports each recovered draft. It is above the navigator, because a launch can open the Editor. */
 export function RecoveryNotice(): ReactElement {
   const draft = useLibraryStore((state) =>
@@ -12,14 +14,17 @@ export function RecoveryNotice(): ReactElement {
   );
   const dismissRecoveryNotice = useLibraryStore((state) => state.dismissRecoveryNotice);
   return (
-    <Dialog
-      isVisible={draft !== undefined}
-      title={draft ? formatNoticeTitle(draft) : ''}
-      message={draft && describeRecovery(draft)}
-      closeLabel="OK"
-      closesOnScrimPress={false}
-      onClose={() => draft && dismissRecoveryNotice(draft.id)}
-    />
+    <>
+      <Dialog
+        isVisible={draft !== undefined}
+        title={draft ? formatNoticeTitle(draft) : ''}
+        message={draft && describeRecovery(draft)}
+        closeLabel="OK"
+        closesOnScrimPress={false}
+        onClose={() => draft && dismissRecoveryNotice(draft.id)}
+      />
+      <ProposalRecoveryNotice />
+    </>
   );
 }
 

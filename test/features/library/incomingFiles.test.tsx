@@ -130,7 +130,7 @@ describe('a PDF that arrives during other work', () => {
 
     await findEditor('Atlas');
     await waitFor(() =>
-      expect(readSavedReview(app.storage, app.draft.id)?.corrections).toHaveLength(1),
+      expect(readSavedReview(app.storage, app.draft.id).value?.corrections).toHaveLength(1),
     );
   });
 });

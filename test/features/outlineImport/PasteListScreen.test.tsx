@@ -73,7 +73,7 @@ describe('the list text', () => {
 
     await pressControl('Retry');
 
-    expect(readPastedText(app.storage, app.draft.id)).toBe('Seas 1');
+    expect(readPastedText(app.storage, app.draft.id).value).toBe('Seas 1');
   });
 
   it('can be cleared, and brought back by Undo', async () => {

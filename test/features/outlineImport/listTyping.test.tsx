@@ -85,7 +85,7 @@ describe('typing', () => {
 
     expect(storage.getStepCount()).toBe(stepCount);
     await waitForAutosave();
-    expect(readPastedText(storage, draft.id)).toBe('Seas 1');
+    expect(readPastedText(storage, draft.id).value).toBe('Seas 1');
   });
 
   it('indents and outdents the line of the cursor', async () => {

@@ -19,6 +19,17 @@ describe('a saved review', () => {
 
     saveReview(storage, 'a', { proposal, corrections });
 
-    expect(readSavedReview(storage, 'a')).toEqual({ proposal, corrections });
+    expect(readSavedReview(storage, 'a').value).toEqual({ proposal, corrections });
+  });
+
+  it('does not return from its generations after it is discarded', () => {
+    const storage = createFakeStorage();
+    const review = { proposal: buildProposal(RULE_BOOK_ROWS, ['Part']), corrections: [] };
+    saveReview(storage, 'a', review);
+    saveReview(storage, 'a', review);
+
+    saveReview(storage, 'a', null);
+
+    expect(readSavedReview(storage, 'a')).toEqual({ value: null, recovery: null });
   });
 });

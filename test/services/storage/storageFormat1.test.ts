@@ -60,7 +60,7 @@ describe('storage format 1', () => {
   });
 
   it('reads the pasted text', () => {
-    expect(readPastedText(storage, getDraftId('Unfinished'))).toBe('Appendix ..... 2\n');
+    expect(readPastedText(storage, getDraftId('Unfinished')).value).toBe('Appendix ..... 2\n');
   });
 
   it('reads the app state', () => {

@@ -69,14 +69,14 @@ describe('storage format 2', () => {
   });
 
   it('reads the list text and the one before it', () => {
-    expect([readPastedText(storage, draft.id), readPreviousText(storage, draft.id)]).toEqual([
-      'Tides ..... 2\nWaves ..... 3\nIndex ..... 4\n',
-      'Appendix ..... 2\n',
-    ]);
+    expect([
+      readPastedText(storage, draft.id).value,
+      readPreviousText(storage, draft.id).value,
+    ]).toEqual(['Tides ..... 2\nWaves ..... 3\nIndex ..... 4\n', 'Appendix ..... 2\n']);
   });
 
   it('reads the review with its corrections', () => {
-    const { proposal, corrections } = readSavedReview(storage, draft.id);
+    const { proposal, corrections } = readSavedReview(storage, draft.id).value;
 
     const { rows } = applyCorrections(proposal, corrections, draft.pageCount);
 
