@@ -91,7 +91,8 @@ describe('omitLineNumbers', () => {
   });
 
   it('keeps the small numbers of many footnotes', async () => {
-    const page = [{ text: PROSE, x: 36, y: 85 }, ...createNumberedRows(verse, { size: 7 })];
+    const paragraph = [450, 465].map((y) => ({ text: PROSE, x: 36, y }));
+    const page = [...paragraph, ...createNumberedRows(verse, { size: 7 })];
 
     expect(await readFirstPageTexts(page, page, page)).toContain(`2 ${VERSE}`);
   });
