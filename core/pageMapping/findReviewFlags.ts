@@ -48,6 +48,17 @@ export function findReviewFlags<Entry extends MappedEntry>(
   return flags;
 }
 
+/**
+ * Whether listed pages are accepted without a flag although the text shows none of their titles. This
+ * is normal for a scan or a bundle's index, but also holds for a list of another PDF.
+ */
+export function areListedPagesUnconfirmed(entries: readonly MappedEntry[]): boolean {
+  return (
+    entries.some(({ basis }) => basis === 'label') &&
+    !entries.some(({ basis, printedPage }) => basis === 'title' && printedPage !== null)
+  );
+}
+
 function findEntryFlag(entry: MappedEntry, pageCount: number): ReviewFlag | undefined {
   const { pageNumber, basis, level, title } = entry;
   if (pageNumber === null) return 'noPage';

@@ -16,6 +16,7 @@ import { ReviewFilterBar } from '../components/review/ReviewFilterBar';
 import { ReviewHeader } from '../components/review/ReviewHeader';
 import { ReviewList } from '../components/review/ReviewList';
 import { RowCard } from '../components/review/RowCard';
+import { UnconfirmedPagesBanner } from '../components/review/UnconfirmedPagesBanner';
 import { SaveFailureBanner } from '../components/SaveFailureBanner';
 
 export function ReviewScreen({ route }: RouteProps<'Review'>): ReactElement | null {
@@ -52,6 +53,7 @@ function ReviewContent({ review, initialOrder }: ReviewContentProps): ReactEleme
   return (
     <Screen header={!(isShort && isKeyboardOpen) && header} footer={!isWide && addButton}>
       <SaveFailureBanner storeName="review" message="This review isn’t saved." />
+      <UnconfirmedPagesBanner guesses={corrected.guesses} />
       <View style={[styles.fill, isWide && styles.columns]}>
         <View
           style={

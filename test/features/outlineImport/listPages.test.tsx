@@ -3,14 +3,26 @@ import { screen } from '@testing-library/react-native';
 import { pressControl, pressControls, renderEditor } from '../../support/renderApp';
 import { buildBookPdf, readSavedOutline, reviewList } from './reviewSupport';
 
-async function reviewFoundList() {
+const UNCONFIRMED_NOTICE = /^These pages couldn’t be confirmed/;
+
+async function reviewListOfBook(lines) {
   const headings = { 5: 'Open Seas', 8: 'Deep Lakes', 12: 'Polar Ice' };
   const app = await renderEditor({ pdfBytes: await buildBookPdf(14, headings) });
-  await reviewList(['Open Seas ... 1', 'Deep Lakes ... 4', 'Polar Ice ... 8']);
+  await reviewList(lines);
   return app;
 }
 
+function reviewFoundList() {
+  return reviewListOfBook(['Open Seas ... 1', 'Deep Lakes ... 4', 'Polar Ice ... 8']);
+}
+
 describe('a list whose titles were found', () => {
+  it('has no notice about its pages', async () => {
+    await reviewFoundList();
+
+    expect(screen.queryByText(UNCONFIRMED_NOTICE)).toBeNull();
+  });
+
   it('moves only the corrected row', async () => {
     const app = await reviewFoundList();
 
@@ -35,5 +47,32 @@ describe('a list whose titles were found', () => {
     await pressControl('Add 3 bookmarks');
 
     expect(readSavedOutline(app)).toEqual(['Open Seas @1', 'Deep Lakes @4', 'Polar Ice @8']);
+  });
+});
+
+describe('a list of PDF pages whose titles are not in the PDF', () => {
+  const LINES = ['level,title,page', '1,Claim,2', '1,Defence,6', '1,Reply,11'];
+
+  it('has one notice, and no flagged row', async () => {
+    await reviewListOfBook(LINES);
+
+    expect(screen.getByText(UNCONFIRMED_NOTICE)).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Next bookmark to check')).toBeNull();
+  });
+
+  it('has the notice if the user says that the numbers are PDF pages', async () => {
+    await reviewListOfBook(['Claim 2', 'Defence 6', 'Reply 11']);
+
+    await pressControls(['Review menu', 'These are PDF page numbers']);
+
+    expect(await screen.findByText(UNCONFIRMED_NOTICE)).toBeOnTheScreen();
+  });
+
+  it('lets the user dismiss the notice', async () => {
+    await reviewListOfBook(LINES);
+
+    await pressControl('OK');
+
+    expect(screen.queryByText(UNCONFIRMED_NOTICE)).toBeNull();
   });
 });
