@@ -12,6 +12,7 @@ import { readOutline, type PdfOutline } from './outline/readOutline';
 import { ArchiveError, DamagedPdfError, IncompletePdfError } from './pdfErrors';
 import type { PdfReader } from './PdfReader';
 import { hasLostPageContent, isUnfinishedPdf } from './truncation';
+import { findReplaceableUpdate, type ReplaceableUpdate } from './update/findReplaceableUpdate';
 import { serializeXref, type StoredXref } from './xref/storedXref';
 
 /** What one full inspection learns about a PDF, as plain data, so that no export repeats it. */
@@ -27,6 +28,7 @@ export interface PdfIndex {
   pageModeEntry: string;
   /** Where the file's outlines are. Empty for a signed PDF, whose bytes must not change. */
   erasurePlan: ErasurePlan;
+  replaceableUpdate: ReplaceableUpdate | null;
 }
 
 export interface IndexedPdf {
@@ -69,6 +71,8 @@ async function indexPdf(
   const outline = await readOutline(reader, pageRefs, task);
   const catalog = reader.getCatalog();
   const pageMode = getUnresolved(catalog, 'PageMode');
+  // An update that overwrites another also continues its numbering, which must be free to use.
+  const canOverwrite = !isSigned && inventory.firstUnusedObjectNumber === reader.xref.getSize();
   const index: PdfIndex = {
     rebuiltXref,
     firstUnusedObjectNumber: inventory.firstUnusedObjectNumber,
@@ -79,6 +83,7 @@ async function indexPdf(
     erasurePlan: isSigned
       ? { ranges: [], objectStreams: [] }
       : await planErasure(reader, inventory, outline, task),
+    replaceableUpdate: canOverwrite ? await findReplaceableUpdate(reader, outline, task) : null,
   };
   return { reader, pageRefs, index, outline, isSigned };
 }

@@ -28,6 +28,14 @@ const sourceIndexSchema: z.ZodType<PdfIndex> = z.compile(
     pageGenerationNumbers: numbersSchema,
     catalogEntries: z.string(),
     pageModeEntry: z.string(),
+    replaceableUpdate: z
+      .object({
+        startOffset: z.number(),
+        firstObjectNumber: z.number(),
+        previousXrefOffset: z.number(),
+        retainedObjectNumbers: numbersSchema,
+      })
+      .nullable(),
     erasurePlan: z.object({
       ranges: z.array(z.object({ start: z.number(), end: z.number() })),
       objectStreams: z.array(

@@ -25,17 +25,18 @@ export async function writeUpdatedCopy(
   task: Task,
 ): Promise<void> {
   task.startStage('copying');
+  const { source } = pdf.reader;
   // A native copy cannot leave out the bytes before `%PDF`.
-  const isNativeCopy = pdf.reader.source.startOffset === 0;
+  const isNativeCopy = source.startOffset === 0;
   if (isNativeCopy) await storage.copyFile(sourcePath, destinationPath);
 
   const writer = storage.openWriter(destinationPath);
   try {
-    if (!isNativeCopy) await copyInChunks(pdf.reader.source, writer, task);
+    if (!isNativeCopy) await copyInChunks(source, writer, task);
     task.throwIfCancelled();
     const copiedSize = storage.getFileSize(destinationPath);
-    if (copiedSize !== update.startOffset) {
-      throw new Error(`The copy must have ${update.startOffset} bytes, got ${String(copiedSize)}`);
+    if (copiedSize !== source.size) {
+      throw new Error(`The copy must have ${source.size} bytes, got ${String(copiedSize)}`);
     }
     await applyOutlineUpdate(pdf, update, writer, task);
   } finally {

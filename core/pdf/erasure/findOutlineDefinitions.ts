@@ -12,7 +12,7 @@ import type { PdfOutline } from '../outline/readOutline';
 import type { PdfReader } from '../PdfReader';
 import { findSharedObjects } from './findSharedObjects';
 
-export interface OutlineDefinition {
+interface OutlineDefinition {
   definition: Definition;
   /** Exactly the value, which keeps the line breaks that PDF/A requires around it. */
   valueRange: ByteRange;

@@ -10,10 +10,12 @@ export class UpdateBuffer {
   private chunksEndOffset: number;
   private pendingText = '';
   private nextObjectNumber: number;
+  private readonly previousXrefSize: number;
 
-  constructor(startOffset: number, firstObjectNumber: number) {
+  constructor(startOffset: number, firstObjectNumber: number, previousXrefSize: number) {
     this.chunksEndOffset = startOffset;
     this.nextObjectNumber = firstObjectNumber;
+    this.previousXrefSize = previousXrefSize;
   }
 
   /** Returns the file offset of the next byte. */
@@ -23,7 +25,9 @@ export class UpdateBuffer {
 
   /** Returns the trailer's /Size: one more than the highest object number. */
   getXrefSize(): number {
-    return this.nextObjectNumber;
+    let size = this.previousXrefSize;
+    for (const objectNumber of this.entries.keys()) size = Math.max(size, objectNumber + 1);
+    return size;
   }
 
   /** Returns the first of `count` consecutive unused object numbers. */

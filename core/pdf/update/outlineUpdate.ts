@@ -9,6 +9,7 @@ import { rewriteObjectStreams } from '../erasure/rewriteObjectStreams';
 import { formatBookmark, getExportedTitle } from '../outline/formatBookmark';
 import { writeOutline } from '../outline/writeOutline';
 import type { IndexedPdf } from '../PdfIndex';
+import { getListedSize } from '../xref/Xref';
 import { UpdateBuffer } from './UpdateBuffer';
 import { writeXref } from './writeXref';
 
@@ -17,7 +18,7 @@ export interface OutlineUpdate {
   firstTitle: string | undefined;
   lastTitle: string | undefined;
   chunks: readonly Uint8Array[];
-  /** The offset of the first chunk: the source's size from `%PDF` on. */
+  /** The offset of the first chunk, from `%PDF` on. */
   startOffset: number;
   /** The size of the finished file. */
   endOffset: number;
@@ -31,9 +32,8 @@ export async function buildOutlineUpdate(
   task: Task,
 ): Promise<OutlineUpdate> {
   const { reader, index } = pdf;
-  const update = new UpdateBuffer(reader.source.size, index.firstUnusedObjectNumber);
-  update.addText('\n');
-
+  const startOffset = index.replaceableUpdate?.startOffset ?? reader.source.size;
+  const update = startUpdate(pdf, startOffset);
   await rewriteObjectStreams(reader, index.erasurePlan.objectStreams, update, task);
 
   const showsOutline = options.showsOutlineOnOpen && entries.length > 0;
@@ -50,16 +50,33 @@ export async function buildOutlineUpdate(
   const catalogRef = reader.getCatalogRef();
   update.addObject(catalogRef.objectNumber, `<<${catalogEntries}>>`, catalogRef.generationNumber);
 
-  await writeXref(reader, update, task);
+  const previousXrefOffset = index.replaceableUpdate?.previousXrefOffset ?? reader.xref.offset;
+  await writeXref(reader, update, previousXrefOffset, task);
   const firstEntry = entries[0];
   const lastEntry = entries.findLast((entry) => entry.level === 1);
   return {
     firstTitle: firstEntry && getExportedTitle(firstEntry, options),
     lastTitle: lastEntry && getExportedTitle(lastEntry, options),
     chunks: update.getChunks(),
-    startOffset: reader.source.size,
+    startOffset,
     endOffset: update.getOffset(),
   };
+}
+
+function startUpdate({ reader, index }: IndexedPdf, startOffset: number): UpdateBuffer {
+  const { replaceableUpdate } = index;
+  const previousSections = reader.xref.sections.slice(replaceableUpdate ? 1 : 0);
+  const update = new UpdateBuffer(
+    startOffset,
+    replaceableUpdate?.firstObjectNumber ?? index.firstUnusedObjectNumber,
+    getListedSize(previousSections),
+  );
+  update.addText('\n');
+  for (const objectNumber of replaceableUpdate?.retainedObjectNumbers ?? []) {
+    const entry = reader.xref.getEntry(objectNumber);
+    if (entry !== undefined) update.entries.set(objectNumber, entry);
+  }
+  return update;
 }
 
 /** `sink` holds a copy of `pdf` from `%PDF` on. */

@@ -11,6 +11,7 @@ import type { UpdateBuffer } from './UpdateBuffer';
 const SECTION_KEYS = ['Size', 'Prev', 'XRefStm', 'Type', 'W', 'Index'];
 const STREAM_KEYS = ['Length', 'Filter', 'DecodeParms', 'DL'];
 
+const ENTRY_BYTES_BY_KIND = { table: 20, stream: 8 };
 const FILE_ID_DIGIT_COUNT = 32;
 
 /**
@@ -20,28 +21,35 @@ const FILE_ID_DIGIT_COUNT = 32;
 export async function writeXref(
   reader: PdfReader,
   update: UpdateBuffer,
+  previousXrefOffset: number | null,
   task: Task,
 ): Promise<void> {
-  if (reader.xref.offset === null) {
+  if (previousXrefOffset === null) {
     await reader.xref.visitEntries(task, (objectNumber, entry) => {
       if (!update.entries.has(objectNumber)) update.entries.set(objectNumber, entry);
     });
   }
+  // A file cannot be truncated, so an update that overwrites a longer one is padded to its length.
+  const minXrefBytes = update.entries.size * ENTRY_BYTES_BY_KIND[reader.xref.kind];
+  const paddingLength = reader.source.size - update.getOffset() - minXrefBytes;
+  if (paddingLength > 0) update.addText('\n'.padStart(paddingLength));
+
+  const trailerEntries = formatTrailerEntries(reader, previousXrefOffset);
   const xrefOffset = update.getOffset();
-  if (reader.xref.kind === 'table') writeXrefTable(update, formatTrailerEntries(reader));
-  else writeXrefStream(update, formatTrailerEntries(reader));
+  if (reader.xref.kind === 'table') writeXrefTable(update, trailerEntries);
+  else writeXrefStream(update, trailerEntries);
   update.addText(`startxref\n${xrefOffset}\n%%EOF\n`);
 }
 
-function formatTrailerEntries(reader: PdfReader): string {
-  const { trailer, offset } = reader.xref;
+function formatTrailerEntries(reader: PdfReader, previousXrefOffset: number | null): string {
+  const { trailer } = reader.xref;
   // The first identifier is permanent, and the second changes with each update (ISO 32000-1, 14.4).
   const permanentId = reader.getArray(trailer, 'ID')?.[0];
   return (
     formatEntries(trailer, ['Root', 'ID', ...SECTION_KEYS, ...STREAM_KEYS]) +
     `/Root ${reader.getCatalogRef().tag}` +
     (permanentId ? `/ID[${permanentId.toString()} <${createRevisionId()}>]` : '') +
-    (offset === null ? '' : `/Prev ${offset}`)
+    (previousXrefOffset === null ? '' : `/Prev ${previousXrefOffset}`)
   );
 }
 

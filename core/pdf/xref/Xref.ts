@@ -46,19 +46,9 @@ export class Xref {
     return undefined;
   }
 
-  /** Returns the object's entry in each revision of the file that defines it, newest first. */
-  listRevisions(objectNumber: number): UsedXrefEntry[] {
-    return this.sections
-      .map((section) => findEntry(section, objectNumber))
-      .filter((entry) => entry !== undefined && entry.type !== 'free');
-  }
-
   /** Returns one more than the highest listed object number, whatever /Size says. */
   getSize(): number {
-    return this.listSubsections().reduce(
-      (size, { firstObjectNumber, entryCount }) => Math.max(size, firstObjectNumber + entryCount),
-      1,
-    );
+    return getListedSize(this.sections);
   }
 
   /** Calls `visit` with the current entry of each object in use, in ascending order. */
@@ -83,6 +73,15 @@ export class Xref {
       .flatMap((section) => section.subsections)
       .sort((first, second) => first.firstObjectNumber - second.firstObjectNumber);
   }
+}
+
+export function getListedSize(sections: readonly XrefSection[]): number {
+  return sections
+    .flatMap((section) => section.subsections)
+    .reduce(
+      (size, { firstObjectNumber, entryCount }) => Math.max(size, firstObjectNumber + entryCount),
+      1,
+    );
 }
 
 export function findEntry(section: XrefSection, objectNumber: number): XrefEntry | undefined {

@@ -82,6 +82,12 @@ describe('buildOutlineUpdate', () => {
     },
   );
 
+  it('does not count a skipped object number in /Size if no new object follows', async () => {
+    const file = assembleBook({ 1: formatCatalog('/Metadata 15 0 R') });
+
+    expect(await exportUpdate(file, [])).toContain('/Size 15');
+  });
+
   it('does not enlarge /Size for a distant dangling reference', async () => {
     const file = assembleBook({ 1: formatCatalog('/Metadata 3000000 0 R') });
 
