@@ -109,8 +109,10 @@ export function normalizeMinusSigns(text: string): string {
   return text.replaceAll('−', '-');
 }
 
-/** Restores the spaces of a section number: "2.1Tides" and, from OCR, "2. 1 Tides" are "2.1 Tides". */
+/** Restores the spaces of a section number, as in "Chapter1", "2.1Tides" and, from OCR, "2. 1 Tides". */
 export function separateNumbering(title: string): string {
+  const word = /^\p{L}+(?=\d+$)/u.exec(title)?.[0];
+  if (word && getDivisionKind(word)) return `${word} ${title.slice(word.length)}`;
   return /^\d/.test(title)
     ? title
         .replace(SPACED_NUMBER, (number) => number.replaceAll(' ', ''))

@@ -45,7 +45,7 @@ const COUNTER = new RegExp(
 );
 /** Quick tests that spare most titles the slower patterns. */
 const SECOND_WORD_COUNTER = /^[^ ]*(?:[\d第제]| (?:[^a-zA-Z]|[IVXLC]*[A-Z]\b|[A-Za-z-]+[.:]?$))/;
-const LATIN_WORD_START = /^[A-Z][a-z]+(?: [A-Za-z][a-z]|[^ .\w]|$)/;
+const LATIN_WORD_START = /^[A-Z][a-z]+(?: [A-Za-z][a-z]|[,:;-]|$)/;
 const CIRCLED_NUMBER = /^[①-⑳]/;
 /** A letter after the digits marks an inserted division, such as "Article 21A". */
 const DIGIT_COUNTER = /^(\p{Nd}{1,6})[a-zA-Z]?$/u;

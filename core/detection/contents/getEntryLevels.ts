@@ -54,6 +54,11 @@ export async function getEntryLevels(
 
   const path: NumberedEntry[] = [];
   return mapInSlices(items, task, (item) => {
+    // "Chapter 2" is beside "Chapter 1", whatever the layout of the rows between them.
+    const siblingIndex = path.findIndex(
+      ({ numbering }) => numbering?.isNamed && numbering.style === item.numbering?.style,
+    );
+    if (siblingIndex !== -1) path.length = siblingIndex + 1;
     for (let earlier = path.at(-1); earlier !== undefined; earlier = path.at(-1)) {
       const relation = getRelation(earlier, item);
       if (relation !== 'child') path.pop();

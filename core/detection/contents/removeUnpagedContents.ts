@@ -9,6 +9,7 @@ import { MIN_ENTRY_COUNT } from './rowTargets';
 
 /** The contents end after this many consecutive blocks that no later heading repeats. */
 const MAX_UNREPEATED_BLOCK_COUNT = 12;
+const MIN_REPEATED_FRACTION = 0.3;
 /** A row may be cut off where it wraps, so only the start of a title is compared. */
 const KEY_LENGTH = 20;
 
@@ -62,8 +63,10 @@ export async function removeUnpagedContents(
     }
     if (task.isYieldDue()) await task.yieldToEventLoop();
   }
-  if (repeatedIndexes.length <= MIN_ENTRY_COUNT) return;
   const rows = new Set(blocks.slice(0, (repeatedIndexes.at(-1) ?? 0) + 1));
+  // With text between them, the blocks are headings that contents at the end repeat.
+  if (repeatedIndexes.length <= Math.max(MIN_ENTRY_COUNT, MIN_REPEATED_FRACTION * rows.size))
+    return;
   await forEachInSlices(pages, task, (page) => {
     page.blocks = page.blocks.filter((block) => !rows.has(block));
   });

@@ -13,6 +13,7 @@ import { getBlockRole } from './blockRoles';
 import { createGroup, MIN_GROUP_SIZE } from './createGroup';
 import { groupHeaderChanges } from './groupHeaderChanges';
 import { groupSlideTitles } from './groupSlideTitles';
+import { LIMITS } from './ruleConditions';
 import { groupBySeries, hasSectionNumber, mergeSplitSeries } from './series';
 import type { BlockRole, HeadingGroup } from './types';
 
@@ -56,10 +57,26 @@ export async function groupBlocks(scan: DocumentScan, task: Task): Promise<Headi
     });
   }
   return [
-    ...groups,
+    ...poolPageTitles(groups),
     ...mergeSplitSeries(allSeries),
     ...groupBookMatter(blocksByRole.get('heading') ?? [], scan),
   ];
+}
+
+/** Pools the rare styles of large page titles. Example: titles that are each scaled to fit the page. */
+function poolPageTitles(groups: readonly HeadingGroup[]): HeadingGroup[] {
+  const isRareTitleStyle = ({ kind, members, font }: HeadingGroup): boolean =>
+    kind === 'style' &&
+    members.length < MIN_GROUP_SIZE &&
+    font.sizeRatio > LIMITS.mainTitleSizeRatio &&
+    members.every((member) => member.startsPage && !isFrontOrBackMatter(member.text));
+  const members = groups
+    .filter(isRareTitleStyle)
+    .flatMap((group) => group.members)
+    .sort((first, second) => first.order - second.order);
+  if (members.length < MIN_GROUP_SIZE) return [...groups];
+  const pool = createGroup({ id: 'pageTitles', kind: 'style', role: 'heading' }, members);
+  return [...groups.filter((group) => !isRareTitleStyle(group)), ...pool];
 }
 
 function groupByStyle(id: string, role: BlockRole, blocks: readonly TextBlock[]): HeadingGroup[] {

@@ -47,6 +47,8 @@ export function groupSlideTitles(pages: readonly ScannedPage[]): HeadingGroup[] 
 
 function findLargestBlock(blocks: readonly TextBlock[]): TextBlock | undefined {
   return blocks
-    .filter((block) => hasLetter(block.text))
+    .filter(
+      (block) => hasLetter(block.text) && (block.font.isEmphasized || block.shape === 'standalone'),
+    )
     .sort((first, second) => second.font.sizeRatio - first.font.sizeRatio)[0];
 }

@@ -46,11 +46,12 @@ export function introducesText(group: GroupFeatures): boolean {
 export function extendsBriefContents(group: GroupFeatures): boolean {
   const relativeLength = group.pagesPerSection / LIMITS.longSectionPageCount;
   const areBrief = group.contents === 'chapters' || relativeLength > 1;
-  // A scan has no reliable sizes, so there very long sections justify any level.
+  // In a scan, sizes are unreliable and capitals are often headers, so very long sections decide.
   const isClear =
-    group.sizeRatio > LIMITS.sectionSizeRatio ||
     group.hasSectionNumbers ||
-    (group.isOcr && relativeLength > 2);
+    (group.isOcr
+      ? relativeLength > 2 && !group.isUpperCase
+      : group.sizeRatio > LIMITS.sectionSizeRatio);
   return areBrief && isClear && group.spread >= LIMITS.localSpread && group.distinctFraction > HALF;
 }
 

@@ -142,9 +142,14 @@ function readStandalone(
   };
 }
 
-/** Whether `group` ends with a full stop or is a title, so that no line can continue it. */
+/** Whether `group` ends with a full stop or is a title or a byline, so that no line can continue it. */
 function isComplete(group: LineGroup | undefined): boolean {
-  return !group || group.font.isLarger || group.font.isBold || group.lastLine.text.endsWith('.');
+  return (
+    !group ||
+    group.font.isEmphasized ||
+    group.lines.length === 1 ||
+    group.lastLine.text.endsWith('.')
+  );
 }
 
 function comparePositions(first: TextBlock, second: TextBlock): number {

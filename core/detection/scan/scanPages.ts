@@ -1,6 +1,7 @@
 import { forEachInSlices } from '../../collections';
 import type { PageText } from '../../pdf/text/types';
 import type { Task } from '../../Task';
+import { hasLetter } from '../titleText';
 import type { BodyStyle } from './bodyStyle';
 import type { FontTable } from './FontTable';
 import { joinLabels } from './joinLabels';
@@ -34,6 +35,7 @@ export async function finishPages(
     page.blocks = joinLabels(page.blocks, body);
     for (const block of page.blocks) {
       block.startsPage = true;
+      if (!hasLetter(block.text)) continue;
       if (block.font.isLarger || block.lastBaseline > HEADER_HEIGHT_FRACTION * page.height) break;
     }
   });
