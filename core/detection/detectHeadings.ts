@@ -30,8 +30,13 @@ export async function detectHeadings(scan: DocumentScan, task: Task): Promise<De
   function addGroup(group: RatedGroup): void {
     const isSelected = group.rule.result === 'selected';
     const offeredCount = groups.filter((other) => !other.isSelected).length;
-    if (!isSelected && groups.length >= MAX_GROUP_COUNT && offeredCount >= MIN_OFFERED_GROUP_COUNT)
+    if (
+      !isSelected &&
+      groups.length >= MAX_GROUP_COUNT &&
+      offeredCount >= MIN_OFFERED_GROUP_COUNT
+    ) {
       return;
+    }
     const headings = listGroupHeadings(group, ranks).filter(
       ({ order }) => !headingsByOrder.has(order),
     );

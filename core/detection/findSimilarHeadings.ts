@@ -88,7 +88,8 @@ function hasSameLayout(block: TextBlock, example: TextBlock): boolean {
 /** Plain paragraphs all look alike, so their first word must be equal. Example: "Dear", "Q:". */
 function getTextKey({ text, numbering, shape, lineCount }: TextBlock): string {
   if (numbering) return numbering.style;
-  if (shape === 'paragraph' && (lineCount > 1 || isSentence(text)))
+  if (shape === 'paragraph' && (lineCount > 1 || isSentence(text))) {
     return text.split(' ', 1).join();
+  }
   return `${String(isInCapitals(text))} ${String(isSentence(text))}`;
 }

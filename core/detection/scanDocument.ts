@@ -72,8 +72,9 @@ async function readSamplePages(text: DocumentText, task: Task): Promise<Map<numb
       Math.max(middle - 1, 1),
       Math.min(middle + 2, text.pageCount),
     )) {
-      if (task.isYieldDue())
+      if (task.isYieldDue()) {
         await task.yieldToEventLoop({ completed: pages.size, total: text.pageCount });
+      }
       if (!pages.has(pageNumber)) pages.set(pageNumber, await text.readPageText(pageNumber));
     }
   }

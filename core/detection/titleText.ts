@@ -9,7 +9,7 @@ import {
 
 const LETTER = /\p{L}/u;
 const DOT_LEADER = /[.·…] ?[.·…] ?[.·…] ?[.·…] ?[.·…]/;
-/** Two capitals in a row, and no three lower-case letters in a row, which allows an OCR error. */
+/** Four capitals in a row, and no three lower-case letters in a row, which allows an OCR error. */
 const CAPITALS = /^(?!.*\p{Ll}{3}).*\p{Lu}{4}/u;
 const TITLE_START = /^[\p{Lu}\p{Lo}\d“"（]/u;
 const NOT_TITLE_CASE = /[=:;]| \p{Ll}\p{L}{4}| \p{L} \p{L} /u;
@@ -20,7 +20,7 @@ const TITLE_CHARACTERS = /[\p{L}\p{M}\p{N}\s.()（）-]/gu;
 const WORD = /[\p{L}\p{M}]{3}|\p{Lo}/u;
 const FORMULA_SIGN = /[=±∀-⋿⎛-⎭]/;
 const POSSIBLE_NUMBERING =
-  /^(?:[\d(（#第제§]|[^ a-z][^ ]{0,13} (?:[^ a-zA-Z]|[IVXLC]*[A-Z]\b)|[IVX]*[A-Za-z](?:[.)]|$)|[IVX]+ |[A-Z]{3,8} [A-Z]{3}|.{1,3}、)/;
+  /^(?:[\d(（#第제§]|[^ a-z][^ ]{0,13}[ -](?:[^ a-zA-Z]|[IVXLC]*[A-Z]\b)|[IVX]*[A-Za-z](?:[.)]|$)|[IVX]+ |[A-Z]{3,8} [A-Z]{3}|.{1,3}、)/;
 const SPACED_NUMBER = /^\d+(?: ?\. ?\d+)+(?= ?\.? \p{Lu})/u;
 const UNSPACED_NUMBER = /^\d+\.[\d.]*(?=\p{Lu}\p{L}|[\p{Lo}「])/u;
 const WORD_AND_NUMBER = /^(\p{L}{1,12})\.?\s?(?:[A-Z][-–.]?)?\p{Nd}|^(\p{L}{3,12}) [IVX]+\b/u;
@@ -59,6 +59,11 @@ export function mayStartWithNumbering(text: string): boolean {
 /** Whether `text` ends like a sentence or a clause. A title in capitals may end in a full stop. */
 export function isSentence(text: string): boolean {
   return endsLikeClause(text) && !isInCapitals(text);
+}
+
+/** Like `isSentence`, but false for a title with a full stop, such as "Entire Agreement.". */
+export function isFullSentence(text: string): boolean {
+  return isSentence(text) && !(/^[A-Z].*\.$/.test(text) && isTitleCase(text));
 }
 
 /** Whether `text` is mostly words, unlike a formula, a row of figures or misread text. */

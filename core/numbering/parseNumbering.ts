@@ -35,7 +35,7 @@ const CJK_APPENDIX = new RegExp(
   'u',
 );
 const FIRST_TWO_WORDS = new RegExp(
-  String.raw`^(§|[\p{L}\p{M}\p{Nd}]{1,14}(?=[.\s]))\.?\s?\(?([\p{L}\p{M}\p{N}]{1,14}(?:(?<=[tT][yY])-\p{L}{3,7})?)\)?${END}[.:：]?`,
+  String.raw`^(§|[\p{L}\p{M}\p{Nd}]{1,14}(?=[.\s]|-\d))[.-]?\s?\(?([\p{L}\p{M}\p{N}]{1,14}(?:(?<=[tT][yY])-\p{L}{3,7})?)\)?${END}[.:：]?`,
   'u',
 );
 const COUNTER = new RegExp(
@@ -45,7 +45,7 @@ const COUNTER = new RegExp(
 );
 /** Quick tests that spare most titles the slower patterns. */
 const SECOND_WORD_COUNTER = /^[^ ]*(?:[\d第제]| (?:[^a-zA-Z]|[IVXLC]*[A-Z]\b|[A-Za-z-]+[.:]?$))/;
-const LATIN_WORD_START = /^[A-Z][a-z]+(?: [A-Za-z][a-z]|[,:;-]|$)/;
+const LATIN_WORD_START = /^[A-Z][a-z]+(?: [A-Za-z][a-z]|[,:;]|$)/;
 const CIRCLED_NUMBER = /^[①-⑳]/;
 /** A letter after the digits marks an inserted division, such as "Article 21A". */
 const DIGIT_COUNTER = /^(\p{Nd}{1,6})[a-zA-Z]?$/u;
@@ -119,8 +119,9 @@ function parseDecimalNumbering(title: string, getKind: GetKind): Numbering | nul
 /** "第一章", "제2장", "上篇" and "附录A". */
 function parseCjkDivision(title: string, getKind: GetKind): Numbering | null {
   const division = CJK_DIVISION.exec(title);
-  if (division)
+  if (division) {
     return createDivision(division[0], getKind, division[3], division[1] ?? division[2]);
+  }
   const part = CJK_PART.exec(title);
   if (part) return createDivision(part[0], getKind, part[2], part[1]);
   const appendix = CJK_APPENDIX.exec(title);

@@ -96,11 +96,12 @@ async function scoreDirectory(): Promise<void> {
       getMeanScore(savedScores),
     ),
   );
-  if (values.save)
+  if (values.save) {
     writeFileSync(
       savedRunPath,
       JSON.stringify({ ...savedRun, ...Object.fromEntries(scoresByPath) }),
     );
+  }
 }
 
 void scoreDirectory();

@@ -83,8 +83,9 @@ function trimList(list: ContentsList): ContentsList {
 /** Without a heading, a list that is alphabetical, out of page order or repetitive is an index or a table. */
 function isPossibleContents({ entries: rows, hasContentsHeading }: ContentsList): boolean {
   const entries = rows.filter(hasTarget);
-  if (entries.length < MIN_ENTRY_COUNT || !isMajority(entries, ({ title }) => isReadable(title)))
+  if (entries.length < MIN_ENTRY_COUNT || !isMajority(entries, ({ title }) => isReadable(title))) {
     return false;
+  }
   const backwardFraction = getBackwardFraction(entries);
   const unsortedFraction = getFraction(
     entries,

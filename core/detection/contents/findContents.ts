@@ -42,8 +42,9 @@ export async function findContents(
     );
     if (!isContents(list, items, pages.length)) continue;
     Object.assign(document.pages, pages);
-    if (bestItems.length === 0 || countHeadings(items) > countHeadings(bestItems))
+    if (bestItems.length === 0 || countHeadings(items) > countHeadings(bestItems)) {
       bestItems = items;
+    }
   }
 
   const items = removeTrailingPages(bestItems).filter((item) => isSection(item, body));
@@ -58,9 +59,17 @@ export async function findContents(
       printedPage: item.entry.printedPage,
       pageNumber:
         pageNumber && isPageInRange(pageNumber, document.pages.length) ? pageNumber : null,
-      block: item.block,
+      block: findLabelAbove(item, document) ?? item.block,
     };
   });
+}
+
+/** Finds the label of an entry that matched only its plain title. Example: "Chapter 3" above "Tides". */
+function findLabelAbove({ entry, block }: LocatedEntry, { pages }: Pages): TextBlock | undefined {
+  if (!block || !entry.numbering) return undefined;
+  const blocks = pages[block.pageNumber - 1]?.blocks ?? [];
+  const label = blocks[blocks.indexOf(block) - 1];
+  return label && toTitleKey(label.text) === toTitleKey(entry.numbering.text) ? label : undefined;
 }
 
 function removeRunningRows(page: ContentsPage, { pages }: Pages): ContentsPage {
@@ -81,8 +90,9 @@ function isContents(
   if (
     list.hasContentsHeading &&
     isMajority(list.entries, (entry) => entry.hasLeader && hasTarget(entry))
-  )
+  ) {
     return true;
+  }
   const targets = items.filter(({ entry }) => hasTarget(entry));
   const pageNumbers = targets.flatMap(({ block }) => block?.pageNumber ?? []);
   const pageSpan = (pageNumbers.at(-1) ?? 0) - (pageNumbers[0] ?? 0) + 1;
@@ -132,18 +142,16 @@ function isSection({ entry, block, basis }: LocatedEntry, body: BodyStyle): bool
   if (hasTarget(entry)) return body.isOcr ? block !== null : basis !== 'none' || entry.hasLeader;
   if (!block?.isHeading) return entry.numbering?.kind === 'part' && !body.isOcr;
   const standsOut = block.font.isLarger || block.font.isBold || block.isCentered;
-  return (
-    entry.numbering !== null ||
-    block.font.isLarge ||
-    (standsOut && block.pageNumber > entry.pageNumber + 1)
-  );
+  const isLater = block.pageNumber > entry.pageNumber + Number(!block.font.isLarge);
+  return entry.numbering !== null || (standsOut && isLater);
 }
 
 /** The heading's text is used if it has lower-case letters, is read better or is the whole title. */
 function chooseTitle({ entry, block }: LocatedEntry, body: BodyStyle): string {
   if (!block?.isHeading) return entry.title;
-  if (block.numbering?.text === block.text)
+  if (block.numbering?.text === block.text) {
     return entry.numbering?.text === entry.title ? block.text : entry.title;
+  }
   const headingKey = toTitleKey(block.text);
   if (headingKey === entry.key) return isInCapitals(entry.title) ? block.text : entry.title;
   const isFollowedByAuthors =

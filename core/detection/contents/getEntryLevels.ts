@@ -55,8 +55,12 @@ export async function getEntryLevels(
   const path: NumberedEntry[] = [];
   return mapInSlices(items, task, (item) => {
     // "Chapter 2" is beside "Chapter 1", whatever the layout of the rows between them.
-    const siblingIndex = path.findIndex(
-      ({ numbering }) => numbering?.isNamed && numbering.style === item.numbering?.style,
+    const siblingIndex = path.findLastIndex(
+      ({ numbering }) =>
+        numbering &&
+        item.numbering &&
+        numbering.style === item.numbering.style &&
+        (numbering.isNamed || isNextNumber(numbering, item.numbering)),
     );
     if (siblingIndex !== -1) path.length = siblingIndex + 1;
     for (let earlier = path.at(-1); earlier !== undefined; earlier = path.at(-1)) {
@@ -91,11 +95,23 @@ function getRelationByLayout(
     fontOrder === 0 &&
     headingOrder === 0 &&
     !body.isOcr
-  )
+  ) {
     return 'outside';
+  }
 
   const indentOrder = compareIndents(later.entry, earlier.entry, body);
   if (indentOrder !== 0) return indentOrder > 0 ? 'child' : 'outside';
+  // At one indent, a new numbering style starts a level. Example: "Sec. 1." after "Article I".
+  const [outer, inner] = [earlier.numbering, later.numbering];
+  if (
+    outer &&
+    inner &&
+    outer.style !== inner.style &&
+    inner.counters.at(-1) === 1 &&
+    fontOrder >= 0
+  ) {
+    return 'child';
+  }
   if (isIndented) return fontOrder > 0 && (headingOrder ?? 1) > 0 ? 'child' : 'outside';
   if (fontOrder !== 0) return fontOrder > 0 ? 'child' : 'outside';
   return (headingOrder ?? 0) > 0 && !body.isOcr && !isBookMatterTitle(later.entry.title)

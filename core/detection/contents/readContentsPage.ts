@@ -38,8 +38,9 @@ export async function readContentsPage(
   if (
     pageText.lines.length > MAX_LINE_COUNT ||
     !(isExpected || (isAtFront && hasManyPageNumbers(pageText.lines)))
-  )
+  ) {
     return null;
+  }
 
   const page = pageText.isOcr
     ? { ...pageText, lines: pageText.lines.map(repairLeaders) }

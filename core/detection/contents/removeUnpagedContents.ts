@@ -55,8 +55,9 @@ export async function removeUnpagedContents(
       isFirstHeading ||
       isText ||
       index - (repeatedIndexes.at(-1) ?? 0) > MAX_UNREPEATED_BLOCK_COUNT
-    )
+    ) {
       break;
+    }
     if (keys.some((key) => (lastOrderByKey.get(key) ?? 0) > block.order)) {
       firstKey ??= keys[0];
       repeatedIndexes.push(index);
@@ -65,8 +66,9 @@ export async function removeUnpagedContents(
   }
   const rows = new Set(blocks.slice(0, (repeatedIndexes.at(-1) ?? 0) + 1));
   // With text between them, the blocks are headings that contents at the end repeat.
-  if (repeatedIndexes.length <= Math.max(MIN_ENTRY_COUNT, MIN_REPEATED_FRACTION * rows.size))
+  if (repeatedIndexes.length <= Math.max(MIN_ENTRY_COUNT, MIN_REPEATED_FRACTION * rows.size)) {
     return;
+  }
   await forEachInSlices(pages, task, (page) => {
     page.blocks = page.blocks.filter((block) => !rows.has(block));
   });

@@ -15,6 +15,8 @@ const MAX_UNNUMBERED_LINE_COUNT = 4;
 const MIN_PROSE_LENGTH = 30;
 /** Leaves room for two subheadings between a heading and its text. */
 const TEXT_OFFSETS = [1, 2, 3];
+/** A heading of a scan has a paragraph soon after it or, if it is numbered, just before it. */
+const PROSE_OFFSETS = { after: [1, 2, 3, 4, 5, 6], before: [-1, -2, -3] };
 
 const BULLET_OR_BYLINE = /^(?:[•◦▪■●○‣▶►❖–—*\uf000-\uf8ff-]|by)\s/i;
 const OPEN_CLAUSE = /^[a-z].* |[,;，；、]$/;
@@ -22,7 +24,14 @@ const NO_TITLE_START = /^(?:[a-z]|[\d.]+ \d)/;
 const UPPER_CASE_LABEL = /^[A-Z]{3}/;
 
 /** A standalone block that matches one of these is a fragment. */
-const FRAGMENT_TESTS = [isTableCell, isListItem, isPartOfText, isCoverLine, isFigureText];
+const FRAGMENT_TESTS = [
+  isTableCell,
+  isListItem,
+  isPartOfText,
+  isCoverLine,
+  isFigureText,
+  isTitleLine,
+];
 
 /** Returns the role of the block at `index` of a page's `blocks`, or null for a plain paragraph. */
 export function getBlockRole(
@@ -91,12 +100,29 @@ function isCoverLine({ block, getNeighbour, scan }: BlockContext): boolean {
 function isFigureText({ block, getNeighbour, scan }: BlockContext): boolean {
   if ((block.font.isEmphasized && !scan.isOcr) || block.numbering?.isNamed) return false;
   const words = getTitleWords(block);
-  if (words === '')
+  if (words === '') {
     return block.numbering?.kind === 'decimal' || (!block.isCentered && !block.isSetApart);
+  }
   if (!isReadable(words) || NO_TITLE_START.test(words)) return true;
   if (!scan.isOcr || isFrontOrBackMatter(block.text)) return false;
-  return (
-    !hasTextBelow(getNeighbour) &&
-    !hasTextBelow((offset) => getNeighbour(block.numbering ? -offset : offset + 3))
-  );
+  const offsets = [...PROSE_OFFSETS.after, ...(block.numbering ? PROSE_OFFSETS.before : [])];
+  return !offsets
+    .map(getNeighbour)
+    .some(
+      (other) =>
+        other &&
+        other.lineCount > 1 &&
+        other.text.length > MIN_PROSE_LENGTH &&
+        other.shape !== 'standalone' &&
+        !isCaption(other.text) &&
+        isReadable(other.text),
+    );
+}
+
+/** In a scan, a centred line above two more is part of the document's title or of a table's. */
+function isTitleLine({ block, getNeighbour, scan }: BlockContext): boolean {
+  if (!scan.isOcr || block.numbering || isFrontOrBackMatter(block.text)) return false;
+  return [0, 1, 2]
+    .map(getNeighbour)
+    .every((other) => other?.isCentered && !other.isInRow && isReadable(other.text));
 }

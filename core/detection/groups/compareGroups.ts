@@ -101,8 +101,9 @@ function isOuterSeries({ numbering, members }: HeadingGroup, other: HeadingGroup
   if (other.numbering?.kind === 'decimal') return true;
   const isInside = ({ order }: TextBlock): boolean =>
     order > (members[0]?.order ?? 0) && order < (members.at(-1)?.order ?? 0);
-  if (other.numbering)
+  if (other.numbering) {
     return numbering.kind !== 'decimal' && other.members.slice(0, 1).some(isInside);
+  }
   return (
     other.members.filter(isInside).length > MIN_GROUP_SIZE + MAX_INTERLUDE_FRACTION * members.length
   );

@@ -1,6 +1,6 @@
 import { getFraction, getQuantile, isMajority } from '../../collections';
 import type { DocumentScan, Font, TextBlock } from '../scan/types';
-import { getTitleWords, isCaption, isReadable, isSentence } from '../titleText';
+import { getTitleWords, isCaption, isFullSentence, isReadable, isSentence } from '../titleText';
 import { hasTextBelow } from './blockRoles';
 import {
   compareGroups,
@@ -125,7 +125,11 @@ export function measureGroup(group: HeadingGroup, context: SelectionContext): Gr
     hasTitles: isMajority(samples, (member) => getWords(member) !== ''),
     isWrittenAsTitles: isMajority(samples, isWrittenAsTitle),
     distinctFraction: new Set(members.map((member) => member.text)).size / members.length,
-    sentenceFraction: getFraction(samples, (member) => isSentence(getWords(member))),
+    sentenceFraction: getFraction(samples, (member) =>
+      ((font.isEmphasized && !scan.isOcr) || hasSectionNumber(group) ? isFullSentence : isSentence)(
+        getWords(member),
+      ),
+    ),
     readableFraction: getFraction(
       samples,
       (member) => getWords(member) === '' || isReadable(getWords(member)),

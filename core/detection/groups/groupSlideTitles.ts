@@ -4,6 +4,11 @@ import { hasLetter } from '../titleText';
 import { createGroup } from './createGroup';
 import type { HeadingGroup } from './types';
 
+interface SlideTitle {
+  block: TextBlock;
+  kind: 'slideTitles' | 'dividerSlides';
+}
+
 /** The title of an ordinary slide starts within this fraction of its height. */
 const TITLE_AREA_FRACTION = 0.28;
 /** A divider slide has a title, and at most a subtitle and a footer. */
@@ -24,25 +29,25 @@ export function groupSlideTitles(pages: readonly ScannedPage[]): HeadingGroup[] 
   const isTitleSized = (block: TextBlock | undefined): block is TextBlock =>
     block !== undefined && block.font.sizeRatio >= MIN_TITLE_SIZE_FRACTION * usualSize;
 
-  const titles: TextBlock[] = [];
-  const dividers: TextBlock[] = [];
-  let previousText = '';
-  pages.forEach(({ blocks, height }, pageIndex) => {
+  function findTitle({ blocks, height }: ScannedPage, pageIndex: number): SlideTitle[] {
     const topTitle = topTitles[pageIndex];
-    const isOrdinary = pageIndex > 0 && isTitleSized(topTitle);
-    const mayDivide = pageIndex === 0 || blocks.length <= MAX_DIVIDER_BLOCK_COUNT;
-    const title = isOrdinary || !mayDivide ? topTitle : findLargestBlock(blocks);
-    if (!title || (pageIndex > 0 && !isTitleSized(title)) || title.text === previousText) return;
-    previousText = title.text;
-    (isOrdinary || pageIndex === 0 || title.baseline > (1 - TITLE_AREA_FRACTION) * height
-      ? titles
-      : dividers
-    ).push(title);
+    const largestBlock = findLargestBlock(blocks);
+    if (pageIndex === 0) return largestBlock ? [{ block: largestBlock, kind: 'slideTitles' }] : [];
+    if (isTitleSized(topTitle)) return [{ block: topTitle, kind: 'slideTitles' }];
+    if (blocks.length > MAX_DIVIDER_BLOCK_COUNT || !isTitleSized(largestBlock)) return [];
+    // A title in the middle divides the deck, and one at the bottom labels a picture.
+    const isAtBottom = largestBlock.baseline > (1 - TITLE_AREA_FRACTION) * height;
+    return [{ block: largestBlock, kind: isAtBottom ? 'slideTitles' : 'dividerSlides' }];
+  }
+
+  // Consecutive slides with one title are listed once.
+  const titles = pages
+    .flatMap(findTitle)
+    .filter(({ block }, index, all) => block.text !== all[index - 1]?.block.text);
+  return (['dividerSlides', 'slideTitles'] as const).flatMap((kind) => {
+    const members = titles.filter((title) => title.kind === kind).map(({ block }) => block);
+    return createGroup({ id: kind, kind, role: 'heading' }, members);
   });
-  return [
-    ...createGroup({ id: 'dividerSlides', kind: 'dividerSlides', role: 'heading' }, dividers),
-    ...createGroup({ id: 'slideTitles', kind: 'slideTitles', role: 'heading' }, titles),
-  ];
 }
 
 function findLargestBlock(blocks: readonly TextBlock[]): TextBlock | undefined {

@@ -19,7 +19,7 @@ export function listContentsHeadings(contents: readonly ListedHeading[]): Detect
       order,
       groupId: CONTENTS_GROUP_ID,
       rank: level,
-      title: normalizeTitle(title),
+      title: formatTitle(title),
       pageNumber,
       destinationTop: block?.destinationTop,
       printedPage,
@@ -34,7 +34,7 @@ export function listGroupHeadings(group: HeadingGroup, ranks: GroupRanks): Detec
     order,
     groupId: group.id,
     rank: memberRanks[index] ?? 1,
-    title: normalizeTitle(text),
+    title: formatTitle(text),
     pageNumber,
     destinationTop,
     printedPage: null,
@@ -55,6 +55,11 @@ export function describeGroup(group: HeadingGroup): GroupDescription {
     isUpperCase,
     isCentered,
   };
+}
+
+/** A run of underscores is a drawn rule. Example: "1 ____ Tides". */
+function formatTitle(text: string): string {
+  return normalizeTitle(text.replace(/ _{3,}/g, ''));
 }
 
 function getPattern({ text, counter, style, isNamed }: Numbering): string {

@@ -51,8 +51,9 @@ export class FontTable {
     const font = this.fontsByKey.get(key) ?? this.describeFace(face);
     this.fontsByKey.set(key, font);
     // A map or a chart can have a new size or colour in every label.
-    if ((this.lookupsByName.get(fontName)?.length ?? 0) > MAX_LOOKUP_COUNT)
+    if ((this.lookupsByName.get(fontName)?.length ?? 0) > MAX_LOOKUP_COUNT) {
       this.lookupsByName.delete(fontName);
+    }
     appendToGroup(this.lookupsByName, fontName, {
       fontName,
       fontSize,

@@ -82,8 +82,9 @@ export class PageGeometry {
         other.right - other.left < this.minProseWidth ||
         other === line ||
         !overlapsHorizontally(line, other)
-      )
+      ) {
         continue;
+      }
       if (other.left < left) left = other.left;
       if (other.right > right) right = other.right;
     }

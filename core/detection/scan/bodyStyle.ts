@@ -114,5 +114,5 @@ function findLineSpacing(lines: readonly TextLine[], fontSize: number): number {
   const distances = lines
     .map((line, index) => (lines[index + 1]?.baseline ?? 0) - line.baseline)
     .filter((distance) => distance >= fontSize && distance <= MAX_LINE_SPACING_EMS * fontSize);
-  return getQuantile(distances, 0.4) ?? DEFAULT_LINE_SPACING_EMS * fontSize;
+  return getQuantile(distances, 0.25) ?? DEFAULT_LINE_SPACING_EMS * fontSize;
 }

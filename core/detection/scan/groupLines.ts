@@ -89,10 +89,19 @@ function isWrapped({ lastLine, lines, font }: LineGroup, line: TextLine, body: B
 
   const { left, right, fontSize, text } = line;
   // Without fonts, only the change of case shows where a heading in capitals ends.
-  if (body.isOcr && lines.length === 1 && isUpperCase(lastLine.text) && !isInCapitals(text))
+  if (body.isOcr && lines.length === 1 && isUpperCase(lastLine.text) && !isInCapitals(text)) {
     return false;
+  }
   const lastWidth = lastLine.right - lastLine.left;
   if (right - left - lastWidth > MAX_WORD_WIDTH_EMS * fontSize) return false;
+  // An indent after a full stop starts a paragraph.
+  if (
+    left - lastLine.left > fontSize &&
+    !font.isEmphasized &&
+    /[.。]/.test(lastLine.text.slice(-1))
+  ) {
+    return false;
+  }
   if (lastWidth < MIN_PROSE_WIDTH_EMS * fontSize) {
     const isAligned =
       Math.abs(lastLine.left - left) < fontSize ||

@@ -46,18 +46,21 @@ function joinBlocks(label: TextBlock, title: TextBlock, body: BodyStyle): TextBl
 function isLabelOf(label: TextBlock, title: TextBlock, body: BodyStyle): boolean {
   if (!isLabel(label) || title.text.length < 2 || /^[[(]/.test(title.text)) return false;
   const fontSize = Math.max(label.font.sizeRatio, title.font.sizeRatio) * body.font.fontSize;
-  if (Math.abs(title.baseline - label.lastBaseline) > MAX_LABEL_DISTANCE_EMS * fontSize)
+  if (Math.abs(title.baseline - label.lastBaseline) > MAX_LABEL_DISTANCE_EMS * fontSize) {
     return false;
+  }
 
   const { numbering } = label;
   // Another division starts its own heading. Example: "Act I" above "Scene 1".
-  if (startsNumberedTitle(title.text) || (numbering && title.numbering?.text === title.text))
+  if (startsNumberedTitle(title.text) || (numbering && title.numbering?.text === title.text)) {
     return false;
+  }
   // A less prominent sentence is text. Example: a stage direction below "Scene 1".
   const areCentered = title.isCentered && label.isCentered;
   const isProminent = title.font.isLarge ? compareFonts(title, label) >= 0 : title.font.isBold;
-  if (!isProminent && !(areCentered && title.font === label.font) && isSentence(title.text))
+  if (!isProminent && !(areCentered && title.font === label.font) && isSentence(title.text)) {
     return false;
+  }
 
   if (!numbering || (numbering.isNamed && isSectionNumber(numbering))) {
     return title.font.isEmphasized || title.font === label.font || areCentered;

@@ -93,19 +93,22 @@ function isStandalone(
     return !hasDotLeader(lastLine.text);
   }
   if (font.isCode) return false;
-  if (isUpperCase(firstLine.text))
+  if (isUpperCase(firstLine.text)) {
     return isUpperCase(lastLine.text) && !hasDotLeader(lastLine.text);
+  }
 
   if (lines.length > 2 || geometry.isFullLine(lastLine)) return false;
   if (lines.length === 2 && !mayStartWithNumbering(firstLine.text)) return false;
   if (firstLine.spans.length > 1 && fonts.getLeadingFont(firstLine).isBold) return false;
-  const isTitle =
-    !endsLikeClause(lastLine.text) ||
-    (lines.length === 1 &&
-      mayStartWithNumbering(firstLine.text) &&
-      startsNumberedTitle(firstLine.text));
+  const isDivision =
+    lines.length === 1 &&
+    mayStartWithNumbering(firstLine.text) &&
+    startsNumberedTitle(firstLine.text);
+  // Any two of these mark a title.
+  const signs = [hasSpaceAbove, isDivision, !endsLikeClause(lastLine.text)];
   return (
-    (hasSpaceAbove && isTitle) || (geometry.isIndented(firstLine) && geometry.isCentered(firstLine))
+    signs.filter(Boolean).length >= 2 ||
+    (geometry.isIndented(firstLine) && geometry.isCentered(firstLine))
   );
 }
 

@@ -24,8 +24,9 @@ export function readRunIn({ firstLine, lines, font }: LineGroup, fonts: FontTabl
   if (lastTitleSpan && titleFont.isEmphasized) {
     const title = text.slice(0, text.indexOf(lastTitleSpan.text) + lastTitleSpan.text.length);
     const isHeading = hasLetter(title) && numbering?.text !== title;
-    if (isHeading)
+    if (isHeading) {
       return { text: title.replace(TITLE_END, ''), numbering, font: titleFont, isHeading };
+    }
   }
   if (!numbering) return null;
   // A named division on one line is whole. Example: "SCENE I. Rome. A street."

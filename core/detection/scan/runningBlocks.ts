@@ -88,8 +88,9 @@ export async function separateRunningBlocks(
     if (blocks[0]?.font.isLarger) return;
     const isRunning =
       getFraction(blocks, (block) => runningBlocks.has(block)) >= MIN_RUNNING_FRACTION;
-    if (isRunning || isChangingHeader(blocks, pages))
+    if (isRunning || isChangingHeader(blocks, pages)) {
       blocks.forEach((block) => runningBlocks.add(block));
+    }
   });
   await forEachInSlices(pages, task, (page) => {
     page.runningBlocks = page.blocks.filter(
@@ -143,8 +144,9 @@ function isChangingHeader(blocks: readonly TextBlock[], pages: readonly ScannedP
   if (
     !block ||
     blocks.length <= Math.max(MAX_PAGE_DISTANCE, MIN_CHANGING_HEADER_FRACTION * pages.length)
-  )
+  ) {
     return false;
+  }
   const height = pages[block.pageNumber - 1]?.height ?? 0;
   return block.font.sizeRatio < 0.96 && !block.font.isBold && block.baseline < height / 2;
 }

@@ -55,6 +55,22 @@ describe('detection', () => {
     });
   });
 
+  it('keeps a chapter in another size in its series', async () => {
+    const pages = [18, 18, 16, 18].map((size, index) =>
+      createSection(`Chapter ${index + 1} Tides`, size),
+    );
+
+    expect((await detectGroups(pages)).groups).toHaveLength(1);
+  });
+
+  it('finds page titles that each have their own size', async () => {
+    const pages = ['Tides', 'Waves', 'Dunes'].map((title, index) =>
+      createSection(title, 20 + 4 * index),
+    );
+
+    expect(await detectLines(pages)).toEqual(['Tides @1', 'Waves @2', 'Dunes @3']);
+  });
+
   it('names a series after its numbering', async () => {
     const pages = ['I', 'II', 'III'].map((counter) => createSection(`TITLE ${counter}. Harbours`));
 

@@ -7,6 +7,7 @@ describe('parseNumbering', () => {
     ['B.1 Tables', [2, 1]],
     ['3.0 Methods', [3]],
     ['Part IV: Air', [4]],
+    ['Part-12 Courts', [12]],
     ['Appendix C', [3]],
     ['Chapter Twenty-One', [21]],
     ['Zweiter Teil: Luft', [2]],
@@ -34,6 +35,10 @@ describe('parseNumbering', () => {
 describe('parsePossibleNumbering', () => {
   it('accepts any word before a counter', () => {
     expect(parsePossibleNumbering('Hymn 12')).toMatchObject({ style: 'HYMN', counters: [12] });
+  });
+
+  it('accepts a word with an accent', () => {
+    expect(parsePossibleNumbering('Critère 1.2 Images').counters).toEqual([1, 2]);
   });
 
   it('gives "Figure 2.1" another style than "2.1"', () => {

@@ -78,6 +78,25 @@ describe('the entries of the contents', () => {
     ]);
   });
 
+  it('lists a chapter once if only its label stands out', async () => {
+    const titles = ['Tides', 'Ebb', 'Waves'];
+    const contentsPage = createContentsPage(
+      titles.map((title, index) => `Chapter ${index + 1} ${title}\t${index + 2}`),
+    );
+    const chapters = titles.map((title, index) => [
+      { text: `Chapter ${index + 1}`, size: 18 },
+      { text: title, gap: 12 },
+      createParagraph(),
+    ]);
+
+    expect(await detectLines([contentsPage, ...chapters])).toEqual([
+      'Contents @1',
+      'Chapter 1 Tides @2',
+      'Chapter 2 Ebb @3',
+      'Chapter 3 Waves @4',
+    ]);
+  });
+
   it('takes the letter case from the heading if the entry is in capitals', async () => {
     const contentsPage = createContentsPage(['TIDES\t1', 'EBB\t2', 'WAVES\t3']);
 

@@ -60,6 +60,16 @@ describe('the headings of a page', () => {
       [{ text: 'We measure *the spring tide* at three stations along the open coast', gap: 12 }],
       [],
     ],
+    [
+      'a label without a space',
+      [createHeading('Chapter3', 14), createHeading('Tides')],
+      ['Chapter 3 Tides'],
+    ],
+    [
+      'a label with an unknown ordinal',
+      [createHeading('Birinci Bölüm', 14), createHeading('Gelgit')],
+      ['Birinci Bölüm Gelgit'],
+    ],
     ['a row with leader dots', [createHeading('Tides ........ 4')], []],
   ])('reads %s', async (_, lines, expectedHeadings) => {
     expect(await readHeadings(lines)).toEqual(expectedHeadings);
