@@ -4,7 +4,7 @@ import type { ColumnRow, ContentsRow } from './types';
 
 const MIN_COLUMN_ROW_COUNT = 3;
 const MIN_COLUMN_WIDTH_FRACTION = 0.15;
-/** A heading or a footer may span the columns. */
+/** An edge starts a column if at most this fraction of the entries cross it, as a footer may. */
 const MAX_CROSSING_FRACTION = 0.15;
 /** If this fraction of the entries end at one position, the page numbers are flush right. */
 const MIN_FLUSH_RIGHT_FRACTION = 0.6;

@@ -31,7 +31,7 @@ export async function buildContentsLists(
   const rowsBySequence = new Map<string | undefined, ContentsRow[]>();
   const pagedTitleKeys = new Set<string>();
 
-  // A backward step inside a list is a misprint; a new list also has a heading or a new page.
+  // A backward step starts a list only after a heading or on a new page. Elsewhere it is a misprint.
   function startsNewList(previous: ContentsRow, row: ContentsRow): boolean {
     if (row.pageNumber > previous.pageNumber + 1) return true;
     if (!hasTarget(row)) return isFigureListHeading(row.title);
@@ -46,7 +46,7 @@ export async function buildContentsLists(
     for (const row of joinWrappedRows(page.rows)) {
       const entry = { ...row, ...toKeyedTitle(separateNumbering(row.title)) };
       if (isUnderHeading && !hasTarget(row) && isIndexHeading(row.title)) continue;
-      // A page may start by repeating the title of the chapter that it continues.
+      // A row without a page that repeats a title is dropped. Example: a chapter continued overleaf.
       const isRepetition = isContentsHeading(row.title) || pagedTitleKeys.has(entry.key);
       if (row.printedPage === null && isRepetition) continue;
       if (row.printedPage !== null) pagedTitleKeys.add(entry.key);

@@ -9,7 +9,7 @@ import { joinRowCells, type LineCell } from './joinRowCells';
 import type { ColumnRow, ContentsRow } from './types';
 
 const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08ff]/;
-/** Lines of page numbers have no direction, so this is less than half. */
+/** A page is mirrored from this fraction of Hebrew or Arabic lines on; its numbers count as neither. */
 const MIN_RIGHT_TO_LEFT_FRACTION = 0.3;
 /** A narrower link is a citation or a cross-reference in running text. */
 const MIN_LINK_WIDTH_FRACTION = 0.5;

@@ -5,7 +5,7 @@ import { locateEntries } from '../../pageMapping/locateEntries';
 import type { Task } from '../../Task';
 import { toTitleKey } from '../../titles/titleMatching';
 import type { BodyStyle } from '../scan/bodyStyle';
-import type { DocumentScan, ListedHeading, ScannedPage } from '../scan/types';
+import type { DocumentScan, ListedHeading, ScannedPage, TextBlock } from '../scan/types';
 import { isInCapitals } from '../titleText';
 import { buildContentsLists } from './buildContentsLists';
 import { getEntryLevels } from './getEntryLevels';

@@ -7,10 +7,10 @@ import type { ColumnRow } from './types';
 
 /** A title wraps only after it has filled this fraction of its column. */
 const MIN_WRAPPED_FILL_FRACTION = 0.55;
-/** A title this long leaves no room for leaders before its page number. */
+/** In a row this full, a number without leaders is still the page, because they do not fit. */
 const MIN_FULL_FILL_FRACTION = 0.98;
 const MIN_LEADER_FRACTION = 0.7;
-/** Up to double spacing. */
+/** A line within this distance, up to double spacing, can continue a title. */
 const MAX_LINE_SPACING_EMS = 2.4;
 /** Small capitals and leaders change a line's size by up to this fraction. */
 const MAX_SIZE_DIFFERENCE = 0.25;
@@ -64,7 +64,7 @@ function isWrapped(row: ColumnRow, next: ColumnRow): boolean {
     (row.linkedPageNumber !== next.linkedPageNumber || row.linkedTop !== next.linkedTop);
   if (row.hasDots || hasOwnLink || startsNumberedTitle(next.title)) return false;
 
-  // Of the numbered entries, only a part may lack a page.
+  // A numbered row without a page continues below, unless it is a part above "1 Tides".
   const numbering = parseNumbering(row.title);
   const isNextNumbered = parseNumbering(next.title)?.style.startsWith('1') ?? false;
   if (numbering?.kind === 'part' && isNextNumbered) return false;
