@@ -90,7 +90,7 @@ const DIVISION_WORDS: [DivisionKind, string][] = [
   [
     'other',
     `section sec subsection subchapter subpart article art rule lesson
-     lecture module week day act scene 分编 分編 조 관 หมวด ส่วนที่ มาตรา mục điều άρθρο المادة ماده
+     lecture session module week day act scene 分编 分編 조 관 หมวด ส่วนที่ มาตรา mục điều άρθρο المادة ماده
      § abschnitt unterabschnitt artikel titel lektion titre leçon sección título artículo
      lección tema seção sezione lezione раздел статья урок المبحث المطلب الدرس 节 節 条 條 款 项 項
      课 課 讲 講 話 절 과`,
