@@ -1,3 +1,4 @@
+import { sanitizeTitleText } from '../outline/normalizeTitle';
 import { getLevelsFromIndentation, measureIndent } from './getLevelsFromIndentation';
 import { collapseWhitespace } from './splitTitleAndPage';
 import type { ParsedOutline, SourceLine } from './types';
@@ -12,6 +13,9 @@ interface BookmarkFormat {
   page: RegExp;
   decodeTitle: (title: string) => string;
 }
+
+/** A slash and a page, before the style, a view or the end of the line. */
+const J_PDF_BOOKMARKS_PAGE = /\/(-?\d+)(?:,[^,/]{1,30},(?:notBold|bold),|,[A-Za-z#][^/]*$|\s*$)/;
 
 const BOOKMARK_FORMATS: Record<string, BookmarkFormat> = {
   // BookmarkBegin, BookmarkTitle: Tides, BookmarkLevel: 1, BookmarkPageNumber: 5, each on a line.
@@ -42,13 +46,13 @@ const BOOKMARK_FORMATS: Record<string, BookmarkFormat> = {
     page: /"\s+#(?:page=)?(\d+)[^"]*$/,
     decodeTitle: decodeBackslashEscapes,
   },
-  // Tides/5,Black,notBold,notItalic,open,FitPage
+  // Tides/5,Black,notBold,notItalic,open,FitPage. A colour may also be numbers: 0 128 64.
   jPdfBookmarks: {
-    isFormat: (text) => /\/-?\d+,(?:[^\s,]{1,30},(?:notBold|bold),|Fit[A-Z]|TopLeft)/.test(text),
+    isFormat: (text) => /\/-?\d+,(?:[^,\n]{1,30},(?:notBold|bold),|Fit[A-Z]|TopLeft)/.test(text),
     recordSeparator: '\n',
     depth: /^(\s*)/,
-    title: /^(.*?)(?:\/-?\d+(?:,[A-Za-z#]|,0x|\s*$)|$)/,
-    page: /\/(-?\d+)(?:,[A-Za-z#]|,0x|\s*$)/,
+    title: new RegExp(`^(.*?)(?:${J_PDF_BOOKMARKS_PAGE.source}|$)`),
+    page: J_PDF_BOOKMARKS_PAGE,
     decodeTitle: (title) => title,
   },
   // "Tides" 5 234.6, on every line, because an ordinary list may quote some of its titles.
@@ -84,7 +88,8 @@ export function parseBookmarkFile(lines: readonly SourceLine[]): ParsedOutline |
     entries: records.map((record, index) => {
       // The tools write 0 or -1 for a bookmark without a page.
       const page = Number(readField(record, format.page));
-      const title = collapseWhitespace(format.decodeTitle(readField(record, format.title))).trim();
+      const decodedTitle = format.decodeTitle(readField(record, format.title));
+      const title = collapseWhitespace(sanitizeTitleText(decodedTitle)).trim();
       return { level: levels[index] ?? 1, title, printedPage: page > 0 ? page : null };
     }),
     hasPhysicalPages: true,

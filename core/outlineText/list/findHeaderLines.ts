@@ -7,6 +7,7 @@ import {
   isIndexHeading,
 } from '../../numbering/vocabulary';
 import { getPageOrder, hasPage, isPageLine, type ListLine } from './listLine';
+import { hasMinusSign } from './resolvePageNumbers';
 
 const MAX_HEADER_LENGTH = 150;
 /** Repeated text of this length is a running header. "Further Exercises" is shorter, and stays. */
@@ -70,7 +71,10 @@ function findContentsHeadings(lines: readonly ListLine[], usesLeaders: boolean):
     const hasPageBelow = isPageLine(lines[index - 1]) && isPageLine(lines[index + 1]);
     const pageLine = (hasPageBelow ? lines[index + 1] : undefined) ?? line;
     const pageOrder = getPageOrder(pageLine.printedPage);
-    const isInOrder = pageOrder !== null && pageOrder >= previousPageOrder;
+    // Negative pages are still unsigned here, so they descend.
+    const previousLine = lines[index - 1];
+    const followsNegativePage = previousLine !== undefined && hasMinusSign(previousLine);
+    const isInOrder = pageOrder !== null && (pageOrder >= previousPageOrder || followsNegativePage);
     if (!isInOrder || (usesLeaders && !pageLine.hasLeader)) headings.add(line);
   });
   return headings;
@@ -116,8 +120,9 @@ function findRepeatedTexts(
     .map(([text]) => text);
 }
 
-function isColumnHeading(line: ListLine): boolean {
-  return isPageHeading(line.text.slice(line.text.lastIndexOf('\t') + 1));
+function isColumnHeading({ text }: ListLine): boolean {
+  const gapIndex = Math.max(text.lastIndexOf('\t'), text.lastIndexOf('  '));
+  return isPageHeading(text.slice(gapIndex + 1));
 }
 
 function getHeaderText({ title }: ListLine): string {

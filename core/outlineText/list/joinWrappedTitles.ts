@@ -16,6 +16,8 @@ interface ListStyle {
   pagedIndents: ReadonlySet<number>;
   /** The indents of the unnumbered entries that take one line. */
   entryIndents: ReadonlySet<number>;
+  /** The indents of the lines without a page that are too short to wrap onto the indented line below. */
+  parentIndents: ReadonlySet<number>;
   minFullWidth: number;
 }
 
@@ -78,12 +80,17 @@ function isInsideTitle(lineBreak: LineBreak, style: ListStyle): boolean {
 /**
  * Unless the wording continues, an indented line is a child if a tab indents it, if other entries start
  * at its indent, or if its parent's siblings have no pages. Example: "Orders" above "First Order 5".
+ * The wording does not count if one of those siblings is too short to wrap. Example: "Signing in".
  */
 function isIndentedChild({ above, numbering, below }: LineBreak, style: ListStyle): boolean {
-  if (below.indent <= above.indent || hasOpenEnd(above)) return false;
+  if (below.indent <= above.indent) return false;
+  const hasPagedSiblings = style.pagedIndents.has(above.indent);
+  const isAmongParents = !hasPagedSiblings && style.parentIndents.has(above.indent);
+  if (isAmongParents && hasPage(below) && !isOnlyNumbering(above.title)) return true;
+  if (hasOpenEnd(above)) return false;
   if (startsInLowerCase(below) && measureWidth(above) >= style.minFullWidth) return false;
   if (below.hasTabIndent || style.entryIndents.has(below.indent)) return true;
-  return !style.pagedIndents.has(above.indent) && numbering?.kind !== 'chapter';
+  return !hasPagedSiblings && numbering?.kind !== 'chapter';
 }
 
 /** A letter heads a group if the titles below start with it. Example: "B", "Blue Ferry", "Brass Hour". */
@@ -116,6 +123,13 @@ function measureListStyle(
   const collectIndents = (isIncluded: (line: ListLine, index: number) => boolean): Set<number> =>
     new Set(isIndented ? lines.filter(isIncluded).map((line) => line.indent) : []);
   const maxWidth = lines.reduce((width, line) => Math.max(width, measureWidth(line)), 0);
+  const minFullWidth = Math.max(MIN_FULL_COLUMN_COUNT, maxWidth * MIN_FULL_WIDTH_RATIO);
+  const isShortParent = (line: ListLine, index: number): boolean =>
+    !hasPage(line) &&
+    (lines[index + 1]?.indent ?? 0) > line.indent &&
+    measureWidth(line) < minFullWidth &&
+    !hasOpenEnd(line) &&
+    !isOnlyNumbering(line.title);
   return {
     hasPages: lines.some(hasPage),
     usesNumbering: isMajority(numberings, (numbering) => numbering !== null),
@@ -127,7 +141,8 @@ function measureListStyle(
     entryIndents: collectIndents(
       (line, index) => hasPage(line) && hasPage(lines[index - 1]) && !numberings[index],
     ),
-    minFullWidth: Math.max(MIN_FULL_COLUMN_COUNT, maxWidth * MIN_FULL_WIDTH_RATIO),
+    parentIndents: collectIndents(isShortParent),
+    minFullWidth,
   };
 }
 

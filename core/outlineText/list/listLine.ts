@@ -11,6 +11,8 @@ export interface ListLine extends TitleAndPage {
   text: string;
   indent: number;
   hasTabIndent: boolean;
+  /** The line is a spreadsheet's row whose last cell is empty. */
+  endsWithTab: boolean;
   /** The number of "#" characters of a Markdown heading, or 0. */
   headingLevel: number;
   /** A bullet or "#" shows that an entry starts on this line. */
@@ -60,6 +62,7 @@ export function readListLines(sourceLines: readonly SourceLine[]): ListLine[] {
       hasLeader,
       indent: measureIndent(visibleText),
       hasTabIndent: visibleText.startsWith('\t'),
+      endsWithTab: visibleText.endsWith('\t'),
       headingLevel,
       hasMarker,
       followsBlankLine: (lines.at(-1)?.lineNumber ?? -1) < lineNumber - 1,
@@ -104,4 +107,17 @@ export function replacePage(line: ListLine, pageText: string, page: number): Lis
     `${line.text.slice(0, start)}${page}${line.text.slice(start + pageText.length)}`,
   );
   return split.printedPage === page ? { ...line, ...split } : line;
+}
+
+/** Returns for each of `printedPages` the first integer page after it. */
+export function findNextPages(printedPages: readonly PrintedPage[]): (number | undefined)[] {
+  let nextPage: number | undefined;
+  return printedPages
+    .toReversed()
+    .map((printedPage) => {
+      const page = nextPage;
+      if (typeof printedPage === 'number') nextPage = printedPage;
+      return page;
+    })
+    .reverse();
 }

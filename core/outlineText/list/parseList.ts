@@ -9,24 +9,36 @@ import { readLeadingPages } from './readLeadingPages';
 import { removeAuthorLines } from './removeAuthorLines';
 import { resolvePageForms } from './resolvePageForms';
 import { resolvePageNumbers } from './resolvePageNumbers';
+import { restoreParentNumbers } from './restoreParentNumbers';
 import { restoreTitleNumbers } from './restoreTitleNumbers';
 import { splitRunInSections } from './splitRunInSections';
+import {
+  findMetadataLines,
+  findSheetTitleLines,
+  findTotalLines,
+  removeCellFormatting,
+} from './spreadsheetLines';
 
 /** Reads a contents list as it is printed, typed or recognized from a picture. */
 export function parseList(sourceLines: readonly SourceLine[]): ParsedOutline {
-  const allLines = readListLines(sourceLines);
-  const headerLines = findHeaderLines(allLines);
-  const lines = allLines.filter((line) => !headerLines.has(line));
+  const allLines = readListLines(removeCellFormatting(sourceLines));
+  const nonEntryLines = new Set([
+    ...findMetadataLines(allLines),
+    ...findSheetTitleLines(allLines),
+    ...findHeaderLines(allLines),
+    ...findTotalLines(allLines),
+  ]);
+  const lines = allLines.filter((line) => !nonEntryLines.has(line));
 
   const pageFirstLines = readLeadingPages(lines);
-  if (pageFirstLines) return buildParsedOutline(pageFirstLines, [...headerLines]);
+  if (pageFirstLines) return buildParsedOutline(pageFirstLines, [...nonEntryLines]);
 
   const pagedLines = resolvePageForms(resolvePageNumbers(splitRunInSections(lines)));
-  const { lines: entryLines, authorLines } = removeAuthorLines(pagedLines);
+  const { lines: entryLines, authorLines } = removeAuthorLines(restoreParentNumbers(pagedLines));
   const { titleLines, unattachedPageLines } = attachPageLines(
     restoreTitleNumbers(joinChapterNumbers(entryLines)),
   );
-  const skippedLines = [...headerLines, ...authorLines, ...unattachedPageLines];
+  const skippedLines = [...nonEntryLines, ...authorLines, ...unattachedPageLines];
   return buildParsedOutline(joinWrappedTitles(titleLines), skippedLines);
 }
 

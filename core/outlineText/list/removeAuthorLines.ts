@@ -1,25 +1,19 @@
 import { getFraction, isMajority } from '../../collections';
 import { isOnlyNumbering, parseNumbering } from '../../numbering/parseNumbering';
 import { isBookMatterTitle } from '../../numbering/vocabulary';
+import {
+  endsWithNameSeparator,
+  hasCoauthors,
+  hasNameMark,
+  hasNameSeparator,
+  isNameList,
+} from './authorNames';
 import { hasPage, isPageLine, type ListLine } from './listLine';
 
 /** Where fewer entries have such a line, it is a wrapped title or a heading. */
 const MIN_AUTHOR_FRACTION = 0.5;
 const MIN_AUTHOR_LINE_COUNT = 2;
-const MAX_AUTHOR_LINE_LENGTH = 300;
 
-const BYLINE_START = /^(?:by|edited by|translated by|von|par|por) /i;
-const NAME_SEPARATOR = /[,;·•]|(?:^| )(?:and|&|und|et al\.?|et|y|e|и)(?: |$)|\([^()]*\)/;
-const NAME_PARTICLE = '(?:van|von|der|den|de|del|da|di|du|la|le|bin|al)';
-/** Two to five capitalized words or initials: "A. Sample", "Ann van der Sample". */
-const NAME = new RegExp(
-  String.raw`^\p{Lu}[\p{L}\p{M}.'’-]*(?: (?:\p{Lu}[\p{L}\p{M}.'’-]*|${NAME_PARTICLE})){1,4}$`,
-  'u',
-);
-/** The comma of "Sample, A." and of "Ann Sample, Jr.". */
-const COMMA_INSIDE_NAME = /,(?= (?:\p{Lu}\. ?){1,3}(?:[,;&]|and |$)| [JS]r\.| Ph\.?D)/gu;
-const CJK_NAMES = /^(?:[\u4e00-\u9fff\uac00-\ud7a3]{2,4}(?:[ 、，·]+|$))+$/;
-const INITIAL = /(?:^| )\p{Lu}\./u;
 const PAGE_WORD = /^\p{L}.*\p{Nd}|^\p{L}+ /u;
 
 /** Returns `lines` without the names of an edited volume's authors, and those names as skipped lines. */
@@ -34,7 +28,7 @@ export function removeAuthorLines(lines: readonly ListLine[]): {
   const authorLines = new Set(
     [findLinesAbovePageWords, findNamesBelowEntries, findNamesBeforePages]
       .map((findLines) => findLines(lines))
-      .find((candidates) => candidates.length >= minCount),
+      .find((candidates) => candidates.length >= minCount) ?? findAlternatingNames(lines),
   );
   return {
     // An author line that ends in the entry's page leaves that page behind.
@@ -72,9 +66,8 @@ function findNamesBelowEntries(lines: readonly ListLine[]): ListLine[] {
     const continuesNames =
       previous !== undefined &&
       previous === nameLines.at(-1) &&
-      (NAME_SEPARATOR.test(previous.text.slice(-4)) || hasNameMark(line));
-    const startsEntry = isPageLine(next) || (next !== undefined && next.indent > line.indent);
-    if ((hasPage(previous) || continuesNames) && !startsEntry && isNameLine(line)) {
+      (endsWithNameSeparator(previous) || hasNameMark(line));
+    if ((hasPage(previous) || continuesNames) && !startsEntry(line, next) && isNameLine(line)) {
       nameLines.push(line);
     }
   });
@@ -84,8 +77,37 @@ function findNamesBelowEntries(lines: readonly ListLine[]): ListLine[] {
   );
   const hasEvidence =
     isNameLine(lines[lastChapterIndex + 1]) ||
-    nameLines.some((line) => hasNameMark(line) || NAME_SEPARATOR.test(line.title));
+    nameLines.some((line) => hasNameMark(line) || hasNameSeparator(line));
   return hasEvidence && !areLetteredSections(nameLines) ? nameLines : [];
+}
+
+/**
+ * Finds names with initials above their titles, or below only some entries, as in a journal. Unlike the
+ * headings of an anthology, they include coauthors, and most of them are one entry apart.
+ */
+function findAlternatingNames(lines: readonly ListLine[]): ListLine[] {
+  const nameLines: ListLine[] = [];
+  const entryIndexes: number[] = [];
+  let entryCount = 0;
+  lines.forEach((line, index) => {
+    const next = lines[index + 1];
+    if (hasPage(line)) {
+      entryCount += 1;
+    } else if (hasNameMark(line) && isNameList(line) && !startsEntry(line, next)) {
+      nameLines.push(line);
+      entryIndexes.push(entryCount);
+    }
+  });
+  const isAlternating = isMajority(
+    entryIndexes.slice(1),
+    (entryIndex, index) => entryIndex - 1 === entryIndexes[index],
+  );
+  return isAlternating && nameLines.some(hasCoauthors) ? nameLines : [];
+}
+
+/** Whether `next` is the page or the child of `line`. */
+function startsEntry(line: ListLine, next: ListLine | undefined): boolean {
+  return isPageLine(next) || (next !== undefined && next.indent > line.indent);
 }
 
 /** Finds names between a title and its page: "Tides", then "A. Sample ..... 1". */
@@ -95,33 +117,27 @@ function findNamesBeforePages(lines: readonly ListLine[]): ListLine[] {
     const endsEntry = hasPage(line) || isPageLine(lines[index + 1]);
     return endsEntry && !hasPage(previous) && isCompleteTitle(previous) && isNameList(line);
   });
+  // A name that a tab indents, or that has a sibling, is a child: "Witnesses" above "A. Sample 5".
+  const hasChildren =
+    nameLines.some((line) => line.hasTabIndent) || hasIndentedSiblings(lines, new Set(nameLines));
+  if (hasChildren) return [];
   // Without initials, the second line of a wrapped title looks the same. Example: "Failure Modes".
   return nameLines.some(hasNameMark) && !areLetteredSections(nameLines) ? nameLines : [];
 }
 
+function hasIndentedSiblings(
+  lines: readonly ListLine[],
+  nameLines: ReadonlySet<ListLine>,
+): boolean {
+  return lines.some((line, index) => {
+    const [previous, next] = [lines[index - 1], lines[index + 1]];
+    if (!nameLines.has(line) || line.indent <= (previous?.indent ?? 0)) return false;
+    return next?.indent === line.indent && hasPage(next) && hasNameMark(next);
+  });
+}
+
 function isCompleteTitle(line: ListLine | undefined): boolean {
   return line !== undefined && !isPageLine(line) && !isOnlyNumbering(line.title);
-}
-
-/** All parts must be names, or else the first must have an initial, as before an affiliation. */
-function isNameList({ title, headingLevel }: ListLine): boolean {
-  if (title.length > MAX_AUTHOR_LINE_LENGTH || headingLevel > 0) return false;
-  if (CJK_NAMES.test(title)) return !isBookMatterTitle(title) && !parseNumbering(title);
-  const parts = title
-    .replace(BYLINE_START, '')
-    .replace(COMMA_INSIDE_NAME, '')
-    .split(NAME_SEPARATOR)
-    .map((part) => part.trim())
-    .filter((part) => part !== '');
-  const [firstPart = ''] = parts;
-  if (!NAME.test(firstPart) || parseNumbering(title)?.isNamed || isBookMatterTitle(title)) {
-    return false;
-  }
-  return INITIAL.test(firstPart) || parts.every((part) => NAME.test(part));
-}
-
-function hasNameMark({ title }: ListLine): boolean {
-  return INITIAL.test(title) || BYLINE_START.test(title);
 }
 
 /** Letters that restart at "A." in most chapters number sections: "A. Background", "B. Methods". */

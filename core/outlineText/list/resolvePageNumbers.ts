@@ -2,14 +2,22 @@ import { getFraction } from '../../collections';
 import { createTermMatcher } from '../../numbering/vocabulary';
 import { PAGE_PATTERNS, parsePrintedPage } from '../printedPage';
 import type { PrintedPage } from '../types';
-import { hasPage, isPageLine, type ListLine, matchLineEnd, replacePage } from './listLine';
+import {
+  findNextPages,
+  hasPage,
+  isPageLine,
+  type ListLine,
+  matchLineEnd,
+  replacePage,
+} from './listLine';
 
 const PAGE_WORD_AT_END = new RegExp(`(?:^| )(?:${PAGE_PATTERNS.wordBefore})$`, 'u');
 const MAX_PAGE_WORD_LENGTH = 8;
 const MIN_PAGE_WORD_FRACTION = 0.5;
 const MINUS_AND_PAGE = /[-−–](?<=(?:^|[\s.…,/(]).)(\d{1,3})\)?$/;
 const GROUPED_PAGE =
-  /(?<![\d,])(\d{1,2})([,.'’\s])(?<!\t)(\d{3})(?:[-–](?:\d{1,2}\2)?\d{1,3})?(?=\)?$)/;
+  /(?<![\d,])(\d{1,2})([,.'’\s])(?<!\t)(\d{3})(?:[-–]\d{1,3}| ?[-–] ?\d{1,2}\2\d{3})?(?=\)?$)/;
+const RANGE_INTO_THOUSANDS = /(?<![\d,])(?<!\d[.'’\s])(\d{3})( ?)[-–]\2\d[,.'’\s]\d{3}(?=\)?$)/;
 /** The largest step from the previous page at which "1.002" or "1 002" is taken for one number. */
 const MAX_GROUPED_PAGE_STEP = 500;
 const MISREAD_PAGE = /(?<![^\s.…])(?:[1-9l][\dlIO]{0,3}|I[\dlO]{0,3})$/;
@@ -20,7 +28,9 @@ const isPageName = createTermMatcher('title, half title, copyright, cover, front
 
 /** Reads page numbers that only the other lines make unambiguous: "page 1", "-2", "1,002" and "l". */
 export function resolvePageNumbers(lines: readonly ListLine[]): readonly ListLine[] {
-  return removePageWords(readNegativePages(readMisreadPages(readGroupedPages(lines))));
+  return removePageWords(
+    readNegativePages(readMisreadPages(readGroupedPages(lines.map(readRangeIntoThousands)))),
+  );
 }
 
 /**
@@ -55,7 +65,7 @@ function removePageWords(lines: readonly ListLine[]): readonly ListLine[] {
  */
 function readNegativePages(lines: readonly ListLine[]): readonly ListLine[] {
   const pagedLines = lines.filter((line) => typeof line.printedPage === 'number');
-  const bodyIndex = pagedLines.findIndex((line) => !matchLineEnd(line, MINUS_AND_PAGE));
+  const bodyIndex = pagedLines.findIndex((line) => !hasMinusSign(line));
   const signedLines = bodyIndex === -1 ? pagedLines : pagedLines.slice(0, bodyIndex);
   const pages = signedLines.map((line) => -Number(line.printedPage));
   const isAscending = pages.every((page, index) => page >= (pages[index - 1] ?? page));
@@ -68,11 +78,25 @@ function readNegativePages(lines: readonly ListLine[]): readonly ListLine[] {
   });
 }
 
+export function hasMinusSign(line: ListLine): boolean {
+  return matchLineEnd(line, MINUS_AND_PAGE) !== null;
+}
+
+/** "950–1,011" gives page 950. With spaces it must follow a leader. Counterexample: "Room 101 - 1,204". */
+function readRangeIntoThousands(line: ListLine): ListLine {
+  const [range, firstPage, space] = matchLineEnd(line, RANGE_INTO_THOUSANDS) ?? [];
+  if (range === undefined) return line;
+  const rangeLine = replacePage(line, range, Number(firstPage));
+  if (rangeLine === line || (space !== '' && !rangeLine.hasLeader)) return line;
+  // `readGroupedPages` would take the end of the range, if it stayed in `text`, for the page.
+  return { ...rangeLine, text: line.text.replace(range, firstPage ?? '') };
+}
+
 /**
  * "1,002" is one page number if that is in order. "1.002" and "1 002" must also follow a leader, or
  * come shortly after the previous page. Counterexample: "Voyager 1 102" after page 98.
  */
-function readGroupedPages(lines: readonly ListLine[]): readonly ListLine[] {
+export function readGroupedPages(lines: readonly ListLine[]): readonly ListLine[] {
   const matches = lines.map((line) => matchLineEnd(line, GROUPED_PAGE));
   if (matches.every((match) => match === null)) return lines;
   const nextPages = findNextPages(
@@ -136,17 +160,4 @@ function isMisreadPage(
   if (typeof previousPage === 'number') return page >= previousPage && page <= (nextPage ?? page);
   if (previousPage === null) return page <= (nextPage ?? 0);
   return page <= (nextPage ?? page) && !previousPage.startsWith('xl');
-}
-
-/** Returns for each of `printedPages` the first integer page after it. */
-function findNextPages(printedPages: readonly PrintedPage[]): (number | undefined)[] {
-  let nextPage: number | undefined;
-  return printedPages
-    .toReversed()
-    .map((printedPage) => {
-      const page = nextPage;
-      if (typeof printedPage === 'number') nextPage = printedPage;
-      return page;
-    })
-    .reverse();
 }

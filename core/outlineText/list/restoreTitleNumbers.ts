@@ -1,5 +1,6 @@
 import { isMajority } from '../../collections';
 import { isBookMatterTitle } from '../../numbering/vocabulary';
+import { isPageSequence } from '../printedPage';
 import { collapseWhitespace } from '../splitTitleAndPage';
 import { getPageOrder, hasPage, isPageLine, type ListLine } from './listLine';
 
@@ -34,10 +35,12 @@ export function restoreTitleNumbers(lines: readonly ListLine[]): ListLine[] {
   }
 
   return lines.map((line, index) =>
-    endsWithTitleNumber(line, lines[index + 1])
-      ? { ...line, title: collapseWhitespace(line.text), printedPage: null }
-      : line,
+    endsWithTitleNumber(line, lines[index + 1]) ? moveNumberIntoTitle(line) : line,
   );
+}
+
+export function moveNumberIntoTitle(line: ListLine): ListLine {
+  return { ...line, title: collapseWhitespace(line.text), printedPage: null };
 }
 
 /** Without leaders, the numbers are no pages if all are years, or if they are rare and few or unordered. */
@@ -45,9 +48,15 @@ function isListWithoutPages(lines: readonly ListLine[]): boolean {
   const numberLines = lines.filter(hasPage);
   if (numberLines.some((line) => line.hasLeader)) return false;
   if (numberLines.every((line) => endsWithYear(line, MIN_MODERN_YEAR))) return true;
-  // Without their numbers, "Sonnet 1" and "Sonnet 2" would have the same title.
+  // Without their numbers, "Sonnet 1" and "Sonnet 2" would have the same title. That is normal for
+  // the only children of several parents, whose numbers are far apart.
   const titleCount = new Set(numberLines.map((line) => line.title)).size;
-  if (titleCount === 1 && numberLines.length > 1) return true;
+  if (titleCount === 1 && numberLines.length > 1) {
+    const hasSiblings = lines.some((line, index) => hasPage(line) && hasPage(lines[index + 1]));
+    if (hasSiblings || !isPageSequence(numberLines.map((line) => Number(line.printedPage)))) {
+      return true;
+    }
+  }
   if (numberLines.length * 2 >= lines.length) return false;
   return numberLines.length < MIN_SPARSE_PAGE_COUNT || findOutliers(numberLines).size > 0;
 }
@@ -78,16 +87,23 @@ function findYearLines(lines: readonly ListLine[]): Set<ListLine> {
     if (typeof line.printedPage !== 'number') return;
     const nextPage = getPageOrder(lines[index + 1]?.printedPage ?? null);
     const step = line.printedPage - (previousPage ?? nextPage ?? line.printedPage);
-    const isYear = endsWithYear(line, MIN_YEAR);
-    if (step > MAX_PAGE_STEP && isYear && !isBookMatterTitle(line.title)) yearLines.add(line);
+    const isYear = step > MAX_PAGE_STEP && endsWithYear(line) && !isBookMatterTitle(line.title);
+    if (isYear && !precedesBackMatter(line.printedPage, lines[index + 1])) yearLines.add(line);
     else previousPage = line.printedPage;
   });
   // If half of the lines have such a number, the list does continue at that page, and none is a year.
   return yearLines.size * 2 < lines.length ? yearLines : new Set();
 }
 
+/** Back matter shortly after `page` shows that the book is that long. Example: 1998 above "Index 2011". */
+function precedesBackMatter(page: number, nextLine: ListLine | undefined): boolean {
+  if (typeof nextLine?.printedPage !== 'number') return false;
+  const step = nextLine.printedPage - page;
+  return step >= 0 && step <= MAX_PAGE_STEP && isBookMatterTitle(nextLine.title);
+}
+
 /** A year has no thousands separator, so "1,250" is none. */
-function endsWithYear({ printedPage, text }: ListLine, minYear: number): boolean {
+export function endsWithYear({ printedPage, text }: ListLine, minYear = MIN_YEAR): boolean {
   if (typeof printedPage !== 'number') return false;
   return printedPage >= minYear && printedPage <= MAX_YEAR && FOUR_DIGITS.test(text);
 }

@@ -3,18 +3,23 @@ import { parseNumbering } from '../../numbering/parseNumbering';
 import { joinWrappedText } from '../../titles/joinWrappedText';
 import { splitTitleAndPage } from '../splitTitleAndPage';
 import { getPageOrder, hasPage, isPageLine, type ListLine } from './listLine';
+import { readGroupedPages } from './resolvePageNumbers';
 
 /** Punctuation after a page, where another section may follow. */
 const SEPARATOR = /[•·∙▪■◆♦|;—–/,.-](?<=\d\)?\s{0,3}.)(?:\s+|$|(?=\p{Lu}))/u;
 const NUMBER_AFTER_WORD = /\s\(?\d/;
-const PAGE_AT_LINE_END = /\d\)?\.?$/;
+/** Only these may follow a roman page. Counterexample: the comma of "Solving for x, y and z". */
+const SEPARATOR_AFTER_ROMAN_PAGE = /[•·∙▪■◆♦|;](?<= [ivxl]{1,7}\s{0,3}.)/;
+const ARABIC_PAGE = String.raw`(?:\d{1,5}|\d{1,2},\d{3})`;
+const ROMAN_PAGE = '[ivxl]{1,7}';
+const PAGE_AT_LINE_END = /(?:\d| [ivxl]{1,7})\)?\.?$/;
 /** These rarely occur inside a title, unlike the dash of "Apollo 11 – The Landing 45". */
 const UNAMBIGUOUS_SEPARATOR = /[•·∙▪■◆♦|;]/;
 const MIN_AMBIGUOUS_SECTION_COUNT = 3;
 /** A separator that gives pages out of order in more of its lines is part of the titles. */
 const MIN_ORDERED_FRACTION = 0.75;
 const MAX_PARAGRAPH_LINE_COUNT = 30;
-const LINE_END_LENGTH = 4;
+const LINE_END_LENGTH = 10;
 
 /** Consecutive lines that may hold several sections. */
 interface Paragraph {
@@ -78,7 +83,7 @@ function findParagraphs(lines: readonly ListLine[]): Paragraph[] {
 function findSeparator({ text, title }: ListLine): string | undefined {
   const canHaveInnerPage =
     NUMBER_AFTER_WORD.test(title) || UNAMBIGUOUS_SEPARATOR.test(text.slice(-1));
-  if (!canHaveInnerPage) return undefined;
+  if (!canHaveInnerPage) return SEPARATOR_AFTER_ROMAN_PAGE.exec(text)?.[0];
   return SEPARATOR.exec(text.slice(parseNumbering(text)?.text.length))?.[0].trim();
 }
 
@@ -92,8 +97,9 @@ function takeParagraphLines(
   const lastIndex = candidates.findIndex((line, position) => {
     const lineEnd = line.text.slice(-LINE_END_LENGTH);
     const nextLine = candidates[position + 1];
-    if (!nextLine || (parseNumbering(nextLine.title) && !nextLine.text.includes(separator)))
-      {return true;}
+    if (!nextLine || (parseNumbering(nextLine.title) && !nextLine.text.includes(separator))) {
+      return true;
+    }
     const isBulletNext = nextLine.hasMarker && !candidates[0]?.hasMarker;
     return (
       PAGE_AT_LINE_END.test(lineEnd) && !(isBulletNext && UNAMBIGUOUS_SEPARATOR.test(separator))
@@ -110,12 +116,15 @@ function splitSections(
   const text = lines.map((line) =>
     line !== firstLine && line.hasMarker ? `${separator} ${line.text}` : line.text,
   );
+  const page = UNAMBIGUOUS_SEPARATOR.test(separator)
+    ? `(?:${ARABIC_PAGE}|${ROMAN_PAGE})`
+    : ARABIC_PAGE;
   const sections = text
     .reduce(joinWrappedText)
     .replace(/\.$/, '')
     .split(
       new RegExp(
-        String.raw`[${separator}](?<=[^\s${separator}][\s(]{1,4}\d{1,5}\)?\s{0,3}.)(?!\d)`,
+        String.raw`[${separator}](?<=[^\s${separator}][\s(]{1,4}${page}\)?\s{0,3}.)(?!\d)`,
       ),
     )
     .map((part) => ({ ...firstLine, ...splitTitleAndPage(part), text: part.trim() }));
@@ -123,7 +132,7 @@ function splitSections(
   const startsWithChapter =
     sections.every(({ title }, index) => (parseNumbering(title) !== null) === (index === 0)) &&
     /\d/.test(sections[0]?.title ?? '');
-  return sections.map((section, index) => ({
+  return readGroupedPages(sections).map((section, index) => ({
     ...section,
     isRunIn: index > 0 || !startsWithChapter,
   }));

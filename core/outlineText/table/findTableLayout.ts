@@ -1,11 +1,13 @@
 import { isMajority } from '../../collections';
 import type { SourceLine } from '../types';
 import { splitTitleAndPage } from '../splitTitleAndPage';
+import { hasSpacedColumns } from './hasSpacedColumns';
 import { inferColumns, inferLevelColumns } from './inferColumns';
-import { readHeader } from './readHeader';
-import { isCommentRow, isTitleRow, readRows } from './readRows';
+import { readHeader, readPageHeader } from './readHeader';
+import { readRows } from './readRows';
+import { hasTotalLabel, isCommentRow, isTitleRow } from './rowKinds';
 import { getCell, hasPageAt, isTitleText } from './tableCells';
-import type { TableLayout, TableRow } from './types';
+import type { TableColumns, TableLayout, TableRow } from './types';
 
 const DELIMITERS = ['\t', ',', ';', '|'];
 const SAMPLE_LINE_COUNT = 30;
@@ -17,27 +19,46 @@ export function findTableLayout(lines: readonly SourceLine[]): TableLayout | nul
   const sampleLines = lines
     .slice(0, SAMPLE_LINE_COUNT)
     .map((line) => ({ ...line, text: line.text.slice(0, SAMPLE_LINE_LENGTH) }));
-  // Each line is read alone, so that a quote that does not end cannot hide the others.
   const samples = DELIMITERS.map((delimiter) => ({
     delimiter,
-    rows: sampleLines.flatMap((line) => readRows([line], delimiter)),
+    rows: readSampleRows(sampleLines, delimiter),
   })).filter(({ rows }) => rows.some((row) => row.cells.length > 1));
 
   for (const { delimiter, rows } of samples) {
-    const columns = readHeader(rows);
+    const columns = readHeader(rows) ?? readPageHeader(rows);
     if (columns && !isListWithHeader(rows, { ...columns, delimiter })) {
       return { ...columns, delimiter };
     }
   }
   for (const { delimiter, rows } of samples) {
-    const contentRows = rows.filter((row) => !isCommentRow(row));
-    const dataRows = contentRows.filter((row, index) => index > 0 || !isTitleRow(row));
-    const columns = inferLevelColumns(rows) ?? inferColumns(dataRows);
-    if (columns && !isList(contentRows, { ...columns, delimiter })) {
-      return { ...columns, delimiter };
-    }
+    const columns = inferTableColumns(rows, delimiter);
+    if (columns) return { ...columns, delimiter };
   }
   return null;
+}
+
+/** Leaves out the totals, whose values would hide what each column holds. */
+function readSampleRows(lines: readonly SourceLine[], delimiter: string): TableRow[] {
+  let rows = readRows(lines, delimiter);
+  // A quote that does not end hides the later lines, so each is then read alone.
+  if (rows.some((row) => row.hasQuoteError)) {
+    rows = lines.flatMap((line) => readRows([line], delimiter));
+  }
+  // A row with more text may be the header. Example: "Total pages,Title,Start page".
+  return rows.filter((row) => !hasTotalLabel(row) || row.cells.filter(isTitleText).length > 1);
+}
+
+function inferTableColumns(rows: readonly TableRow[], delimiter: string): TableColumns | null {
+  const contentRows = rows.filter((row) => !isCommentRow(row) && !isHeadingRow(row));
+  const dataRows = contentRows.filter((row, index) => index > 0 || !isTitleRow(row));
+  const columns = inferLevelColumns(rows, dataRows) ?? inferColumns(dataRows);
+  return columns && !isList(contentRows, { ...columns, delimiter }) ? columns : null;
+}
+
+/** One filled cell among empty ones is a title or a parent, as a spreadsheet saves it: "Seas,,". */
+function isHeadingRow({ cells }: TableRow): boolean {
+  const filledCells = cells.filter((cell) => cell.trim() !== '');
+  return cells.length > 2 && cells.at(-1)?.trim() === '' && filledCells.length === 1;
 }
 
 /** Under "Chapter<tab>Page", longer rows make a list, whose tabs also indent or follow a number. */
@@ -49,15 +70,17 @@ function isListWithHeader(rows: readonly TableRow[], layout: TableLayout): boole
 
 /** Whether `rows` are better read as a list, in which indentation counts and titles may wrap. */
 function isList(rows: readonly TableRow[], layout: TableLayout): boolean {
-  const isRecord = layout.delimiter === '\t' ? isTabbedRecord : isDelimitedRecord;
-  const hasRecords = isMajority(
-    rows,
-    (row) =>
-      hasPageAt(row, layout.pageIndex) &&
-      !splitTitleAndPage(getCell(row, 0)).hasLeader &&
-      isRecord(row, layout, rows),
-  );
-  return !hasRecords || (layout.delimiter === ',' && hasThousandsSeparators(rows));
+  const { delimiter, pageIndex } = layout;
+  const hasPageCell = (row: TableRow): boolean =>
+    hasPageAt(row, pageIndex) && !splitTitleAndPage(getCell(row, 0)).hasLeader;
+  if (delimiter === '\t') {
+    return !isMajority(rows, (row) => hasPageCell(row) && isTabbedRecord(row, layout, rows));
+  }
+  if (!isMajority(rows, hasPageCell)) return true;
+  if (!isMajority(rows, (row) => hasPageCell(row) && isDelimitedRecord(row, layout))) {
+    return !hasSpacedColumns(rows, layout);
+  }
+  return delimiter === ',' && hasThousandsSeparators(rows);
 }
 
 /**

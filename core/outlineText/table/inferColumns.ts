@@ -2,7 +2,14 @@ import { createRange, isMajority } from '../../collections';
 import { MAX_OUTLINE_LEVEL } from '../../limits';
 import { isOnlyNumbering } from '../../numbering/parseNumbering';
 import { isPageSequence } from '../printedPage';
-import { findLevelColumns, getCell, hasPageAt, isTitleText, parseInteger } from './tableCells';
+import {
+  findLevelColumns,
+  getCell,
+  hasPageAt,
+  isTitleText,
+  parseInteger,
+  parsePageCell,
+} from './tableCells';
 import type { TableColumns, TableRow } from './types';
 
 interface Column {
@@ -16,6 +23,8 @@ interface Column {
 const COLUMN_INDEXES = createRange(0, 11);
 /** One faulty cell must not turn a column of levels into the pages. */
 const MIN_LEVEL_FRACTION = 0.8;
+/** Blank pages and dividers between two documents, which neither one's page count includes. */
+const MAX_DIVIDER_PAGE_COUNT = 2;
 const MIN_YEAR = 1500;
 const MAX_YEAR = 2100;
 /** The counter of a label such as "Exhibit A" or "Tab 12". */
@@ -44,9 +53,15 @@ export function inferColumns(rows: readonly TableRow[]): TableColumns | null {
   };
 }
 
-/** Returns the columns of a table that has one title column for each level, or else null. */
-export function inferLevelColumns(rows: readonly TableRow[]): TableColumns | null {
-  const pageIndex = COLUMN_INDEXES.find((index) => hasPages(rows, index)) ?? null;
+/**
+ * Returns the columns of a table that has one title column for each level, or else null. `dataRows`
+ * are `rows` without the parents that have no page.
+ */
+export function inferLevelColumns(
+  rows: readonly TableRow[],
+  dataRows: readonly TableRow[],
+): TableColumns | null {
+  const pageIndex = COLUMN_INDEXES.find((index) => hasPages(dataRows, index)) ?? null;
   const titleIndexes = findLevelColumns(rows, pageIndex);
   return (
     titleIndexes && { header: null, titleIndexes, pageIndex, levelIndex: null, numberIndex: null }
@@ -62,7 +77,10 @@ export function findCountedColumn(
   const counts = columns[columnIndex];
   return columns.find(
     (column) =>
-      counts && column !== counts && isPageCount(counts, column) && isPageSequence(column.values),
+      counts &&
+      column !== counts &&
+      isPageCount(counts, column, MAX_DIVIDER_PAGE_COUNT) &&
+      isPageSequence(column.values),
   )?.index;
 }
 
@@ -73,8 +91,12 @@ function readColumns(rows: readonly TableRow[]): Column[] {
   });
 }
 
+/** Roman numerals among several other texts are titles. Example: "Opinion", "I", "II", "Appendix". */
 function hasPages(rows: readonly TableRow[], columnIndex: number): boolean {
-  return isMajority(rows, (row) => hasPageAt(row, columnIndex));
+  if (!isMajority(rows, (row) => hasPageAt(row, columnIndex))) return false;
+  const cells = rows.map((row) => getCell(row, columnIndex));
+  const texts = cells.filter((cell) => isTitleText(cell) && parsePageCell(cell) === null);
+  return texts.length < 2 || cells.some((cell) => parseInteger(cell) !== null);
 }
 
 /** The titles are the first text column whose cells mostly differ, unlike the name of their book. */
@@ -128,11 +150,11 @@ function isYear(value: number): boolean {
 }
 
 /** A page count leads from most pages to the next. Example: 3 and 12 for the pages 1, 4 and 16. */
-function isPageCount(column: Column, page: Column): boolean {
-  return isMajority(
-    page.values.slice(1),
-    (nextPage, index) => nextPage === (page.values[index] ?? NaN) + (column.values[index] ?? NaN),
-  );
+function isPageCount(column: Column, page: Column, maxGap = 0): boolean {
+  return isMajority(page.values.slice(1), (nextPage, index) => {
+    const gap = nextPage - (page.values[index] ?? NaN) - (column.values[index] ?? NaN);
+    return gap >= 0 && gap <= maxGap;
+  });
 }
 
 /** First and last pages: each range ends within its own start and the next. Example: 1–1, 2–3, 3–8. */

@@ -6,7 +6,9 @@ import { getLevelsFromIndentation, measureIndent } from '../getLevelsFromIndenta
 import { checkEntryCount } from '../outlineTextLimits';
 import type { ParsedOutline, SourceLine } from '../types';
 import { findTableLayout } from './findTableLayout';
-import { isCommentRow, isTitleRow, readRows } from './readRows';
+import { readRows } from './readRows';
+import { replaceColumnGaps } from './replaceColumnGaps';
+import { selectEntryRows } from './selectEntryRows';
 import {
   findTitlePosition,
   getCell,
@@ -20,11 +22,20 @@ const OWN_COLUMN_NAMES = ['level', 'title', 'page'];
 const MAX_TITLE_ROW_COUNT = 8;
 const MARKDOWN_RULE_CELL = /^(?::?-{2,}:?)?$/;
 
-/** Reads CSV, tab-separated values or a Markdown table. Returns null if `lines` are no table. */
+/**
+ * Reads CSV, tab-separated values, a Markdown table, or columns that spaces align below a header.
+ * Returns null if `lines` are no table.
+ */
 export function parseTable(lines: readonly SourceLine[]): ParsedOutline | null {
   const layout = findTableLayout(lines);
-  if (layout === null) return null;
+  if (layout !== null) return readTable(lines, layout);
 
+  const tabbedLines = replaceColumnGaps(lines);
+  const tabbedLayout = tabbedLines && findTableLayout(tabbedLines);
+  return tabbedLines && tabbedLayout?.header ? readTable(tabbedLines, tabbedLayout) : null;
+}
+
+function readTable(lines: readonly SourceLine[], layout: TableLayout): ParsedOutline {
   const headerIndex = lines.findIndex((line) => line.lineNumber === layout.header?.lineNumber);
   const titleLines = lines.slice(0, Math.max(headerIndex, 0));
   const titleRows = readRows(titleLines, layout.delimiter);
@@ -32,11 +43,14 @@ export function parseTable(lines: readonly SourceLine[]): ParsedOutline | null {
   const bodyRows = readRows(lines.slice(headerIndex + 1), layout.delimiter).filter(
     (row) => !isRepeatedHeader(row, layout) && !isMarkdownRule(row),
   );
-  const noteRows = findNoteRows(bodyRows, layout);
-  const rows = bodyRows.filter((row) => !noteRows.has(row));
+  const rows = selectEntryRows(bodyRows, layout);
   checkEntryCount(rows.length);
   bodyRows.forEach((row) => checkRow(row, layout));
+  // A copied outline may consist of untitled bookmarks.
+  if (!hasOwnColumns(layout)) checkHasTitles(rows, layout);
 
+  const entryRows = new Set(rows);
+  const skippedRows = [...titleRows, ...bodyRows.filter((row) => !entryRows.has(row))];
   const levels = readLevels(rows, layout);
   return {
     entries: rows.map((row, index) => ({
@@ -45,7 +59,7 @@ export function parseTable(lines: readonly SourceLine[]): ParsedOutline | null {
       printedPage: readPageCell(getCell(row, layout.pageIndex), row.lineNumber),
     })),
     hasPhysicalPages: hasOwnColumns(layout),
-    skippedLines: [...titleRows, ...noteRows].map((row) => row.cells.join(' ').trim()),
+    skippedLines: skippedRows.map((row) => row.cells.join(' ').trim()),
   };
 }
 
@@ -65,15 +79,6 @@ function isMarkdownRule(row: TableRow): boolean {
   return row.cells.every((cell) => MARKDOWN_RULE_CELL.test(cell.trim()));
 }
 
-/** Finds the comments, and the title row of a table without a header. */
-function findNoteRows(rows: readonly TableRow[], layout: TableLayout): Set<TableRow> {
-  // Under a header, a full row that starts with "#" is data, such as "#REF!" or a title.
-  if (layout.header) return new Set(rows.filter((row) => isCommentRow(row) && isTitleRow(row)));
-  // With a column for each level, a first row without a page is a parent. Example: "Part One,,".
-  const titleRow = layout.titleIndexes.length === 1 ? rows.slice(0, 1).find(isTitleRow) : undefined;
-  return new Set(rows.filter((row) => isCommentRow(row) || row === titleRow));
-}
-
 function checkRow(row: TableRow, { header }: TableLayout): void {
   if (row.hasQuoteError) {
     throw new UserFacingError(
@@ -87,6 +92,14 @@ function checkRow(row: TableRow, { header }: TableLayout): void {
       'If its title contains the separator, put the title in quotation marks.',
     );
   }
+}
+
+function checkHasTitles(rows: readonly TableRow[], layout: TableLayout): void {
+  if (rows.length === 0 || rows.some((row) => readTitleCells(row, layout) !== '')) return;
+  throw new UserFacingError(
+    'This table has no column of titles',
+    'Put the titles in a column named “Title”.',
+  );
 }
 
 function readLevels(rows: readonly TableRow[], layout: TableLayout): number[] {

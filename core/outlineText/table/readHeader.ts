@@ -2,6 +2,7 @@ import { findMode, isMajority } from '../../collections';
 import { isOnlyNumbering, parseNumbering } from '../../numbering/parseNumbering';
 import { createTermMatcher } from '../../numbering/vocabulary';
 import { findCountedColumn } from './inferColumns';
+import { isUnitsRow } from './rowKinds';
 import { findLevelColumns, getCell, hasPageAt, isTitleText, parseInteger } from './tableCells';
 import type { TableColumns, TableRow } from './types';
 
@@ -12,6 +13,7 @@ const isTitleName = createTermMatcher(`
 const isAlternativeTitleName = createTermMatcher(`
   name, nom, nombre, song, song name, tune, piece, document, description, topic, text, entry,
   chapter, section, kapitel, chapitre, capítulo`);
+const isDateName = createTermMatcher('year, date, jahr, datum, année, año, fecha, год, дата');
 const isFirstPageName = createTermMatcher(`
   page, p, pg, page number, page no, page #, page range, page ref, pdf page, bundle page, start,
   starts, starts at, starts on, starts on page, start page, starting page, page start, first page,
@@ -21,6 +23,11 @@ const isFirstPageName = createTermMatcher(`
 const isPagesName = createTermMatcher(
   'pages, page(s), pp, page nos, page numbers, seiten, páginas',
 );
+const isPageWord = createTermMatcher('page, pg, seite, página, strona, страница');
+const isStartWord = createTermMatcher(`
+  start, starts, starting, begin, begins, beginning, first, erste, début, première, inicio, inicial,
+  primera, iniziale, prima, начальная, первая`);
+const isLinkingWord = createTermMatcher('at, on, no, number, #, pdf, de');
 const isLevelName = createTermMatcher(`
   level, lvl, heading level, outline level, bookmark level, depth, indent, ebene, niveau, nivel,
   livello, poziom, уровень, المستوى, 级别, 层级, 階層, レベル, 수준`);
@@ -28,7 +35,9 @@ const isLevelName = createTermMatcher(`
 /** Returns the columns that a row of column names gives, possibly below a title row, or else null. */
 export function readHeader(rows: readonly TableRow[]): TableColumns | null {
   for (const [headerIndex, header] of rows.entries()) {
-    const dataRows = rows.slice(headerIndex + 1);
+    const dataRows = rows
+      .slice(headerIndex + 1)
+      .filter((row, index) => index > 0 || !isUnitsRow(row));
     const pageIndex = findPageColumn(header, dataRows);
     const levelIndex = toColumnIndex(header.cells.findIndex(isLevelName));
     if (pageIndex === null && levelIndex === null) continue;
@@ -52,11 +61,35 @@ export function readHeader(rows: readonly TableRow[]): TableColumns | null {
   return null;
 }
 
+/**
+ * Reads a header that names the pages of a table without a column of text. The titles are then its
+ * years or dates. Without those, `titleIndexes` is empty.
+ */
+export function readPageHeader([header, ...dataRows]: readonly TableRow[]): TableColumns | null {
+  const pageIndex = header ? findPageColumn(header, dataRows) : null;
+  if (!header || !isMajority(dataRows, (row) => hasPageAt(row, pageIndex))) return null;
+  if (header.cells.filter((cell) => cell.trim() !== '').length < 2) return null;
+  const dateIndex = header.cells.findIndex(isDateName);
+  const titleIndexes = dateIndex === -1 ? [] : [dateIndex];
+  return { header, titleIndexes, pageIndex, levelIndex: null, numberIndex: null };
+}
+
 function findPageColumn(header: TableRow, dataRows: readonly TableRow[]): number | null {
-  const firstPageIndex = toColumnIndex(header.cells.findIndex(isFirstPageName));
+  const firstPageIndex = toColumnIndex(header.cells.findIndex(namesFirstPage));
   if (firstPageIndex !== null) return firstPageIndex;
   const pagesIndex = toColumnIndex(header.cells.findIndex(isPagesName));
   return pagesIndex === null ? null : (findCountedColumn(dataRows, pagesIndex) ?? pagesIndex);
+}
+
+/** Also accepts a word for "page" with one for "start". Examples: "Begin Page" and "Page de début". */
+function namesFirstPage(cell: string): boolean {
+  if (isFirstPageName(cell)) return true;
+  const words = cell.trim().split(/[\s_]+/);
+  return (
+    words.some(isPageWord) &&
+    words.some(isStartWord) &&
+    words.every((word) => isPageWord(word) || isStartWord(word) || isLinkingWord(word))
+  );
 }
 
 /** Under an unknown name, such as "Recipe", the titles are the column with the most letters. */

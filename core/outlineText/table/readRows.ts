@@ -1,12 +1,15 @@
 import Papa from 'papaparse';
 
+import { removeInlineMarkdown } from '../list/markdown';
 import type { SourceLine } from '../types';
-import { getCell } from './tableCells';
 import type { TableRow } from './types';
 
 /** Returns the rows that have any content. A quoted cell may span several lines. */
 export function readRows(lines: readonly SourceLine[], delimiter: string): TableRow[] {
-  const text = lines.map((line) => line.text).join('\n');
+  const lineTexts = lines.map(({ text }) =>
+    delimiter === '|' ? removeInlineMarkdown(text) : text,
+  );
+  const text = removeSpacesBeforeQuotes(lineTexts.join('\n'), delimiter);
   const { data, errors } = Papa.parse<string[]>(`${text}\n`, { delimiter, newline: '\n' });
   const errorRowIndexes = new Set(errors.map((error) => error.row));
 
@@ -22,12 +25,10 @@ export function readRows(lines: readonly SourceLine[], delimiter: string): Table
   return rows;
 }
 
-/** A row that starts with "#" is a comment, unless a number follows, as in "#1 Hit". */
-export function isCommentRow(row: TableRow): boolean {
-  return /^#(?!\d)/.test(getCell(row, 0));
-}
-
-/** Whether only the first cell is filled, as in the title above a table. */
-export function isTitleRow(row: TableRow): boolean {
-  return row.cells.slice(1).join('').trim() === '';
+/** Papa Parse takes a quote after a space for text. Example: the second cell of `1, "Seas, Cold", 4`. */
+function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
+  if (!text.includes(`${delimiter} "`)) return text;
+  // Matching each quoted cell whole leaves the spaces inside it alone.
+  const quotedCell = `(^|[${delimiter}]) ?((?:"[^"]*")+)(?= *(?:[${delimiter}]|$))`;
+  return text.replace(new RegExp(quotedCell, 'gm'), '$1$2');
 }

@@ -11,12 +11,16 @@ const MAX_QUOTED_CELL_LENGTH = 30;
 const MAX_DIGIT_COUNT = 9;
 
 /** Spreadsheets write integers as "12.00", "1,204" or "1.2E+01". "1.204" is 1,204. */
-const PLAIN_INTEGER = /^'?([+-]?\d{1,9})(?:[.,]00?)?$/;
+const PLAIN_INTEGER = /^'?([-+−–]?\d{1,9})(?:[.,]00?)?$/;
 const GROUPED_INTEGER = /^(\d{1,3})[.,'’\s](\d{3})(?:[.,]00?)?$/;
 const SCIENTIFIC_NUMBER = /^\d(?:\.\d+)?E\+0\d$/;
 const MISSING_VALUE = /^(?:[-–—?]?|#?n\/?a|null|none|nan)$/i;
 /** A list of pages gives its first. Example: "3,5-6" in a sheet music index. */
 const PAGE_LIST = /^(\d+(?:-\d+)?)(?:, ?\d+(?:-\d+)?)+$/;
+/** A range that ends in thousands is no such list. Example: "1,012-1,240". */
+const GROUPED_RANGE = /^((?:\d{1,2}[.,'’\s])?\d{3}) ?[-–] ?\d{1,2}[.,'’\s]\d{3}$/;
+/** The start of "H2", "Heading 2" and "Level 2". */
+const LEVEL_PREFIX = /^(?:h|heading|l|level|toc) ?(?=\d$)/i;
 const LETTER = /\p{L}/u;
 /** "3 March 2025", "March 3, 2025" and "3-Mar-25". */
 const WRITTEN_DATE =
@@ -80,17 +84,28 @@ export function readTitleCells(row: TableRow, { titleIndexes, numberIndex }: Tab
 export function parseInteger(cell: string): number | null {
   if (SCIENTIFIC_NUMBER.test(cell) && Number.isInteger(Number(cell))) return Number(cell);
   const match = PLAIN_INTEGER.exec(cell) ?? GROUPED_INTEGER.exec(cell);
-  if (match) return Number(match.slice(1).join(''));
+  if (match) return Number(match.slice(1).join('').replace(/[−–]/, '-'));
   return cell.length <= MAX_DIGIT_COUNT ? parseDigits(cell) : null;
 }
 
 export function parsePageCell(cell: string): PrintedPage {
-  return parseInteger(cell) ?? parsePrintedPage(PAGE_LIST.exec(cell)?.[1] ?? cell);
+  const page = parseInteger(GROUPED_RANGE.exec(cell)?.[1] ?? cell);
+  return page ?? parsePrintedPage(PAGE_LIST.exec(cell)?.[1] ?? cell);
+}
+
+export function parseLevelCell(cell: string): number | null {
+  const level = parseInteger(cell.replace(LEVEL_PREFIX, ''));
+  return level !== null && level >= 0 ? level : null;
+}
+
+/** Whether `cell` is empty or has a placeholder, such as "-" or "n/a". */
+export function isMissingValue(cell: string): boolean {
+  return MISSING_VALUE.test(cell);
 }
 
 export function readPageCell(cell: string, lineNumber: number): PrintedPage {
   const printedPage = parsePageCell(cell);
-  if (printedPage !== null || MISSING_VALUE.test(cell)) return printedPage;
+  if (printedPage !== null || isMissingValue(cell)) return printedPage;
   throw new UserFacingError(
     `Line ${lineNumber}: ${quoteCell(cell)} is not a page number`,
     'Use a page such as 12, xii or A-1. A title that contains the separator needs quotation marks.',
@@ -98,8 +113,8 @@ export function readPageCell(cell: string, lineNumber: number): PrintedPage {
 }
 
 export function readLevelCell(cell: string, lineNumber: number): number {
-  const level = parseInteger(cell);
-  if (level !== null && level >= 0) return level;
+  const level = parseLevelCell(cell);
+  if (level !== null) return level;
   throw new UserFacingError(
     cell === ''
       ? `Line ${lineNumber} has no level`
@@ -108,6 +123,6 @@ export function readLevelCell(cell: string, lineNumber: number): number {
   );
 }
 
-function quoteCell(cell: string): string {
+export function quoteCell(cell: string): string {
   return `“${truncateCodePoints(cell, MAX_QUOTED_CELL_LENGTH).replaceAll('\n', ' ')}”`;
 }

@@ -42,6 +42,14 @@ describe('the bookmark file of a desktop tool', () => {
     expect(parseLines([text])).toEqual(['Tides @none']);
   });
 
+  it.each([
+    ['a NUL', 'BookmarkTitle: Tides&#0;\nBookmarkLevel: 1\nBookmarkPageNumber: 5', 'Tides @5'],
+    ['a colour in numbers', 'Tides/5,0 128 64,bold,notItalic,open,FitPage', 'Tides @5'],
+    ['a fraction', 'Tides 1/2,Neap/5,Black,bold,notItalic,open,FitPage', 'Tides 1/2,Neap @5'],
+  ])('is read with %s', (_, text, expected) => {
+    expect(parseLines([text])).toEqual([expected]);
+  });
+
   it('reports a line that is no bookmark as skipped', () => {
     const text = 'warning: broken xref\n|\t"Tides"\t#page=5';
 

@@ -52,6 +52,8 @@ describe('the authors in an edited volume', () => {
       ['Seas 1', 'F. Sample, Office of Tides', 'Lakes 13', 'S. Example (Oslo)'],
     ],
     ['with the surname first', ['Seas 1', 'Sample, F., Example, S.', 'Lakes 13', 'Instance, T.']],
+    ['with degrees', ['Seas 1', 'First Sample, MD, PhD', 'Lakes 13', 'Second Example, RN']],
+    ['above the titles', ['F. Sample and S. Example', 'Seas 1', 'T. Instance', 'Lakes 13']],
     ['in Chinese', ['Seas 1', '张三 李四', 'Lakes 13', '王五']],
     ['on two lines', ['Seas 1', 'First Sample,', 'Other Sample', 'Lakes 13', 'Second Example']],
     ['before the pages', ['Seas', 'F. Sample ..... 1', 'Lakes', 'Second Example ..... 13']],
@@ -59,6 +61,16 @@ describe('the authors in an edited volume', () => {
     ['below the pages', ['Seas', '1', 'F. Sample', 'Lakes', '13', 'S. Example']],
   ])('are skipped %s', (_, lines) => {
     expect(parseLines(lines)).toEqual(['Seas @1', 'Lakes @13']);
+  });
+
+  it('are skipped where few entries have them', () => {
+    const articles = ['Seas 5', 'F. Sample and S. Example', 'Lakes 13', 'T. Instance'];
+    const text = ['Editorial 1', 'News 2', ...articles, 'Reviews 30', 'Letters 33'].join('\n');
+
+    expect(parseOutlineText(text).skippedLines).toEqual([
+      'F. Sample and S. Example',
+      'T. Instance',
+    ]);
   });
 
   it('are skipped between front and back matter', () => {
@@ -69,6 +81,10 @@ describe('the authors in an edited volume', () => {
 
   it.each([
     ['headings', ['Salt Water', 'Seas 1', 'Fresh Water', 'Lakes 9', 'Frozen Water', 'Ice 20']],
+    [
+      'composers above their songs',
+      ['F. Sample and S. Example', 'Reel 1', 'Jig 4', 'T. Instance', 'Waltz 9'],
+    ],
     ['lettered sections', ['1 Seas 1', 'A. Tides', 'B. Waves', '2 Lakes 9', 'A. Reeds']],
   ])('are not confused with %s', (_, lines) => {
     expect(parseOutlineText(lines.join('\n')).skippedLines).toEqual([]);

@@ -27,6 +27,10 @@ describe('a dash before the page', () => {
     ]);
   });
 
+  it.each([-4, 0])('keeps a "Contents" entry on page %i', (page) => {
+    expect(parseLines(['Cover -11', `Contents ${page}`, 'Seas 1'])[1]).toBe(`Contents @${page}`);
+  });
+
   it('is a separator if the negative pages would descend', () => {
     expect(parseLines(['Seas -4', 'Ice -9'])).toEqual(['Seas @4', 'Ice @9']);
   });
@@ -37,12 +41,23 @@ describe('a dash before the page', () => {
 });
 
 describe('a thousands separator', () => {
-  it.each(['1,002', '1.002', '1 002', '1\u202f002', '1’002', '1,002–1,010'])(
+  it.each(['1,002', '1.002', '1 002', '1\u202f002', '1’002', '1,002–1,010', '1,002 - 1,010'])(
     'is read in %j after a leader',
     (page) => {
       expect(parseLines(['Seas ..... 4', `Ice ..... ${page}`])).toEqual(['Seas @4', 'Ice @1002']);
     },
   );
+
+  it.each(['950–1,011', '950 - 1,011'])('is ignored at the end of the range %j', (range) => {
+    expect(parseLines([`Seas ..... ${range}`, 'Ice ..... 1,012'])).toEqual([
+      'Seas @950',
+      'Ice @1012',
+    ]);
+  });
+
+  it('is not needed for a page that back matter follows', () => {
+    expect(parseLines(['Seas 4', 'Lakes 90', 'Ice 1998', 'Index 2011'])[2]).toBe('Ice @1998');
+  });
 
   it('is read shortly after the previous page', () => {
     expect(parseLines(['Seas 998', 'Ice 1.002'])).toEqual(['Seas @998', 'Ice @1002']);

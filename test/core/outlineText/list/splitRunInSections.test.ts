@@ -20,6 +20,22 @@ describe('run-in sections', () => {
     expect(parseLines(['1 Seas 1', ...paragraph, '2 Lakes 20'])).toEqual(EXPECTED);
   });
 
+  it('may have roman pages', () => {
+    expect(parseLines(['Preface ix', 'Sources x • Method xiv'])).toEqual([
+      'Preface @ix',
+      '  Sources @x',
+      '  Method @xiv',
+    ]);
+  });
+
+  it('may have thousands separators', () => {
+    expect(parseLines(['Seas 996', 'Tides 1,002 • Ice 1,010'])).toEqual([
+      'Seas @996',
+      '  Tides @1002',
+      '  Ice @1010',
+    ]);
+  });
+
   it('may follow their chapter on its line', () => {
     expect(parseLines(['1 Seas 1 • Neap Tides 2 • Waves 7 • Ice 12', '2 Lakes 20'])).toEqual(
       EXPECTED,

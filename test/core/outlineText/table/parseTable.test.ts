@@ -18,6 +18,14 @@ describe('a table with levels', () => {
       ['level;title;page', '1;Seas, Cold;4', 'level;title;page', '2;Tides;1209'],
     ],
     ['formatted numbers', ['level;title;page', '1.0;Seas, Cold;4,00', '2E+00;Tides;1.209']],
+    ['heading styles', ['level;title;page', 'H1;Seas, Cold;4', 'Heading 2;Tides;1209']],
+    ['spaces before quotes', ['level, title, page', '1, "Seas, Cold", 4', '2, "Tides", 1209']],
+    ['ranges in thousands', ['level;title;page', '1;Seas, Cold;4', '2;Tides;1,209-1,240']],
+    ['bold Markdown', ['|Level|Title|Page|', '|1|**Seas, Cold**|**4**|', '|2|Tides|1209|']],
+    [
+      'aligned columns',
+      ['Level  Title       Page', '1      Seas, Cold  4', '2      Tides       1209'],
+    ],
     ['levels from 0', ['level;title;page', '0;Seas, Cold;4', '1;Tides;1209']],
     ['a line break in a title', ['level,title,page', '1,"Seas,', 'Cold",4', '2,Tides,1209']],
     ['a code fence', ['```csv', 'level;title;page', '1;Seas, Cold;4', '2;Tides;1209', '```']],
@@ -87,6 +95,17 @@ describe('a table without levels', () => {
     expect(parseLines(lines)).toEqual(['1 Seas @4', '  1.1 Tides @9']);
   });
 
+  it('takes years as titles if it has no text', () => {
+    expect(parseLines(['Year,Page', '1914,3', '1915,40'])).toEqual(['1914 @3', '1915 @40']);
+  });
+
+  it.each([[['Pages,Start page', '3,1', '12,4']], [['Title,Page', ',1', ',4']]])(
+    'is refused without titles: %j',
+    (lines) => {
+      expect(() => parseLines(lines)).toThrow('This table has no column of titles');
+    },
+  );
+
   it('finds the titles under a column name that it does not know', () => {
     expect(parseLines(['No.,Exhibit,Pages', '1,Letter,1-4', '2,Reply,5'])).toEqual([
       'Letter @1',
@@ -134,6 +153,10 @@ describe('the page column', () => {
     ['a page count before it', ['Seas,1,4', 'Tides,2,5', 'Ice,1,7']],
     ['a page count after it', ['Seas,4,1', 'Tides,5,2', 'Ice,7,1']],
     ['a page count, under an unknown name', ['Name,Pages,At', 'Seas,1,4', 'Tides,2,5', 'Ice,1,7']],
+    [
+      'a page count, under a longer name',
+      ['Nom,Pages,Page de début', 'Seas,9,4', 'Tides,9,5', 'Ice,9,7'],
+    ],
     ['a book code', ['Seas,RB1,4', 'Tides,RB1,5', 'Ice,RB1,7']],
     ['a year', ['Seas,1921,4', 'Tides,1870,5', 'Ice,2004,7']],
     ['a book name after the title', ['Seas,Atlas,4', 'Tides,Atlas,5', 'Ice,Atlas,7']],
@@ -141,6 +164,24 @@ describe('the page column', () => {
     ['a date', ['3 May 2025\tSeas\t4', '9 May 2025\tTides\t5-6', '2 June 2025\tIce\t7']],
   ])('is found beside %s', (_, lines) => {
     expect(parseLines(lines)).toEqual(['Seas @4', 'Tides @5', 'Ice @7']);
+  });
+
+  it('is told from a page count that leaves out divider pages', () => {
+    expect(parseLines(['Name,Pages,At', 'Seas,14,2', 'Tides,3,17', 'Ice,1,21'])).toEqual([
+      'Seas @2',
+      'Tides @17',
+      'Ice @21',
+    ]);
+  });
+
+  it('is not a column of titles that are mostly roman numerals', () => {
+    const lines = ['Opinion,1,', 'I,2,', 'II,5,', 'III,9,', 'Dissent,14,'];
+
+    expect(parseLines(lines)).toEqual(['Opinion @1', 'I @2', 'II @5', 'III @9', 'Dissent @14']);
+  });
+
+  it('may have a typographic minus sign', () => {
+    expect(parseLines(['Title,Page', 'Cover,−9'])).toEqual(['Cover @-9']);
   });
 
   it('is not a column of levels that has one faulty cell', () => {
