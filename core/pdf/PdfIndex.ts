@@ -81,7 +81,7 @@ async function indexPdf(
     catalogEntries: formatEntries(catalog, ['Outlines', 'PageMode']),
     pageModeEntry: pageMode === undefined ? '' : formatEntry('/PageMode', pageMode),
     erasurePlan: isSigned
-      ? { ranges: [], objectStreams: [] }
+      ? { ranges: [], objectStreams: [], targetObjects: [] }
       : await planErasure(reader, inventory, outline, task),
     replaceableUpdate: canOverwrite ? await findReplaceableUpdate(reader, outline, task) : null,
   };

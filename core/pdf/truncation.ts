@@ -3,7 +3,7 @@ import { PDFArray, PDFDict, PDFRef, type PDFObject } from 'pdf-lib';
 import type { Task } from '../Task';
 import { decodeLatin1 } from './bytes';
 import type { ByteSource } from './ByteSource';
-import { listObjectOffsets } from './inventory/listObjectOffsets';
+import { locateObjects } from './inventory/locateObjects';
 import { LazyStream } from './objects/LazyStream';
 import { readObjectAt } from './objects/objectSyntax';
 import type { PdfReader } from './PdfReader';
@@ -56,7 +56,7 @@ export async function hasLostPageContent(
 }
 
 async function hasXrefAfterLastObject(reader: PdfReader, task: Task): Promise<boolean> {
-  const lastOffset = (await listObjectOffsets(reader.xref, task)).offsets.at(-1) ?? 0;
+  const lastOffset = (await locateObjects(reader.xref, task)).offsets.at(-1) ?? 0;
   const lastObject = readObjectAt(reader.source, lastOffset);
   const isStream = lastObject instanceof LazyStream;
   if (isStream && reader.getName(lastObject.dict, 'Type') === 'XRef') return true;

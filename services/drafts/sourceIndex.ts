@@ -7,7 +7,7 @@ import type { FileStorage } from '@/services/types';
 import { getSourceIndexPath } from './draftPaths';
 
 /** Increase it when `inspectPdf` would compute another index, so that stored ones are rebuilt. */
-const INDEX_VERSION = 2;
+const INDEX_VERSION = 3;
 
 const numbersSchema = z.array(z.number());
 const xrefEntriesSchema = z.array(z.tuple([z.number(), z.number(), z.number()]));
@@ -37,15 +37,19 @@ const sourceIndexSchema: z.ZodType<PdfIndex> = z.compile(
       })
       .nullable(),
     erasurePlan: z.object({
-      ranges: z.array(z.object({ start: z.number(), end: z.number() })),
+      ranges: z.array(
+        z.object({ start: z.number(), end: z.number(), targetNumber: z.number().optional() }),
+      ),
       objectStreams: z.array(
         z.object({
           objectNumber: z.number(),
-          bodyOffset: z.number(),
+          start: z.number(),
+          end: z.number(),
           memberNumbers: z.array(z.number().nullable()),
-          retainedIndexes: numbersSchema,
+          erasedIndexes: numbersSchema,
         }),
       ),
+      targetObjects: z.array(z.tuple([z.number(), numbersSchema])),
     }),
   }),
 );

@@ -1,5 +1,7 @@
 // Runs the PDF engine on files that are strings with one character per byte.
 
+import { inflateSync } from 'node:zlib';
+
 import { createPageTarget } from '@/core/outline/bookmark';
 import type { ExportOptions, OutlineEntry } from '@/core/outline/types';
 import type { ByteSource } from '@/core/pdf/ByteSource';
@@ -30,6 +32,21 @@ export function inspectFile(file: string): Promise<InspectedPdf> {
 export async function readTitles(file: string): Promise<string[]> {
   const { outline } = await inspectFile(file);
   return outline.entries.map((entry) => entry.title);
+}
+
+export async function readObjectTexts(
+  file: string,
+  objectNumbers: readonly number[],
+): Promise<(string | undefined)[]> {
+  const { reader } = await inspectFile(file);
+  return objectNumbers.map((objectNumber) => reader.readObjectText(objectNumber)?.trim());
+}
+
+/** Inflates every stream in the file, whether or not the xref still lists it. */
+export function inflateStreams(file: string): string {
+  return file.replace(/(?<=stream\n)x\x9c[^]*?(?=\nendstream)/g, (data) =>
+    toText(inflateSync(toBytes(data))),
+  );
 }
 
 /** Like the app, this exports from the index and not from the reader that built it. */

@@ -5,7 +5,7 @@ import { PDFDict } from 'pdf-lib';
 
 import { UserFacingError } from '@/core/errors';
 import { createPageTarget, getPageNumber } from '@/core/outline/bookmark';
-import { listObjectOffsets } from '@/core/pdf/inventory/listObjectOffsets';
+import { locateObjects } from '@/core/pdf/inventory/locateObjects';
 import { LazyStream } from '@/core/pdf/objects/LazyStream';
 import { decodeByteString } from '@/core/pdf/objects/textString';
 import { isOutlineItem } from '@/core/pdf/outline/isOutlineItem';
@@ -67,7 +67,7 @@ async function checkExport(source: InspectedPdf, result: InspectedPdf): Promise<
     ...(await listErasableObjectNumbers(reader)),
     ...index.erasurePlan.objectStreams.map((stream) => stream.objectNumber),
   ]);
-  const { offsets } = await listObjectOffsets(reader.xref, new Task());
+  const { offsets } = await locateObjects(reader.xref, new Task());
   await reader.xref.visitEntries(new Task(), (objectNumber, entry) => {
     if (
       entry.type === 'uncompressed' &&

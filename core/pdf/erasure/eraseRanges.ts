@@ -8,12 +8,13 @@ const SPACE = 0x20;
 const EMPTY_STRING_BYTES = encodeLatin1('()');
 /** Ranges within this distance of a batch's start share one write. */
 const BATCH_BYTES = 65_536;
+const MAX_WRITE_BYTES = 2 * BATCH_BYTES;
 
 interface Batch extends ByteRange {
   ranges: ByteRange[];
 }
 
-/** Overwrites each of the ascending `ranges` in `sink` with a valid object of equal length. */
+/** Overwrites each of `ranges` in `sink` with a valid object of equal length. */
 export async function eraseRanges(
   source: BufferedSource,
   sink: ByteSink,
@@ -21,25 +22,36 @@ export async function eraseRanges(
   task: Task,
 ): Promise<void> {
   for (const batch of groupIntoBatches(ranges)) {
-    const bytes = source.readBytes(batch.start, batch.end - batch.start).slice();
+    const getLength = (offset: number): number => Math.min(batch.end - offset, MAX_WRITE_BYTES);
+    const bytes = source.readBytes(batch.start, getLength(batch.start)).slice();
     for (const { start, end } of batch.ranges) {
       bytes.fill(SPACE, start - batch.start, end - batch.start);
       bytes.set(EMPTY_STRING_BYTES, start - batch.start);
     }
     sink.writeBytes(batch.start, bytes);
     if (task.isYieldDue()) await task.yieldToEventLoop();
+
+    // The rest of the batch is part of one long range, such as an attached file.
+    for (
+      let offset = batch.start + MAX_WRITE_BYTES;
+      offset < batch.end;
+      offset += MAX_WRITE_BYTES
+    ) {
+      sink.writeBytes(offset, new Uint8Array(getLength(offset)).fill(SPACE));
+      if (task.isYieldDue()) await task.yieldToEventLoop();
+    }
   }
 }
 
 function groupIntoBatches(ranges: readonly ByteRange[]): Batch[] {
   const batches: Batch[] = [];
-  for (const range of ranges) {
+  for (const range of [...ranges].sort((first, second) => first.start - second.start)) {
     const batch = batches.at(-1);
     if (batch !== undefined && range.start < batch.start + BATCH_BYTES) {
       batch.end = Math.max(batch.end, range.end);
       batch.ranges.push(range);
     } else {
-      batches.push({ ...range, ranges: [range] });
+      batches.push({ start: range.start, end: range.end, ranges: [range] });
     }
   }
   return batches;

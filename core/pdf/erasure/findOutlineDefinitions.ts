@@ -1,16 +1,19 @@
-import { PDFDict, PDFRef } from 'pdf-lib';
+import { PDFDict, PDFHexString, PDFRef, PDFString, type PDFObject } from 'pdf-lib';
 
 import { forEachInSlices } from '../../collections';
 import type { Task } from '../../Task';
+import { parseDefinition, type Definition } from '../inventory/Definition';
+import { findCurrentDefinition } from '../inventory/findCurrentDefinition';
 import type { Inventory } from '../inventory/takeInventory';
-import { isCurrent, type Definition } from '../inventory/Definition';
 import { getUnresolved } from '../objects/ObjectResolver';
-import { getMemberSource } from '../objects/ObjectStream';
-import { parseObject, type ByteRange, type ObjectBody } from '../objects/parseObject';
+import type { ByteRange, ObjectBody } from '../objects/parseObject';
 import { isOutlineItem } from '../outline/isOutlineItem';
 import type { PdfOutline } from '../outline/readOutline';
 import type { PdfReader } from '../PdfReader';
+import { findActionObjects } from './findActionObjects';
 import { findSharedObjects } from './findSharedObjects';
+import { findValueRange } from './findValueRange';
+import { listReachableNumbers, type ReferenceGraph } from './referenceGraph';
 
 interface OutlineDefinition {
   definition: Definition;
@@ -18,64 +21,115 @@ interface OutlineDefinition {
   valueRange: ByteRange;
 }
 
+interface OutlineDefinitions {
+  definitions: OutlineDefinition[];
+  /** Those of them that the targets of the document's items use, with their own references. */
+  targetObjects: ReferenceGraph;
+}
+
+interface FoundItems {
+  items: OutlineDefinition[];
+  unlinkedItemNumbers: Set<number>;
+  titleNumbers: Set<number>;
+  actions: PDFObject[];
+}
+
 /**
- * Returns every outline item in the file, linked or not and of any revision, and the titles that
- * only those items use.
+ * Finds every outline item in the file, linked or not and of any revision, and the titles and
+ * action objects that only those items use.
  */
 export async function findOutlineDefinitions(
   reader: PdfReader,
   inventory: Inventory,
   outline: PdfOutline,
   task: Task,
-): Promise<OutlineDefinition[]> {
-  const found: OutlineDefinition[] = [];
-  const unlinkedItemNumbers = new Set<number>();
-  const referencedTitleNumbers = new Set(outline.titleObjectNumbers);
-  await forEachInSlices(inventory.titledDefinitions, task, (definition) => {
-    const { objectNumber } = definition;
-    const isInUse = isCurrent(reader.xref, definition);
-    const linkedRange = isInUse ? outline.itemRanges.get(objectNumber) : undefined;
+): Promise<OutlineDefinitions> {
+  const found = await findItems(reader, inventory, outline, task);
+  const parts = await findTitles(reader, inventory, found.titleNumbers, task);
+  const actionObjects = await findActionObjects(reader, inventory, found.actions, task);
+  await forEachInSlices(actionObjects, task, (definition) => {
+    const valueRange = findValueRange(reader, definition);
+    if (valueRange !== undefined) parts.push({ definition, valueRange });
+  });
+
+  const linkedItemNumbers = new Set(outline.itemRanges.keys());
+  const currentParts = parts.filter(({ definition }) => definition.isCurrent);
+  const partNumbers = new Set(currentParts.map(({ definition }) => definition.objectNumber));
+  const { sharedNumbers, references } = await findSharedObjects(
+    reader,
+    inventory.locations,
+    { linkedItemNumbers, unlinkedItemNumbers: found.unlinkedItemNumbers, partNumbers },
+    task,
+  );
+
+  const targetNumbers = listReachableNumbers(
+    references,
+    [...references].flatMap(([number, targets]) => (linkedItemNumbers.has(number) ? targets : [])),
+  );
+  return {
+    definitions: [...found.items, ...parts].filter(
+      ({ definition }) => !(definition.isCurrent && sharedNumbers.has(definition.objectNumber)),
+    ),
+    targetObjects: new Map(
+      [...targetNumbers].map((number) => [number, references.get(number) ?? []]),
+    ),
+  };
+}
+
+async function findItems(
+  reader: PdfReader,
+  { titledDefinitions }: Inventory,
+  outline: PdfOutline,
+  task: Task,
+): Promise<FoundItems> {
+  const found: FoundItems = {
+    items: [],
+    unlinkedItemNumbers: new Set(),
+    titleNumbers: new Set(outline.titleObjectNumbers),
+    actions: [...outline.actions],
+  };
+  await forEachInSlices(titledDefinitions, task, (definition) => {
+    const { objectNumber, isCurrent } = definition;
+    const linkedRange = isCurrent ? outline.itemRanges.get(objectNumber) : undefined;
     const body = linkedRange === undefined ? parseItem(reader, definition) : undefined;
     const valueRange = linkedRange ?? body;
-    if (valueRange !== undefined) found.push({ definition, valueRange });
-    if (body === undefined) return;
+    if (valueRange !== undefined) found.items.push({ definition, valueRange });
+    if (!(body?.value instanceof PDFDict)) return;
 
-    if (isInUse) unlinkedItemNumbers.add(objectNumber);
-    const title = getUnresolved(reader.resolveDict(body.value), 'Title');
-    if (title instanceof PDFRef) referencedTitleNumbers.add(title.objectNumber);
+    if (isCurrent) found.unlinkedItemNumbers.add(objectNumber);
+    const title = getUnresolved(body.value, 'Title');
+    if (title instanceof PDFRef) found.titleNumbers.add(title.objectNumber);
+    const action = getUnresolved(body.value, 'A');
+    if (action !== undefined) found.actions.push(action);
   });
-
-  const titleNumbers = new Set<number>();
-  await forEachInSlices(inventory.stringDefinitions, task, (definition) => {
-    if (!referencedTitleNumbers.has(definition.objectNumber)) return;
-    const valueRange = parseDefinition(reader, definition);
-    if (valueRange !== undefined) found.push({ definition, valueRange });
-    if (isCurrent(reader.xref, definition)) titleNumbers.add(definition.objectNumber);
-  });
-
-  const itemNumbers = new Set([...outline.itemRanges.keys(), ...unlinkedItemNumbers]);
-  const candidates = { itemNumbers, unlinkedItemNumbers, titleNumbers };
-  const sharedNumbers = await findSharedObjects(reader, candidates, task);
-  return found.filter(
-    ({ definition }) =>
-      !(sharedNumbers.has(definition.objectNumber) && isCurrent(reader.xref, definition)),
-  );
+  return found;
 }
 
 function parseItem(reader: PdfReader, definition: Definition): ObjectBody | undefined {
   const body = parseDefinition(reader, definition);
   // An item that is cut off can have lost every key but /Title. No content uses such a remnant.
-  const isRemnant =
-    !isCurrent(reader.xref, definition) && body?.value instanceof PDFDict && body.isUnbalanced;
+  const isRemnant = !definition.isCurrent && body?.value instanceof PDFDict && body.isUnbalanced;
   return isRemnant || isOutlineItem(body?.value) ? body : undefined;
 }
 
-function parseDefinition(
+/** A damaged /Title can point at any object, and an update can reuse a title's number. */
+async function findTitles(
   reader: PdfReader,
-  { body, container }: Definition,
-): ObjectBody | undefined {
-  return parseObject(
-    container ? getMemberSource(container.stream, body) : reader.source,
-    body.start,
-  );
+  { locations, staleDefinitions }: Inventory,
+  titleNumbers: ReadonlySet<number>,
+  task: Task,
+): Promise<OutlineDefinition[]> {
+  const titles: OutlineDefinition[] = [];
+  function addIfString(definition: Definition): void {
+    const body = parseDefinition(reader, definition);
+    if (body?.value instanceof PDFString || body?.value instanceof PDFHexString) {
+      titles.push({ definition, valueRange: body });
+    }
+  }
+  await forEachInSlices([...titleNumbers], task, (objectNumber) => {
+    staleDefinitions.get(objectNumber)?.forEach(addIfString);
+    const current = findCurrentDefinition(reader, locations, objectNumber);
+    if (current !== undefined) addIfString(current);
+  });
+  return titles;
 }

@@ -1,29 +1,40 @@
 import { appendToGroup, forEachInSlices } from '../../collections';
 import type { Task } from '../../Task';
-import { isCurrent, type Container, type Definition } from '../inventory/Definition';
+import type { Container, Definition } from '../inventory/Definition';
+import type { ObjectLocations } from '../inventory/locateObjects';
 import type { Inventory } from '../inventory/takeInventory';
-import { LazyStream } from '../objects/LazyStream';
-import { STREAM_END_PATTERN } from '../objects/objectSyntax';
-import { parseObject, type ByteRange } from '../objects/parseObject';
+import type { ByteRange } from '../objects/parseObject';
 import type { PdfOutline } from '../outline/readOutline';
 import type { PdfReader } from '../PdfReader';
 import { findOutlineDefinitions } from './findOutlineDefinitions';
+import { findValueRange } from './findValueRange';
 
-/** An object stream that holds part of an outline. An export appends a copy without that part. */
-export interface ObjectStreamErasure {
+/**
+ * A current object stream that holds part of an outline. An export overwrites its range, and
+ * appends a copy without that part.
+ */
+export interface ObjectStreamErasure extends ByteRange {
   objectNumber: number;
-  /** The offset of the stream's dictionary. */
-  bodyOffset: number;
   /** Null for a member that a later update has replaced or freed. */
   memberNumbers: (number | null)[];
-  /** The indexes of the members that the copy retains. */
-  retainedIndexes: number[];
+  erasedIndexes: number[];
 }
 
-export interface ErasurePlan {
-  /** The objects to overwrite, in ascending order. The object streams are among them. */
-  ranges: ByteRange[];
+/** Any other object that an export overwrites. */
+interface ErasedRange extends ByteRange {
+  /** The object's number, if it is in `targetObjects`. */
+  targetNumber?: number;
+}
+
+export interface Erasure {
+  ranges: ErasedRange[];
   objectStreams: ObjectStreamErasure[];
+}
+
+/** The erasure for an export that keeps no original target. See `excludeKeptTargets`. */
+export interface ErasurePlan extends Erasure {
+  /** The objects in the plan that an original target can use, and the objects that each uses. */
+  targetObjects: [objectNumber: number, referencedNumbers: readonly number[]][];
 }
 
 /** Locates the bytes of every outline that the file has or once had. */
@@ -33,62 +44,53 @@ export async function planErasure(
   outline: PdfOutline,
   task: Task,
 ): Promise<ErasurePlan> {
-  const ranges: ByteRange[] = [];
-  const membersByContainer = new Map<Container, ByteRange[]>();
-  const definitions = await findOutlineDefinitions(reader, inventory, outline, task);
-  await forEachInSlices(definitions, task, ({ definition: { body, container }, valueRange }) => {
-    // A damaged value can run on into the next object in use, where `body` ends.
-    const range = { start: valueRange.start, end: Math.min(valueRange.end, body.end) };
-    if (container !== undefined) appendToGroup(membersByContainer, container, body);
+  const ranges: ErasedRange[] = [];
+  const membersByStreamOffset = new Map<number, Definition[]>();
+  const found = await findOutlineDefinitions(reader, inventory, outline, task);
+  await forEachInSlices(found.definitions, task, ({ definition, valueRange }) => {
+    const { objectNumber, isCurrent, container } = definition;
+    const range: ErasedRange = clampRange(valueRange, definition);
+    if (isCurrent && found.targetObjects.has(objectNumber)) range.targetNumber = objectNumber;
+    if (container) appendToGroup(membersByStreamOffset, container.definition.start, definition);
     else if (range.end - range.start >= '()'.length) ranges.push(range);
   });
 
   const objectStreams: ObjectStreamErasure[] = [];
-  await forEachInSlices([...membersByContainer], task, ([container, erasedMembers]) => {
-    const range = findStreamRange(reader, container.definition);
-    if (range === undefined) return;
-    if (container.definition.isListed) {
-      const erasure = planStreamCopy(reader, container, new Set(erasedMembers));
-      if (erasure === undefined) return;
-      objectStreams.push(erasure);
+  await forEachInSlices([...membersByStreamOffset.values()], task, (members) => {
+    const container = members[0]?.container;
+    const valueRange = container && findValueRange(reader, container.definition);
+    if (container === undefined || valueRange === undefined) return;
+    const { definition } = container;
+    const range = clampRange(valueRange, definition);
+    const memberNumbers = listCurrentMembers(container, inventory.locations);
+    if (!definition.isCurrent) {
+      ranges.push(range);
+    } else if (canCopyMembers(container, memberNumbers)) {
+      const { objectNumber } = definition;
+      const erasedIndexes = members.flatMap((member) => member.memberIndex ?? []);
+      objectStreams.push({ ...range, objectNumber, memberNumbers, erasedIndexes });
     }
-    ranges.push(range);
   });
-  return { ranges: ranges.sort((first, second) => first.start - second.start), objectStreams };
+  return { ranges, objectStreams, targetObjects: [...found.targetObjects] };
 }
 
-/** Returns the range from the dictionary to `endstream`, or to the end of truncated data. */
-function findStreamRange(reader: PdfReader, definition: Definition): ByteRange | undefined {
-  const body = parseObject(reader.source, definition.body.start);
-  if (!(body?.value instanceof LazyStream)) return undefined;
-  const dataEnd = reader.getStreamRange(body.value).end;
-  const keyword = reader.source.findPattern(STREAM_END_PATTERN, dataEnd, definition.body.end);
-  const end = keyword?.groups[0] === 'endstream' ? keyword.end : dataEnd;
-  return { start: body.start, end: Math.min(end, definition.body.end) };
+/** A damaged value can run on into the next object in use, where its definition ends. */
+function clampRange({ start, end }: ByteRange, definition: Definition): ByteRange {
+  return { start, end: Math.min(end, definition.end) };
 }
 
-function planStreamCopy(
-  reader: PdfReader,
-  container: Container,
-  erasedMembers: ReadonlySet<ByteRange>,
-): ObjectStreamErasure | undefined {
-  const { definition, stream } = container;
-  const memberNumbers: (number | null)[] = [];
-  const retainedIndexes: number[] = [];
-  for (const member of stream.members) {
-    const isInUse = isCurrent(reader.xref, {
-      objectNumber: member.objectNumber,
-      isListed: true,
-      body: member,
-      container,
-    });
-    if (isInUse && !erasedMembers.has(member)) {
-      // A copy of a partly decodable stream would lose what another reader might still recover.
-      if (member.start >= stream.data.length) return undefined;
-      retainedIndexes.push(memberNumbers.length);
-    }
-    memberNumbers.push(isInUse ? member.objectNumber : null);
-  }
-  const { objectNumber, body } = definition;
-  return { objectNumber, bodyOffset: body.start, memberNumbers, retainedIndexes };
+/** A copy of a partly decodable stream would lose what another reader might still recover. */
+function canCopyMembers({ stream }: Container, memberNumbers: (number | null)[]): boolean {
+  return stream.members.every(
+    ({ start, index }) => start < stream.data.length || memberNumbers[index] === null,
+  );
+}
+
+function listCurrentMembers(
+  { definition, stream }: Container,
+  { streamNumbersByMember }: ObjectLocations,
+): (number | null)[] {
+  return stream.members.map(({ objectNumber }) =>
+    streamNumbersByMember.get(objectNumber) === definition.objectNumber ? objectNumber : null,
+  );
 }

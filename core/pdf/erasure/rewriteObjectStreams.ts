@@ -41,15 +41,19 @@ export async function rewriteObjectStreams(
 /** Returns the members' source by index. A stream that holds only the outline is not decoded. */
 function readRetainedTexts(
   reader: PdfReader,
-  { bodyOffset, retainedIndexes }: ObjectStreamErasure,
+  { start, memberNumbers, erasedIndexes }: ObjectStreamErasure,
 ): Map<number, string> {
   const texts = new Map<number, string>();
+  const erasedIndexSet = new Set(erasedIndexes);
+  const retainedIndexes = [...memberNumbers.keys()].filter(
+    (index) => memberNumbers[index] !== null && !erasedIndexSet.has(index),
+  );
   if (retainedIndexes.length === 0) return texts;
-  const stream = reader.readObjectStream(parseObject(reader.source, bodyOffset)?.value);
+  const stream = reader.readObjectStream(parseObject(reader.source, start)?.value);
   for (const index of retainedIndexes) {
     const member = stream?.members[index];
     if (stream === undefined || member === undefined) {
-      throw new Error(`The object stream at bodyOffset ${bodyOffset} has no member ${index}`);
+      throw new Error(`The object stream at offset ${start} has no member ${index}`);
     }
     texts.set(index, decodeLatin1(stream.data.subarray(member.start, member.end)));
   }

@@ -1,6 +1,7 @@
 import { MAX_OUTLINE_ITEM_COUNT } from '../../limits';
 import type { PdfReader } from '../PdfReader';
 import { MAX_OBJECT_NUMBER } from '../xref/types';
+import { createReferencePattern } from './referencePattern';
 
 /** The items, their root, a placeholder and the xref stream. */
 const MAX_NEW_OBJECT_COUNT = MAX_OUTLINE_ITEM_COUNT + 3;
@@ -16,14 +17,12 @@ export class DanglingReferences {
 
   constructor(reader: PdfReader) {
     this.xrefSize = getXrefSize(reader);
-    // Matching only the dangling references is several times faster than comparing each reference.
-    const numberPattern = formatMinimumPattern(this.xrefSize);
-    this.pattern = new RegExp(`R(?<=(?<!\\d)(${numberPattern})[\\s\\0]+\\d+[\\s\\0]*R)`, 'g');
+    this.pattern = createReferencePattern(this.xrefSize);
   }
 
   addFromText(text: string): void {
     for (let match = this.pattern.exec(text); match !== null; match = this.pattern.exec(text)) {
-      this.objectNumbers.add(Number(match[1]));
+      this.objectNumbers.add(Number(match[2]));
     }
   }
 
@@ -43,18 +42,4 @@ function getXrefSize(reader: PdfReader): number {
   const declaredSize = reader.getNumber(reader.xref.trailer, 'Size') ?? 0;
   const isPlausible = Number.isInteger(declaredSize) && declaredSize < MAX_OBJECT_NUMBER / 2;
   return Math.max(reader.xref.getSize(), isPlausible ? declaredSize : 0);
-}
-
-/** Returns a pattern for the integers from `minimum` up. For 27: `27|\d{3,}|[3-9]\d{1}|2[8-9]\d{0}`. */
-function formatMinimumPattern(minimum: number): string {
-  const digits = String(minimum);
-  const alternatives = [digits, `\\d{${digits.length + 1},}`];
-  for (let index = 0; index < digits.length; index++) {
-    const higherDigit = Number(digits[index]) + 1;
-    if (higherDigit > 9) continue;
-    alternatives.push(
-      `${digits.slice(0, index)}[${higherDigit}-9]\\d{${digits.length - index - 1}}`,
-    );
-  }
-  return alternatives.join('|');
 }

@@ -1,16 +1,22 @@
-import type { ObjectStream } from '../objects/ObjectStream';
-import type { ByteRange } from '../objects/parseObject';
-import type { Xref } from '../xref/Xref';
+import {
+  getMemberSource,
+  type ObjectStream,
+  type ObjectStreamMember,
+} from '../objects/ObjectStream';
+import { parseObject, type ByteRange, type ObjectBody } from '../objects/parseObject';
+import type { PdfReader } from '../PdfReader';
 
-/** One occurrence of an object in the file. Each revision of an object has its own. */
-export interface Definition {
+/**
+ * One occurrence of an object in the file. Each revision of an object has its own. The range
+ * contains the value. For a compressed object, it is in the stream's decoded data.
+ */
+export interface Definition extends ByteRange {
   objectNumber: number;
-  /** The xref has the offset of this definition, or that of its object stream. */
-  isListed: boolean;
-  /** Contains the value. A compressed object's range is in its stream's decoded data. */
-  body: ByteRange;
-  /** Absent for an uncompressed object. */
+  /** The xref leads to this definition, and not to another one or to none. */
+  isCurrent: boolean;
+  /** Both are absent for an uncompressed object. */
   container?: Container;
+  memberIndex?: number;
 }
 
 /** An object stream. */
@@ -19,14 +25,16 @@ export interface Container {
   stream: ObjectStream;
 }
 
-/** `text` starts with the object's value, of which only stream data can be missing. */
-export type DefinitionVisitor = (definition: Definition, text: string) => void;
+export function createMemberDefinition(
+  container: Container,
+  { objectNumber, start, end, index }: ObjectStreamMember,
+  isCurrent: boolean,
+): Definition {
+  return { objectNumber, isCurrent, start, end, container, memberIndex: index };
+}
 
-/** Tells whether the xref leads to `definition`, and not to another one or to none. */
-export function isCurrent(xref: Xref, { objectNumber, isListed, container }: Definition): boolean {
-  if (!isListed || container === undefined) return isListed;
-  const entry = xref.getEntry(objectNumber);
-  return (
-    entry?.type === 'compressed' && entry.streamObjectNumber === container.definition.objectNumber
-  );
+export function parseDefinition(reader: PdfReader, definition: Definition): ObjectBody | undefined {
+  const { container, start } = definition;
+  const source = container ? getMemberSource(container.stream, definition) : reader.source;
+  return parseObject(source, start);
 }

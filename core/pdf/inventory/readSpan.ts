@@ -1,21 +1,71 @@
 // A span is the part of the file from one object in use to the next. Nearly every span holds only
 // that object, and recognizing this needs no parsing.
 
-import { matchObjectHeader, type ObjectHeader } from '../objects/objectSyntax';
+import type { BufferedSource } from '../BufferedSource';
+import {
+  matchObjectHeader,
+  STREAM_KEYWORD_PATTERN,
+  type ObjectHeader,
+} from '../objects/objectSyntax';
 import type { ByteRange } from '../objects/parseObject';
 import { MAX_OBJECT_BYTES, type PdfReader } from '../PdfReader';
+import type { Definition } from './Definition';
+import type { DefinitionBatch } from './DefinitionBatch';
+import type { ObjectLocations } from './locateObjects';
 
+/** Up to this length, reading a stream's data is faster than skipping it. */
+const MAX_SHORT_SPAN_BYTES = 768;
+const MAX_BATCH_BYTES = 4096;
 const HEAD_BYTES = 256;
+const LENGTH_OBJECT_BYTES = 48;
 /** `endstream` and `endobj` with their line breaks, which leaves no room for another object. */
 const MAX_STREAM_TAIL_BYTES = 24;
 
-const STREAM_KEYWORD_PATTERN = />>\s*stream/;
 const LENGTH_PATTERN = /\/Length\s+(\d+)(\s+\d+\s+R)?/;
+const LENGTH_OBJECT_PATTERN = /obj\s*(\d+)\s/;
 
 interface Span {
   header: ObjectHeader;
   /** The text after the header. Undefined if the span may also hold other objects. */
   soleObjectText: string | undefined;
+}
+
+/**
+ * Reads the spans from `offsets[firstIndex]` on, as long as each is short and holds only the object
+ * that the xref lists. Returns undefined if the first one does not.
+ */
+export function readShortSpans(
+  source: BufferedSource,
+  { offsets, objectNumbersByOffset }: ObjectLocations,
+  firstIndex: number,
+): DefinitionBatch | undefined {
+  const endIndex = findBatchEnd(offsets, firstIndex);
+  if (endIndex === firstIndex) return undefined;
+  const textOffset = offsets[firstIndex] ?? 0;
+  const text = source.readText(textOffset, (offsets[endIndex] ?? 0) - textOffset);
+
+  const definitions: Definition[] = [];
+  for (let index = firstIndex; index < endIndex; index++) {
+    const start = offsets[index] ?? 0;
+    const end = offsets[index + 1] ?? 0;
+    const spanText = text.slice(start - textOffset, end - textOffset);
+    const header = matchObjectHeader(spanText, start);
+    if (header === undefined || header.objectNumber !== objectNumbersByOffset.get(start)) break;
+    if (mayContainHeader(spanText, header.bodyOffset - start)) break;
+    const { objectNumber, bodyOffset } = header;
+    definitions.push({ objectNumber, isCurrent: true, start: bodyOffset, end });
+  }
+  const textEnd = definitions.at(-1)?.end;
+  if (textEnd === undefined) return undefined;
+  return { definitions, text: text.slice(0, textEnd - textOffset), textOffset };
+}
+
+function findBatchEnd(offsets: Float64Array, firstIndex: number): number {
+  const maxOffset = (offsets[firstIndex] ?? 0) + MAX_BATCH_BYTES;
+  for (let index = firstIndex; ; index++) {
+    const end = offsets[index + 1] ?? Infinity;
+    if (end > maxOffset || end - (offsets[index] ?? 0) > MAX_SHORT_SPAN_BYTES) return index;
+  }
 }
 
 /** Returns undefined if no object header is at `span.start`. */
@@ -36,7 +86,7 @@ export function readSpan(reader: PdfReader, span: ByteRange): Span | undefined {
     }
     text += source.readText(span.start + HEAD_BYTES, spanLength - HEAD_BYTES);
   }
-  return { header, soleObjectText: mayContainHeader(text) ? undefined : text };
+  return { header, soleObjectText: mayContainHeader(text, 0) ? undefined : text };
 }
 
 /** Returns the dictionary at the start of `head` if its stream takes up all of `bodyLength`. */
@@ -50,14 +100,22 @@ function findSoleStreamDict(
   if (keyword === null || lengthEntry === null) return undefined;
 
   const number = Number(lengthEntry[1]);
-  const dataLength = lengthEntry[2] === undefined ? number : Number(reader.readObjectText(number));
+  const dataLength = lengthEntry[2] === undefined ? number : readLengthObject(reader, number);
   const tailLength = bodyLength - (keyword.index + keyword[0].length + dataLength);
   const fillsBody = tailLength >= 0 && tailLength <= MAX_STREAM_TAIL_BYTES;
   return fillsBody ? head.slice(0, keyword.index) : undefined;
 }
 
-/** Tells whether `obj` occurs other than in one `endobj`. */
-function mayContainHeader(text: string): boolean {
-  const index = text.indexOf('obj');
+/** Returns NaN unless the object is an uncompressed integer. */
+function readLengthObject({ source, xref }: PdfReader, objectNumber: number): number {
+  const entry = xref.getEntry(objectNumber);
+  if (entry?.type !== 'uncompressed') return NaN;
+  const text = source.readText(entry.offset, LENGTH_OBJECT_BYTES);
+  return Number(LENGTH_OBJECT_PATTERN.exec(text)?.[1]);
+}
+
+/** Tells whether `obj` occurs from `startIndex` on, other than in one `endobj`. */
+function mayContainHeader(text: string, startIndex: number): boolean {
+  const index = text.indexOf('obj', startIndex);
   return index !== -1 && (!text.endsWith('end', index) || text.includes('obj', index + 1));
 }

@@ -1,15 +1,19 @@
 import type { Task } from '../../Task';
 import { decodeLatin1 } from '../bytes';
-import { LazyStream } from '../objects/LazyStream';
 import type { ObjectStream } from '../objects/ObjectStream';
-import { parseObject, parseObjectInSteps, type ByteRange } from '../objects/parseObject';
-import { DamagedPdfError, ignoreDamage, StreamLimitError } from '../pdfErrors';
+import { ignoreDamage, StreamLimitError } from '../pdfErrors';
 import type { PdfReader } from '../PdfReader';
-import { runStepsInSlices } from '../steps';
-import { scanObjects } from '../xref/scanObjects';
-import { listObjectOffsets } from './listObjectOffsets';
-import { readSpan } from './readSpan';
-import type { Definition, DefinitionVisitor } from './Definition';
+import {
+  createMemberDefinition,
+  parseDefinition,
+  type Container,
+  type Definition,
+} from './Definition';
+import { filterByText, type BatchVisitor } from './DefinitionBatch';
+import type { ObjectLocations } from './locateObjects';
+import { visitUncompressed } from './visitUncompressed';
+
+const MEMBERS_PER_BATCH = 200;
 
 export interface InventoryOptions {
   /** Skips an object stream that exceeds a limit, where `StreamLimitError` would be thrown. */
@@ -23,101 +27,56 @@ export interface InventoryOptions {
  */
 export async function visitDefinitions(
   reader: PdfReader,
+  locations: ObjectLocations,
   options: InventoryOptions,
   task: Task,
-  visit: DefinitionVisitor,
+  visit: BatchVisitor,
 ): Promise<void> {
-  for (const definition of await visitUncompressed(reader, task, visit)) {
-    const stream = decodeObjectStream(reader, definition, options);
-    if (stream === undefined) continue;
-    const container = { definition, stream };
-    const { isListed } = definition;
-    for (const member of stream.members) {
-      const text = decodeLatin1(stream.data.subarray(member.start, member.end));
-      visit({ objectNumber: member.objectNumber, isListed, body: member, container }, text);
-      if (task.isYieldDue()) await task.yieldToEventLoop();
-    }
-  }
-}
-
-/** Returns the definitions that may be object streams. */
-async function visitUncompressed(
-  reader: PdfReader,
-  task: Task,
-  visitOuter: DefinitionVisitor,
-): Promise<Definition[]> {
-  const { size } = reader.source;
-  const { offsets, objectNumbersByOffset, objectStreamNumbers } = await listObjectOffsets(
-    reader.xref,
-    task,
-  );
   const objectStreams: Definition[] = [];
-  const visit: DefinitionVisitor = (definition, text) => {
-    if (text.includes('/ObjStm') || objectStreamNumbers.has(definition.objectNumber)) {
-      objectStreams.push(definition);
-    }
-    visitOuter(definition, text);
-  };
-
-  await visitUnlisted(reader, { start: 0, end: Math.min(offsets[0] ?? size, size) }, task, visit);
-  for (let index = 0; index < offsets.length; index++) {
-    const start = offsets[index] ?? size;
-    const end = offsets[index + 1] ?? size;
-    const span = readSpan(reader, { start, end });
-    if (
-      span === undefined ||
-      span.header.objectNumber !== objectNumbersByOffset.get(start) ||
-      end > size
-    ) {
-      throw new DamagedPdfError(`The xref entry for offset ${start} or ${end} is wrong`);
-    }
-    const { objectNumber, bodyOffset } = span.header;
-    const definition = { objectNumber, isListed: true, body: { start: bodyOffset, end } };
-    if (span.soleObjectText === undefined) await visitSharedSpan(reader, definition, task, visit);
-    else visit(definition, span.soleObjectText);
-    if (task.isYieldDue()) await task.yieldToEventLoop({ completed: start, total: size });
+  await visitUncompressed(reader, locations, task, (batch) => {
+    const declaredStreams = filterByText(batch, '/ObjStm');
+    batch.definitions.forEach((definition) => {
+      const hasMembers = locations.objectStreamNumbers.has(definition.objectNumber);
+      if (hasMembers || declaredStreams.includes(definition)) objectStreams.push(definition);
+    });
+    visit(batch);
+  });
+  for (const definition of objectStreams) {
+    const stream = decodeObjectStream(reader, definition, options);
+    if (stream !== undefined) await visitMembers({ definition, stream }, locations, task, visit);
   }
-  return objectStreams;
 }
 
-/** Parses the current object, so that no text in its strings or data is taken for a definition. */
-async function visitSharedSpan(
-  reader: PdfReader,
-  definition: Definition,
+async function visitMembers(
+  container: Container,
+  { streamNumbersByMember }: ObjectLocations,
   task: Task,
-  visit: DefinitionVisitor,
+  visit: BatchVisitor,
 ): Promise<void> {
-  const { start, end } = definition.body;
-  const body = await runStepsInSlices(parseObjectInSteps(reader.source, start), task);
-  const valueEnd = body?.end ?? start;
-  visit(definition, reader.source.readText(start, valueEnd - start));
-  const objectEnd =
-    body?.value instanceof LazyStream ? reader.getStreamRange(body.value).end : valueEnd;
-  await visitUnlisted(reader, { start: objectEnd, end }, task, visit);
-}
-
-async function visitUnlisted(
-  { source }: PdfReader,
-  range: ByteRange,
-  task: Task,
-  visit: DefinitionVisitor,
-): Promise<void> {
-  for (const { objectNumber, body } of (await scanObjects(source, range, task)).objects) {
-    // The scanned body ends at the first keyword, which can be text inside a title.
-    const definition = { objectNumber, isListed: false, body: { ...body, end: range.end } };
-    visit(definition, source.readText(body.start, body.end - body.start));
+  const { data, membersInDataOrder } = container.stream;
+  const currentStreamNumber = container.definition.isCurrent
+    ? container.definition.objectNumber
+    : null;
+  for (let index = 0; index < membersInDataOrder.length; index += MEMBERS_PER_BATCH) {
+    const definitions = membersInDataOrder.slice(index, index + MEMBERS_PER_BATCH).map((member) => {
+      const isCurrent = streamNumbersByMember.get(member.objectNumber) === currentStreamNumber;
+      return createMemberDefinition(container, member, isCurrent);
+    });
+    const textOffset = definitions[0]?.start ?? 0;
+    const text = decodeLatin1(data.subarray(textOffset, definitions.at(-1)?.end));
+    visit({ definitions, text, textOffset });
     if (task.isYieldDue()) await task.yieldToEventLoop();
   }
 }
 
 function decodeObjectStream(
   reader: PdfReader,
-  { objectNumber, isListed, body }: Definition,
+  definition: Definition,
   { skipsOversizedStreams }: InventoryOptions,
 ): ObjectStream | undefined {
   try {
-    if (isListed) return reader.getObjectStream(objectNumber);
-    const value = parseObject(reader.source, body.start)?.value;
+    if (definition.isCurrent) return reader.getObjectStream(definition.objectNumber);
+    const value = parseDefinition(reader, definition)?.value;
     return ignoreDamage(() => reader.readObjectStream(value));
   } catch (error) {
     if (error instanceof StreamLimitError && skipsOversizedStreams) return undefined;

@@ -30,8 +30,12 @@ const TOKEN_PATTERN = new RegExp(
   `[\\0\\t\\n\\f\\r ]*(${TOKEN_PATTERNS.map((pattern) => pattern.source).join('|')})`,
   'y',
 );
-/** Skips a string's ordinary characters and escapes, and stops at a parenthesis or a header line. */
-const STRING_PART_PATTERN = /(?:[^()\\\r\n]+|\\[^]|[\r\n](?!\d+\s+\d+\s*obj)){0,1000}/y;
+/**
+ * Skips a string's ordinary characters and escapes. Stops at a parenthesis, and at a line that starts
+ * an object or an xref table.
+ */
+const STRING_PART_PATTERN =
+  /(?:[^()\\\r\n]+|\\[^]|[\r\n](?!\d+\s+\d+\s*obj|xref\s+\d+ \d)){0,1000}/y;
 
 /** Splits the syntax of objects into tokens (ISO 32000-1, 7.2). A reference is one token. */
 export class ObjectLexer {
@@ -82,7 +86,7 @@ export class ObjectLexer {
 
 /**
  * Reads the literal string at `startIndex`. One whose parentheses do not balance before the next
- * object's header ends at its first `)`, and one without any `)` ends before the next delimiter.
+ * object or xref ends at its first `)`, and one without any `)` ends before the next delimiter.
  */
 function scanString(text: string, startIndex: number): { token: string; scannedIndex: number } {
   let index = startIndex + 1;

@@ -6,8 +6,9 @@ import type { ByteRange } from './parseObject';
 const MAX_HEADER_BYTES = 8_000_000;
 
 /** The range is in the stream's decoded data. */
-interface ObjectStreamMember extends ByteRange {
+export interface ObjectStreamMember extends ByteRange {
   objectNumber: number;
+  index: number;
 }
 
 /** The decoded content of an object stream (ISO 32000-1, 7.5.7). */
@@ -15,6 +16,7 @@ export interface ObjectStream {
   data: Uint8Array;
   /** In the order that the xref's indexes refer to. */
   members: ObjectStreamMember[];
+  membersInDataOrder: ObjectStreamMember[];
   membersByNumber: Map<number, ObjectStreamMember>;
 }
 
@@ -29,20 +31,23 @@ export function indexObjectStream(
 
   const members: ObjectStreamMember[] = [];
   const membersByNumber = new Map<number, ObjectStreamMember>();
-  for (let index = 0; index + 1 < numbers.length && members.length < objectCount; index += 2) {
-    const start = firstOffset + Number(numbers[index + 1]);
-    const member = { objectNumber: Number(numbers[index]), start, end: data.length };
+  const memberCount = Math.min(objectCount, Math.floor(numbers.length / 2));
+  for (let index = 0; index < memberCount; index++) {
+    const objectNumber = Number(numbers[2 * index]);
+    const start = firstOffset + Number(numbers[2 * index + 1]);
+    const member = { objectNumber, index, start, end: data.length };
     members.push(member);
-    membersByNumber.set(member.objectNumber, member);
+    membersByNumber.set(objectNumber, member);
   }
 
-  // Each member ends where the next one starts. Some producers list the offsets out of order.
-  let previousMember: ObjectStreamMember | undefined;
-  for (const member of members.slice().sort((first, second) => first.start - second.start)) {
-    if (previousMember !== undefined) previousMember.end = member.start;
-    previousMember = member;
+  // Each member ends at the next higher offset. Offsets can be out of order, or equal.
+  const membersInDataOrder = members.slice().sort((first, second) => first.start - second.start);
+  for (let index = members.length - 2; index >= 0; index--) {
+    const member = membersInDataOrder[index];
+    const next = membersInDataOrder[index + 1];
+    if (member && next) member.end = next.start > member.start ? next.start : next.end;
   }
-  return { data, members, membersByNumber };
+  return { data, members, membersInDataOrder, membersByNumber };
 }
 
 /** Returns the stream's data up to the end of `member`, where its value ends at the latest. */

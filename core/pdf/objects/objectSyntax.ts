@@ -8,6 +8,7 @@ const MAX_HEADER_BYTES = 40;
 
 const LEADING_HEADER_PATTERN = /^[\s\0]*(\d+)[\s\0]+\d+[\s\0]*obj/;
 const LEADING_ENDSTREAM_PATTERN = /^[\s\0]*endstream/;
+export const STREAM_KEYWORD_PATTERN = />>\s*stream/;
 export const STREAM_END_PATTERN = /end(?:stream|obj)/g;
 const ATTACHED_PDF_END_PATTERN = /endstream(?<=%%EOF[\s\0]*endstream)/g;
 

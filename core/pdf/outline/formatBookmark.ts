@@ -21,7 +21,7 @@ export function formatBookmark(
 ): string {
   return (
     `/Title${formatTextString(getExportedTitle(bookmark, options))}` +
-    formatTarget(pdf, bookmark, options) +
+    (getKeptEntries(bookmark, options) ?? formatNewTarget(pdf, bookmark, options)) +
     (bookmark.style ? formatStyle(bookmark.style) : '')
   );
 }
@@ -34,13 +34,15 @@ export function getExportedTitle(bookmark: Bookmark, { addsPageNumbers }: Export
   return bookmark.title.endsWith(suffix) ? bookmark.title : bookmark.title + suffix;
 }
 
-function formatTarget(pdf: IndexedPdf, bookmark: Bookmark, options: ExportOptions): string {
-  const { target } = bookmark;
-  if (target.kind === 'link') return target.originalEntries ?? formatWebLink(target);
-  const position = options.keepsOriginalDestinations ? getPagePosition(bookmark) : undefined;
-  return (
-    position?.originalEntries ?? `/Dest${formatDestination(pdf, bookmark, options.destinationMode)}`
-  );
+/** Returns the source's entries for the bookmark's target, if the export writes them unchanged. */
+export function getKeptEntries(bookmark: Bookmark, options: ExportOptions): string | undefined {
+  if (bookmark.target.kind === 'link') return bookmark.target.originalEntries;
+  return options.keepsOriginalDestinations ? getPagePosition(bookmark)?.originalEntries : undefined;
+}
+
+function formatNewTarget(pdf: IndexedPdf, bookmark: Bookmark, options: ExportOptions): string {
+  if (bookmark.target.kind === 'link') return formatWebLink(bookmark.target);
+  return `/Dest${formatDestination(pdf, bookmark, options.destinationMode)}`;
 }
 
 function formatWebLink({ linkKind, address }: LinkTarget): string {

@@ -7,6 +7,7 @@ import { DestinationResolver } from '../DestinationResolver';
 import { getUnresolved } from '../objects/ObjectResolver';
 import type { ByteRange } from '../objects/parseObject';
 import type { PdfReader } from '../PdfReader';
+import { isDataAction } from './isDataAction';
 import { isOutlineItem } from './isOutlineItem';
 import { readBookmark } from './readBookmark';
 
@@ -22,6 +23,8 @@ export interface PdfOutline {
   itemRanges: Map<number, ByteRange>;
   /** The objects that those items refer to as their /Title. */
   titleObjectNumbers: Set<number>;
+  /** The /A values of those items that are references, or that can hold an address or a script. */
+  actions: PDFObject[];
 }
 
 interface ItemLink {
@@ -49,6 +52,7 @@ export async function readOutline(
     hasCycle: false,
     itemRanges: new Map(),
     titleObjectNumbers: new Set(),
+    actions: [],
   };
   const destinations = new DestinationResolver(reader, pageRefs, task);
   const root = getUnresolved(reader.getCatalog(), 'Outlines');
@@ -136,6 +140,10 @@ function readNode(
     outline.itemRanges.set(ref.objectNumber, { start: body.start, end: body.end });
     const title = getUnresolved(dict, 'Title');
     if (title instanceof PDFRef) outline.titleObjectNumbers.add(title.objectNumber);
+    const action = getUnresolved(dict, 'A');
+    if (action && (action instanceof PDFRef || isDataAction(reader, action))) {
+      outline.actions.push(action);
+    }
   }
   return dict && { dict, isUnbalanced: body?.isUnbalanced === true };
 }

@@ -5,7 +5,9 @@ import type { ExportOptions, OutlineEntry } from '../../outline/types';
 import type { Task } from '../../Task';
 import type { ByteSink } from '../ByteSink';
 import { eraseRanges } from '../erasure/eraseRanges';
+import { excludeKeptTargets } from '../erasure/excludeKeptTargets';
 import { rewriteObjectStreams } from '../erasure/rewriteObjectStreams';
+import type { ByteRange } from '../objects/parseObject';
 import { formatBookmark, getExportedTitle } from '../outline/formatBookmark';
 import { writeOutline } from '../outline/writeOutline';
 import type { IndexedPdf } from '../PdfIndex';
@@ -17,6 +19,8 @@ export interface OutlineUpdate {
   /** Of the first and the last top-level item. Undefined for an empty outline. */
   firstTitle: string | undefined;
   lastTitle: string | undefined;
+  /** The objects of the source to overwrite. */
+  erasedRanges: readonly ByteRange[];
   chunks: readonly Uint8Array[];
   /** The offset of the first chunk, from `%PDF` on. */
   startOffset: number;
@@ -34,7 +38,8 @@ export async function buildOutlineUpdate(
   const { reader, index } = pdf;
   const startOffset = index.replaceableUpdate?.startOffset ?? reader.source.size;
   const update = startUpdate(pdf, startOffset);
-  await rewriteObjectStreams(reader, index.erasurePlan.objectStreams, update, task);
+  const erasure = await excludeKeptTargets(index.erasurePlan, entries, options, task);
+  await rewriteObjectStreams(reader, erasure.objectStreams, update, task);
 
   const showsOutline = options.showsOutlineOnOpen && entries.length > 0;
   let catalogEntries =
@@ -57,6 +62,7 @@ export async function buildOutlineUpdate(
   return {
     firstTitle: firstEntry && getExportedTitle(firstEntry, options),
     lastTitle: lastEntry && getExportedTitle(lastEntry, options),
+    erasedRanges: [...erasure.ranges, ...erasure.objectStreams],
     chunks: update.getChunks(),
     startOffset,
     endOffset: update.getOffset(),
@@ -86,7 +92,7 @@ export async function applyOutlineUpdate(
   sink: ByteSink,
   task: Task,
 ): Promise<void> {
-  await eraseRanges(pdf.reader.source, sink, pdf.index.erasurePlan.ranges, task);
+  await eraseRanges(pdf.reader.source, sink, update.erasedRanges, task);
   let offset = update.startOffset;
   for (const chunk of update.chunks) {
     sink.writeBytes(offset, chunk);

@@ -5,6 +5,9 @@ import { getUnresolved } from '../objects/ObjectResolver';
 import { groupEntries } from './groupEntries';
 import type { UsedXrefEntry, XrefEntry, XrefKind, XrefSection, XrefSubsection } from './types';
 
+/** Reading the clock takes nearly as long as reading an entry. */
+const YIELD_CHECK_INTERVAL = 16;
+
 /** The cross-reference information of a whole file: where each object is. */
 export class Xref {
   readonly kind: XrefKind;
@@ -58,12 +61,15 @@ export class Xref {
   ): Promise<void> {
     const total = this.getSize();
     let objectNumber = 1;
+    let visitedCount = 0;
     for (const { firstObjectNumber, entryCount } of this.listSubsections()) {
       objectNumber = Math.max(objectNumber, firstObjectNumber);
       for (; objectNumber < firstObjectNumber + entryCount; objectNumber++) {
         const entry = this.getEntry(objectNumber);
         if (entry !== undefined) visit(objectNumber, entry);
-        if (task.isYieldDue()) await task.yieldToEventLoop({ completed: objectNumber, total });
+        if (++visitedCount % YIELD_CHECK_INTERVAL === 0 && task.isYieldDue()) {
+          await task.yieldToEventLoop({ completed: objectNumber, total });
+        }
       }
     }
   }

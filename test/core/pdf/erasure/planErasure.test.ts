@@ -1,8 +1,6 @@
-import { inflateSync } from 'node:zlib';
-
 import { PDFDocument } from 'pdf-lib';
 
-import { appendRevision, formatStream, toBytes, toText } from '@/test/fixtures/pdfBuilder';
+import { appendRevision, formatStream, toBytes } from '@/test/fixtures/pdfBuilder';
 import {
   assembleBook,
   assembleBookWithItem,
@@ -10,21 +8,9 @@ import {
   formatCatalog,
   formatPage,
 } from '@/test/fixtures/pdfObjects';
-import { exportFile, inspectFile } from '@/test/support/pdfEngine';
+import { exportFile, inflateStreams, readObjectTexts } from '@/test/support/pdfEngine';
 
 const CONTENT_OBJECT_NUMBERS = [2, 3, 4, 5, 6, 7, 8];
-
-/** Inflates every stream in the file, whether or not the xref still lists it. */
-function inflateStreams(file) {
-  return file.replace(/(?<=stream\n)x\x9c[^]*?(?=\nendstream)/g, (data) =>
-    toText(inflateSync(toBytes(data))),
-  );
-}
-
-async function readObjectTexts(file, objectNumbers) {
-  const { reader } = await inspectFile(file);
-  return objectNumbers.map((objectNumber) => reader.readObjectText(objectNumber).trim());
-}
 
 describe.each(['table', 'stream', 'hybrid'])('erasure with an xref %s', (xrefForm) => {
   const file = assembleBook({}, { xrefForm });
@@ -89,20 +75,20 @@ describe.each(['table', 'stream', 'hybrid'])('erasure with an xref %s', (xrefFor
     expect(await readObjectTexts(await exportFile(source), [14])).toEqual(['(Author)']);
   });
 
-  it('keeps a title string that is also the address of its link', async () => {
-    const item = '<</Title 14 0 R/Parent 11 0 R/A<</S/URI/URI 14 0 R>>>>';
-
-    const output = await exportFile(assembleBook({ 12: item }, { xrefForm }));
-
-    expect(await readObjectTexts(output, [14])).toEqual(['(Old section)']);
-  });
-
   it('keeps private data that looks like an item', async () => {
     const objects = { 3: formatPage('/Private 20 0 R'), 20: '<</Title(Layer)/Parent 3 0 R>>' };
 
     const output = await exportFile(assembleBook(objects, { xrefForm }));
 
     expect(await readObjectTexts(output, [20])).toEqual([objects[20]]);
+  });
+
+  it('keeps the title of private data that looks like an item', async () => {
+    const objects = { 3: formatPage('/Private 20 0 R'), 20: '<</Title 14 0 R/Parent 3 0 R>>' };
+
+    const output = await exportFile(assembleBook(objects, { xrefForm }));
+
+    expect(await readObjectTexts(output, [14])).toEqual(['(Old section)']);
   });
 
   it('leaves every other object byte-identical', async () => {
@@ -171,6 +157,33 @@ describe('erasure', () => {
     const file = assembleBook({ 10: '<</First<</Title(Direct)/Dest[3 0 R/Fit]>>>>' });
 
     expect(await exportFile(file)).not.toContain('(Direct)');
+  });
+
+  it.each([
+    ['follows a keyword inside a string', '<</Subject(1 0 obj endobj)/Title 14 0 R>>'],
+    ['has leading zeros', '<</Title 0014 0 R>>'],
+    ['has null bytes as white space', '<</Title 14\x000\x00R>>'],
+  ])('keeps a shared title whose other reference %s', async (_description, body) => {
+    expect(await exportFile(assembleBook({ 8: body }))).toContain('(Old section)');
+  });
+
+  it('does not take stream data for a reference to a title', async () => {
+    const file = assembleBook({ 20: formatStream('', '0 14 0 RG') });
+
+    expect(await exportFile(file)).not.toContain('(Old ');
+  });
+
+  it('keeps the xref table that follows an unterminated title', async () => {
+    const file = assembleBook({ 14: '(Old path\\)' }, { trailerEntries: '/ID[(a)(b)]' });
+
+    expect(await exportFile(file)).toContain(file.slice(file.indexOf('\nxref')));
+  });
+
+  it('keeps an object that has the same offset in its object stream as a title', async () => {
+    const objectStream = formatStream('/Type/ObjStm/N 2/First 10', '20 0 14 0 (Shared)');
+    const file = `${assembleBook()}21 0 obj\n${objectStream}\nendobj\nstartxref\n0\n%%EOF`;
+
+    expect(await readObjectTexts(await exportFile(file), [20, 14])).toEqual(['(Shared)', '()']);
   });
 
   it('erases items that lack endobj', async () => {
