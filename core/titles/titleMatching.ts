@@ -125,9 +125,13 @@ function hasSameNumber(
   return areComparable && first.counters.join() === second.counters.join();
 }
 
-/** "Chapter 4" stands for "4 Harbours". A bare "4" does not, because it may be a table cell. */
+/**
+ * "Chapter 4" stands for "4 Harbours". A bare "4" does not, because it may be a table cell, nor does a
+ * single letter, which may be a drop capital.
+ */
 function isLabelOf(label: KeyedTitle, title: KeyedTitle): boolean {
-  return isOnlyLabel(label) && label.numbering?.style !== '1' && hasSameNumber(label, title);
+  const isBare = label.numbering?.style === '1' || label.title.length === 1;
+  return isOnlyLabel(label) && !isBare && hasSameNumber(label, title);
 }
 
 function isAbbreviation(short: KeyedTitle, long: KeyedTitle): boolean {
@@ -137,7 +141,9 @@ function isAbbreviation(short: KeyedTitle, long: KeyedTitle): boolean {
 /** Whether `long` is any word, a counter and then `short`: "Dunes" and "Walk II: Dunes". */
 function omitsLabel(short: KeyedTitle, long: KeyedTitle): boolean {
   if (!long.key.endsWith(short.wordsKey)) return false;
-  return toTitleKey(parsePossibleNumbering(long.title)?.text ?? '') + short.wordsKey === long.key;
+  const labelKey = toTitleKey(parsePossibleNumbering(long.title)?.text ?? '');
+  // The numbering of `short` may be its first word: "A Long Road" and "Walk II: A Long Road".
+  return labelKey + short.wordsKey === long.key || labelKey + short.key === long.key;
 }
 
 /** Whether `long` is `short` and then a subtitle: "Dunes" and "Dunes: a field guide". */

@@ -20,6 +20,7 @@ describe('findBestMatch', () => {
     ['another numeral', 'Act 1', 'ACT I'],
     ['a label in place of a numbered title', '4 Harbours', 'Chapter Four'],
     ['a label with an unknown word', 'Dunes', 'Walk II: Dunes'],
+    ['a label before an article', 'A Long Road', 'Walk I A Long Road'],
     ['a missing title', 'Chapter 4 Harbours', 'Chapter 4'],
   ])('matches despite %s', (_, title, heading) => {
     expect(findTitle(title, [heading])).toBe(heading);
@@ -48,6 +49,7 @@ describe('findBestMatch', () => {
     ['the first words of a sentence', 'Coastal dunes', 'Coastal dunes move with the wind'],
     ['another label', 'Chapter 4', 'Chapter 5'],
     ['the label of another division', 'Chapter 4 Harbours', 'Part 4'],
+    ['a drop capital', 'A Long Road', 'A'],
     ['a bare number', '4 Harbours', '4'],
     ['text without letters or digits', '***', '—'],
   ])('rejects %s', (_, title, heading) => {
