@@ -15,6 +15,8 @@ import type { TableColumns, TableRow } from './types';
 
 const MAX_FOOTER_ROW_COUNT = 3;
 const MIN_SUMMED_ROW_COUNT = 2;
+/** Keeps the time linear if the last row has thousands of cells. */
+const MAX_SUMMED_COLUMN_COUNT = 12;
 
 /** Unlike "Total", these are also common titles. */
 const isSumLabel = createTermMatcher('sum, suma, somme, somma, сумма');
@@ -107,7 +109,9 @@ function isTotalRow(
 function hasColumnSums(row: TableRow, rowsAbove: readonly TableRow[]): boolean {
   const sumColumn = (index: number): number =>
     rowsAbove.reduce((sum, other) => sum + (parseInteger(getCell(other, index)) ?? 0), 0);
-  const values = row.cells.map((cell) => parseInteger(cell.trim()));
+  const values = row.cells
+    .slice(0, MAX_SUMMED_COLUMN_COUNT)
+    .map((cell) => parseInteger(cell.trim()));
   return (
     rowsAbove.length >= MIN_SUMMED_ROW_COUNT &&
     values.some((value) => value !== null) &&
