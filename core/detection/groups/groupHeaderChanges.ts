@@ -31,10 +31,17 @@ export function groupHeaderChanges({ pages, isOcr }: DocumentScan): HeadingGroup
 
 function findChanges(headers: readonly TextBlock[]): TextBlock[] {
   const lastPageByText = new Map<string, number>();
-  return headers.flatMap((block) => {
+  return removeOverprinted(headers).flatMap((block) => {
     const text = block.text.replace(PAGE_NUMBER, '');
     const lastPage = lastPageByText.get(text) ?? -Infinity;
     lastPageByText.set(text, block.pageNumber);
     return block.pageNumber - lastPage > MAX_ALTERNATION_PAGE_COUNT ? { ...block, text } : [];
   });
+}
+
+/** Keeps the longest of a page's headers in one row, which may be printed over an earlier version. */
+function removeOverprinted(headers: readonly TextBlock[]): TextBlock[] {
+  return [...groupBy(headers, (block) => block.pageNumber).values()].map((blocks) =>
+    blocks.reduce((longest, block) => (block.text.length > longest.text.length ? block : longest)),
+  );
 }

@@ -4,6 +4,7 @@ import { isUpperCase } from '../../text';
 import { isInCapitals, mayStartWithNumbering, startsNumberedTitle } from '../titleText';
 import type { BodyStyle } from './bodyStyle';
 import type { FontTable } from './FontTable';
+import type { Cell } from './splitIntoCells';
 import type { Font } from './types';
 
 /** A paragraph, or a heading with its wrapped lines. */
@@ -51,7 +52,7 @@ export function groupLines(
   return groups;
 }
 
-export function overlapsHorizontally(first: TextLine, second: TextLine): boolean {
+export function overlapsHorizontally(first: Cell, second: Cell): boolean {
   return first.left < second.right && second.left < first.right;
 }
 

@@ -1,4 +1,4 @@
-import { parsePossibleNumbering } from '../../numbering/parseNumbering';
+import { isOnlyNumbering, parsePossibleNumbering } from '../../numbering/parseNumbering';
 import type { PageText, TextLine } from '../../pdf/text/types';
 import { isUpperCase } from '../../text';
 import { joinWrappedText } from '../../titles/joinWrappedText';
@@ -11,9 +11,10 @@ import {
 } from '../titleText';
 import type { BodyStyle } from './bodyStyle';
 import type { FontTable } from './FontTable';
-import { groupLines, type LineGroup } from './groupLines';
+import { groupLines, type LineGroup, overlapsHorizontally } from './groupLines';
 import { PageGeometry } from './PageGeometry';
 import { findBodySpanIndex, readRunIn } from './runInTitles';
+import { splitIntoCells } from './splitIntoCells';
 import type { TextBlock } from './types';
 
 /** The range of `order` on one page. A page with more lines is a map or a chart, and is skipped. */
@@ -127,7 +128,8 @@ function readStandalone(
   const font = fonts.getLeadingFont(firstLine);
   const isInRow = geometry.isInRow(firstLine);
   const isCentered = geometry.isCentered(lastLine);
-  const text = separateNumbering(lines.map((line) => line.text).reduce(joinWrappedText));
+  const lineTexts = lines.map((line) => (font.isLarge ? getTitleText(line) : line.text));
+  const text = separateNumbering(lineTexts.reduce(joinWrappedText));
   // The quick test misses a number in words, which only a prominent heading has: "Book One".
   const isProminent =
     font.isLarger || (!isInRow && !font.isCode && (isCentered || font.isBold || isUpperCase(text)));
@@ -143,6 +145,22 @@ function readStandalone(
       ((font.isBold || isUpperCase(text)) && isComplete(previous)),
     isInRow,
   };
+}
+
+/** Leaves out much smaller text that only shares the title's baseline. Example: a slide's number. */
+function getTitleText(line: TextLine): string {
+  const titleSpans = line.spans.filter(
+    (span) => span.fontSize > MIN_HEADING_SIZE_RATIO * line.fontSize,
+  );
+  if (titleSpans.length === line.spans.length) return line.text;
+  return splitIntoCells(line)
+    .filter(
+      (cell, index) =>
+        (index === 0 && isOnlyNumbering(cell.text)) ||
+        titleSpans.some((span) => overlapsHorizontally(span, cell)),
+    )
+    .map((cell) => cell.text)
+    .join(' ');
 }
 
 /** Whether `group` ends with a full stop or is a title or a byline, so that no line can continue it. */

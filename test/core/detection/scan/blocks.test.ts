@@ -1,4 +1,4 @@
-import { createHeading, createParagraph } from '@/test/fixtures/documentText';
+import { buildPage, createHeading, createParagraph } from '@/test/fixtures/documentText';
 import { createCenteredLine, OCR_PAGE, scanPages } from '@/test/support/detection';
 
 const TEXT = createParagraph();
@@ -82,6 +82,14 @@ describe('the headings of a page', () => {
     ];
 
     expect(await readHeadings(lines)).toContain('Scene 1');
+  });
+
+  it('leaves small text beside a large title out of it', async () => {
+    const { lines } = buildPage([createHeading('Tides\tDraft 3'), TEXT]);
+    lines[0].spans[1].fontSize = 8;
+    const { pages } = await scanPages([TEXT], { lines });
+
+    expect(pages[0].blocks[0].text).toBe('Tides');
   });
 
   it('ignores the typeface and weight that OCR reports', async () => {
