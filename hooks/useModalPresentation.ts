@@ -14,6 +14,8 @@ const PRESENTATION_TIMEOUT_MS = 2000;
 interface ModalPresentation extends Pick<ModalProps, 'visible' | 'onShow' | 'onDismiss'> {
   /** The `Modal`'s key. Mounting it again retries a presentation that iOS refused. */
   attemptCount: number;
+  /** The presentation has finished, and the dismissal has not started. */
+  isShown: boolean;
 }
 
 /**
@@ -52,6 +54,7 @@ export function useModalPresentation(isVisible: boolean, onClosed?: () => void):
 
   return {
     attemptCount,
+    isShown: phase === 'open',
     visible: phase === 'opening' || phase === 'open',
     onShow: () => setPhase('open'),
     onDismiss: () => setPhase('closed'),

@@ -3,6 +3,8 @@ import { useEffect, useRef, useState } from 'react';
 import { CancelledError } from '@/core/errors';
 import type { TaskOptions, TaskProgress } from '@/core/Task';
 
+import { useServices } from './useServices';
+
 const PROGRESS_DELAY_MS = 300;
 
 type TaskOutcome<Value> =
@@ -20,8 +22,9 @@ export interface TaskController {
   cancelTask: () => void;
 }
 
-/** Runs one long operation at a time, and cancels it when the component unmounts. */
+/** Runs one long operation at a time with the screen awake, and cancels it on unmount. */
 export function useTask(): TaskController {
+  const { keepScreenAwake } = useServices();
   const [status, setStatus] = useState<'idle' | 'running' | 'cancelling'>('idle');
   const [progress, setProgress] = useState<TaskProgress | null>(null);
   const [isProgressVisible, setIsProgressVisible] = useState(false);
@@ -38,7 +41,9 @@ export function useTask(): TaskController {
     setProgress(null);
     setStatus('running');
     const timer = setTimeout(() => setIsProgressVisible(true), PROGRESS_DELAY_MS);
-    const outcome = await settleWork(work, { signal: controller.signal, onProgress: setProgress });
+    const outcome = await keepScreenAwake(() =>
+      settleWork(work, { signal: controller.signal, onProgress: setProgress }),
+    );
     clearTimeout(timer);
     controllerRef.current = null;
     setIsProgressVisible(false);

@@ -107,9 +107,11 @@ export interface PageViewerProps {
   ref: Ref<PageViewerHandle>;
   /** A storage path. It must stay constant, because a change reloads the document. */
   path: string;
-  /** Fires again whenever Android reattaches the view. */
+  width: number;
+  height: number;
+  /** Can fire more than once. */
   onLoadComplete: (pageCount: number) => void;
-  /** Fires for scrolling, and also for loads and jumps. */
+  /** Fires for scrolling, and also for loads, jumps and resizes. */
   onPageChanged: (pageNumber: number) => void;
   onError: (error: unknown) => void;
 }
@@ -120,11 +122,16 @@ export interface PageThumbnailProps {
   pageNumber: number;
   width: number;
   height: number;
+  /** Either this or `onError` ends each render. A change of size starts another. */
+  onLoadComplete: () => void;
+  onError: () => void;
 }
 
 export interface PageRenderer {
   PageViewer: ComponentType<PageViewerProps>;
   PageThumbnail: ComponentType<PageThumbnailProps>;
+  /** For how long after a load, scroll, zoom or resize it is unsafe to unmount `PageViewer`. */
+  maxViewerRenderMs: number;
 }
 
 /** Everything that touches the device. An entry point passes one implementation to `App`. */
@@ -135,5 +142,7 @@ export interface Services {
   incomingFiles: IncomingFiles;
   clipboard: TextClipboard;
   pageRenderer: PageRenderer;
+  /** Runs `work`. A locked screen would stop the timers that long work yields through. */
+  keepScreenAwake: <Value>(work: () => Promise<Value>) => Promise<Value>;
   createId: () => string;
 }

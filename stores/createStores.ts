@@ -10,7 +10,9 @@ import { createViewActions, type ViewActions } from './editor/viewActions';
 import { createLibraryStore, type LibraryState } from './libraryStore';
 import { createModalQueueStore, type ModalQueueState } from './modalQueueStore';
 import { createProposalStores, type ProposalStores } from './proposalStores';
+import { ThumbnailQueue } from './ThumbnailQueue';
 import { createToastStore, type ToastState } from './toastStore';
+import { createViewerStore, type ViewerState } from './viewerStore';
 
 export type EditorActions = DraftActions & ViewActions & CommandActions & Autosave;
 
@@ -20,6 +22,8 @@ export interface Stores extends ProposalStores {
   editorActions: EditorActions;
   toast: StoreApi<ToastState>;
   modalQueue: StoreApi<ModalQueueState>;
+  viewer: StoreApi<ViewerState>;
+  thumbnailQueue: ThumbnailQueue;
 }
 
 export function createStores({
@@ -42,5 +46,7 @@ export function createStores({
     ...createProposalStores(storage, editor, library),
     toast,
     modalQueue: createModalQueueStore(),
+    viewer: createViewerStore(),
+    thumbnailQueue: new ThumbnailQueue(),
   };
 }

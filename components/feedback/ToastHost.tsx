@@ -14,12 +14,18 @@ import { Icon, ICON_BY_TONE } from '../display/Icon';
 
 const TOAST_DURATION_MS = 3000;
 const BOTTOM_CONTROLS_HEIGHT = 84;
+const HEADER_OFFSET = 14;
 
 export function ToastHost(): ReactElement | null {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
-  const { toast, hideToast } = useStore(useStores().toast);
+  const stores = useStores();
+  const { toast, hideToast } = useStore(stores.toast);
+  const showsPages = useStore(
+    stores.viewer,
+    ({ request }) => request !== null && request.visibility !== 'covered',
+  );
 
   useEffect(() => {
     if (toast === null) return;
@@ -30,9 +36,12 @@ export function ToastHost(): ReactElement | null {
 
   if (toast === null) return null;
   const { action } = toast;
-  const bottom = Math.max(insets.bottom, keyboardHeight) + BOTTOM_CONTROLS_HEIGHT;
+  // At the bottom, a toast would cover a page's text or its controls, so it covers the header's title.
+  const position = showsPages
+    ? { top: insets.top + HEADER_OFFSET }
+    : { bottom: Math.max(insets.bottom, keyboardHeight) + BOTTOM_CONTROLS_HEIGHT };
   return (
-    <View style={[styles.host, { bottom }]}>
+    <View testID="toast" style={[styles.host, position]}>
       <View style={[styles.pill, { backgroundColor: colors.pill }]}>
         <Icon
           name={ICON_BY_TONE[toast.isWarning ? 'warning' : 'success']}

@@ -1,7 +1,8 @@
-import { useState, type ReactElement, type Ref } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { BORDER_WIDTH, RADIUS, SPACING, TYPOGRAPHY } from '@/constants/theme';
+import { useModalAutoFocus } from '@/hooks/useModalAutoFocus';
 import { useTheme } from '@/hooks/useTheme';
 
 interface TextFieldProps extends TextInputProps {
@@ -12,19 +13,26 @@ interface TextFieldProps extends TextInputProps {
 }
 
 export function TextField({
+  ref,
   label,
   hasError = false,
+  autoFocus = false,
   onFocus,
   onBlur,
   style,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const { colors } = useTheme();
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current, []);
+  const focusesOnMount = useModalAutoFocus(inputRef, autoFocus);
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.primary : colors.border;
   return (
     <TextInput
+      ref={inputRef}
       aria-label={label}
+      autoFocus={focusesOnMount}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.primary}
       maxFontSizeMultiplier={1.5}

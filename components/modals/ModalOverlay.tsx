@@ -4,6 +4,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BRAND, SPACING } from '@/constants/theme';
+import { IsModalShownContext } from '@/hooks/useModalAutoFocus';
 import { useModalPresentation } from '@/hooks/useModalPresentation';
 
 import { useDoubleTapGuard } from '../controls/useDoubleTapGuard';
@@ -32,7 +33,7 @@ export function ModalOverlay({
   children,
 }: ModalOverlayProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const { attemptCount, ...presentation } = useModalPresentation(isVisible, onClosed);
+  const { attemptCount, isShown, ...presentation } = useModalPresentation(isVisible, onClosed);
   const scrimHandlers = useDoubleTapGuard(onClose);
   // The last content stays during the fade-out, when its owner has already cleared its state.
   const [content, setContent] = useState<ReactNode>(null);
@@ -68,7 +69,7 @@ export function ModalOverlay({
           {closesOnScrimPress && (
             <Pressable accessible={false} {...scrimHandlers} style={StyleSheet.absoluteFill} />
           )}
-          {content}
+          <IsModalShownContext value={isShown}>{content}</IsModalShownContext>
         </View>
       </KeyboardAvoidingView>
     </Modal>

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { BRAND, RADIUS } from '@/constants/theme';
 import { isPageInRange } from '@/core/outline/validateOutline';
 import { useOpenDraft } from '@/hooks/useEditorStore';
-import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
-import { useViewerPdfPath } from '@/hooks/useViewerPdfPath';
+import type { ThumbnailPriority } from '@/stores/ThumbnailQueue';
 
 import { AppText } from '../display/AppText';
+import { PageImage } from './PageImage';
 
 /** Width divided by height, between A4 and US Letter. */
 const PAGE_ASPECT_RATIO = 0.74;
@@ -19,6 +19,7 @@ interface PageFrameProps {
   width: number;
   height?: number;
   isHighlighted?: boolean;
+  priority?: ThumbnailPriority;
 }
 
 /** One page of the open draft in a frame, or "No page" if the document has no such page. */
@@ -27,11 +28,10 @@ export function PageFrame({
   width,
   height = Math.round(width / PAGE_ASPECT_RATIO),
   isHighlighted = false,
+  priority,
 }: PageFrameProps): ReactElement {
   const { colors } = useTheme();
-  const { PageThumbnail } = useServices().pageRenderer;
   const { pageCount } = useOpenDraft();
-  const path = useViewerPdfPath();
   const hasPage = pageNumber !== null && isPageInRange(pageNumber, pageCount);
   return (
     <View
@@ -46,9 +46,9 @@ export function PageFrame({
       ]}
     >
       {hasPage && (
-        <PageThumbnail
-          path={path}
+        <PageImage
           pageNumber={pageNumber}
+          priority={priority}
           width={width - 2 * FRAME_BORDER_WIDTH}
           height={height - 2 * FRAME_BORDER_WIDTH}
         />

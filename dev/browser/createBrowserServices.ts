@@ -25,6 +25,7 @@ export async function createBrowserServices(): Promise<ExpoServices> {
       saveFileToDevice: (path) => downloadStoredFile(path).then(() => 'saved'),
     },
     clipboard: deviceClipboard,
+    keepScreenAwake: (work) => work(),
     createId: randomUUID,
   };
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { BRAND, LIGHT_THEME } from '@/constants/theme';
@@ -8,7 +8,9 @@ import type { PageThumbnailProps } from '@/services/types';
 import type { PageTextSource } from './pageTextSource';
 import { PlaceholderSpan } from './PlaceholderSpan';
 
-interface PlaceholderPageProps extends PageThumbnailProps {
+interface PlaceholderPageProps extends Omit<PageThumbnailProps, 'onLoadComplete' | 'onError'> {
+  onLoadComplete?: () => void;
+  onError?: () => void;
   textSource: PageTextSource;
 }
 
@@ -18,11 +20,18 @@ export function PlaceholderPage({
   pageNumber,
   width,
   height,
+  onLoadComplete,
+  onError,
 }: PlaceholderPageProps): ReactElement {
   const [pageText, setPageText] = useState<PageText | null>(null);
 
+  const handleText = useEffectEvent((text: PageText | null) => {
+    setPageText(text);
+    if (text === null) onError?.();
+    else onLoadComplete?.();
+  });
   useEffect(
-    () => textSource.requestPageText(path, pageNumber, setPageText),
+    () => textSource.requestPageText(path, pageNumber, handleText),
     [textSource, path, pageNumber],
   );
 

@@ -28,17 +28,18 @@ interface PlaceholderViewerProps extends PageViewerProps {
 export function PlaceholderViewer({
   ref,
   path,
+  width,
+  height,
   textSource,
   onLoadComplete,
   onPageChanged,
   onError,
 }: PlaceholderViewerProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
-  const [viewport, setViewport] = useState({ width: 0, height: 0 });
   const [pageCount, setPageCount] = useState(0);
   const [currentPage, setCurrentPage] = useState(1);
 
-  const pageWidth = viewport.width - 2 * PAGE_GAP;
+  const pageWidth = width - 2 * PAGE_GAP;
   const pageHeight = Math.round(pageWidth * PAGE_HEIGHT_RATIO);
   const pageStride = pageHeight + PAGE_GAP;
 
@@ -73,7 +74,7 @@ export function PlaceholderViewer({
   }
 
   function handleScroll(scrollOffset: number): void {
-    const midpointOffset = scrollOffset + Math.min(viewport.height, pageStride) / 2;
+    const midpointOffset = scrollOffset + Math.min(height, pageStride) / 2;
     const pageNumber = Math.floor(midpointOffset / pageStride) + 1;
     if (pageNumber !== currentPage && isInDocument(pageNumber)) reportPage(pageNumber);
   }
@@ -93,10 +94,10 @@ export function PlaceholderViewer({
     isInDocument,
   );
   // The last page must be able to reach the top, or it could never become the current page.
-  const lastPageExtent = Math.max(pageStride + PAGE_GAP, viewport.height);
+  const lastPageExtent = Math.max(pageStride + PAGE_GAP, height);
 
   return (
-    <View style={styles.viewer} onLayout={(event) => setViewport(event.nativeEvent.layout)}>
+    <View style={{ width, height }}>
       {pageCount > 0 && pageWidth > 0 && (
         <ScrollView
           // A new width moves every page, so the old view's scroll events must not be used.
@@ -129,6 +130,5 @@ export function PlaceholderViewer({
 }
 
 const styles = StyleSheet.create({
-  viewer: { flex: 1 },
   pageFrame: { position: 'absolute', left: PAGE_GAP },
 });

@@ -13,5 +13,6 @@ export function createPlaceholderPageRenderer(storage: FileStorage): PageRendere
   return {
     PageViewer: (props) => <PlaceholderViewer {...props} textSource={textSource} />,
     PageThumbnail: (props) => <PlaceholderPage {...props} textSource={textSource} />,
+    maxViewerRenderMs: 0,
   };
 }

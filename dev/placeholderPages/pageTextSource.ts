@@ -7,11 +7,11 @@ import type { FileStorage } from '@/services/types';
 
 export interface PageTextSource {
   readPageCount: (path: string) => Promise<number>;
-  /** Returns a function that cancels the request. */
+  /** `text` is null if the page cannot be read. Returns a function that cancels the request. */
   requestPageText: (
     path: string,
     pageNumber: number,
-    onText: (text: PageText) => void,
+    onText: (text: PageText | null) => void,
   ) => () => void;
 }
 
@@ -36,10 +36,11 @@ export function createPageTextSource(storage: FileStorage): PageTextSource {
       }
 
       queue = queue.then(readPageText).then(
-        (pageText) => {
-          if (pageText !== null) pendingCallback?.(pageText);
+        (pageText) => pendingCallback?.(pageText),
+        (error: unknown) => {
+          console.warn(`Cannot read page ${pageNumber} of "${path}"`, error);
+          pendingCallback?.(null);
         },
-        (error: unknown) => console.warn(`Cannot read page ${pageNumber} of "${path}"`, error),
       );
       return () => {
         pendingCallback = null;

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Pdf from 'react-native-pdf';
 
 import type { PageViewerProps } from '@/services/types';
@@ -15,22 +15,26 @@ const FIT_WIDTH_POLICY = 0;
 export const DevicePageViewer = memo(function DevicePageViewer({
   ref,
   path,
+  width,
+  height,
   onLoadComplete,
   onPageChanged,
   onError,
 }: PageViewerProps) {
   return (
-    <Pdf
-      ref={ref}
-      source={{ uri: getStoredFile(path).uri }}
-      style={styles.viewer}
-      fitPolicy={FIT_WIDTH_POLICY}
-      enableDoubleTapZoom
-      trustAllCerts={false}
-      onLoadComplete={onLoadComplete}
-      onPageChanged={onPageChanged}
-      onError={onError}
-    />
+    <View style={{ width, height }}>
+      <Pdf
+        ref={ref}
+        source={{ uri: getStoredFile(path).uri }}
+        style={styles.viewer}
+        fitPolicy={FIT_WIDTH_POLICY}
+        enableDoubleTapZoom
+        trustAllCerts={false}
+        onLoadComplete={onLoadComplete}
+        onPageChanged={onPageChanged}
+        onError={onError}
+      />
+    </View>
   );
 });
 

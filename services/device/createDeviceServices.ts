@@ -11,6 +11,9 @@ import { DevicePageViewer } from './DevicePageViewer';
 import { canSaveToDownloads, saveToDownloads } from './saveToDownloads';
 import { getStorageRoot } from './storageRoot';
 
+/** Android reopens the page for each 256 px tile, which takes seconds for a 300 dpi scan. */
+const MAX_ANDROID_RENDER_MS = 5000;
+
 /** Call it once per process: it also clears caches and starts listening for incoming files. */
 export function createDeviceServices(): Services {
   // Android's backups are turned off in the manifest.
@@ -22,7 +25,11 @@ export function createDeviceServices(): Services {
       ? createDeviceFileSharer(saveToDownloads)
       : services.fileSharer,
     incomingFiles: createDeviceIncomingFiles(),
-    pageRenderer: { PageViewer: DevicePageViewer, PageThumbnail: DevicePageThumbnail },
+    pageRenderer: {
+      PageViewer: DevicePageViewer,
+      PageThumbnail: DevicePageThumbnail,
+      maxViewerRenderMs: Platform.OS === 'android' ? MAX_ANDROID_RENDER_MS : 0,
+    },
   };
 }
 

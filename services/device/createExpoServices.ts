@@ -7,6 +7,7 @@ import { deviceClipboard } from './deviceClipboard';
 import { createDeviceFilePicker } from './deviceFilePicker';
 import { createDeviceFileSharer } from './deviceFileSharer';
 import { deviceFileStorage } from './deviceFileStorage';
+import { keepScreenAwake } from './keepScreenAwake';
 import { saveToPickedDirectory } from './saveToPickedDirectory';
 
 export type ExpoServices = Omit<Services, 'pageRenderer' | 'incomingFiles'>;
@@ -19,6 +20,7 @@ export function createExpoServices(): ExpoServices {
     filePicker: createDeviceFilePicker(),
     fileSharer: createDeviceFileSharer(saveToPickedDirectory),
     clipboard: deviceClipboard,
+    keepScreenAwake,
     createId: randomUUID,
   };
 }

@@ -1,10 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { screen } from '@testing-library/react-native';
 
 import { updateAppState } from '@/services/appState';
 import { getItemsPath } from '@/services/drafts/draftPaths';
 import { readItems } from '@/services/drafts/draftRepository';
 import { createFakeServices } from '@/test/fakes/createFakeServices';
+import { emitAppState } from '@/test/fakes/fakeAppState';
 import {
   getOutlineRows,
   pressControl,
@@ -36,10 +36,9 @@ async function editTitle() {
 
 describe('saving', () => {
   it('is immediate when the app leaves the foreground', async () => {
-    AppState.addEventListener.mockClear();
     const { storage, draft } = await editTitle();
 
-    act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('inactive')));
+    emitAppState('inactive');
 
     expect(readItems(storage, draft.id)[0].title).toBe('Edited');
   });
@@ -94,6 +93,8 @@ describe('a render error', () => {
 
   it('elsewhere shows the recovery screen', async () => {
     await renderApp({ services: await prepareLaunch({ PageThumbnail: ThrowingComponent }) });
+
+    await pressControl('Pages');
 
     expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
   });

@@ -22,6 +22,7 @@ export function createFakeServices(storage = createFakeStorage()) {
     incomingFiles: createFakeIncomingFiles(),
     clipboard: createFakeClipboard(),
     pageRenderer: createFakePageRenderer(storage),
+    ...createFakeKeepAwake(),
     createId: createSequentialId,
   } satisfies Services;
 }
@@ -53,6 +54,17 @@ function createFakeIncomingFiles() {
       else act(() => subscriber?.onFile(toPendingFile(file)));
     },
     emitError: (error: unknown) => act(() => subscriber?.onError(error)),
+  };
+}
+
+function createFakeKeepAwake() {
+  let workCount = 0;
+  return {
+    keepScreenAwake<Value>(work: () => Promise<Value>) {
+      workCount += 1;
+      return work().finally(() => (workCount -= 1));
+    },
+    isScreenKeptAwake: () => workCount > 0,
   };
 }
 

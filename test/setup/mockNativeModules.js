@@ -18,20 +18,15 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 52, height: 48 }),
 }));
 
-// The preset's Modal emits no events. This one emits onShow and onDismiss, as iOS does.
-jest.mock('react-native/Libraries/Modal/Modal', () => {
-  const { createElement, useEffect, useEffectEvent } = require('react');
-  function Modal({ visible, onShow, onDismiss, ...props }) {
-    const emitShow = useEffectEvent(() => onShow?.());
-    const emitDismiss = useEffectEvent(() => onDismiss?.());
-    useEffect(() => {
-      if (!visible) return;
-      emitShow();
-      return () => emitDismiss();
-    }, [visible]);
-    return visible ? createElement('Modal', { testID: 'modal', ...props }) : null;
-  }
-  return { __esModule: true, default: Modal };
+jest.mock('react-native/Libraries/Modal/Modal', () => ({
+  __esModule: true,
+  default: require('../fakes/FakeModal').FakeModal,
+}));
+
+beforeEach(() => {
+  require('../fakes/fakeAppState').installFakeAppState();
+  require('../fakes/FakeModal').resetModalTransitions();
+  require('../fakes/fakeLayout').setMeasuredHeight(480);
 });
 
 // Hermes has no Buffer. If @exodus/bytes finds Node's while it loads, it also expects Node's
@@ -41,10 +36,12 @@ delete globalThis.Buffer;
 require('@exodus/bytes/multi-byte.js');
 globalThis.Buffer = nodeBuffer;
 
-// FlashList updates its own state from timers, which a test cannot wrap in act().
+// These update their own state from timers, which a test cannot wrap in act().
+const TIMER_DRIVEN_COMPONENTS =
+  /FlashList|ViewHolderCollection|DocumentViewer|ViewerHost|OpenViewer|QueuedPage/;
 const logError = console.error;
 console.error = (message, ...values) => {
   const isActWarning = String(message).includes('not wrapped in act');
-  if (isActWarning && /FlashList|ViewHolderCollection/.test(values[0])) return;
+  if (isActWarning && TIMER_DRIVEN_COMPONENTS.test(values[0])) return;
   logError(message, ...values);
 };

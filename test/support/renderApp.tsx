@@ -5,6 +5,7 @@ import { App } from '@/app/App';
 import { updateAppState } from '@/services/appState';
 
 import { createFakeServices } from '../fakes/createFakeServices';
+import { emitAppState } from '../fakes/fakeAppState';
 import { seedDraft } from './seedDraft';
 
 const PHONE_WINDOW = { width: 390, height: 844 };
@@ -39,6 +40,24 @@ export function relaunchApp({ storage }) {
   screen.unmount();
   storage.clearFault();
   return renderApp({ services: createFakeServices(storage) });
+}
+
+/** Moves the app to the background, where no timer fires, and ends it as the system does. */
+export function relaunchAfterSystemKill(services) {
+  emitAppState('background');
+  return relaunchApp(services);
+}
+
+/** An asynchronous `act` waits for the functions that stay real. */
+export function installFakeTimers() {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+}
+
+/** Advances Jest's fake timers in steps, so that a timer that an update starts can also fire. */
+export async function advanceTime(durationMs) {
+  for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += 100) {
+    await act(async () => jest.advanceTimersByTime(100));
+  }
 }
 
 export function waitForViewer({ pageRenderer }) {

@@ -19,13 +19,13 @@ import { ShiftPagesSheet } from './ShiftPagesSheet';
 const MIN_HEIGHT_FOR_HEADER_WHILE_TYPING = 740;
 
 /**
- * Both panes stay mounted at the same tree position in every layout. On a phone the outline covers
- * the pages, because hiding or moving the native viewer would reload the document.
+ * Both panes stay mounted at the same tree position in every layout, so that each keeps its scroll
+ * position. On a phone the outline covers the pages.
  */
 export function EditorLayout(): ReactElement {
   const { colors } = useTheme();
   const { height } = useWindowDimensions();
-  const { isSplit, isKeyboardOpen } = useLayout();
+  const { isSplit, isShort, isKeyboardOpen } = useLayout();
   const pane = useEditorStore((state) => state.pane);
   const showsOutline = isSplit || pane === 'outline';
   const showsPages = isSplit || pane === 'pages';
@@ -48,6 +48,7 @@ export function EditorLayout(): ReactElement {
             styles.outlinePane,
             { backgroundColor: colors.background, borderColor: colors.border },
             isSplit ? styles.sidePane : styles.coveringPane,
+            isSplit && isShort && styles.narrowPane,
             !showsOutline && styles.hiddenPane,
           ]}
         >
@@ -66,9 +67,9 @@ export function EditorLayout(): ReactElement {
 
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
-  // A change of zIndex would reorder the native views, and Android reloads a detached viewer.
   outlinePane: { zIndex: 1 },
   sidePane: { width: 410, borderRightWidth: 1 },
+  narrowPane: { width: 340 },
   coveringPane: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
   hiddenPane: { opacity: 0, pointerEvents: 'none' },
   pagesPane: { flex: 1 },

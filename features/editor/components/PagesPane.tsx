@@ -2,14 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DocumentViewer } from '@/components/pages/DocumentViewer';
-import { PageIndicator } from '@/components/pages/PageIndicator';
-import { SPACING } from '@/constants/theme';
+import { PageBar } from '@/components/pages/PageBar';
 import { useEditorActions, useEditorStore, useOpenDraft } from '@/hooks/useEditorStore';
 import { useLayout } from '@/hooks/useLayout';
 import { useViewerPdfPath } from '@/hooks/useViewerPdfPath';
 
 import { AddAtPageButton } from './AddAtPageButton';
-import { BottomBar } from './BottomBar';
 import { ItemDetailPanel } from './ItemDetailPanel';
 import { MissingPageBar } from './MissingPageBar';
 import { QuickTitlePanel } from './QuickTitlePanel';
@@ -29,30 +27,32 @@ export function PagesPane({ isActive }: { isActive: boolean }): ReactElement {
     isActive && !isSplit ? state.detailMode : 'closed',
   );
   const showsBars = detailMode === 'closed' && !isKeyboardOpen;
-  const hasRoomForStrip = isSplit || !isShort;
 
   return (
     <>
-      <View style={styles.viewer}>
+      <View style={[styles.viewer, isShort && styles.row]}>
         <DocumentViewer
           path={path}
+          currentPage={currentPage}
           pageJump={pageJump}
+          isCovered={!isActive}
           onPageScrolled={setCurrentPage}
           onLoadComplete={clearLoadingMarker}
         />
-        {detailMode !== 'newItem' && (
-          <PageIndicator pageNumber={currentPage} pageCount={pageCount} onJump={jumpToPage} />
+        {detailMode === 'closed' && (
+          <PageBar pageNumber={currentPage} pageCount={pageCount} onJump={jumpToPage}>
+            {showsBars && (
+              <>
+                {!isShort && <ThumbnailStrip isVisible={isActive} />}
+                <StartsHereButton />
+                {isSplit && <AddAtPageButton />}
+              </>
+            )}
+          </PageBar>
         )}
       </View>
-      {showsBars && hasRoomForStrip && (
-        <BottomBar>
-          <ThumbnailStrip />
-          <StartsHereButton />
-          {isSplit && <AddAtPageButton style={styles.addButton} />}
-        </BottomBar>
-      )}
       {showsBars && <MissingPageBar />}
-      {showsBars && !isSplit && <SelectionBar showsStartsHere={!hasRoomForStrip} />}
+      {showsBars && !isSplit && <SelectionBar />}
       {detailMode === 'newItem' && <QuickTitlePanel />}
       {detailMode === 'existingItem' && <ItemDetailPanel isPinned={false} />}
     </>
@@ -61,5 +61,5 @@ export function PagesPane({ isActive }: { isActive: boolean }): ReactElement {
 
 const styles = StyleSheet.create({
   viewer: { flex: 1, overflow: 'hidden' },
-  addButton: { marginHorizontal: SPACING.md },
+  row: { flexDirection: 'row' },
 });

@@ -10,10 +10,9 @@ import { useSelectedNode } from '../hooks/useSelectedNode';
 import { useSelectionState } from '../hooks/useSelectionState';
 import { AddAtPageButton } from './AddAtPageButton';
 import { ItemBar } from './ItemBar';
-import { StartsHereButton } from './StartsHereButton';
 
 /** The phone's Pages controls, which stand in for the toolbar of the hidden Outline pane. */
-export function SelectionBar({ showsStartsHere }: { showsStartsHere: boolean }): ReactElement {
+export function SelectionBar(): ReactElement {
   const node = useSelectedNode();
   const isEnabled = getEnabledCommands(useSelectionState());
   const { openItemDetail, outdentTargets, indentTargets } = useEditorActions();
@@ -30,7 +29,6 @@ export function SelectionBar({ showsStartsHere }: { showsStartsHere: boolean }):
       title={formatTitle(node.title)}
       onEdit={() => openItemDetail(node.id)}
     >
-      {showsStartsHere && <StartsHereButton />}
       <IconButton
         isRepeatable
         icon="format-indent-decrease"

@@ -12,7 +12,12 @@ const THUMBNAIL_WIDTH = 44;
 /** The strip follows the viewer only after a fast scroll has ended. */
 const FOLLOW_DELAY_MS = 150;
 
-export function ThumbnailStrip(): ReactElement {
+/** A hidden strip renders no page. It keeps its height, so that the viewer's size is constant. */
+export function ThumbnailStrip({ isVisible }: { isVisible: boolean }): ReactElement {
+  return <View style={styles.strip}>{isVisible && <ThumbnailList />}</View>;
+}
+
+function ThumbnailList(): ReactElement {
   const { pageCount } = useOpenDraft();
   const currentPage = useEditorStore((state) => state.currentPage);
   const listRef = useRef<FlashListRef<number>>(null);
@@ -35,19 +40,17 @@ export function ThumbnailStrip(): ReactElement {
   }
 
   return (
-    <View style={styles.strip}>
-      <FlashList
-        ref={listRef}
-        horizontal
-        data={pageNumbers}
-        renderItem={({ item }) => <StripThumbnail pageNumber={item} />}
-        keyExtractor={String}
-        initialScrollIndex={initialIndex}
-        onLoad={handleLoad}
-        drawDistance={THUMBNAIL_WIDTH}
-        showsHorizontalScrollIndicator={false}
-      />
-    </View>
+    <FlashList
+      ref={listRef}
+      horizontal
+      data={pageNumbers}
+      renderItem={({ item }) => <StripThumbnail pageNumber={item} />}
+      keyExtractor={String}
+      initialScrollIndex={initialIndex}
+      onLoad={handleLoad}
+      drawDistance={THUMBNAIL_WIDTH}
+      showsHorizontalScrollIndicator={false}
+    />
   );
 }
 
@@ -65,7 +68,12 @@ function StripThumbnail({ pageNumber }: { pageNumber: number }): ReactElement {
       onPress={() => jumpToPage(pageNumber)}
       style={styles.cell}
     >
-      <PageFrame pageNumber={pageNumber} width={THUMBNAIL_WIDTH} isHighlighted={isCurrent} />
+      <PageFrame
+        pageNumber={pageNumber}
+        width={THUMBNAIL_WIDTH}
+        isHighlighted={isCurrent}
+        priority="low"
+      />
       <AppText
         variant={isCurrent ? 'captionStrong' : 'caption'}
         color={isCurrent ? 'primary' : 'textSecondary'}

@@ -8,13 +8,13 @@ import { repairViewerCopy } from '@/services/drafts/viewerCopy';
 
 /** Renders `children` once the open draft's viewer copy, if it has one, is checked and repaired. */
 export function ViewerCopyCheck({ children }: { children: ReactElement }): ReactElement {
-  const { storage } = useServices();
+  const { storage, keepScreenAwake } = useServices();
   const draft = useOpenDraft();
   const hasViewerCopy = useViewerPdfPath() !== draft.storedPdfPath;
   const [isChecking, setIsChecking] = useState(hasViewerCopy);
 
   const checkViewerCopy = useEffectEvent(() => {
-    repairViewerCopy(storage, draft)
+    keepScreenAwake(() => repairViewerCopy(storage, draft))
       // The outline stays usable, and the viewer reports that it cannot load the file.
       .catch((error: unknown) => console.warn(`Cannot repair viewer.pdf of ${draft.id}`, error))
       .finally(() => setIsChecking(false));

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DocumentViewer } from '@/components/pages/DocumentViewer';
-import { PageIndicator } from '@/components/pages/PageIndicator';
+import { PageBar } from '@/components/pages/PageBar';
 import { useLayout } from '@/hooks/useLayout';
 
 import { BookmarkPanel } from './BookmarkPanel';
@@ -18,7 +18,7 @@ export function PdfPreview({
   showsBookmarks,
   onHideBookmarks,
 }: PdfPreviewProps): ReactElement {
-  const { isSplit } = useLayout();
+  const { isSplit, isShort } = useLayout();
   const [pageCount, setPageCount] = useState<number | null>(null);
   const [currentPage, setCurrentPage] = useState(1);
   const [pageJump, setPageJump] = useState({ pageNumber: 1 });
@@ -30,15 +30,16 @@ export function PdfPreview({
 
   return (
     <View style={[styles.fill, isSplit && styles.split]}>
-      <View style={styles.fill}>
+      <View style={[styles.fill, isShort && styles.row]}>
         <DocumentViewer
           path={path}
+          currentPage={currentPage}
           pageJump={pageJump}
           onPageScrolled={setCurrentPage}
           onLoadComplete={setPageCount}
         />
         {pageCount !== null && (
-          <PageIndicator pageNumber={currentPage} pageCount={pageCount} onJump={handleJump} />
+          <PageBar pageNumber={currentPage} pageCount={pageCount} onJump={handleJump} />
         )}
       </View>
       {showsBookmarks && (
@@ -50,5 +51,6 @@ export function PdfPreview({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  row: { flexDirection: 'row' },
   split: { flexDirection: 'row-reverse' },
 });

@@ -1,13 +1,13 @@
-import { useEffect, useEffectEvent, useState } from 'react';
-import { useStore } from 'zustand';
+import { useEffect, useState } from 'react';
 
 import { toUserFacingError, UserFacingError } from '@/core/errors';
 import type { ExportOptions } from '@/core/outline/types';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useEditorActions, useOpenDraft } from '@/hooks/useEditorStore';
 import { useServices } from '@/hooks/useServices';
-import { useShowToast, useStores } from '@/hooks/useStores';
+import { useShowToast } from '@/hooks/useStores';
 import { useTask, type TaskController } from '@/hooks/useTask';
+import { useWaitForModals } from '@/hooks/useWaitForModals';
 import { exportDraft } from '@/services/exports/exportDraft';
 import { isDiskFull } from '@/services/storage/diskSpace';
 import { formatCount } from '@/utils/formatText';
@@ -20,6 +20,8 @@ interface DraftExport {
   clearError: () => void;
   /** Exports the open draft, then replaces the screen with the draft's Export History. */
   runExport: (fileName: string, options: ExportOptions) => Promise<void>;
+  /** Cancels a running export, and goes back when its dialog has closed. */
+  leaveScreen: () => Promise<void>;
 }
 
 export function useDraftExport(): DraftExport {
@@ -30,17 +32,19 @@ export function useDraftExport(): DraftExport {
   const showToast = useShowToast();
   const task = useTask();
   const [error, setError] = useState<UserFacingError | null>(null);
-  const [exportedCount, setExportedCount] = useState<number | null>(null);
-  const hasModal = useStore(useStores().modalQueue, (state) => state.modalIds.length > 0);
+  const [hasExported, setHasExported] = useState(false);
+  const waitForModals = useWaitForModals();
+  const isBusy = task.isRunning || hasExported;
 
-  const showHistory = useEffectEvent((itemCount: number) => {
+  // A swipe back could remove the screen while its progress dialog is being presented.
+  useEffect(() => navigation.setOptions({ gestureEnabled: !isBusy }), [navigation, isBusy]);
+
+  async function showHistory(itemCount: number): Promise<void> {
+    setHasExported(true);
+    await waitForModals();
     navigation.replace('ExportHistory', { draftId });
     showToast({ message: `Exported ${formatCount(itemCount, 'bookmark')}` });
-  });
-  // Unmounting a dialog that iOS is still presenting can leave a layer that blocks every touch.
-  useEffect(() => {
-    if (exportedCount !== null && !hasModal) showHistory(exportedCount);
-  }, [exportedCount, hasModal]);
+  }
 
   /** `exportDraft` reads from storage, so it would export a stale outline after a failed save. */
   async function saveChangesOrThrow(): Promise<void> {
@@ -62,10 +66,15 @@ export function useDraftExport(): DraftExport {
     if (outcome.status === 'failed') {
       setError(toUserFacingError(outcome.error, 'Export failed'));
     } else if (outcome.status === 'done') {
-      setExportedCount(outcome.value.pdfRecord.itemCount);
+      await showHistory(outcome.value.pdfRecord.itemCount);
     }
   }
 
-  const isBusy = task.isRunning || exportedCount !== null;
-  return { task, isBusy, error, clearError: () => setError(null), runExport };
+  async function leaveScreen(): Promise<void> {
+    task.cancelTask();
+    await waitForModals();
+    navigation.goBack();
+  }
+
+  return { task, isBusy, error, clearError: () => setError(null), runExport, leaveScreen };
 }

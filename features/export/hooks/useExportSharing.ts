@@ -17,7 +17,7 @@ interface ExportSharing {
 }
 
 export function useExportSharing(onError: (error: UserFacingError) => void): ExportSharing {
-  const { fileSharer } = useServices();
+  const { fileSharer, keepScreenAwake } = useServices();
   const showToast = useShowToast();
 
   // The share sheet reports completion and cancellation alike, so success is not announced.
@@ -31,7 +31,7 @@ export function useExportSharing(onError: (error: UserFacingError) => void): Exp
   }
 
   function saveExportToDevice({ path }: ExportRecord): void {
-    fileSharer.saveFileToDevice(path).then(
+    keepScreenAwake(() => fileSharer.saveFileToDevice(path)).then(
       (result) => {
         if (result !== 'cancelled') showToast({ message: MESSAGE_BY_SAVE_RESULT[result] });
       },

@@ -12,7 +12,6 @@ import { SPACING } from '@/constants/theme';
 import { countIssues } from '@/core/outline/validateOutline';
 import { useEditorStore, useOpenDraft } from '@/hooks/useEditorStore';
 import { useLayout } from '@/hooks/useLayout';
-import type { RouteProps } from '@/types/navigation';
 import { formatCount } from '@/utils/formatText';
 
 import { DestinationChoice } from '../components/DestinationChoice';
@@ -24,12 +23,12 @@ import { OutlineSummary } from '../components/OutlineSummary';
 import { useDraftExport } from '../hooks/useDraftExport';
 import { useExportSettings } from '../hooks/useExportSettings';
 
-export function ExportScreen({ navigation }: RouteProps<'Export'>): ReactElement {
+export function ExportScreen(): ReactElement {
   const { isShort, isKeyboardOpen } = useLayout();
   const { name } = useOpenDraft();
   const errorCount = useEditorStore((state) => countIssues(state.issues, 'error'));
   const warningCount = useEditorStore((state) => countIssues(state.issues, 'warning'));
-  const { task, isBusy, error, clearError, runExport } = useDraftExport();
+  const { task, isBusy, error, clearError, runExport, leaveScreen } = useDraftExport();
   const { fileName, setFileName, options, changeOptions } = useExportSettings();
   const [isConfirming, setIsConfirming] = useState(false);
   const [fieldY, setFieldY] = useState(0);
@@ -57,7 +56,7 @@ export function ExportScreen({ navigation }: RouteProps<'Export'>): ReactElement
     <Screen
       header={
         showsBars && (
-          <ScreenHeader title="Export" subtitle={name} onBack={() => navigation.goBack()} />
+          <ScreenHeader title="Export" subtitle={name} onBack={() => void leaveScreen()} />
         )
       }
       footer={

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useServices } from '@/hooks/useServices';
 import { useStores } from '@/hooks/useStores';
+import { useWaitForModals } from '@/hooks/useWaitForModals';
 import type { Draft } from '@/services/drafts/draftSchema';
 import { toPendingFile } from '@/services/toPendingFile';
 import type { PendingFile } from '@/services/types';
@@ -26,6 +27,7 @@ export function useImportQueue({ importFile, messagePrompt }: FileImport): Impor
   const navigation = useNavigation();
   const { filePicker, incomingFiles } = useServices();
   const { modalQueue } = useStores();
+  const waitForModals = useWaitForModals();
   const [jobCount, setJobCount] = useState(0);
   const queueRef = useRef<Promise<unknown>>(Promise.resolve());
 
@@ -41,7 +43,8 @@ export function useImportQueue({ importFile, messagePrompt }: FileImport): Impor
       .then(() => setJobCount((count) => count - 1));
   }
 
-  function openEditor(draftId: string): void {
+  async function openEditor(draftId: string): Promise<void> {
+    await waitForModals();
     navigation.dispatch(StackActions.popTo('Library'));
     navigation.dispatch(StackActions.push('Editor', { draftId }));
   }
@@ -62,7 +65,7 @@ export function useImportQueue({ importFile, messagePrompt }: FileImport): Impor
   function startImport(): void {
     enqueueJob(async () => {
       const draft = await importPickedFile('newDocument');
-      if (draft !== null) openEditor(draft.id);
+      if (draft !== null) await openEditor(draft.id);
     });
   }
 
@@ -70,7 +73,7 @@ export function useImportQueue({ importFile, messagePrompt }: FileImport): Impor
     enqueueJob(async () => {
       const draft = await importPickedFile('newVersion');
       if (draft === null) return;
-      openEditor(draft.id);
+      await openEditor(draft.id);
       navigation.dispatch(StackActions.push('NewVersion', { draftId: draft.id, previousDraftId }));
     });
   }
@@ -82,7 +85,7 @@ export function useImportQueue({ importFile, messagePrompt }: FileImport): Impor
       if (draft === null) return;
       const shouldOpen =
         !isInterruption || (await messagePrompt.requestAnswer(describeInterruption(draft.name)));
-      if (shouldOpen) openEditor(draft.id);
+      if (shouldOpen) await openEditor(draft.id);
     });
   });
   const handleIncomingError = useEffectEvent((error: unknown) => {

@@ -6,6 +6,7 @@ import { useOpenDraft } from '@/hooks/useEditorStore';
 import { useServices } from '@/hooks/useServices';
 import { useShowToast, useStores } from '@/hooks/useStores';
 import { type TaskController, useTask } from '@/hooks/useTask';
+import { useWaitForModals } from '@/hooks/useWaitForModals';
 import { proposeFromList, proposeWithoutSearch } from '@/services/proposals/proposeFromList';
 
 import { useReviewActions } from './useReviewActions';
@@ -26,6 +27,7 @@ export function useListReview(): ListReview {
   const task = useTask();
   const showToast = useShowToast();
   const { startReview } = useReviewActions();
+  const waitForModals = useWaitForModals();
   const isSkippedRef = useRef(false);
 
   async function reviewList(list: ParsedOutline, fileName: string | undefined): Promise<void> {
@@ -39,6 +41,7 @@ export function useListReview(): ListReview {
       outcome.status === 'done'
         ? outcome.value
         : await proposeWithoutSearch(storage, draft, source);
+    await waitForModals();
     if (!navigation.isFocused()) return;
     if (outcome.status === 'failed') {
       showToast({

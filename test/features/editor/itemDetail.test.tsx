@@ -117,7 +117,7 @@ describe('the page controls', () => {
 
     await pressControl('Enlarge page');
 
-    const thumbnail = within(screen.getByTestId('modal')).getByTestId('page-thumbnail-5');
+    const thumbnail = await within(screen.getByTestId('modal')).findByTestId('page-thumbnail-5');
     expect(thumbnail.props.style.width).toBeGreaterThan(340);
   });
 });

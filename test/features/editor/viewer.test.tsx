@@ -57,7 +57,7 @@ describe('the Pages pane', () => {
 
   it('keeps the same native viewer across the 768 pt breakpoint', async () => {
     await openPages();
-    const viewer = screen.getByTestId('page-viewer');
+    const viewer = await screen.findByTestId('page-viewer');
 
     setWindowSize(TABLET_WINDOW);
 

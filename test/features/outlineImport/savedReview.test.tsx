@@ -1,8 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { screen } from '@testing-library/react-native';
 
 import { readSavedReview } from '@/services/proposals/savedReview';
 
+import { emitAppState } from '../../fakes/fakeAppState';
 import { buildProposal, RULE_BOOK_ROWS } from '../../support/proposalLines';
 import {
   pressControl,
@@ -95,11 +95,10 @@ describe('after Back', () => {
 
 describe('leaving the foreground', () => {
   it('saves the review at once', async () => {
-    AppState.addEventListener.mockClear();
     const { storage, draft } = await resumeProposal(PROPOSAL);
     await pressControl('Include Rule 1');
 
-    act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('inactive')));
+    emitAppState('inactive');
 
     expect(readSavedReview(storage, draft.id).value.corrections).toHaveLength(1);
   });

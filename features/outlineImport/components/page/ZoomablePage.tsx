@@ -5,10 +5,9 @@ import Animated from 'react-native-reanimated';
 
 import { SpringPressable } from '@/components/controls/SpringPressable';
 import { Icon } from '@/components/display/Icon';
+import { PageImage } from '@/components/pages/PageImage';
 import { BRAND, RADIUS, SPACING } from '@/constants/theme';
-import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
-import { useViewerPdfPath } from '@/hooks/useViewerPdfPath';
 
 import { usePageGestures } from '../../hooks/usePageGestures';
 import { getRenderScale, PAGE_MARGIN, type Size } from '../../pageZoom';
@@ -67,8 +66,6 @@ function MovablePage({
   degrees,
   viewportSize,
 }: MovablePageProps): ReactElement {
-  const { PageThumbnail } = useServices().pageRenderer;
-  const path = useViewerPdfPath();
   const [settledZoom, setSettledZoom] = useState(1);
 
   const isSideways = degrees % 180 === 90;
@@ -99,7 +96,7 @@ function MovablePage({
               transform: [{ scale: 1 / renderScale }, { rotate: `${degrees}deg` }],
             }}
           >
-            <PageThumbnail path={path} pageNumber={pageNumber} {...renderSize} />
+            <PageImage pageNumber={pageNumber} {...renderSize} />
           </View>
         </Animated.View>
       </View>

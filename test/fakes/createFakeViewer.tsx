@@ -1,9 +1,10 @@
-import { act } from '@testing-library/react-native';
+import { NavigationContext } from '@react-navigation/native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { ParseSpeeds, PDFDocument } from 'pdf-lib';
-import { useEffect, useImperativeHandle, useState } from 'react';
+import { use, useEffect, useImperativeHandle, useState } from 'react';
 import { View } from 'react-native';
 
-import type { PageThumbnailProps, PageViewerProps } from '@/services/types';
+import type { PageViewerProps } from '@/services/types';
 
 import type { FakeStorage } from './createFakeStorage';
 
@@ -15,23 +16,29 @@ class FakeNativeViewer {
   pageCount: number | null = null;
   displayedPage: number | null = null;
   isLoadEventPending = false;
+  renderMs: number;
+  renderEndTime = 0;
 
-  constructor(props: NativeProps) {
+  constructor(props: NativeProps, renderMs: number) {
     this.props = props;
+    this.renderMs = renderMs;
   }
 
   updateProps(props: NativeProps) {
     if (props.path !== this.props.path) {
       throw new Error(`PageViewer's path changed from "${this.props.path}" to "${props.path}"`);
     }
+    const isResized = props.height !== this.props.height;
     this.props = props;
+    // Android then reports the page at the centre, which for slides is the next one.
+    if (isResized) this.showPage(this.displayedPage + 1);
   }
 
   /** As on a device, a load reports page 1 even if `onLoadComplete` has already requested a jump. */
   completeLoad(pageCount: number) {
     this.pageCount = pageCount;
-    this.displayedPage = 1;
     this.isLoadEventPending = true;
+    this.showPage(1);
     this.props.onLoadComplete(pageCount);
     this.isLoadEventPending = false;
     this.props.onPageChanged(1);
@@ -41,17 +48,19 @@ class FakeNativeViewer {
   showPage(pageNumber: number) {
     if (this.pageCount === null) return;
     this.displayedPage = Math.min(Math.max(pageNumber, 1), this.pageCount);
+    this.renderEndTime = performance.now() + this.renderMs;
     if (!this.isLoadEventPending) this.props.onPageChanged(this.displayedPage);
   }
 }
 
 /**
- * Returns a page renderer, and controls for its most recently mounted viewer. A viewer loads
+ * Returns a `PageViewer`, and controls for its most recently mounted viewer. A viewer loads
  * asynchronously. Every event is emitted inside `act`.
  */
-export function createFakePageRenderer(storage: FakeStorage) {
+export function createFakeViewer(storage: FakeStorage, renderMs: number) {
   const mountedViewers = new Set<FakeNativeViewer>();
   const recordRender = jest.fn();
+  const recordCrash = jest.fn();
 
   function getViewer() {
     const viewer = [...mountedViewers].at(-1);
@@ -69,8 +78,20 @@ export function createFakePageRenderer(storage: FakeStorage) {
     }
   }
 
+  /** Android closes the document when the view leaves the window. */
+  function detachViewer(viewer: FakeNativeViewer) {
+    if (performance.now() < viewer.renderEndTime) recordCrash();
+  }
+
+  function scrollToPage(pageNumber: number) {
+    fireEvent(screen.getByTestId('page-viewer', { includeHiddenElements: true }), 'touchStart');
+    act(() => getViewer().showPage(pageNumber));
+  }
+
   function PageViewer({ ref, ...props }: PageViewerProps) {
-    const [viewer] = useState(() => new FakeNativeViewer(props));
+    const [viewer] = useState(() => new FakeNativeViewer(props, renderMs));
+    const enclosingScreen = use(NavigationContext);
+    useEffect(() => enclosingScreen?.addListener('blur', () => detachViewer(viewer)));
     useImperativeHandle(ref, () => ({ setPage: (pageNumber) => viewer.showPage(pageNumber) }));
     useEffect(() => {
       recordRender();
@@ -79,23 +100,24 @@ export function createFakePageRenderer(storage: FakeStorage) {
     useEffect(() => {
       mountedViewers.add(viewer);
       void Promise.resolve().then(() => loadDocument(viewer));
-      return () => void mountedViewers.delete(viewer);
+      return () => {
+        mountedViewers.delete(viewer);
+        detachViewer(viewer);
+      };
     }, [viewer]);
     return <View testID="page-viewer" />;
   }
 
-  function PageThumbnail({ pageNumber, width, height }: PageThumbnailProps) {
-    return <View testID={`page-thumbnail-${pageNumber}`} style={{ width, height }} />;
-  }
-
   return {
     PageViewer,
-    PageThumbnail,
     /** Returns null until the document has loaded. */
     getDisplayedPage: () => getViewer().displayedPage,
     getDisplayedPath: () => getViewer().props.path,
     getViewerRenderCount: () => recordRender.mock.calls.length,
-    scrollToPage: (pageNumber: number) => act(() => getViewer().showPage(pageNumber)),
+    getViewerCount: () => mountedViewers.size,
+    /** How often a viewer was unmounted, or its screen covered, during a render. */
+    getCrashCount: () => recordCrash.mock.calls.length,
+    scrollToPage,
     /** Loads the document again, as Android does when the view is reattached. */
     reloadDocument: () => loadDocument(getViewer()),
     emitError: (error: unknown) => act(() => getViewer().props.onError(error)),
