@@ -23,6 +23,7 @@ import { getLaunchState } from './getLaunchState';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+/** With Metro's inline requires, `getComponent` evaluates a screen's code when it first opens. */
 export function RootNavigator(): ReactElement {
   const { storage } = useServices();
   const { library } = useStores();
@@ -38,18 +39,18 @@ export function RootNavigator(): ReactElement {
     <NavigationContainer theme={navigationTheme} initialState={launchState}>
       <ImportProvider>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="Library" component={LibraryScreen} />
-          <Stack.Screen name="Editor" component={EditorScreen} />
-          <Stack.Screen name="Validation" component={ValidationScreen} />
-          <Stack.Screen name="PasteList" component={PasteListScreen} />
-          <Stack.Screen name="Detect" component={DetectScreen} />
-          <Stack.Screen name="Review" component={ReviewScreen} />
-          <Stack.Screen name="PickHeading" component={PickHeadingScreen} />
-          <Stack.Screen name="FindSimilar" component={FindSimilarScreen} />
-          <Stack.Screen name="NewVersion" component={NewVersionScreen} />
-          <Stack.Screen name="Export" component={ExportScreen} />
-          <Stack.Screen name="ExportHistory" component={ExportHistoryScreen} />
-          <Stack.Screen name="ExportPreview" component={ExportPreviewScreen} />
+          <Stack.Screen name="Library" getComponent={() => LibraryScreen} />
+          <Stack.Screen name="Editor" getComponent={() => EditorScreen} />
+          <Stack.Screen name="Validation" getComponent={() => ValidationScreen} />
+          <Stack.Screen name="PasteList" getComponent={() => PasteListScreen} />
+          <Stack.Screen name="Detect" getComponent={() => DetectScreen} />
+          <Stack.Screen name="Review" getComponent={() => ReviewScreen} />
+          <Stack.Screen name="PickHeading" getComponent={() => PickHeadingScreen} />
+          <Stack.Screen name="FindSimilar" getComponent={() => FindSimilarScreen} />
+          <Stack.Screen name="NewVersion" getComponent={() => NewVersionScreen} />
+          <Stack.Screen name="Export" getComponent={() => ExportScreen} />
+          <Stack.Screen name="ExportHistory" getComponent={() => ExportHistoryScreen} />
+          <Stack.Screen name="ExportPreview" getComponent={() => ExportPreviewScreen} />
         </Stack.Navigator>
       </ImportProvider>
     </NavigationContainer>

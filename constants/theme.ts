@@ -81,15 +81,27 @@ export const SPLIT_LAYOUT_MIN_WIDTH = 768;
 /** Single-column screens are centred at this width on a tablet. */
 export const MAX_CONTENT_WIDTH = 720;
 
-/** Android selects a bundled font by family name, so each weight is its own family. */
+/** An embedded font has its file name on Android, and its PostScript name on iOS. */
+function selectFontName(fileName: string, postScriptName: string): string {
+  return process.env.EXPO_OS === 'ios' ? postScriptName : fileName;
+}
+
+/** The fonts that app.json embeds. Each face is its own family. */
 export const FONT_FAMILY = {
-  medium: 'Inter_500Medium',
-  mediumItalic: 'Inter_500Medium_Italic',
-  semiBold: 'Inter_600SemiBold',
-  bold: 'Inter_700Bold',
-  extraBold: 'Inter_800ExtraBold',
-  extraBoldItalic: 'Inter_800ExtraBold_Italic',
+  medium: selectFontName('Inter_500Medium', 'Inter-Medium'),
+  mediumItalic: selectFontName('Inter_500Medium_Italic', 'Inter-MediumItalic'),
+  semiBold: selectFontName('Inter_600SemiBold', 'Inter-SemiBold'),
+  bold: selectFontName('Inter_700Bold', 'Inter-Bold'),
+  extraBold: selectFontName('Inter_800ExtraBold', 'Inter-ExtraBold'),
+  extraBoldItalic: selectFontName('Inter_800ExtraBold_Italic', 'Inter-ExtraBoldItalic'),
+  icons: selectFontName('MaterialIcons', 'MaterialIcons-Regular'),
 } as const;
+
+/**
+ * The `fontStyle` of the italic families. Without "italic", iOS selects the upright face of the same
+ * weight. With it, Android looks for another file and falls back to the system font.
+ */
+export const ITALIC_FONT_STYLE = process.env.EXPO_OS === 'ios' ? 'italic' : 'normal';
 
 export const TYPOGRAPHY = {
   display: { fontSize: 22, fontFamily: FONT_FAMILY.extraBold },

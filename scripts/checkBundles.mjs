@@ -1,10 +1,12 @@
-// Exports the Android and iOS production bundles and checks which modules they contain.
+// Exports the Android and iOS production bundles and checks which modules they contain,
+// and which of them a launch evaluates.
 
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 
+import { exportAndroidScript, launchScript } from './launch/launchScript.mjs';
 import { createTemporaryDirectory, REPOSITORY_ROOT, runExpo } from './runExpo.mjs';
 
 const outputDirectory = createTemporaryDirectory();
@@ -40,6 +42,26 @@ for (const platform of ['android', 'ios']) {
   test(`the ${platform} bundle contains nothing from dev/, test/ or scripts/`, () => {
     assert.deepEqual(
       modulePaths.filter((path) => /^\/(dev|test|scripts)\//.test(path)),
+      [],
+    );
+  });
+}
+
+const DEFERRED_PATHS = [
+  /\/node_modules\/(pdf-lib|@pdf-lib|pako|papaparse)\//,
+  /\/zod\/.*\/locales\/(?!en\.)/,
+  /^\/core\/(pdf|detection|outlineText)\//,
+  /^\/features\/(export|outlineImport|validation)\//,
+];
+const scriptPath = exportAndroidScript();
+
+for (const scenarioName of ['library', 'editor']) {
+  test(`a launch into the ${scenarioName} evaluates no PDF code and no later screen`, () => {
+    const { evaluatedPaths } = launchScript(scriptPath, scenarioName);
+
+    assert.ok(evaluatedPaths.includes(`/features/${scenarioName}/index.ts`));
+    assert.deepEqual(
+      evaluatedPaths.filter((path) => DEFERRED_PATHS.some((pattern) => pattern.test(path))),
       [],
     );
   });

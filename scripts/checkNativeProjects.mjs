@@ -2,7 +2,7 @@
 // It compiles nothing, so it needs neither platform's SDK.
 
 import assert from 'node:assert/strict';
-import { cpSync, existsSync, readFileSync, symlinkSync } from 'node:fs';
+import { cpSync, existsSync, readdirSync, readFileSync, symlinkSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 
@@ -11,6 +11,17 @@ import configPlugins from 'expo/config-plugins.js';
 import { createTemporaryDirectory, REPOSITORY_ROOT, runExpo } from './runExpo.mjs';
 
 const { Manifest, Paths } = configPlugins.AndroidConfig;
+
+/** The files of `FONT_FAMILY` in constants/theme.ts. */
+const FONT_FILE_NAMES = [
+  'Inter_500Medium.ttf',
+  'Inter_500Medium_Italic.ttf',
+  'Inter_600SemiBold.ttf',
+  'Inter_700Bold.ttf',
+  'Inter_800ExtraBold.ttf',
+  'Inter_800ExtraBold_Italic.ttf',
+  'MaterialIcons.ttf',
+];
 
 const projectDirectory = createTemporaryDirectory();
 for (const name of ['app.json', 'package.json', 'assets', 'plugins']) {
@@ -110,6 +121,18 @@ test('Android: the activity converts "Open with" into a share at cold and warm s
 
   assert.match(source, /setIntent\(.*convertViewToSend\(intent\)\).*super\.onCreate/s);
   assert.match(source, /super\.onNewIntent\(convertViewToSend\(intent\)\)/);
+});
+
+test('Android: the fonts are embedded', () => {
+  const fileNames = readdirSync(join(androidSourceDirectory, 'main/assets/fonts'));
+
+  assert.deepEqual(fileNames.sort(), FONT_FILE_NAMES);
+});
+
+test('iOS: the fonts are embedded', () => {
+  const [, fontList] = /<key>UIAppFonts<\/key><array>(.*?)<\/array>/.exec(infoPlist);
+
+  assert.deepEqual(fontList.match(/\w+\.ttf/g).sort(), FONT_FILE_NAMES);
 });
 
 test('iOS: "Open with" accepts PDFs', () => {

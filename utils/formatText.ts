@@ -1,7 +1,6 @@
-const NUMBER_FORMAT = new Intl.NumberFormat('en-US');
-
-export function formatNumber(value: number): string {
-  return NUMBER_FORMAT.format(value);
+/** Returns "1,208". `Intl.NumberFormat` would load its locale data at launch. */
+export function formatNumber(integer: number): string {
+  return String(integer).replace(/\B(?=(\d{3})+$)/g, ',');
 }
 
 /** Returns "1 page" or "1,208 pages". `noun` must have a regular plural. */

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { Text, type TextStyle } from 'react-native';
 
-import { FONT_FAMILY } from '@/constants/theme';
+import { FONT_FAMILY, ITALIC_FONT_STYLE } from '@/constants/theme';
 import type { Bookmark, BookmarkStyle } from '@/core/outline/bookmark';
 import type { TextRange } from '@/core/outline/searchTitles';
 import { useTheme } from '@/hooks/useTheme';
@@ -48,10 +48,10 @@ export function BookmarkTitle({
   );
 }
 
-/** `fontStyle` and `fontWeight` do not select another bundled font, so each face is a family. */
 function getFontStyle({ isBold, isItalic }: BookmarkStyle): TextStyle | undefined {
-  if (isBold) return { fontFamily: isItalic ? FONT_FAMILY.extraBoldItalic : FONT_FAMILY.extraBold };
-  return isItalic ? { fontFamily: FONT_FAMILY.mediumItalic } : undefined;
+  if (!isItalic) return isBold ? { fontFamily: FONT_FAMILY.extraBold } : undefined;
+  const fontFamily = isBold ? FONT_FAMILY.extraBoldItalic : FONT_FAMILY.mediumItalic;
+  return { fontFamily, fontStyle: ITALIC_FONT_STYLE };
 }
 
 function renderHighlights(

@@ -74,7 +74,10 @@ describe('Change titles', () => {
 
     await pressControls([...OPEN_SHEET, 'Style', 'Bold', 'Italic', 'Change 1 title']);
 
-    expect(screen.getByText('Tides')).toHaveStyle({ fontFamily: 'Inter_800ExtraBold_Italic' });
+    expect(screen.getByText('Tides')).toHaveStyle({
+      fontFamily: 'Inter-ExtraBoldItalic',
+      fontStyle: 'italic',
+    });
   });
 
   it('makes a styled title plain', async () => {
