@@ -25,7 +25,8 @@ export function findTableLayout(lines: readonly SourceLine[]): TableLayout | nul
   })).filter(({ rows }) => rows.some((row) => row.cells.length > 1));
 
   for (const { delimiter, rows } of samples) {
-    const columns = readHeader(rows) ?? readPageHeader(rows);
+    // With tabs, rows without one column of titles are still a readable list.
+    const columns = readHeader(rows) ?? (delimiter === '\t' ? null : readPageHeader(rows));
     if (columns && !isListWithHeader(rows, { ...columns, delimiter })) {
       return { ...columns, delimiter };
     }

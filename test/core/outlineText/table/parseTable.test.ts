@@ -207,6 +207,12 @@ describe('a list that resembles a table', () => {
     ]);
   });
 
+  it('may have a header, and titles in different columns', () => {
+    const lines = ['No.\tSubject\tPage', 'Preface\t\tv', '1\tSeas and Oceans\t1', '2\tLakes\t9'];
+
+    expect(parseLines(lines)).toEqual(['Preface @v', '1 Seas and Oceans @1', '2 Lakes @9']);
+  });
+
   it('keeps a label before a tab', () => {
     expect(parseLines(['Exhibit A\tLease\t4', 'Exhibit B\tDeed\t9'])).toEqual([
       'Exhibit A Lease @4',
