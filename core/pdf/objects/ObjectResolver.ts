@@ -104,9 +104,12 @@ export class ObjectResolver {
     return { start: dataOffset, end: findStreamEnd(this.source, dataOffset, length) };
   }
 
-  /** Returns the decoded data, which is not cached and must not be modified. */
-  readStreamData(stream: LazyStream, task: Task): Promise<Uint8Array> {
-    return runStepsInSlices(this.decodeStream(stream), task);
+  /**
+   * Returns the decoded data, which is not cached and must not be modified. `maxEncodedBytes` limits
+   * it to the start of the stream.
+   */
+  readStreamData(stream: LazyStream, task: Task, maxEncodedBytes?: number): Promise<Uint8Array> {
+    return runStepsInSlices(this.decodeStream(stream, maxEncodedBytes), task);
   }
 
   /** For the xref streams and object streams that a lookup needs. */
@@ -114,7 +117,7 @@ export class ObjectResolver {
     return runSteps(this.decodeStream(stream));
   }
 
-  private *decodeStream(stream: LazyStream): Steps<Uint8Array> {
+  private *decodeStream(stream: LazyStream, maxEncodedBytes = Infinity): Steps<Uint8Array> {
     const { start, end } = this.getStreamRange(stream);
     if (end - start > MAX_DECODED_STREAM_BYTES) throw new StreamLimitError();
     const filters = this.getList(stream.dict, 'Filter');
@@ -123,7 +126,7 @@ export class ObjectResolver {
     }
 
     const filterParameters = this.getList(stream.dict, 'DecodeParms');
-    let data = this.source.readBytes(start, end - start);
+    let data = this.source.readBytes(start, Math.min(end - start, maxEncodedBytes));
     for (const [index, filter] of filters.entries()) {
       const parameters = this.resolveDict(filterParameters[index]);
       data = reversePredictor(yield* applyFilter(data, this.resolveName(filter) ?? ''), {

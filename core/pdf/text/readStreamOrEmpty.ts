@@ -11,10 +11,13 @@ export async function readStreamOrEmpty(
   reader: PdfReader,
   value: PDFObject | undefined,
   task: Task,
+  maxEncodedBytes?: number,
 ): Promise<Uint8Array> {
   const stream = reader.resolve(value);
   try {
-    if (stream instanceof LazyStream) return await reader.readStreamData(stream, task);
+    if (stream instanceof LazyStream) {
+      return await reader.readStreamData(stream, task, maxEncodedBytes);
+    }
   } catch (error) {
     if (!(error instanceof DamagedPdfError || error instanceof StreamLimitError)) throw error;
   }

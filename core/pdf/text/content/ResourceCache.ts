@@ -17,6 +17,9 @@ const MAX_CACHED_FONT_COUNT = 100;
 /** ISO 32000-1, C.2. pdf-lib keeps every name that it is given. */
 const MAX_NAME_LENGTH = 127;
 
+/** A shorter form is always read, because it can show text in the font that it inherits. */
+const MIN_DRAWING_BYTES = 4096;
+
 /** Finds fonts and forms by resource name, and keeps what later pages can reuse. */
 export class ResourceCache {
   private readonly reader: PdfReader;
@@ -50,8 +53,9 @@ export class ResourceCache {
   /** Returns an image or a form. Returns undefined for a form without text or images. */
   getXObject(resources: PDFDict | undefined, name?: Operand): LazyStream | undefined {
     const xObject = this.reader.resolve(this.findResource(resources, 'XObject', name));
-    const isRelevant = xObject instanceof LazyStream && !this.pathOnlyForms.has(xObject.dataOffset);
-    return isRelevant ? xObject : undefined;
+    if (!(xObject instanceof LazyStream)) return undefined;
+    const isPathOnly = this.pathOnlyForms.has(xObject.dataOffset) || this.isLargeDrawing(xObject);
+    return isPathOnly ? undefined : xObject;
   }
 
   addPathOnlyForm(form: LazyStream): void {
@@ -69,6 +73,18 @@ export class ResourceCache {
     return reader.getNumber(
       reader.resolveDict(this.findResource(resources, 'ExtGState', name)),
       'ca',
+    );
+  }
+
+  /** Tells whether the XObject is a large form whose own resources have no font, image or form. */
+  private isLargeDrawing({ dict }: LazyStream): boolean {
+    const { reader } = this;
+    const resources = reader.getDict(dict, 'Resources');
+    return (
+      resources !== undefined &&
+      reader.getName(dict, 'Subtype') === 'Form' &&
+      (reader.getNumber(dict, 'Length') ?? 0) >= MIN_DRAWING_BYTES &&
+      ['Font', 'XObject'].every((key) => (reader.getDict(resources, key)?.keys().length ?? 0) === 0)
     );
   }
 

@@ -3,10 +3,9 @@ import type { PDFDict, PDFObject } from 'pdf-lib';
 import type { Task } from '@/core/Task';
 
 import type { PdfReader } from '../../PdfReader';
-import { readStreamOrEmpty } from '../readStreamOrEmpty';
 import { type Encoding, getBaseEncoding, isEncodingName } from './baseEncodings';
 import { getGlyphNameText } from './glyphNames';
-import { parseType1Encoding } from './parseType1Encoding';
+import { readType1Encoding } from './readType1Encoding';
 
 const SYMBOLIC_FLAG = 1 << 2;
 
@@ -51,12 +50,8 @@ async function readBaseEncoding(
   }
 
   const descriptor = reader.getDict(font, 'FontDescriptor');
-  const type1Program = await readStreamOrEmpty(
-    reader,
-    reader.getValue(descriptor, 'FontFile'),
-    task,
-  );
-  const builtInEncoding = parseType1Encoding(type1Program);
+  const program = reader.getStream(descriptor, 'FontFile');
+  const builtInEncoding = program ? await readType1Encoding(reader, program, task) : null;
   if (builtInEncoding !== null) return builtInEncoding;
   // The encoding inside a compact font program is not read, but that of these fonts is known.
   if (COMPUTER_MODERN_TEXT_PATTERN.test(fontName)) return getBaseEncoding('OT1');

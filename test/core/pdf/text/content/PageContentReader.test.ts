@@ -88,6 +88,25 @@ describe('content streams', () => {
 });
 
 describe('XObjects', () => {
+  const longPath = `0 0 m ${'1 1 l '.repeat(1000)}S `;
+
+  it('does not read a large form that has no font', async () => {
+    const readStreamData = jest.spyOn(PdfReader.prototype, 'readStreamData');
+
+    await readLines('/X Do', defineXObject('/Subtype/Form/Resources<<>>', longPath));
+
+    expect(readStreamData).toHaveBeenCalledTimes(1);
+  });
+
+  it.each([
+    ['its own fonts', `/Resources<</Font<</F${formatStandardFont('Helvetica')}>>>>`],
+    ['the resources of its page', ''],
+  ])('reads a large form with %s', async (_description, entries) => {
+    const form = defineXObject(`/Subtype/Form${entries}`, longPath + TITLE);
+
+    expect(await readLineTexts('/X Do', form)).toEqual(['Title']);
+  });
+
   it('positions the text of a form by its /Matrix', async () => {
     const form = defineXObject('/Subtype/Form/Matrix[1 0 0 1 20 0]', TITLE);
 

@@ -29,6 +29,14 @@ describe('loadSimpleFont', () => {
     expect(lines).toMatchObject([{ text: 'fin' }]);
   });
 
+  it.each([0, 5000])('reads a Type 1 encoding after a licence of %d bytes', async (byteCount) => {
+    const program = `%${'x'.repeat(byteCount)}\ndup 65/n put\ncurrentfile eexec ${'0'.repeat(9000)}`;
+
+    const lines = await showString('/FontDescriptor<</FontFile 10 0 R>>', '(A)', program);
+
+    expect(lines).toMatchObject([{ text: 'n' }]);
+  });
+
   it.each([
     ['prefers /ToUnicode to the encoding', '0416', 'Ж'],
     ['expands a ligature', 'fb03', 'ffi'],
