@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { BRAND, MIN_TARGET_SIZE, RADIUS, SPACING } from '@/constants/theme';
+import { useLayout } from '@/hooks/useLayout';
 import { useStores } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -14,10 +15,12 @@ import { Icon, ICON_BY_TONE } from '../display/Icon';
 
 const TOAST_DURATION_MS = 3000;
 const BOTTOM_CONTROLS_HEIGHT = 84;
-const HEADER_OFFSET = 14;
+/** The distance from the safe area's top to the header's buttons. */
+const HEADER_OFFSETS = { short: 14, tall: 22 };
 
 export function ToastHost(): ReactElement | null {
   const { colors } = useTheme();
+  const { isShort } = useLayout();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const stores = useStores();
@@ -38,11 +41,11 @@ export function ToastHost(): ReactElement | null {
   const { action } = toast;
   // At the bottom, a toast would cover a page's text or its controls, so it covers the header's title.
   const position = showsPages
-    ? { top: insets.top + HEADER_OFFSET }
+    ? { top: insets.top + HEADER_OFFSETS[isShort ? 'short' : 'tall'] }
     : { bottom: Math.max(insets.bottom, keyboardHeight) + BOTTOM_CONTROLS_HEIGHT };
   return (
     <View testID="toast" style={[styles.host, position]}>
-      <View style={[styles.pill, { backgroundColor: colors.pill }]}>
+      <View style={[styles.pill, { backgroundColor: colors.pill }, !action && styles.inert]}>
         <Icon
           name={ICON_BY_TONE[toast.isWarning ? 'warning' : 'success']}
           color="onBrand"
@@ -89,6 +92,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     borderRadius: RADIUS.sheet,
   },
+  inert: { pointerEvents: 'none' },
   message: { flexShrink: 1, marginVertical: SPACING.sm },
   action: {
     minHeight: MIN_TARGET_SIZE,

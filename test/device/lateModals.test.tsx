@@ -3,25 +3,22 @@ import { TextInput } from 'react-native';
 
 import { listExports } from '@/services/exports/exportRepository';
 import { delayModalTransitions, finishModalTransitions } from '@/test/fakes/FakeModal';
-import { openExport } from '@/test/features/export/exportSupport';
-import { buildPdf } from '@/test/fixtures/pdfFixtures';
-import { pauseCopy } from '@/test/support/pauseCopy';
 import { pressControl, pressControls, renderApp, renderEditor } from '@/test/support/renderApp';
 
-/** Returns while the progress dialog is being presented. */
-async function startExport() {
-  const { storage } = await openExport();
-  const resumeCopy = pauseCopy(storage, 'copyFile');
+import { startExport, startImport } from './pausedWork';
+
+/** Returns while the work's progress dialog is being presented. */
+async function presentProgress(startWork) {
   delayModalTransitions();
-  await pressControl('Export PDF and CSV');
+  const services = await startWork();
   await screen.findByTestId('modal');
-  return { storage, resumeCopy };
+  return services;
 }
 
 describe('an export that ends while its progress dialog is being presented', () => {
   beforeEach(async () => {
-    const { storage, resumeCopy } = await startExport();
-    await resumeCopy();
+    const { storage, resumeWork } = await presentProgress(startExport);
+    await resumeWork();
     await waitFor(() => expect(listExports(storage).records).toHaveLength(2));
   });
 
@@ -38,7 +35,7 @@ describe('an export that ends while its progress dialog is being presented', () 
 
 describe('Back, pressed as an export’s progress dialog is being presented,', () => {
   it('does not unmount the dialog', async () => {
-    await startExport();
+    await presentProgress(startExport);
 
     await pressControl('Back');
 
@@ -46,10 +43,10 @@ describe('Back, pressed as an export’s progress dialog is being presented,', (
   });
 
   it('leaves the screen after the dialog has closed', async () => {
-    const { resumeCopy } = await startExport();
+    const { resumeWork } = await presentProgress(startExport);
     await pressControl('Back');
 
-    await resumeCopy();
+    await resumeWork();
     await finishModalTransitions();
 
     expect(await screen.findByLabelText('Outline menu')).toBeOnTheScreen();
@@ -58,14 +55,9 @@ describe('Back, pressed as an export’s progress dialog is being presented,', (
 
 describe('an import that ends while its progress dialog is being presented', () => {
   it('opens the Editor only after the dialog has closed', async () => {
-    const { storage, filePicker } = await renderApp();
-    filePicker.queueFile(storage.createExternalFile('Book.pdf', await buildPdf({ pageCount: 3 })));
-    const resumeCopy = pauseCopy(storage, 'copyExternalFile');
-    delayModalTransitions();
-    await pressControl('Import PDF');
-    await screen.findByTestId('modal');
+    const { resumeWork } = await presentProgress(startImport);
 
-    await resumeCopy();
+    await resumeWork();
 
     expect(await screen.findByLabelText(/^Book,/)).toBeOnTheScreen();
     await finishModalTransitions();

@@ -2,8 +2,6 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { openExport, runExport } from '@/test/features/export/exportSupport';
 import { pauseTasks } from '@/test/features/outlineImport/reviewSupport';
-import { buildPdf } from '@/test/fixtures/pdfFixtures';
-import { pauseCopy } from '@/test/support/pauseCopy';
 import {
   getOutlineRows,
   pressControl,
@@ -15,23 +13,7 @@ import {
   waitForViewer,
 } from '@/test/support/renderApp';
 
-// Each of these returns the services, and the function that lets the work finish.
-
-async function startImport() {
-  const services = await renderApp();
-  const { storage, filePicker } = services;
-  filePicker.queueFile(storage.createExternalFile('Book.pdf', await buildPdf({ pageCount: 3 })));
-  const resumeWork = pauseCopy(storage, 'copyExternalFile');
-  await pressControl('Import PDF');
-  return { ...services, resumeWork };
-}
-
-async function startExport() {
-  const services = await openExport();
-  const resumeWork = pauseCopy(services.storage, 'copyFile');
-  await pressControl('Export PDF and CSV');
-  return { ...services, resumeWork };
-}
+import { startExport, startImport } from './pausedWork';
 
 async function startDetection() {
   const services = await renderEditor();

@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
   outlinePane: { zIndex: 1 },
   sidePane: { width: 410, borderRightWidth: 1 },
-  narrowPane: { width: 340 },
+  narrowPane: { width: 384 },
   coveringPane: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
   hiddenPane: { opacity: 0, pointerEvents: 'none' },
   pagesPane: { flex: 1 },

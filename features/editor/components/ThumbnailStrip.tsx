@@ -11,6 +11,8 @@ import { useEditorActions, useEditorStore, useOpenDraft } from '@/hooks/useEdito
 const THUMBNAIL_WIDTH = 44;
 /** The strip follows the viewer only after a fast scroll has ended. */
 const FOLLOW_DELAY_MS = 150;
+/** The number of pages before the current one when the strip appears. */
+const LEADING_PAGE_COUNT = 2;
 
 /** A hidden strip renders no page. It keeps its height, so that the viewer's size is constant. */
 export function ThumbnailStrip({ isVisible }: { isVisible: boolean }): ReactElement {
@@ -21,7 +23,7 @@ function ThumbnailList(): ReactElement {
   const { pageCount } = useOpenDraft();
   const currentPage = useEditorStore((state) => state.currentPage);
   const listRef = useRef<FlashListRef<number>>(null);
-  const [initialIndex] = useState(currentPage - 1);
+  const [initialIndex] = useState(Math.max(0, currentPage - 1 - LEADING_PAGE_COUNT));
   const isLoadedRef = useRef(false);
   const pageNumbers = useMemo(
     () => Array.from({ length: pageCount }, (_, index) => index + 1),
@@ -36,7 +38,6 @@ function ThumbnailList(): ReactElement {
 
   function handleLoad(): void {
     isLoadedRef.current = true;
-    centerPage(listRef.current, currentPage);
   }
 
   return (
