@@ -19,7 +19,9 @@ export function useIsScreenSettled(): boolean {
         navigation.addListener('transitionStart', ({ data }) => {
           if (data.closing) setIsSettled(false);
         }),
-        navigation.addListener('transitionEnd', markSettled),
+        navigation.addListener('transitionEnd', ({ data }) => {
+          if (!data.closing) markSettled();
+        }),
         navigation.addListener('gestureCancel', markSettled),
       ];
       return () => {
