@@ -3,7 +3,7 @@ import { TextInput } from 'react-native';
 
 import { listExports } from '@/services/exports/exportRepository';
 import { delayModalTransitions, finishModalTransitions } from '@/test/fakes/FakeModal';
-import { pressControl, pressControls, renderApp, renderEditor } from '@/test/support/renderApp';
+import { pressControl, pressControls, renderEditor } from '@/test/support/renderApp';
 
 import { startExport, startImport } from './pausedWork';
 

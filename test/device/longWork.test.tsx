@@ -7,7 +7,6 @@ import {
   pressControl,
   pressControls,
   relaunchAfterSystemKill,
-  renderApp,
   renderEditor,
   typeText,
   waitForViewer,
