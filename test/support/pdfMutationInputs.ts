@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { appendRevision, type PdfObjects } from '@/test/fixtures/pdfBuilder';
+import { appendRevision, formatStream, type PdfObjects } from '@/test/fixtures/pdfBuilder';
 import { assembleBook, BOOK_OBJECTS, formatCatalog, formatPage } from '@/test/fixtures/pdfObjects';
 import { buildTextSeedPdf, SEED_OBJECTS } from '@/test/fixtures/textPdfObjects';
 
@@ -14,6 +14,19 @@ const LINKED_BOOK_OBJECTS: PdfObjects = {
   17: '<</T(Form)/Kids[<</FT/Sig/V<</Name(\\101)>>>>]>>',
 };
 
+/** Two links whose actions are separate objects. An annotation shares object 18. */
+const ACTION_BOOK_OBJECTS: PdfObjects = {
+  ...BOOK_OBJECTS,
+  3: formatPage('/Annots[<</Subtype/Link/A 18 0 R>>]'),
+  12: '<</Title 14 0 R/Parent 11 0 R/A 15 0 R>>',
+  13: '<</Title(Script)/Parent 10 0 R/Prev 11 0 R/A 17 0 R>>',
+  15: '<</S/URI/URI 16 0 R>>',
+  16: '(https://example.org/)',
+  17: '<</S/JavaScript/JS 19 0 R/Next[18 0 R]>>',
+  18: '<</S/Launch/F(a.txt)>>',
+  19: formatStream('', 'print()'),
+};
+
 const UPDATED_OBJECTS: PdfObjects = { 4: formatPage('/Rotate 90'), 14: '(Updated section)' };
 /** An export overwrites this update. */
 const OUTLINE_UPDATE_OBJECTS: PdfObjects = {
@@ -24,13 +37,11 @@ const OUTLINE_UPDATE_OBJECTS: PdfObjects = {
 const TRAILER_ENTRIES = '/Info 8 0 R/ID[<01><02>]';
 
 const SEEDS = [
-  ...(['table', 'stream', 'hybrid'] as const).map((xrefForm) => {
+  ...(['table', 'stream', 'hybrid'] as const).flatMap((xrefForm) => {
     const options = { xrefForm, trailerEntries: TRAILER_ENTRIES };
-    return {
-      objects: LINKED_BOOK_OBJECTS,
-      assemble: (objects: PdfObjects) =>
-        appendRevision(assembleBook(objects, options), UPDATED_OBJECTS, options),
-    };
+    const assemble = (objects: PdfObjects): string =>
+      appendRevision(assembleBook(objects, options), UPDATED_OBJECTS, options);
+    return [LINKED_BOOK_OBJECTS, ACTION_BOOK_OBJECTS].map((objects) => ({ objects, assemble }));
   }),
   {
     objects: OUTLINE_UPDATE_OBJECTS,
