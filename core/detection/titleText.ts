@@ -13,12 +13,13 @@ const DOT_LEADER = /[.·…] ?[.·…] ?[.·…] ?[.·…] ?[.·…]/;
 const CAPITALS = /^(?!.*\p{Ll}{3}).*\p{Lu}{4}/u;
 const TITLE_START = /^[\p{Lu}\p{Lo}\d“"（]/u;
 const NOT_TITLE_CASE = /[=:;]| \p{Ll}\p{L}{4}| \p{L} \p{L} /u;
+const MAX_TITLE_WORD_COUNT = 5;
 const SENTENCE_END = /[.,;。，；]$/;
 /** Letters, digits, spaces and the punctuation of a title. */
 const TITLE_CHARACTERS = /[\p{L}\p{M}\p{N}\s.()（）-]/gu;
 /** Unlike the variables of a formula. One letter of a script without case can be a word. */
 const WORD = /[\p{L}\p{M}]{3}|\p{Lo}/u;
-const FORMULA_SIGN = /[=±∀-⋿⎛-⎭]/;
+const FORMULA_SIGN = /[=@±∀-⋿⎛-⎭]|\(\w,\w/;
 const POSSIBLE_NUMBERING =
   /^(?:[\d(（#第제§]|[^ a-z][^ ]{0,13}[ -](?:[^ a-zA-Z]|[IVXLC]*[A-Z]\b)|[IVX]*[A-Za-z](?:[.)]|$)|[IVX]+ |[A-Z]{3,8} [A-Z]{3}|.{1,3}、)/;
 const SPACED_NUMBER = /^\d+(?: ?\. ?\d+)+(?= ?\.? \p{Lu})/u;
@@ -63,7 +64,13 @@ export function isSentence(text: string): boolean {
 
 /** Like `isSentence`, but false for a title with a full stop, such as "Entire Agreement.". */
 export function isFullSentence(text: string): boolean {
-  return isSentence(text) && !(/^[A-Z].*\.$/.test(text) && isTitleCase(text));
+  return (
+    isSentence(text) &&
+    !(
+      /^[A-Z].*\.$/.test(text) &&
+      (isTitleCase(text) || text.split(' ').length <= MAX_TITLE_WORD_COUNT)
+    )
+  );
 }
 
 /** Whether `text` is mostly words, unlike a formula, a row of figures or misread text. */

@@ -24,7 +24,8 @@ export function createTermMatcher(terms: string): (text: string) => boolean {
 
 export const isContentsHeading = createTermMatcher(`
   contents, table of contents, brief contents, detailed contents, contents at a glance, toc,
-  table of content, arrangement of sections, short contents, contents in detail, summary of contents,
+  table of content, arrangement of sections, arrangement of articles, table of provisions,
+  short contents, contents in detail, summary of contents,
   inhalt, inhaltsverzeichnis, inhaltsübersicht, sommaire, table des matières, contenido,
   contenidos, tabla de contenido, tabla de contenidos, índice general, índice de contenidos,
   sumario, sommario, indice generale, conteúdo, inhoud, inhoudsopgave, innehåll,

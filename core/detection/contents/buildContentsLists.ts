@@ -34,7 +34,7 @@ export async function buildContentsLists(
   // A backward step starts a list only after a heading or on a new page. Elsewhere it is a misprint.
   function startsNewList(previous: ContentsRow, row: ContentsRow): boolean {
     if (row.pageNumber > previous.pageNumber + 1) return true;
-    if (!hasTarget(row)) return isFigureListHeading(row.title);
+    if (!hasTarget(row)) return headsFigureList(row);
     const isSetApart = !hasTarget(previous) || previous.pageNumber !== row.pageNumber;
     if (!isSetApart || row.ordinal === null) return false;
     const recentRows = rowsBySequence.get(row.ordinal.sequence)?.slice(-RECENT_ROW_COUNT) ?? [];
@@ -64,6 +64,7 @@ export async function buildContentsLists(
     }
   });
   return lists
+    .filter(({ entries }) => !entries.slice(0, 1).some(headsFigureList))
     .map(trimList)
     .filter(isPossibleContents)
     .sort(
@@ -71,6 +72,11 @@ export async function buildContentsLists(
         Number(second.hasContentsHeading) - Number(first.hasContentsHeading) ||
         second.entries.length - first.entries.length,
     );
+}
+
+/** With a page or leader dots, "List of figures" is an entry of the contents. */
+function headsFigureList(row: ContentsRow): boolean {
+  return !hasTarget(row) && !row.hasDots && isFigureListHeading(row.title);
 }
 
 /** Removes captions, and the text around the entries. The row before the first page may be a part. */

@@ -45,6 +45,10 @@ export function introducesText(group: GroupFeatures): boolean {
 /** Whether the contents list only chapters or long sections, and `group` is a clear level below them. */
 export function extendsBriefContents(group: GroupFeatures): boolean {
   const relativeLength = group.pagesPerSection / LIMITS.longSectionPageCount;
+  // Numbered divisions that start pages are chapters, so a list without them is not complete.
+  if (group.isNamed && group.hasSectionNumbers && group.startsPages && group.completeness >= MOST) {
+    return true;
+  }
   const areBrief = group.contents === 'chapters' || relativeLength > 1;
   // In a scan, sizes are unreliable and capitals are often headers, so very long sections decide.
   const isClear =

@@ -272,7 +272,7 @@ export const RULES: readonly Rule[] = [
     name: 'plainTitles',
     matches: (group) =>
       group.kind === 'style' &&
-      !hasShortSections(group) &&
+      (group.isCentered ? group.pagesPerSection > 2 : !hasShortSections(group)) &&
       group.memberCount > MIN_GROUP_SIZE + 1 &&
       group.spread >= MOST &&
       Math.min(group.textBelowFraction, group.distinctFraction, 1 - group.sentenceFraction) >=

@@ -88,6 +88,12 @@ describe('findContents', () => {
     expect(await findEntryTitles([createContentsPage(rows), ...pages])).toEqual(TITLES);
   });
 
+  it('ignores a list of illustrations whose captions stand out', async () => {
+    expect(await findEntryTitles([[createHeading('Illustrations'), ...ROWS], ...CHAPTERS])).toEqual(
+      [],
+    );
+  });
+
   it('ignores a table of ascending numbers', async () => {
     const table = ['Calm\t1', 'Breeze\t2', 'Gale\t3'].map((text) => ({ text }));
 
