@@ -11,7 +11,7 @@ import { listReachableNumbers, type ReferenceGraph } from './referenceGraph';
 const OUTLINE_KEYS = new Set(['Outlines', 'Parent', 'Prev', 'Next', 'First', 'Last']);
 
 /** Current objects that an export would erase. */
-export interface ErasureCandidates {
+interface ErasureCandidates {
   /** The items of the document's outline. They are erased whatever refers to them. */
   linkedItemNumbers: ReadonlySet<number>;
   unlinkedItemNumbers: ReadonlySet<number>;
