@@ -7,7 +7,7 @@ export function createReferencePattern(firstNumber: number, endNumber?: number):
   const lowerBound = `(?=${formatMinimumPattern(firstNumber)})`;
   const upperBound = endNumber === undefined ? '' : `(?!${formatMinimumPattern(endNumber)})`;
   const digits = `\\d*${'\\d'.repeat(String(firstNumber).length)}`;
-  const objectNumber = `(?<!\\d)0*${upperBound}(?!0)${lowerBound}(${digits})`;
+  const objectNumber = `(?<![\\d.])0*${upperBound}(?!0)${lowerBound}(${digits})`;
   const reference = `(?:/(\\w+)[\\0- ]+)?${objectNumber}[\\0- ]+\\d+[\\0- ]*R`;
   return new RegExp(`R(?<=${reference})`, 'g');
 }

@@ -29,6 +29,10 @@ describe('createReferencePattern', () => {
     expect(listMatchedNumbers(createReferencePattern(97))).toEqual(createRange(97, MAX_NUMBER));
   });
 
+  it('does not take the decimals of a colour for an object number', () => {
+    expect(createReferencePattern(1).test('0 0.502 0 RG')).toBe(false);
+  });
+
   it('captures the key of the reference', () => {
     expect(createReferencePattern(1).exec('<</Next\n7 0 R>>').slice(1)).toEqual(['Next', '7']);
   });
