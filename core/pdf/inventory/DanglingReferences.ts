@@ -26,7 +26,7 @@ export class DanglingReferences {
     }
   }
 
-  /** Returns the start of the first run of unreferenced numbers that is long enough for an update. */
+  /** Returns the start of the first run of unreferenced numbers that can hold an update. */
   findFirstUnusedObjectNumber(): number {
     let firstNumber = this.xrefSize;
     for (const objectNumber of new Float64Array(this.objectNumbers).sort()) {

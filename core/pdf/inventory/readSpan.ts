@@ -2,11 +2,7 @@
 // that object, and recognizing this needs no parsing.
 
 import type { BufferedSource } from '../BufferedSource';
-import {
-  matchObjectHeader,
-  STREAM_KEYWORD_PATTERN,
-  type ObjectHeader,
-} from '../objects/objectSyntax';
+import { matchObjectHeader, STREAM_KEYWORD_PATTERN } from '../objects/objectSyntax';
 import type { ByteRange } from '../objects/parseObject';
 import { MAX_OBJECT_BYTES, type PdfReader } from '../PdfReader';
 import type { Definition } from './Definition';
@@ -16,7 +12,10 @@ import type { ObjectLocations } from './locateObjects';
 /** Up to this length, reading a stream's data is faster than skipping it. */
 const MAX_SHORT_SPAN_BYTES = 768;
 const MAX_BATCH_BYTES = 4096;
-const HEAD_BYTES = 256;
+/** Enough for the dictionary of a content stream or an image. */
+const HEAD_BYTES = 224;
+/** Enough for that of a form, with its resources. */
+const LONG_HEAD_BYTES = 768;
 const LENGTH_OBJECT_BYTES = 48;
 /** `endstream` and `endobj` with their line breaks, which leaves no room for another object. */
 const MAX_STREAM_TAIL_BYTES = 24;
@@ -25,7 +24,7 @@ const LENGTH_PATTERN = /\/Length\s+(\d+)(\s+\d+\s+R)?/;
 const LENGTH_OBJECT_PATTERN = /obj\s*(\d+)\s/;
 
 interface Span {
-  header: ObjectHeader;
+  definition: Definition;
   /** The text after the header. Undefined if the span may also hold other objects. */
   soleObjectText: string | undefined;
 }
@@ -49,11 +48,10 @@ export function readShortSpans(
     const start = offsets[index] ?? 0;
     const end = offsets[index + 1] ?? 0;
     const spanText = text.slice(start - textOffset, end - textOffset);
-    const header = matchObjectHeader(spanText, start);
-    if (header === undefined || header.objectNumber !== objectNumbersByOffset.get(start)) break;
-    if (mayContainHeader(spanText, header.bodyOffset - start)) break;
-    const { objectNumber, bodyOffset } = header;
-    definitions.push({ objectNumber, isCurrent: true, start: bodyOffset, end });
+    const objectNumber = objectNumbersByOffset.get(start) ?? 0;
+    const headerLength = measureHeader(spanText, objectNumber);
+    if (headerLength === undefined || mayContainHeader(spanText, headerLength)) break;
+    definitions.push({ objectNumber, isCurrent: true, start: start + headerLength, end });
   }
   const textEnd = definitions.at(-1)?.end;
   if (textEnd === undefined) return undefined;
@@ -68,25 +66,47 @@ function findBatchEnd(offsets: Float64Array, firstIndex: number): number {
   }
 }
 
-/** Returns undefined if no object header is at `span.start`. */
-export function readSpan(reader: PdfReader, span: ByteRange): Span | undefined {
+/** Returns undefined unless the header of `objectNumber` is at `span.start`. */
+export function readSpan(
+  reader: PdfReader,
+  objectNumber: number,
+  span: ByteRange,
+): Span | undefined {
   const { source } = reader;
   const spanLength = span.end - span.start;
   const head = source.readText(span.start, Math.min(spanLength, HEAD_BYTES));
-  const header = matchObjectHeader(head, span.start);
-  if (header === undefined) return undefined;
+  const headerLength = measureHeader(head, objectNumber);
+  if (headerLength === undefined) return undefined;
 
-  let text = head.slice(header.bodyOffset - span.start);
+  const definition = {
+    objectNumber,
+    isCurrent: true,
+    start: span.start + headerLength,
+    end: span.end,
+  };
+  let text = head.slice(headerLength);
   if (spanLength > HEAD_BYTES) {
-    const dictText = findSoleStreamDict(reader, text, span.end - header.bodyOffset);
-    if (dictText !== undefined) return { header, soleObjectText: dictText };
+    const dictText = findSoleStreamDict(reader, text, spanLength - headerLength);
+    if (dictText !== undefined) return { definition, soleObjectText: dictText };
     const tail = source.readText(span.end - MAX_STREAM_TAIL_BYTES, MAX_STREAM_TAIL_BYTES);
     if (tail.includes('endstream') || spanLength > MAX_OBJECT_BYTES) {
-      return { header, soleObjectText: undefined };
+      const longHead = source.readText(definition.start, LONG_HEAD_BYTES);
+      return {
+        definition,
+        soleObjectText: findSoleStreamDict(reader, longHead, spanLength - headerLength),
+      };
     }
     text += source.readText(span.start + HEAD_BYTES, spanLength - HEAD_BYTES);
   }
-  return { header, soleObjectText: mayContainHeader(text, 0) ? undefined : text };
+  return { definition, soleObjectText: mayContainHeader(text, 0) ? undefined : text };
+}
+
+/** Returns undefined unless `text` starts with the header of `objectNumber`. */
+function measureHeader(text: string, objectNumber: number): number | undefined {
+  const usualHeader = `${objectNumber} 0 obj`;
+  if (text.startsWith(usualHeader)) return usualHeader.length;
+  const header = matchObjectHeader(text, 0);
+  return header?.objectNumber === objectNumber ? header.bodyOffset : undefined;
 }
 
 /** Returns the dictionary at the start of `head` if its stream takes up all of `bodyLength`. */

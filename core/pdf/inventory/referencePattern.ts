@@ -12,7 +12,10 @@ export function createReferencePattern(firstNumber: number, endNumber?: number):
   return new RegExp(`R(?<=${reference})`, 'g');
 }
 
-/** Returns a pattern for the start of each integer from `minimum` up. For 27: `27|\d\d\d|[3-9]\d|2[8-9]`. */
+/**
+ * Returns a pattern for the start of each integer from `minimum` up. For 27, it is
+ * `27|\d\d\d|[3-9]\d|2[8-9]`.
+ */
 function formatMinimumPattern(minimum: number): string {
   const digits = String(minimum);
   const alternatives = [digits, '\\d'.repeat(digits.length + 1)];

@@ -31,14 +31,13 @@ export async function visitUncompressed(
     }
 
     const end = offsets[++index] ?? size;
-    const span = end > size ? undefined : readSpan(reader, { start, end });
-    if (span === undefined || span.header.objectNumber !== objectNumbersByOffset.get(start)) {
+    const span = readSpan(reader, objectNumbersByOffset.get(start) ?? 0, { start, end });
+    if (span === undefined || end > size) {
       throw new DamagedPdfError(`The xref entry for offset ${start} or ${end} is wrong`);
     }
-    const { objectNumber, bodyOffset } = span.header;
-    const definition = { objectNumber, isCurrent: true, start: bodyOffset, end };
-    if (span.soleObjectText === undefined) await visitSharedSpan(reader, definition, task, visit);
-    else visit(createSingleBatch(definition, span.soleObjectText));
+    const { definition, soleObjectText } = span;
+    if (soleObjectText === undefined) await visitSharedSpan(reader, definition, task, visit);
+    else visit(createSingleBatch(definition, soleObjectText));
   }
 }
 

@@ -31,8 +31,8 @@ const TOKEN_PATTERN = new RegExp(
   'y',
 );
 /**
- * Skips a string's ordinary characters and escapes. Stops at a parenthesis, and at a line that starts
- * an object or an xref table.
+ * Skips a string's ordinary characters and escapes. Stops at a parenthesis, and at a line that
+ * starts an object or an xref table.
  */
 const STRING_PART_PATTERN =
   /(?:[^()\\\r\n]+|\\[^]|[\r\n](?!\d+\s+\d+\s*obj|xref\s+\d+ \d)){0,1000}/y;

@@ -105,8 +105,8 @@ export class ObjectResolver {
   }
 
   /**
-   * Returns the decoded data, which is not cached and must not be modified. `maxEncodedBytes` limits
-   * it to the start of the stream.
+   * Returns the decoded data, which is not cached and must not be modified. `maxEncodedBytes`
+   * limits it to the start of the stream.
    */
   readStreamData(stream: LazyStream, task: Task, maxEncodedBytes?: number): Promise<Uint8Array> {
     return runStepsInSlices(this.decodeStream(stream, maxEncodedBytes), task);

@@ -10,8 +10,8 @@ const DATA_ACTION_TYPES = new Set([
 ]);
 
 /**
- * Tells whether `value` is an action that can hold an address or a script, itself or in its chain. A
- * jump within the document holds nothing that the rest of the file does not.
+ * Tells whether `value` is an action that can hold an address or a script, itself or in its chain.
+ * A jump within the document holds nothing that the rest of the file does not.
  */
 export function isDataAction(reader: PdfReader, value: PDFObject | undefined): boolean {
   if (!(value instanceof PDFDict)) return false;

@@ -42,7 +42,8 @@ export class Xref {
   /** Returns undefined for a free or unlisted object. */
   getEntry(objectNumber: number): UsedXrefEntry | undefined {
     if (!Number.isInteger(objectNumber) || objectNumber < 1) return undefined;
-    for (const section of this.sections) {
+    const { sections } = this;
+    for (let index = 0, section = sections[0]; section !== undefined; section = sections[++index]) {
       const entry = findEntry(section, objectNumber);
       if (entry !== undefined) return entry.type === 'free' ? undefined : entry;
     }
@@ -62,11 +63,14 @@ export class Xref {
     const total = this.getSize();
     let objectNumber = 1;
     let visitedCount = 0;
-    for (const { firstObjectNumber, entryCount } of this.listSubsections()) {
+    const hasOneSection = this.sections.length === 1;
+    for (const { firstObjectNumber, entryCount, readEntry } of this.listSubsections()) {
       objectNumber = Math.max(objectNumber, firstObjectNumber);
       for (; objectNumber < firstObjectNumber + entryCount; objectNumber++) {
-        const entry = this.getEntry(objectNumber);
-        if (entry !== undefined) visit(objectNumber, entry);
+        const entry = hasOneSection
+          ? readEntry(objectNumber - firstObjectNumber)
+          : this.getEntry(objectNumber);
+        if (entry !== undefined && entry.type !== 'free') visit(objectNumber, entry);
         if (++visitedCount % YIELD_CHECK_INTERVAL === 0 && task.isYieldDue()) {
           await task.yieldToEventLoop({ completed: objectNumber, total });
         }
