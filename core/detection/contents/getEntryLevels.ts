@@ -16,6 +16,8 @@ interface NumberedEntry extends LocatedEntry {
 const MIN_INDENT_CHANGE_FRACTION = 0.05;
 /** Latin and CJK fonts of one level differ in size by less than this fraction. */
 const MIN_SIZE_STEP = 0.09;
+/** A centred row starts at least this far right of the next one, which no single indent does. */
+const MIN_CENTERED_OFFSET_EMS = 4;
 
 /** Returns each entry's 1-based level: by numbering, then by indentation, then by font. */
 export async function getEntryLevels(
@@ -29,7 +31,8 @@ export async function getEntryLevels(
       entry.numbering || !block?.isHeading ? entry.title : block.text,
     ),
   );
-  const items = (await alignIndents(entries, task)).map((item, index) => ({
+  const alignedEntries = outdentCenteredRows(await alignIndents(entries, task), body);
+  const items = alignedEntries.map((item, index) => ({
     ...item,
     numbering: numberings[index] ?? null,
   }));
@@ -72,6 +75,24 @@ export async function getEntryLevels(
   });
 }
 
+/**
+ * A row without a page that is centred above the next row heads it, unless its heading is smaller.
+ * Example: "ARTICLE I" above "Sec. 1. Equality ..... 1".
+ */
+function outdentCenteredRows(items: readonly LocatedEntry[], body: BodyStyle): LocatedEntry[] {
+  const minOffset = MIN_CENTERED_OFFSET_EMS * body.font.fontSize;
+  const minIndent = items.reduce((min, { entry }) => Math.min(min, entry.indent), Infinity);
+  return items.map((item, index) => {
+    const nextItem = items[index + 1];
+    const isCentered =
+      nextItem &&
+      item.entry.printedPage === null &&
+      item.entry.indent - nextItem.entry.indent > minOffset &&
+      (compareHeadingSizes(item, nextItem, body) ?? 0) >= 0;
+    return isCentered ? { ...item, entry: { ...item.entry, indent: minIndent - minOffset } } : item;
+  });
+}
+
 function getRelationByLayout(
   earlier: NumberedEntry,
   later: NumberedEntry,
@@ -99,6 +120,11 @@ function getRelationByLayout(
     return 'outside';
   }
 
+  // A row in larger type than an unnumbered one is not its child. Example: "1. Tides" after "Preface".
+  if (!earlier.numbering && later.numbering && fontOrder < 0 && headingOrder === 0) {
+    return 'outside';
+  }
+
   const indentOrder = compareIndents(later.entry, earlier.entry, body);
   if (indentOrder !== 0) return indentOrder > 0 ? 'child' : 'outside';
   // At one indent, a new numbering style starts a level. Example: "Sec. 1." after "Article I".
@@ -112,7 +138,7 @@ function getRelationByLayout(
   ) {
     return 'child';
   }
-  if (isIndented) return fontOrder > 0 && (headingOrder ?? 1) > 0 ? 'child' : 'outside';
+  if (isIndented) return fontOrder > 0 && (headingOrder ?? 0) >= 0 ? 'child' : 'outside';
   if (fontOrder !== 0) return fontOrder > 0 ? 'child' : 'outside';
   return (headingOrder ?? 0) > 0 && !body.isOcr && !isBookMatterTitle(later.entry.title)
     ? 'child'

@@ -3,7 +3,7 @@ import { MAX_OUTLINE_LEVEL } from '../../limits';
 import { isNextNumber } from '../../numbering/relations';
 import { getMaxLevel } from '../../outline/outlineQueries';
 import type { DocumentScan } from '../scan/types';
-import { compareGroups } from './compareGroups';
+import { compareGroups, countOpenedSections } from './compareGroups';
 import { MIN_GROUP_SIZE } from './createGroup';
 import { getListedLevels, type RatedGroup } from './rateGroups';
 import { LIMITS } from './ruleConditions';
@@ -16,6 +16,7 @@ export class GroupRanks {
   private readonly minRank: number;
   /** The rank of the highest level that divides the whole document. */
   private readonly topRank: number;
+  private readonly topGroup: HeadingGroup | undefined;
   /** The headings whose parent is certain, with the lowest rank of a heading just before each. */
   private readonly fixedHeadings: { order: number; minRank: number }[];
 
@@ -40,6 +41,7 @@ export class GroupRanks {
       (scan.contents.length > 0 && this.minRank === 0) || mainRanks.length === 0
         ? 1
         : Math.min(...mainRanks);
+    this.topGroup = mainGroups[mainRanks.indexOf(this.topRank)];
 
     const sections = mainGroups
       .filter(
@@ -75,11 +77,18 @@ export class GroupRanks {
     });
   }
 
-  /** Only a series or a change of header may rank above the top level. Example: not "Foreword". */
+  /**
+   * A style ranks above the top level only if each of its several members has top-level headings
+   * below it. Example: "Talks" and "Posters", but not "Foreword".
+   */
   getRank(group: HeadingGroup): number {
     if (group.kind === 'bookMatter') return this.topRank;
     const rank = this.findBestRank(group);
-    return group.kind === 'style' ? Math.max(rank, this.topRank) : rank;
+    const dividesTopLevel =
+      this.topGroup !== undefined &&
+      group.members.length > 1 &&
+      countOpenedSections(group, this.topGroup, () => true) === group.members.length;
+    return group.kind === 'style' && !dividesTopLevel ? Math.max(rank, this.topRank) : rank;
   }
 
   /** Tries each known rank and a rank in each gap, and keeps the one that most comparisons support. */

@@ -18,6 +18,7 @@ export function compareGroups(first: HeadingGroup, second: HeadingGroup): number
   return (
     compareBy(({ kind }) => kind === 'runningHeaders' || kind === 'dividerSlides') ||
     compareBy(hasShorterDecimalNumbers) ||
+    compareBy(hasNumberedSections) ||
     compareBy(containsGroup) ||
     compareBy(startsPagesInSimilarSize) ||
     compareProminence(first, second) ||
@@ -65,6 +66,10 @@ function hasShorterDecimalNumbers({ numbering }: HeadingGroup, other: HeadingGro
   return getRelationByNumbering(numbering, other.numbering) === 'child';
 }
 
+function hasNumberedSections(outer: HeadingGroup, inner: HeadingGroup): boolean {
+  return countOpenedSections(outer, inner, isNumberedWithin) > 1;
+}
+
 /**
  * A group contains a larger one whose members stand directly below its own, or whose counter restarts
  * after them. Example: each "Act" is followed by "Scene 1".
@@ -79,7 +84,7 @@ function containsGroup(outer: HeadingGroup, inner: HeadingGroup): boolean {
       subheading !== inner.members[0] &&
       subheading.numbering !== null &&
       isFirstNumber(subheading.numbering);
-    return isStacked || isRestart || isNumberedWithin(heading, subheading);
+    return isStacked || isRestart;
   });
   const minCount = Math.max(2, MIN_OPENING_FRACTION * outer.members.length);
   return openedCount >= minCount && openedCount < inner.members.length;

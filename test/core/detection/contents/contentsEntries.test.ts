@@ -30,6 +30,31 @@ describe('the entries of the contents', () => {
     ]);
   });
 
+  it('puts the rows below a centred row without a page under it', async () => {
+    const rows = ['Tides\t1', 'Waves\t2', { text: 'Sand', x: 280, gap: 12 }, 'Dunes\t3', 'Bars\t4'];
+    const pages = [
+      createSection('Tides'),
+      createSection('Waves'),
+      [...createSection('Sand'), ...createSection('Dunes')],
+      createSection('Bars'),
+    ];
+
+    expect(await detectLevels(rows, pages)).toEqual([1, 1, 1, 2, 2]);
+  });
+
+  it('nests by weight at one indent of an indented list', async () => {
+    const rows = ['*Tides\t1', 'Ebb\t2', '  Waves\t3', '*Swell\t4'];
+
+    expect(await detectLevels(rows, uniformChapters)).toEqual([1, 2, 3, 1]);
+  });
+
+  it('keeps indented chapters in larger type beside an unnumbered row', async () => {
+    const chapterRows = ['1. Ebb\t2', '2. Waves\t3', '3. Swell\t4'];
+    const rows = ['Tides\t1', ...chapterRows.map((text) => ({ text, x: 88, size: 12 }))];
+
+    expect(await detectLevels(rows, uniformChapters)).toEqual([1, 1, 1, 1]);
+  });
+
   it('keeps right-aligned numbers on one level', async () => {
     const rows = ['  II. Tides\t1', 'III. Ebb\t2', '  IV. Waves\t3', '    V. Swell\t4'];
 

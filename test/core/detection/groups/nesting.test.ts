@@ -48,6 +48,29 @@ describe('the nesting of groups', () => {
     expect(await detectLines(pages)).toEqual(['Foreword @1', 'Tides @2', 'Waves @3', 'Dunes @4']);
   });
 
+  it('puts the chapters under two larger titles that the user points out', async () => {
+    const pages = ['Talks', 'Tides', 'Waves', 'Posters', 'Dunes', 'Cliffs'].map((title, index) => [
+      TEXT,
+      createSection(title, index % 3 === 0 ? 20 : 14),
+    ]);
+    const action = { kind: 'include', pageNumber: 1, title: 'Talks' };
+
+    expect((await detectLines(pages, {}, [action])).slice(2, 5)).toEqual([
+      '  Waves @3',
+      'Posters @4',
+      '  Dunes @5',
+    ]);
+  });
+
+  it('puts larger decimal sections under their chapters, even if few chapters have any', () =>
+    expectNesting(
+      [
+        ...['1. Tides', '2. Waves', '3. Dunes', '4. Cliffs', '5. Reefs', '6. Bays'],
+        ...['  6.1 Coves', '  6.2 Lagoons', '7. Spits', '  7.1 Hooks', '  7.2 Bars'],
+      ],
+      (line) => (line.startsWith(' ') ? 16 : 14),
+    ));
+
   it('keeps "I." between "H." and "J." on their level', () =>
     expectNesting(['G. Gales', 'H. Hail', 'I. Ice', 'J. Jets']));
 
