@@ -17,7 +17,7 @@ import { Task } from '@/core/Task';
 const ITEM_LINK_KEYS = ['/Parent', '/Prev', '/Next', '/First', '/Last'];
 
 interface Reference {
-  /** Empty for an element of an array. */
+  /** In an array, which can be a damaged dictionary, this is the element before the reference. */
   key: string;
   objectNumber: number;
 }
@@ -96,7 +96,12 @@ function followReferences(
 function listReferences(value: PDFObject | undefined, key = ''): Reference[] {
   if (value instanceof PDFRef) return [{ key, objectNumber: value.objectNumber }];
   if (value instanceof LazyStream) return listReferences(value.dict);
-  if (value instanceof PDFArray) return value.asArray().flatMap((child) => listReferences(child));
+  if (value instanceof PDFArray) {
+    const elements = value.asArray();
+    return elements.flatMap((child, index) =>
+      listReferences(child, elements[index - 1]?.toString()),
+    );
+  }
   if (!(value instanceof PDFDict)) return [];
   return value.entries().flatMap(([name, child]) => listReferences(child, name.asString()));
 }
