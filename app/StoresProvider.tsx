@@ -28,6 +28,8 @@ export function StoresProvider({ children }: { children: ReactNode }): ReactElem
     return () => {
       subscription.remove();
       schedulers.forEach((scheduler) => scheduler.cancelScheduledSave());
+      stores.thumbnailQueue.clearJobs();
+      stores.viewer.getState().cancelScheduledClose();
     };
   }, [stores]);
 

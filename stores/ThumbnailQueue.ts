@@ -44,6 +44,13 @@ export class ThumbnailQueue {
     if (this.runningJob?.id === jobId) this.setRenderTimeout(CANCELLED_RENDER_TIMEOUT_MS);
   }
 
+  /** Stops every timer, including the wait for a cancelled render. */
+  clearJobs(): void {
+    for (const jobId of this.delayTimersById.keys()) this.removeWaitingJob(jobId);
+    clearTimeout(this.timeoutTimer);
+    this.runningJob = undefined;
+  }
+
   private removeWaitingJob(jobId: string): void {
     clearTimeout(this.delayTimersById.get(jobId));
     this.delayTimersById.delete(jobId);

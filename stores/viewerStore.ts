@@ -39,6 +39,8 @@ export interface ViewerState {
   setPageCount: (pageCount: number) => void;
   /** Closes a viewer that has failed, and so is not rendering, and tells its owner. */
   closeFailedViewer: () => void;
+  /** Stops the wait for an idle viewer. */
+  cancelScheduledClose: () => void;
 }
 
 export function createViewerStore(): StoreApi<ViewerState> {
@@ -78,6 +80,7 @@ export function createViewerStore(): StoreApi<ViewerState> {
         idleTime = 0;
         applyRequest(hasOwner ? null : request);
       },
+      cancelScheduledClose: () => clearTimeout(timer),
     };
   });
 }

@@ -55,6 +55,15 @@ describe('the thumbnail strip', () => {
     expect(renderer.getStartedThumbnails()).toEqual([1, 30]);
   });
 
+  it('leaves no timer when the app unmounts during a render', async () => {
+    await openStrip();
+
+    screen.unmount();
+    await advanceTime(300);
+
+    expect(jest.getTimerCount()).toBe(0);
+  });
+
   it('starts no render under another screen', async () => {
     const renderer = await openStrip();
     await pressControl('Export');
