@@ -18,7 +18,7 @@ export function checkTextSize(text: string): void {
 export function checkEntryCount(entryCount: number): void {
   if (entryCount <= MAX_OUTLINE_ITEM_COUNT) return;
   throw new UserFacingError(
-    `A list can have at most ${MAX_OUTLINE_ITEM_COUNT.toLocaleString('en-US')} items`,
+    `A list can have at most ${MAX_OUTLINE_ITEM_COUNT.toLocaleString('en-US')} bookmarks`,
     'Remove some lines and try again.',
   );
 }

@@ -36,7 +36,7 @@ export function parseOutlineText(text: string): ParsedOutline {
   checkEntryCount(outline.entries.length);
   if (outline.entries.length === 0) {
     throw new UserFacingError(
-      'No items found in this text',
+      'No bookmarks found in this text',
       'Put each title on its own line, followed by its page number.',
     );
   }

@@ -80,7 +80,7 @@ describe('parseOutlineText', () => {
   });
 
   it.each(['', ' \n\t', 'Contents', 'level,title,page,path'])('finds no items in %j', (text) => {
-    expect(() => parseOutlineText(text)).toThrow('No items found');
+    expect(() => parseOutlineText(text)).toThrow('No bookmarks found');
   });
 
   it.each([
@@ -108,6 +108,6 @@ describe('parseOutlineText', () => {
   });
 
   it('names the item limit', () => {
-    expect(() => parseOutlineText('A,1\n'.repeat(50_001))).toThrow('at most 50,000 items');
+    expect(() => parseOutlineText('A,1\n'.repeat(50_001))).toThrow('at most 50,000 bookmarks');
   });
 });
