@@ -12,7 +12,7 @@ import { ItemDetailPanel } from './ItemDetailPanel';
 import { MissingPageBar } from './MissingPageBar';
 import { QuickTitlePanel } from './QuickTitlePanel';
 import { SelectionBar } from './SelectionBar';
-import { StartsHereButton } from './StartsHereButton';
+import { ShiftHereButton } from './ShiftHereButton';
 import { ThumbnailStrip } from './ThumbnailStrip';
 
 export function PagesPane({ isActive }: { isActive: boolean }): ReactElement {
@@ -44,7 +44,7 @@ export function PagesPane({ isActive }: { isActive: boolean }): ReactElement {
             {showsBars && (
               <>
                 {!isShort && <ThumbnailStrip isVisible={isActive} />}
-                <StartsHereButton />
+                <ShiftHereButton />
                 {isSplit && <AddAtPageButton />}
               </>
             )}

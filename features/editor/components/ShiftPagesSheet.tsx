@@ -62,17 +62,19 @@ export function ShiftPagesSheet(): ReactElement {
           message={`${formatCount(outsideCount, 'bookmark')} would be outside pages 1–${pageCount}.`}
         />
       )}
-      <View role="radiogroup">
-        {scopes.map(({ label }, index) => (
-          <ChoiceRow
-            key={label}
-            role="radio"
-            label={label}
-            isChecked={index === scopeIndex}
-            onPress={() => setPrompt({ kind: 'shiftPages', offset, scopeIndex: index })}
-          />
-        ))}
-      </View>
+      {scopes.length > 1 && (
+        <View role="radiogroup">
+          {scopes.map(({ label }, index) => (
+            <ChoiceRow
+              key={label}
+              role="radio"
+              label={label}
+              isChecked={index === scopeIndex}
+              onPress={() => setPrompt({ kind: 'shiftPages', offset, scopeIndex: index })}
+            />
+          ))}
+        </View>
+      )}
     </Sheet>
   );
 }

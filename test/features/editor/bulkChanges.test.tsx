@@ -86,10 +86,19 @@ describe('Shift pages', () => {
 
     await pressControl(/^A2,/);
     pageRenderer.scrollToPage(7);
-    await pressControls(['Selected bookmark starts here', 'Shift 3 bookmarks by +2']);
+    await pressControls(['Shift here', 'Shift 3 bookmarks by +2']);
 
     await pressControl('Outline');
     expect(getOutlineRows()).toEqual(['A @3', '  A1 @4', '  A2 @7', 'C @22', 'B @12']);
+  });
+
+  it('offers no choice of scope if there is only one', async () => {
+    await renderEditor({ lines: LINES });
+
+    await pressControls(['Outline menu', 'Shift pages']);
+
+    await screen.findByLabelText('Pages to shift by');
+    expect(screen.queryByRole('radio')).toBeNull();
   });
 
   it('keeps and flags a page that a typed offset moves out of the document', async () => {

@@ -190,6 +190,15 @@ describe('quick entry in Pages', () => {
     await pressControl('Outline');
     expect(getOutlineRows()).toEqual(['A @2', 'B @5', 'C @8']);
   });
+
+  it('offers "Starts here" for only one item at a time', async () => {
+    const { pageRenderer } = await renderEditor({ lines: ['A @5', 'B @none'] });
+    await pressControl(/^A,/);
+
+    pageRenderer.scrollToPage(8);
+
+    expect(screen.getAllByText('Starts here')).toHaveLength(1);
+  });
 });
 
 describe('a new item', () => {

@@ -7,7 +7,7 @@ import { useSelectedNode } from '../hooks/useSelectedNode';
 import { ToolbarButton } from './ToolbarButton';
 
 /** Opens Shift pages with the offset that moves the selected item to the displayed page. */
-export function StartsHereButton(): ReactElement | null {
+export function ShiftHereButton(): ReactElement | null {
   const { setPrompt } = useEditorActions();
   const currentPage = useEditorStore((state) => state.currentPage);
   const target = useSelectedNode()?.target;
@@ -16,8 +16,8 @@ export function StartsHereButton(): ReactElement | null {
   return (
     <ToolbarButton
       icon="my-location"
-      label="Starts here"
-      aria-label="Selected bookmark starts here"
+      label="Shift here"
+      accessibilityHint="Offers to move the selected bookmark to this page"
       color="primary"
       onPress={() => setPrompt({ kind: 'shiftPages', offset })}
       style={styles.button}
