@@ -20,6 +20,10 @@ import { useTaskOnMount } from '../hooks/useTaskOnMount';
 
 const NO_ENTRIES: GroupedEntries = { groups: [], entries: [] };
 
+const NO_TEXT = {
+  title: 'This PDF has no text',
+  message: 'Its pages are pictures, as in a scan, so Capitula can’t search them for headings.',
+};
 const TITLE_NOT_FOUND = {
   title: 'This title isn’t on its page',
   message:
@@ -29,6 +33,12 @@ const NOTHING_NEW = {
   title: 'No more like this',
   message: 'Every heading like this one is already in the outline.',
 };
+
+interface SearchResult {
+  similar: GroupedEntries | null;
+  /** Displayed if the search adds nothing. */
+  explanation: { title: string; message: string };
+}
 
 /** Merges the headings that resemble one item's into the outline, and returns to the Editor. */
 export function FindSimilarScreen({ route, navigation }: RouteProps<'FindSimilar'>): ReactElement {
@@ -40,7 +50,7 @@ export function FindSimilarScreen({ route, navigation }: RouteProps<'FindSimilar
   const [addedCount, setAddedCount] = useState(0);
   const goBack = (): void => navigation.goBack();
 
-  function mergeSimilar(similar: GroupedEntries | null): void {
+  function mergeSimilar({ similar }: SearchResult): void {
     if (similar === null) return;
     const { rows } = applyCorrections(
       NO_ENTRIES,
@@ -52,11 +62,15 @@ export function FindSimilarScreen({ route, navigation }: RouteProps<'FindSimilar
     if (count > 0) goBack();
   }
 
-  const state = useTaskOnMount(async (options) => {
+  const state = useTaskOnMount(async (options): Promise<SearchResult> => {
     const pageNumber = item ? getPageNumber(item) : null;
-    if (item === undefined || pageNumber === null) return null;
+    if (item === undefined || pageNumber === null) {
+      return { similar: null, explanation: TITLE_NOT_FOUND };
+    }
     const scan = await scanDraft(storage, draft, options);
-    return findSimilarEntries(scan, { pageNumber, title: item.title }, options);
+    if (!scan.hasText) return { similar: null, explanation: NO_TEXT };
+    const similar = await findSimilarEntries(scan, { pageNumber, title: item.title }, options);
+    return { similar, explanation: similar ? NOTHING_NEW : TITLE_NOT_FOUND };
   }, mergeSimilar);
 
   return (
@@ -68,7 +82,7 @@ export function FindSimilarScreen({ route, navigation }: RouteProps<'FindSimilar
       )}
       {state.status === 'failed' && <ReadFailure error={state.error} />}
       {state.status === 'done' && addedCount === 0 && (
-        <EmptyState icon="search-off" {...(state.value ? NOTHING_NEW : TITLE_NOT_FOUND)}>
+        <EmptyState icon="search-off" {...state.value.explanation}>
           <Button label="Back to the outline" onPress={goBack} />
         </EmptyState>
       )}

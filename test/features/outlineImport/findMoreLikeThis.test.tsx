@@ -104,4 +104,12 @@ describe('from a bookmark in the Editor', () => {
 
     expect(await screen.findByText('This title isn’t on its page')).toBeOnTheScreen();
   });
+
+  it('explains that a scan has no text to search', async () => {
+    await renderEditor({ pdfBytes: await buildTextPdf([[], [], []]), lines: ['Seas @2'] });
+
+    await pressControls(['Edit Seas', 'Outline menu', 'Find more like this']);
+
+    expect(await screen.findByText('This PDF has no text')).toBeOnTheScreen();
+  });
 });
