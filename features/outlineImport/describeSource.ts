@@ -14,7 +14,7 @@ export function describeSource({ source, entries, skippedLines }: OutlineProposa
     }
     case 'previousVersion': {
       const movedCount = entries.filter(({ guess }) => guess.basis === 'movedPage').length;
-      return `Earlier outline · ${formatNumber(movedCount)} moved`;
+      return `${formatNumber(movedCount)} moved · New version`;
     }
   }
 }

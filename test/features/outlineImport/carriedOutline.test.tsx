@@ -114,6 +114,14 @@ describe('using an outline on a new version', () => {
     ]);
   });
 
+  it('can keep the old page numbers', async () => {
+    await reviewNewVersion();
+
+    await pressControls(['Review menu', 'Keep the old page numbers']);
+
+    expect(await screen.findByLabelText(/^Lakes, level 1, page 2/)).toBeOnTheScreen();
+  });
+
   it('carries styles and web links over, also across a relaunch', async () => {
     const app = await reviewNewVersion();
 

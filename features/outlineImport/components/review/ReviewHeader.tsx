@@ -45,7 +45,7 @@ export function ReviewHeader({
               onPress={() => onSelect(nextFlaggedRow.entry.order)}
             />
           )}
-          <ReviewMenu corrected={corrected} />
+          <ReviewMenu source={proposal.source} corrected={corrected} />
         </>
       }
     />

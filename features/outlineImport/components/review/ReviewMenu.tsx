@@ -4,11 +4,26 @@ import { HeaderButton } from '@/components/controls/HeaderButton';
 import { Dialog } from '@/components/modals/Dialog';
 import { MenuSheet, type MenuAction } from '@/components/modals/MenuSheet';
 import type { CorrectedProposal } from '@/core/proposal/applyCorrections';
+import type { OutlineProposal } from '@/core/proposal/types';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 
 import { useReviewActions } from '../../hooks/useReviewActions';
 
-export function ReviewMenu({ corrected }: { corrected: CorrectedProposal }): ReactElement {
+const PAGE_ACTION_TEXTS = {
+  found: {
+    label: 'Let Capitula find the pages',
+    description: 'Returns to the pages that it found',
+  },
+  listed: { label: 'These are PDF page numbers', description: 'Uses each listed number as it is' },
+  previous: { label: 'Keep the old page numbers', description: 'Moves no bookmark' },
+};
+
+interface ReviewMenuProps {
+  source: OutlineProposal['source'];
+  corrected: CorrectedProposal;
+}
+
+export function ReviewMenu({ source, corrected }: ReviewMenuProps): ReactElement {
   const navigation = useAppNavigation();
   const { addCorrection, discardReview } = useReviewActions();
   const [openModal, setOpenModal] = useState<'menu' | 'discard' | null>(null);
@@ -16,12 +31,10 @@ export function ReviewMenu({ corrected }: { corrected: CorrectedProposal }): Rea
   const { entries, hasPhysicalPages } = corrected;
   const hasPageNumbers = entries.some(({ guess }) => typeof guess.printedPage === 'number');
 
+  const sourcePages = source.kind === 'previousVersion' ? 'previous' : 'listed';
   const pageAction: MenuAction = {
     icon: 'pin',
-    label: hasPhysicalPages ? 'Let Capitula find the pages' : 'These are PDF page numbers',
-    description: hasPhysicalPages
-      ? 'Returns to the pages that it found'
-      : 'Uses each listed number as it is',
+    ...PAGE_ACTION_TEXTS[hasPhysicalPages ? 'found' : sourcePages],
     onPress: () => addCorrection({ kind: 'physicalPages', isEnabled: !hasPhysicalPages }),
   };
   const discardAction: MenuAction = {
