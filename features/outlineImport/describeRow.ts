@@ -41,7 +41,8 @@ export function describeSourcePage({ entry: { guess } }: ReviewRow): string | nu
 export function describeRow(row: ReviewRow, movesLaterRows: boolean): string {
   const target = getRowTarget(row);
   if (target.kind === 'link') return describeLink(target);
-  const effect = movesLaterRows ? 'The rows after it move with it.' : 'Only this row moves.';
+  const effect = movesLaterRows ? 'Later rows move with it.' : 'Only this row moves.';
+  if (row.flag === 'unknownOffset') return `Set the page where it starts. ${effect}`;
   const status = isWarning(row.flag)
     ? WARNING_BY_FLAG[row.flag]
     : (EVIDENCE_BY_BASIS[row.page.basis] ?? effect);

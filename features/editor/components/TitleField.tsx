@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { TextField } from '@/components/fields/TextField';
-import { SPACING } from '@/constants/theme';
+import { WrappingField } from '@/components/fields/WrappingField';
 import { MAX_TITLE_LENGTH } from '@/core/limits';
 import { normalizeTitle } from '@/core/outline/normalizeTitle';
 import type { OutlineNode } from '@/core/outline/types';
@@ -19,13 +18,7 @@ export function TitleField({ node }: { node: OutlineNode }): ReactElement {
   const [typedText, setTypedText] = useState(node.title);
   const displayedText = normalizeTitle(typedText) === node.title ? typedText : node.title;
 
-  function handleChangeText(multilineText: string): void {
-    // The field wraps, but a title is one line. A line break alone is the Return key.
-    if (multilineText.includes('\n') && multilineText.replace('\n', '') === displayedText) {
-      closeItemDetail();
-      return;
-    }
-    const text = multilineText.replace(/[\r\n]+/g, ' ');
+  function handleChangeText(text: string): void {
     const allowedText = truncateCodePoints(text, MAX_TITLE_LENGTH);
     setTypedText(allowedText);
     setItemTitle(node.id, allowedText);
@@ -36,14 +29,11 @@ export function TitleField({ node }: { node: OutlineNode }): ReactElement {
   }
 
   return (
-    <TextField
+    <WrappingField
       label="Title"
       placeholder="Title"
       value={displayedText}
-      multiline
-      submitBehavior="blurAndSubmit"
       autoFocus={isNewItem}
-      returnKeyType="done"
       onChangeText={handleChangeText}
       onSubmitEditing={closeItemDetail}
       onBlur={endTitleEdit}
@@ -53,11 +43,5 @@ export function TitleField({ node }: { node: OutlineNode }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  field: {
-    flex: 1,
-    minWidth: 0,
-    maxHeight: 108,
-    paddingTop: SPACING.md,
-    paddingBottom: SPACING.md,
-  },
+  field: { flex: 1, minWidth: 0 },
 });

@@ -1,5 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
+import { LIGHT_THEME } from '@/constants/theme';
+
+import { buildTextPdf } from '../../fixtures/textPdf';
 import {
   getOutlineRows,
   pressControl,
@@ -41,6 +44,16 @@ function buildBookEntries() {
 }
 
 describe('page mapping', () => {
+  it('asks for the first row’s page in a scan', async () => {
+    await renderEditor({ pdfBytes: await buildTextPdf(Array(10).fill([])) });
+
+    await reviewList(LINES);
+
+    expect(
+      screen.getByText('Set the page where it starts. Later rows move with it.'),
+    ).toBeOnTheScreen();
+  });
+
   it('maps 250 entries with roman front matter and an offset change by three anchors', async () => {
     const entries = buildBookEntries();
     const app = await renderEditor({ pageCount: 760 });
@@ -191,6 +204,35 @@ describe('the choice of entries', () => {
     await pressControl('Add 1 bookmark');
 
     expect(readSavedOutline(app)).toEqual(['Seas @1']);
+  });
+
+  it('wraps a long title while it is edited', async () => {
+    await renderEditor();
+    await reviewList(LINES);
+
+    await pressControl('Edit title');
+
+    expect(screen.getByLabelText('Title')).toHaveProp('multiline', true);
+  });
+
+  it('ends a title’s edit at the Return key', async () => {
+    await renderEditor();
+    await reviewList(LINES);
+    await pressControl('Edit title');
+
+    await typeText('Title', '1 Se\nas');
+
+    expect(screen.getByRole('heading', { name: '1 Seas' })).toBeOnTheScreen();
+  });
+
+  it('uses the main text colour on a selected row that is unticked', async () => {
+    await renderEditor();
+    await reviewList(LINES);
+
+    await pressControl('Include 1 Seas');
+
+    const row = within(screen.getByLabelText(/^1 Seas, level/));
+    expect(row.getByText('1 Seas')).toHaveStyle({ color: LIGHT_THEME.colors.text });
   });
 
   it('cannot add an empty choice', async () => {

@@ -49,7 +49,8 @@ export const ReviewListRow = memo(function ReviewListRow({
   const { entry, level, page, isChecked } = row;
 
   const title = formatTitle(normalizeTitle(entry.title));
-  const textColor = isChecked ? 'text' : 'textSecondary';
+  // The secondary colour has too little contrast on the selected row's tint.
+  const textColor = isChecked || isSelected ? 'text' : 'textSecondary';
   const paddingLeft = SPACING.xs + (Math.min(level, MAX_OUTLINE_LEVEL) - 1) * indentWidth;
   const isLink = isLinkRow(row);
   const hasOtherSourcePage = page.printedPage !== null && page.printedPage !== page.pageNumber;

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/controls/IconButton';
 import { AppText } from '@/components/display/AppText';
-import { TextField } from '@/components/fields/TextField';
+import { WrappingField } from '@/components/fields/WrappingField';
 import { MIN_TARGET_SIZE, SPACING, TYPOGRAPHY } from '@/constants/theme';
 import { normalizeTitle } from '@/core/outline/normalizeTitle';
 import type { ProposalEntry } from '@/core/proposal/types';
@@ -18,13 +18,13 @@ export function RowTitle({ entry }: { entry: ProposalEntry }): ReactElement {
 
   if (isEditing) {
     return (
-      <TextField
+      <WrappingField
         label="Title"
         value={entry.title}
         onChangeText={(title) => addCorrection({ kind: 'setTitle', order: entry.order, title })}
+        onSubmitEditing={() => setIsEditing(false)}
         onBlur={() => setIsEditing(false)}
         autoFocus
-        returnKeyType="done"
         style={styles.field}
       />
     );
@@ -42,5 +42,10 @@ export function RowTitle({ entry }: { entry: ProposalEntry }): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1 },
-  field: { ...TYPOGRAPHY.body, minHeight: MIN_TARGET_SIZE, marginRight: SPACING.sm },
+  field: {
+    ...TYPOGRAPHY.body,
+    minHeight: MIN_TARGET_SIZE,
+    marginRight: SPACING.sm,
+    marginVertical: SPACING.xs,
+  },
 });
