@@ -1,9 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useLayout } from '@/hooks/useLayout';
+import { useTheme } from '@/hooks/useTheme';
 
 import { IconButton } from '../controls/IconButton';
 import { AppText } from '../display/AppText';
@@ -27,9 +28,14 @@ export function Sheet({
   children,
   ...visibility
 }: SheetProps): ReactElement {
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { isKeyboardOpen } = useLayout();
   const paddingBottom = SPACING.lg + (isKeyboardOpen ? 0 : insets.bottom);
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  // The line shows that the content continues under the footer.
+  const borderColor = contentHeight > viewportHeight + 1 ? colors.border : 'transparent';
   return (
     <ModalOverlay alignment="flex-end" {...visibility}>
       <Card style={styles.sheet}>
@@ -43,11 +49,15 @@ export function Sheet({
         <ScrollView
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
+          onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+          onContentSizeChange={(_width, height) => setContentHeight(height)}
           contentContainerStyle={[styles.content, !footer && { paddingBottom }]}
         >
           {children}
         </ScrollView>
-        {footer ? <View style={[styles.footer, { paddingBottom }]}>{footer}</View> : null}
+        {footer ? (
+          <View style={[styles.footer, { paddingBottom, borderColor }]}>{footer}</View>
+        ) : null}
       </Card>
     </ModalOverlay>
   );
@@ -71,6 +81,6 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.xs,
   },
   title: { flex: 1 },
-  footer: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+  footer: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm, borderTopWidth: 1 },
   content: { paddingHorizontal: SPACING.lg, gap: SPACING.md },
 });

@@ -44,7 +44,7 @@ export function GroupRow({ name, summary }: { name: string; summary: GroupSummar
           <AppText variant="bodyBold" numberOfLines={2}>
             {name}
           </AppText>
-          <AppText variant="label" color="textSecondary" numberOfLines={1}>
+          <AppText variant="label" color="textSecondary" numberOfLines={isMovable ? 2 : 1}>
             {isMovable && (
               <AppText variant="labelStrong" color="primary">
                 {levels} ·{' '}
@@ -81,7 +81,14 @@ export function GroupRow({ name, summary }: { name: string; summary: GroupSummar
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  checkbox: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md, minHeight: 60 },
+  checkbox: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: 64,
+    paddingVertical: 6,
+  },
   fill: { flex: 1 },
   count: { minWidth: 28, fontVariant: ['tabular-nums'] },
 });

@@ -6,6 +6,7 @@ import { Chip } from '@/components/controls/Chip';
 import { Sheet } from '@/components/modals/Sheet';
 import { SPACING } from '@/constants/theme';
 import type { GroupSummary } from '@/core/proposal/summarizeGroups';
+import { useLayout } from '@/hooks/useLayout';
 import { formatCount } from '@/utils/formatText';
 
 import { getGroupNames } from '../../describeGroup';
@@ -24,6 +25,7 @@ export function GroupsChip({
   checkedCount,
   onPickHeading,
 }: GroupsChipProps): ReactElement | null {
+  const { isShort } = useLayout();
   const [isOpen, setIsOpen] = useState(false);
   const isPickRequestedRef = useRef(false);
   if (summaries.length === 0) return null;
@@ -51,20 +53,21 @@ export function GroupsChip({
         isVisible={isOpen}
         title="What should be bookmarked?"
         footer={
-          <>
+          <View style={[styles.footer, isShort && styles.shortFooter]}>
             <Button
               label="Point out a missing heading"
               icon="touch-app"
               variant="plain"
-              size="medium"
+              size={isShort ? 'small' : 'medium'}
               onPress={handlePickHeading}
               style={styles.pickButton}
             />
             <Button
               label={`Done · ${formatCount(checkedCount, 'bookmark')}`}
               onPress={() => setIsOpen(false)}
+              size={isShort ? 'medium' : 'large'}
             />
-          </>
+          </View>
         }
         onClose={() => setIsOpen(false)}
         onClosed={handleClosed}
@@ -80,5 +83,7 @@ export function GroupsChip({
 }
 
 const styles = StyleSheet.create({
-  pickButton: { alignSelf: 'flex-start', gap: 14, paddingLeft: 2, marginBottom: SPACING.sm },
+  footer: { gap: SPACING.sm },
+  shortFooter: { flexDirection: 'row', justifyContent: 'space-between' },
+  pickButton: { alignSelf: 'flex-start', flexShrink: 1, gap: 14, paddingLeft: 2 },
 });
