@@ -11,7 +11,8 @@ interface ScreenProps {
   header?: ReactNode;
   /** The screen's primary button, kept within thumb reach and above the keyboard. */
   footer?: ReactNode;
-  isFullWidth?: boolean;
+  /** The width of the centred content. */
+  maxWidth?: number | '100%';
   /** Continues the screen's bottom toolbar under the home indicator. */
   hasBottomBar?: boolean;
   children: ReactNode;
@@ -21,7 +22,7 @@ interface ScreenProps {
 export function Screen({
   header,
   footer,
-  isFullWidth,
+  maxWidth = MAX_CONTENT_WIDTH,
   hasBottomBar,
   children,
 }: ScreenProps): ReactElement {
@@ -40,7 +41,7 @@ export function Screen({
     >
       <View style={[styles.fill, insetStyle]}>
         {header}
-        <View style={[styles.fill, !isFullWidth && styles.column]}>
+        <View style={[styles.fill, styles.column, { maxWidth }]}>
           <View style={styles.fill}>{children}</View>
           {footer ? (
             <View style={[styles.footer, isShort && styles.shortFooter]}>{footer}</View>
@@ -59,7 +60,7 @@ export function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  column: { width: '100%', alignSelf: 'center' },
   footer: { padding: SPACING.lg, paddingTop: SPACING.sm, gap: SPACING.sm },
   shortFooter: { paddingBottom: SPACING.sm },
 });

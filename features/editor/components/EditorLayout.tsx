@@ -38,7 +38,7 @@ export function EditorLayout(): ReactElement {
   useEffect(() => hideUndoToast, [hideUndoToast]);
 
   return (
-    <Screen isFullWidth hasBottomBar header={showsHeader && <EditorHeader />}>
+    <Screen maxWidth="100%" hasBottomBar header={showsHeader && <EditorHeader />}>
       {!isSplit && !isKeyboardOpen && <PaneSwitch />}
       <View style={styles.panes}>
         <View

@@ -54,7 +54,7 @@ export function ExportPreviewScreen({
   } as const;
   return (
     <Screen
-      isFullWidth={isPdf && (isSplit || showsBookmarks)}
+      maxWidth={isPdf && (isSplit || showsBookmarks) ? '100%' : undefined}
       // A phone's header has no room for a third button.
       footer={isPdf && !isSplit && !showsBookmarks && <Button {...bookmarksButton} />}
       header={

@@ -124,7 +124,7 @@ export function PasteListScreen({ navigation }: RouteProps<'PasteList'>): ReactE
   );
 
   return (
-    <Screen isFullWidth header={header}>
+    <Screen maxWidth="100%" header={header}>
       <SaveFailureBanner storeName="listText" message="This text isn’t saved." />
       {renderContent()}
       <MenuSheet

@@ -32,11 +32,11 @@ export function PickHeadingScreen({ route, navigation }: RouteProps<'PickHeading
 
   return (
     <Screen
-      isFullWidth
+      maxWidth="100%"
       header={
         <ScreenHeader
           title="Point out a heading"
-          subtitle="Go to its page, then tap its line"
+          subtitle="Go to its page, then tap it in the list"
           onBack={goBack}
         />
       }

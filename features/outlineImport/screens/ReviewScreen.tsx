@@ -19,6 +19,8 @@ import { RowCard } from '../components/review/RowCard';
 import { UnconfirmedPagesBanner } from '../components/review/UnconfirmedPagesBanner';
 import { SaveFailureBanner } from '../components/SaveFailureBanner';
 
+const MAX_COLUMNS_WIDTH = 1000;
+
 export function ReviewScreen({ route }: RouteProps<'Review'>): ReactElement | null {
   const review = useStore(useStores().review, (state) => state.value);
   const initialOrder = route.params?.selectedOrder;
@@ -51,7 +53,11 @@ function ReviewContent({ review, initialOrder }: ReviewContentProps): ReactEleme
   const header = <ReviewHeader proposal={proposal} corrected={corrected} {...selection} />;
 
   return (
-    <Screen header={!(isShort && isKeyboardOpen) && header} footer={!isWide && addButton}>
+    <Screen
+      maxWidth={isWide ? MAX_COLUMNS_WIDTH : undefined}
+      header={!(isShort && isKeyboardOpen) && header}
+      footer={!isWide && addButton}
+    >
       <SaveFailureBanner storeName="review" message="This review isn’t saved." />
       <UnconfirmedPagesBanner guesses={corrected.guesses} />
       <View style={[styles.fill, isWide && styles.columns]}>
