@@ -64,6 +64,7 @@ export const BRAND = {
   violet: '#7C3AED',
   cyan: '#0891B2',
   translucentWhite: 'rgba(255, 255, 255, 0.15)',
+  translucentBlack: 'rgba(0, 0, 0, 0.18)',
   pillAction: '#C7D2FE',
   scrim: 'rgba(0, 0, 0, 0.45)',
   paper: '#FFFFFF',

@@ -69,7 +69,8 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
     backgroundColor: BRAND.translucentWhite,
   },
-  labelledButton: { paddingHorizontal: 14 },
+  // White text needs a darker ground than the gradient's pink end for a contrast of 4.5.
+  labelledButton: { paddingHorizontal: 14, backgroundColor: BRAND.translucentBlack },
   badge: {
     position: 'absolute',
     top: -5,

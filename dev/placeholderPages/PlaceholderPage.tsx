@@ -8,6 +8,8 @@ import type { PageThumbnailProps } from '@/services/types';
 import type { PageTextSource } from './pageTextSource';
 import { PlaceholderSpan } from './PlaceholderSpan';
 
+const MIN_WIDTH_FOR_EXPLANATION = 270;
+
 interface PlaceholderPageProps extends Omit<PageThumbnailProps, 'onLoadComplete' | 'onError'> {
   onLoadComplete?: () => void;
   onError?: () => void;
@@ -50,7 +52,14 @@ export function PlaceholderPage({
 function PageContent({ pageText, scale }: { pageText: PageText; scale: number }): ReactElement {
   const width = pageText.width * scale;
   if (pageText.lines.length === 0) {
-    return <Text style={[styles.pageNumber, { fontSize: width / 5 }]}>{pageText.pageNumber}</Text>;
+    return (
+      <View style={[styles.notice, { paddingTop: width / 8 }]}>
+        <Text style={[styles.noticeText, { fontSize: width / 5 }]}>{pageText.pageNumber}</Text>
+        {width >= MIN_WIDTH_FOR_EXPLANATION && (
+          <Text style={styles.noticeText}>This preview draws text, but no pictures.</Text>
+        )}
+      </View>
+    );
   }
   return (
     <View style={{ width, height: pageText.height * scale }}>
@@ -75,5 +84,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: BRAND.paper,
   },
-  pageNumber: { color: LIGHT_THEME.colors.textSecondary },
+  notice: { flex: 1, alignItems: 'center' },
+  noticeText: { color: LIGHT_THEME.colors.textSecondary },
 });

@@ -26,7 +26,7 @@ export function EmptyOutline(): ReactElement {
       icon: 'content-paste',
       background: BRAND.violet,
       label: 'Paste or import a list',
-      description: 'Copied text, a text file or a CSV',
+      description: 'Type it, paste it or choose a file',
       onPress: () => navigation.navigate('PasteList'),
     },
     {

@@ -4,7 +4,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { CheckMark } from '@/components/controls/CheckMark';
 import { IconButton } from '@/components/controls/IconButton';
 import { SpringPressable } from '@/components/controls/SpringPressable';
-import { DISABLED_OPACITY, MIN_TARGET_SIZE, SPACING } from '@/constants/theme';
+import { DISABLED_OPACITY, SPACING } from '@/constants/theme';
 import { useEditorActions, useEditorStore } from '@/hooks/useEditorStore';
 import { useTheme } from '@/hooks/useTheme';
 import { formatTitle } from '@/utils/formatText';
@@ -92,10 +92,7 @@ export const OutlineRow = memo(function OutlineRow({
           icon={node.collapsed ? 'chevron-right' : 'expand-more'}
           label={`${node.collapsed ? 'Expand' : 'Collapse'} ${title}`}
           onPress={() => actions.toggleItemCollapsed(node.id)}
-          style={[
-            styles.toggle,
-            { left: getTitleOffset(node.level) - MIN_TARGET_SIZE + SPACING.xs },
-          ]}
+          style={[styles.toggle, { left: getTitleOffset(node.level) - getTitleOffset(1) }]}
         />
       )}
       {!isMultiSelect && (

@@ -45,7 +45,7 @@ export function PagePane({ page, action, children }: PagePaneProps): ReactElemen
             onPress={() => setPageNumber(pageNumber - 1)}
           />
           {!isNarrowWindow && (
-            <AppText variant="bodyBold" maxFontSizeMultiplier={1.3}>
+            <AppText variant="bodyBold" maxFontSizeMultiplier={1.3} style={styles.pageLabel}>
               Page
             </AppText>
           )}
@@ -57,7 +57,6 @@ export function PagePane({ page, action, children }: PagePaneProps): ReactElemen
             onChange={(typedPage) => {
               if (isPageInRange(typedPage, pageCount)) setPageNumber(typedPage);
             }}
-            style={styles.pageField}
           />
           <IconButton
             icon="chevron-right"
@@ -81,7 +80,7 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row' },
   pageColumn: { paddingLeft: 10 },
   roundedFrame: { borderRadius: RADIUS.card, overflow: 'hidden' },
-  controls: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.xs },
-  pageField: { borderColor: 'transparent', backgroundColor: 'transparent' },
+  controls: { flexDirection: 'row', alignItems: 'center', padding: SPACING.xs },
+  pageLabel: { marginRight: 6 },
   action: { flex: 1, alignItems: 'flex-end' },
 });
