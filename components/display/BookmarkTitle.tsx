@@ -24,7 +24,6 @@ interface BookmarkTitleProps extends Omit<ComponentProps<typeof AppText>, 'child
 export function BookmarkTitle({
   bookmark,
   highlights = [],
-  color,
   style,
   ...textProps
 }: BookmarkTitleProps): ReactElement {
@@ -36,7 +35,6 @@ export function BookmarkTitle({
   return (
     <AppText
       {...textProps}
-      color={isUntitled ? 'textSecondary' : color}
       style={[
         getFontStyle(bookmarkStyle),
         bookmarkStyle.color && { color: getLegibleColor(bookmarkStyle.color, theme) },

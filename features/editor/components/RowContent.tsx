@@ -43,7 +43,7 @@ export function RowContent({
           bookmark={node}
           highlights={findMatchRanges(node.title, filterText)}
           variant={isEmphasized ? 'bodyBold' : 'body'}
-          color={isContext ? secondaryColor : 'text'}
+          color={isContext || node.title === '' ? secondaryColor : 'text'}
           numberOfLines={link ? 1 : 2}
           style={styles.title}
         />

@@ -1,5 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
+import { LIGHT_THEME } from '@/constants/theme';
 import { buildTextPdf } from '@/test/fixtures/textPdf';
 import {
   getOutlineRows,
@@ -202,6 +203,14 @@ describe('quick entry in Pages', () => {
 });
 
 describe('a new item', () => {
+  it('has the main text colour on its selected row', async () => {
+    await renderEditor();
+
+    await pressControl('Add item');
+
+    expect(screen.getByText('Untitled')).toHaveStyle({ color: LIGHT_THEME.colors.text });
+  });
+
   it('shows no error before its title field is left', async () => {
     await renderEditor();
 
