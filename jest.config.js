@@ -11,6 +11,8 @@ const transformIgnorePatterns = expoPreset.transformIgnorePatterns.map((pattern)
 module.exports = {
   // A cold transform cache takes up to a minute in the first screen test.
   testTimeout: 120000,
+  // A worker would grow past 2 GB, and then need more than the 500 ms that Jest allows for its exit.
+  workerIdleMemoryLimit: '600MB',
   projects: [
     {
       displayName: 'node',
