@@ -14,7 +14,7 @@ const WARNING_BY_FLAG: Record<WarningFlag, string> = {
   outOfOrder: 'Its page is out of order.',
   offsetChanges: 'Pages are added or missing around here.',
   unconfirmed: 'Check that it starts on this page.',
-  unmatched: 'Its page wasn’t found in this version.',
+  unmatched: 'No page’s text matches it.',
   levelTooDeep: `It will move up to level ${MAX_OUTLINE_LEVEL}, the deepest.`,
   titleTooLong: `Its title will be cut to ${MAX_TITLE_LENGTH} characters.`,
 };
