@@ -12,6 +12,13 @@ const OUTPUT_DIRECTORY = 'docs/screenshots';
 const TABLET_VIEWPORT = { width: 1180, height: 820 };
 /** Lets the press animations end and the thumbnails render. */
 const RENDER_DELAY_MS = 1500;
+/** The app ignores a second click at one point within 400 ms. */
+const CLICK_DELAY_MS = 500;
+
+async function clickButton(page: Page, name: string | RegExp): Promise<void> {
+  await page.waitForTimeout(CLICK_DELAY_MS);
+  await getButton(page, name).click();
+}
 
 async function saveScreenshot(page: Page, name: string): Promise<void> {
   await page.waitForTimeout(RENDER_DELAY_MS);
@@ -19,28 +26,30 @@ async function saveScreenshot(page: Page, name: string): Promise<void> {
 }
 
 async function captureScreens(page: Page): Promise<void> {
-  await getButton(page, new RegExp(`^${SAMPLE_TITLE},`)).click();
+  await clickButton(page, new RegExp(`^${SAMPLE_TITLE},`));
   await saveScreenshot(page, 'outline');
 
-  await getButton(page, 'Outline menu').click();
-  await getButton(page, 'Find chapters for me').click();
+  await clickButton(page, 'Outline menu');
+  await clickButton(page, 'Find chapters for me');
   await getButton(page, /^Add \d+ bookmarks$/).waitFor();
-  await getButton(page, /^1 The Ocean Basins,/).click();
+  await clickButton(page, /^1 The Ocean Basins,/);
   await saveScreenshot(page, 'review');
-  await getButton(page, 'Back').click();
+  await clickButton(page, 'Review menu');
+  await clickButton(page, 'Discard this review');
+  await clickButton(page, 'Discard');
 
-  await getButton(page, 'Export').click();
+  await clickButton(page, 'Export');
   await saveScreenshot(page, 'export');
-  await getButton(page, 'Back').click();
+  await clickButton(page, 'Back');
 
   await page.emulateMedia({ colorScheme: 'dark' });
-  await getButton(page, 'Edit 2 Circulation').click();
+  await clickButton(page, 'Edit 2 Circulation');
   await saveScreenshot(page, 'item-dark');
-  await getButton(page, 'Done').click();
+  await clickButton(page, 'Done');
 
   await page.emulateMedia({ colorScheme: 'light' });
   await page.setViewportSize(TABLET_VIEWPORT);
-  await getButton(page, /^2 Circulation,/).click();
+  await clickButton(page, /^2 Circulation,/);
   await saveScreenshot(page, 'tablet');
 }
 
