@@ -6,7 +6,8 @@ const BARE_STYLES = new Set(['1', 'A', 'I']);
 
 /** Returns each title's numbering, or null, using its neighbours where one title is ambiguous. */
 export function resolveNumberings(titles: readonly string[]): (Numbering | null)[] {
-  const numberings = resolveLetters(removeRepeatedChapters(titles.map(parseNumbering)));
+  const parsedNumberings = titles.map(parseNumbering);
+  const numberings = resolveLetters(removeRepeatedChapters(restoreDigitOne(parsedNumberings)));
   const sequenceMembers = findSequenceMembers(numberings.filter((item) => item !== null));
   return numberings.map((numbering) =>
     numbering && BARE_STYLES.has(numbering.style) && !sequenceMembers.has(numbering)
@@ -32,6 +33,16 @@ export function resolveLetters(numberings: readonly (Numbering | null)[]): (Numb
     lastValueByStyle.set(letterStyle, value);
     return { ...numbering, style: letterStyle, counters: [value] };
   });
+}
+
+/** A first "I" whose next counter is 2 is a misread digit. Example: "I. Tides" above "2. Waves". */
+function restoreDigitOne(numberings: (Numbering | null)[]): (Numbering | null)[] {
+  const [first, second] = numberings.filter((numbering) => numbering?.counters.length === 1);
+  if (first?.counter !== 'I' || second?.counter !== '2') return numberings;
+  if (first.style.replace('I', '1') !== second.style) return numberings;
+  return numberings.map((numbering) =>
+    numbering === first ? { ...second, text: first.text, counter: '1', counters: [1] } : numbering,
+  );
 }
 
 /** A title that repeats the current chapter's number is unnumbered. Example: "Chapter 1 Review". */

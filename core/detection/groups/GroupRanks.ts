@@ -7,7 +7,11 @@ import { compareGroups, countOpenedSections } from './compareGroups';
 import { MIN_GROUP_SIZE } from './createGroup';
 import { getListedLevels, type RatedGroup } from './rateGroups';
 import { LIMITS } from './ruleConditions';
+import { isCaptionGroup } from './series';
 import type { HeadingGroup } from './types';
+
+/** Greater than any heading's rank, so a caption has no children. */
+const CAPTION_RANK = 1000;
 
 /** Gives each group a `DetectedHeading.rank` that agrees with those of the selected groups. */
 export class GroupRanks {
@@ -56,9 +60,10 @@ export class GroupRanks {
         }),
       );
     const entries = [...listedLevels].map(([order, level]) => ({ order, minRank: level }));
-    this.fixedHeadings = (entries.length > 0 ? entries : sections).sort(
-      (first, second) => first.order - second.order,
-    );
+    this.fixedHeadings = [
+      ...entries,
+      ...sections.filter(({ order }) => !listedLevels.has(order)),
+    ].sort((first, second) => first.order - second.order);
   }
 
   /**
@@ -83,6 +88,7 @@ export class GroupRanks {
    */
   getRank(group: HeadingGroup): number {
     if (group.kind === 'bookMatter') return this.topRank;
+    if (isCaptionGroup(group)) return CAPTION_RANK;
     const rank = this.findBestRank(group);
     const dividesTopLevel =
       this.topGroup !== undefined &&

@@ -3,7 +3,7 @@ import type { Numbering } from '../../numbering/parseNumbering';
 import { isNextNumber } from '../../numbering/relations';
 import { resolveLetters } from '../../numbering/resolveNumberings';
 import type { TextBlock } from '../scan/types';
-import { isCaption, isInCapitals, isSectionNumber } from '../titleText';
+import { getTitleWords, isCaption, isInCapitals, isSectionNumber } from '../titleText';
 import { createGroup } from './createGroup';
 import type { BlockRole, HeadingGroup } from './types';
 
@@ -48,6 +48,7 @@ export function mergeSplitSeries(series: readonly HeadingGroup[]): HeadingGroup[
       (first, second) => second.members.length - first.members.length,
     );
     if (!main) return [];
+    if (groups.every(isCaptionGroup)) return createGroup(main, listCaptions(groups));
     const parts = others.filter((other) => fillsGaps(other.members, main.members));
     if (parts.length === 0) return groups;
     const members = [main, ...parts]
@@ -55,6 +56,35 @@ export function mergeSplitSeries(series: readonly HeadingGroup[]): HeadingGroup[
       .sort((first, second) => first.order - second.order);
     return [...createGroup(main, members), ...others.filter((other) => !parts.includes(other))];
   });
+}
+
+/** A prominent label that opens its page is a division, not a caption. Example: "EXHIBIT 3". */
+export function isCaptionGroup({
+  numbering,
+  startsPages,
+  isUpperCase,
+  font,
+}: HeadingGroup): boolean {
+  const isDivision = startsPages && (isUpperCase || font.isLarge);
+  return numbering !== null && isCaption(numbering.text) && !isDivision;
+}
+
+/**
+ * Captions are one group in any font. A paragraph that starts with the label of a standalone caption,
+ * or goes on in lower case, is only a reference. Example: "Figure 2 shows".
+ */
+function listCaptions(groups: readonly HeadingGroup[]): TextBlock[] {
+  const blocks = groups.flatMap((group) => group.members);
+  const getNumber = ({ numbering }: TextBlock): string => numbering?.counters.join() ?? '';
+  const standaloneNumbers = new Set(
+    blocks.filter(({ shape }) => shape === 'standalone').map(getNumber),
+  );
+  const isReference = (block: TextBlock): boolean =>
+    block.shape !== 'standalone' &&
+    (standaloneNumbers.has(getNumber(block)) || /^\p{Ll}/u.test(getTitleWords(block)));
+  return blocks
+    .filter((block) => !isReference(block))
+    .sort((first, second) => first.order - second.order);
 }
 
 /** A block fills a gap if it continues a neighbour in `series`, and those are not consecutive. */

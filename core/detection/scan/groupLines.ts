@@ -21,7 +21,8 @@ export const LINE_SPACING_TOLERANCE = 1.15;
 /** A line of running text is at least this wide, unlike a table cell or a label. */
 export const MIN_PROSE_WIDTH_EMS = 14;
 /** The lines of a heading that is larger than the body may be spaced this widely. */
-const MAX_HEADING_SPACING_EMS = 1.65;
+const MAX_HEADING_SPACING_EMS = { afterShortLine: 1.65, afterFullLine: 2.1 };
+const MIN_FULL_LINE_WIDTH_EMS = 24;
 /** A line that is this much shorter than the next one was not wrapped. */
 const MAX_WORD_WIDTH_EMS = 7;
 
@@ -59,11 +60,10 @@ export function overlapsHorizontally(first: Cell, second: Cell): boolean {
 function isNextLine({ lastLine, font }: LineGroup, line: TextLine, body: BodyStyle): boolean {
   const distance = line.baseline - lastLine.baseline;
   if (distance <= 0 || !overlapsHorizontally(lastLine, line)) return false;
-  return (
-    distance <= body.lineSpacing * LINE_SPACING_TOLERANCE ||
-    (font.isLarger &&
-      distance <= MAX_HEADING_SPACING_EMS * Math.max(lastLine.fontSize, line.fontSize))
-  );
+  if (distance <= body.lineSpacing * LINE_SPACING_TOLERANCE) return true;
+  const isFullLine = lastLine.right - lastLine.left >= MIN_FULL_LINE_WIDTH_EMS * lastLine.fontSize;
+  const maxSpacingEms = MAX_HEADING_SPACING_EMS[isFullLine ? 'afterFullLine' : 'afterShortLine'];
+  return font.isLarger && distance <= maxSpacingEms * Math.max(lastLine.fontSize, line.fontSize);
 }
 
 /** OCR fonts say nothing. A large title may go on in another typeface, such as that of code. */

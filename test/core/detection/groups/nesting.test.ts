@@ -71,6 +71,21 @@ describe('the nesting of groups', () => {
       (line) => (line.startsWith(' ') ? 16 : 14),
     ));
 
+  it('puts captions below the headings, even if they are larger', async () => {
+    const pages = ['Tides', 'Waves', 'Dunes'].map((title, index) => [
+      TEXT,
+      createSection(title, 14),
+      createSection(`Figure ${index + 1}. Map`, 16),
+    ]);
+    const action = { kind: 'include', pageNumber: 1, title: 'Figure 1. Map' };
+
+    expect((await detectLines(pages, {}, [action])).slice(0, 3)).toEqual([
+      'Tides @1',
+      '  Figure 1. Map @1',
+      'Waves @2',
+    ]);
+  });
+
   it('keeps "I." between "H." and "J." on their level', () =>
     expectNesting(['G. Gales', 'H. Hail', 'I. Ice', 'J. Jets']));
 

@@ -16,6 +16,14 @@ describe('the headings of a page', () => {
       ['The intertidal zone'],
     ],
     [
+      'a widely spaced title whose first line is full',
+      [
+        createHeading('The transfer of sand and shingle between the beaches'),
+        createHeading('and the dunes'),
+      ],
+      ['The transfer of sand and shingle between the beaches and the dunes'],
+    ],
+    [
       'a label above its title',
       [createHeading('Chapter 3', 14), createHeading('Tides')],
       ['Chapter 3 Tides'],
