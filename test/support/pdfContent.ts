@@ -61,11 +61,12 @@ export async function assertContentUnchanged(
 
 /**
  * Returns the numbers that the trailer and `keptEntries` lead to, also those of missing objects. A
- * damaged reference to an item of the outline does not make it content.
+ * damaged reference to a node of an outline does not make it content.
  */
 function listContentNumbers({ reader, outline }: InspectedPdf, keptEntries: string): Set<number> {
   const isContent = ({ key, objectNumber }: Reference): boolean =>
     key !== '/Outlines' &&
+    !isOutlineRoot(reader, objectNumber) &&
     !outline.itemRanges.has(objectNumber) &&
     !(ITEM_LINK_KEYS.includes(key) && mayBeOutlineNode(reader, objectNumber));
   // No action has a /Title, so one in a target is that of a damaged item.
@@ -106,11 +107,15 @@ function listReferences(value: PDFObject | undefined, key = ''): Reference[] {
   return value.entries().flatMap(([name, child]) => listReferences(child, name.asString()));
 }
 
+function isOutlineRoot(reader: PdfReader, objectNumber: number): boolean {
+  return reader.getName(reader.resolveDict(PDFRef.of(objectNumber)), 'Type') === 'Outlines';
+}
+
 function mayBeOutlineNode(reader: PdfReader, objectNumber: number): boolean {
   const dict = reader.resolveDict(PDFRef.of(objectNumber));
   const hasKey = (key: string): boolean => getUnresolved(dict, key) !== undefined;
   return (
-    reader.getName(dict, 'Type') === 'Outlines' ||
+    isOutlineRoot(reader, objectNumber) ||
     getUnresolved(dict, 'First') instanceof PDFDict ||
     (hasKey('Title') && ['Parent', 'Prev', 'Next', 'First', 'Dest', 'A'].some(hasKey))
   );
