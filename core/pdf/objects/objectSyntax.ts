@@ -26,7 +26,7 @@ export const OBJECT_END_PATTERN = new RegExp(
   'g',
 );
 
-export interface ObjectHeader {
+interface ObjectHeader {
   objectNumber: number;
   /** The offset after the `obj` keyword. */
   bodyOffset: number;
