@@ -23,9 +23,6 @@ jest.mock('react-native/Libraries/Modal/Modal', () => ({
   default: require('../fakes/FakeModal').FakeModal,
 }));
 
-// A native build embeds the icon font, so no icon waits for it.
-beforeAll(() => require('@expo/vector-icons/MaterialIcons').default.loadFont());
-
 beforeEach(() => {
   require('../fakes/fakeAppState').installFakeAppState();
   require('../fakes/FakeModal').resetModalTransitions();
