@@ -1,5 +1,11 @@
 import type { DocumentScan, TextBlock } from '../scan/types';
-import { getTitleWords, isCaption, isFrontOrBackMatter, isReadable } from '../titleText';
+import {
+  getTitleWords,
+  hasDotLeader,
+  isCaption,
+  isFrontOrBackMatter,
+  isReadable,
+} from '../titleText';
 import { hasSectionNumber } from './series';
 import type { BlockRole } from './types';
 
@@ -42,6 +48,7 @@ export function getBlockRole(
   const block = blocks[index];
   if (block === undefined || block.shape === 'paragraph') return null;
   if (block.shape === 'runIn') {
+    if (hasDotLeader(block.text)) return 'fragment';
     // A section number with a title, or in capitals, is no reference. Example: "SCENE I. A street."
     const isTitled =
       block.isHeading ||

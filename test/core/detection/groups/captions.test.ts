@@ -47,4 +47,12 @@ describe('captions', () => {
 
     expect(await findCaptionLabels(sentences)).toEqual(['Figure 1', 'Figure 2']);
   });
+
+  it('leave out the rows of a list of figures', async () => {
+    const rows = ['Figure 3. Outline ........ 7', 'Figure 4. Profile ........ 9'].map(
+      createParagraphStartingWith,
+    );
+
+    expect(await findCaptionLabels(rows)).toEqual(['Figure 1', 'Figure 2']);
+  });
 });
