@@ -13,8 +13,17 @@ export function buildItemsFromEntries(
   draftId: string,
   createId: () => string,
 ): OutlineNode[] {
+  return relinkOutline(buildUnlinkedItems(entries, draftId, createId));
+}
+
+/** The same without `parentId` and `position`, for a command that sets them when it inserts. */
+export function buildUnlinkedItems(
+  entries: readonly OutlineEntry[],
+  draftId: string,
+  createId: () => string,
+): OutlineNode[] {
   const ancestorLevels: number[] = [];
-  const nodes = entries.map((entry): OutlineNode => {
+  return entries.map((entry): OutlineNode => {
     while ((ancestorLevels.at(-1) ?? -Infinity) >= entry.level) ancestorLevels.pop();
     const hasLevelJump = entry.level > (ancestorLevels.at(-1) ?? 0) + 1;
     ancestorLevels.push(entry.level);
@@ -24,11 +33,10 @@ export function buildItemsFromEntries(
       parentId: null,
       position: 0,
       level: Math.min(ancestorLevels.length, MAX_OUTLINE_LEVEL),
-      ...copyBookmark(entry),
-      title: normalizeTitle(entry.title),
       collapsed: entry.collapsed ?? false,
       hasLevelJump: hasLevelJump ? true : undefined,
+      ...copyBookmark(entry),
+      title: normalizeTitle(entry.title),
     };
   });
-  return relinkOutline(nodes);
 }

@@ -37,9 +37,9 @@ export interface KeyedTitle {
 
 /** Returns the letters and numbers of `text`, without case and accents: "1.2TIDES". */
 export function toTitleKey(text: string): string {
-  return NON_ASCII.test(text)
-    ? foldForSearch(text).replace(IGNORED_CHARACTERS, '')
-    : text.toUpperCase().replace(IGNORED_ASCII_CHARACTERS, '');
+  const foldedText = NON_ASCII.test(text) ? foldForSearch(text) : text.toUpperCase();
+  const isAscii = !NON_ASCII.test(foldedText);
+  return foldedText.replace(isAscii ? IGNORED_ASCII_CHARACTERS : IGNORED_CHARACTERS, '');
 }
 
 export function toKeyedTitle(title: string): KeyedTitle {

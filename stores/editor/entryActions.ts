@@ -1,4 +1,4 @@
-import { buildItemsFromEntries } from '@/core/outline/buildItemsFromEntries';
+import { buildUnlinkedItems } from '@/core/outline/buildItemsFromEntries';
 import { appendItems } from '@/core/outline/editItems';
 import { mergeItems } from '@/core/outline/mergeItems';
 import { replaceItems } from '@/core/outline/replaceItems';
@@ -27,7 +27,7 @@ export function createEntryActions({ store, applyEdit, createId }: CommandContex
   function buildNodes(entries: Entries): Outline {
     const { draft } = store.getState();
     if (draft === null) throw new Error('Adding entries requires a prior openDraft call');
-    return buildItemsFromEntries(entries, draft.id, createId);
+    return buildUnlinkedItems(entries, draft.id, createId);
   }
 
   /** Selects the first new item, and closes whatever would hide it. */
@@ -61,6 +61,9 @@ export function createEntryActions({ store, applyEdit, createId }: CommandContex
     },
 
     restoreEntries: (entries) =>
-      applyOutline(buildNodes(entries), `Restored ${formatCount(entries.length, 'bookmark')}`),
+      applyOutline(
+        appendItems([], buildNodes(entries)),
+        `Restored ${formatCount(entries.length, 'bookmark')}`,
+      ),
   };
 }

@@ -45,5 +45,6 @@ export function getTargetIds(state: SelectionState): ReadonlySet<string> {
   const targetRows = checkedIds
     ? rows.filter(({ node }) => checkedIds.has(node.id))
     : rows.filter(({ node }) => node === selectedNode);
+  if (targetRows.length === checkedIds?.size) return checkedIds;
   return new Set(targetRows.map(({ node }) => node.id));
 }
