@@ -10,7 +10,7 @@ import type { FileStorage } from '@/services/types';
 /**
  * Increase it when a release changes the extracted text or its packing, so that files are rebuilt.
  */
-const TEXT_VERSION = 2;
+const TEXT_VERSION = 3;
 
 /** Stored text only saves time, so it leaves this much free space to autosave and to exports. */
 const RESERVED_BYTES = 100_000_000;

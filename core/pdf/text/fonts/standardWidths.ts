@@ -36,10 +36,13 @@ function loadWidths(fontName: FontNames): Map<string | undefined, number> {
       String.fromCodePoint(codePoint),
     ]),
   );
+  // Of two glyphs with one text, the first wins: "one" is listed before "onesuperior".
   return new Map(
-    Font.load(fontName).CharMetrics.map(({ N: glyphName, WX: width }) => [
-      getGlyphNameText(glyphName) ?? dingbatTexts.get(glyphName),
-      width / 1000,
-    ]),
+    Font.load(fontName)
+      .CharMetrics.toReversed()
+      .map(({ N: glyphName, WX: width }) => [
+        getGlyphNameText(glyphName) ?? dingbatTexts.get(glyphName),
+        width / 1000,
+      ]),
   );
 }

@@ -63,6 +63,10 @@ describe('loadSimpleFont', () => {
     expect(await showString('/BaseFont/Times-Roman', '(n o)')).toMatchObject([{ right: 112.5 }]);
   });
 
+  it('gives the digits of a standard font their own widths, not those of superscripts', async () => {
+    expect(await showString('/BaseFont/Times-Roman', '(123)')).toMatchObject([{ right: 115 }]);
+  });
+
   it("decodes the numbered glyphs of pdfTeX's bitmap fonts", async () => {
     const entries = '/Subtype/Type3/Encoding<</Differences[28/a28 110/a110]>>';
 
