@@ -19,6 +19,10 @@ const SENTENCE_END = /[.,;。，；]$/;
 const TITLE_CHARACTERS = /[\p{L}\p{M}\p{N}\s.()（）-]/gu;
 /** Unlike the variables of a formula. One letter of a script without case can be a word. */
 const WORD = /[\p{L}\p{M}]{3}|\p{Lo}/u;
+/** A word of three or more letters, a long run of capitals, or a letter without case. */
+const WHOLE_WORDS =
+  /(?<![\p{L}\d])(?:\p{L}\p{Ll}{2,}|\p{Lu}{3,})(?![\p{L}\d(])|\p{Lu}{5,}|[\p{Lo}\p{M}]/gu;
+const MIN_WHOLE_WORD_FRACTION = 0.6;
 const FORMULA_SIGN = /[=@±∀-⋿⎛-⎭]|\(\w,\w/;
 const POSSIBLE_NUMBERING =
   /^(?:[\d(（#第제§]|[^ a-z][^ ]{0,13}[ -](?:[^ a-zA-Z]|[IVXLC]*[A-Z]\b)|[IVX]*[A-Za-z](?:[.)]|$)|[IVX]+ |[A-Z]{3,8} [A-Z]{3}|.{1,3}、)/;
@@ -77,6 +81,12 @@ export function isFullSentence(text: string): boolean {
 export function isReadable(text: string): boolean {
   const otherCount = text.replace(TITLE_CHARACTERS, '').length;
   return WORD.test(text) && !FORMULA_SIGN.test(text) && otherCount < text.length / 5;
+}
+
+/** Whether most characters are in whole words, unlike the OCR text of a formula: "GF(2) mxf". */
+export function hasWholeWords(text: string): boolean {
+  const wordLength = text.length - text.replace(WHOLE_WORDS, '').length;
+  return wordLength > MIN_WHOLE_WORD_FRACTION * text.replaceAll(' ', '').length;
 }
 
 /** Whether `text` starts like "Figure 3", "Таблица 2.1" or "Lemma 4". */

@@ -2,6 +2,7 @@ import type { DocumentScan, TextBlock } from '../scan/types';
 import {
   getTitleWords,
   hasDotLeader,
+  hasWholeWords,
   isCaption,
   isFrontOrBackMatter,
   isReadable,
@@ -112,6 +113,7 @@ function isFigureText({ block, getNeighbour, scan }: BlockContext): boolean {
   }
   if (!isReadable(words) || NO_TITLE_START.test(words)) return true;
   if (!scan.isOcr || isFrontOrBackMatter(block.text)) return false;
+  if (!block.numbering && !hasWholeWords(words)) return true;
   const offsets = [...PROSE_OFFSETS.after, ...(block.numbering ? PROSE_OFFSETS.before : [])];
   return !offsets
     .map(getNeighbour)

@@ -51,6 +51,8 @@ const MIN_MONOSPACE_FRACTION = 0.9;
 /** A typeface whose full lines are this fraction of all lines is a body font too. */
 const MIN_PROSE_FONT_FRACTION = 0.04;
 const FULL_LINE_LENGTH = 70;
+/** As a fraction of the usual length of the document's full lines. */
+const MIN_LONG_LINE_FRACTION = 2 / 3;
 /** Keeps one page of small print from outweighing the others. */
 const MAX_SAMPLED_LINES_PER_PAGE = 100;
 const DEFAULT_FONT = {
@@ -84,7 +86,7 @@ export function findBodyStyle(pages: readonly PageText[]): BodyStyle {
   return {
     font,
     fontNames: new Set([font.fontName, ...findProseFontNames(sizedLines, font)]),
-    lineSpacing: findLineSpacing(isOcr ? lines : sizedLines, font.fontSize),
+    lineSpacing: findLineSpacing(isOcr ? findLongLines(lines) : sizedLines, font.fontSize),
     isOcr,
     tolerances: isOcr ? OCR_TOLERANCES : TYPESET_TOLERANCES,
   };
@@ -98,6 +100,12 @@ function findProseFontNames(lines: readonly TextLine[], bodyFont: FontFace): str
   return [...groupBy(plainLines, (line) => line.fontName)]
     .filter(([, fontLines]) => fontLines.length >= MIN_PROSE_FONT_FRACTION * lines.length)
     .map(([fontName]) => fontName);
+}
+
+/** OCR sizes vary, so only the length tells running text from the labels of figures and tables. */
+function findLongLines(lines: readonly TextLine[]): TextLine[] {
+  const fullLength = findMode(lines, (line) => line.text.length, getProseWeight) ?? 0;
+  return lines.filter((line) => line.text.length > MIN_LONG_LINE_FRACTION * fullLength);
 }
 
 function getSizeKey(line: TextLine): number {
