@@ -42,17 +42,6 @@ export function introducesText(group: GroupFeatures): boolean {
   return group.textBelowFraction >= HALF || group.startsPages || isMainTitle;
 }
 
-/** Whether distinct centred capitals head the prose of a document that has few other headings. */
-export function isCenteredTopLevel(group: GroupFeatures): boolean {
-  return (
-    group.isUpperCase &&
-    group.isCentered &&
-    group.memberCount > 1 &&
-    Math.min(group.sizeRatio, group.textBelowFraction, group.distinctFraction) >= NEARLY_ALL &&
-    group.pagesPerSection > LIMITS.longSectionPageCount
-  );
-}
-
 /** Whether the contents list only chapters or long sections, and `group` is a clear level below them. */
 export function extendsBriefContents(group: GroupFeatures): boolean {
   const relativeLength = group.pagesPerSection / LIMITS.longSectionPageCount;

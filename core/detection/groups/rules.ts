@@ -5,7 +5,6 @@ import {
   HALF,
   hasShortSections,
   introducesText,
-  isCenteredTopLevel,
   isPlainDivision,
   LIMITS,
   MOST,
@@ -101,15 +100,14 @@ export const RULES: readonly Rule[] = [
     result: 'hidden',
   },
   {
-    // A group in one part of the document is hidden, unless it has section numbers, opens pages,
-    // is a centred top level or is set like a selected group. Example: the labels of one diagram.
+    // A group in one part of the document is hidden, unless it has section numbers, opens pages or
+    // is set like a selected group. Example: the labels of one diagram.
     name: 'local',
     matches: (group) =>
       (group.spread < LIMITS.localSpread ||
         (group.kind === 'style' && group.memberCount < MIN_GROUP_SIZE)) &&
       group.selectedPeerCount < MIN_GROUP_SIZE &&
       group.subdividedCount <= 1 &&
-      !isCenteredTopLevel(group) &&
       !(
         group.hasSectionNumbers &&
         (group.isLarge || group.isCentered || group.hasSelectedParent)
