@@ -20,7 +20,7 @@ export function getRowAction(
 ): RowAction | null {
   const { order, groupId } = entry;
   const anchor = corrected.anchorByOrder.get(order);
-  const isMoved = anchor !== undefined && anchor.pageNumber !== entry.guess.pageNumber;
+  const isMoved = anchor !== undefined && anchor.pageNumber !== getGuessedPage(corrected, order);
   if (isMoved && !anchor.movesFoundRows && foundCount > 0) {
     return {
       label: `Move ${formatCount(foundCount, 'later row')} too`,
@@ -38,4 +38,9 @@ export function getRowAction(
     icon: shouldCheck ? 'done-all' : 'remove-done',
     correction: { kind: 'checkGroup', groupId, isChecked: shouldCheck },
   };
+}
+
+/** Returns the entry's page before the anchors. Unlike `entry.guess`, it follows `hasPhysicalPages`. */
+function getGuessedPage({ entries, guesses }: CorrectedProposal, order: number): number | null {
+  return guesses[entries.findIndex((entry) => entry.order === order)]?.pageNumber ?? null;
 }

@@ -48,6 +48,15 @@ describe('a list whose titles were found', () => {
 
     expect(readSavedOutline(app)).toEqual(['Open Seas @1', 'Deep Lakes @4', 'Polar Ice @8']);
   });
+
+  it('offers no move of the later rows after a PDF page number is accepted', async () => {
+    await reviewListOfBook(['Open Seas ... 4', 'Deep Lakes ... 8', 'Polar Ice ... 12']);
+
+    await pressControls(['Review menu', 'These are PDF page numbers', 'This page is right']);
+
+    expect(screen.getByLabelText('Open Seas, level 1, page 4, set by you')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Move 2 later rows too')).toBeNull();
+  });
 });
 
 describe('a list of PDF pages whose titles are not in the PDF', () => {
