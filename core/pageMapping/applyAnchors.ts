@@ -14,10 +14,10 @@ interface ActiveAnchor extends ReferencePage {
  * Puts each anchored entry on its page. The later entries of its page sequence follow, up to the next
  * anchor or the next entry that was found in the text.
  */
-export function applyAnchors<Entry extends MappedEntry>(
-  guesses: readonly Entry[],
+export function applyAnchors(
+  guesses: readonly MappedEntry[],
   anchors: Anchors,
-): readonly Entry[] {
+): readonly MappedEntry[] {
   if (anchors.size === 0) return guesses;
   const entries = shiftFoundEntries(guesses, anchors);
   const layout = inferAnchoredLayout(guesses, anchors);
@@ -68,10 +68,7 @@ export function applyAnchors<Entry extends MappedEntry>(
 }
 
 /** Moves all entries after a `movesFoundRows` anchor by its distance, up to the next such anchor. */
-function shiftFoundEntries<Entry extends MappedEntry>(
-  guesses: readonly Entry[],
-  anchors: Anchors,
-): Entry[] {
+function shiftFoundEntries(guesses: readonly MappedEntry[], anchors: Anchors): MappedEntry[] {
   let distance = 0;
   return guesses.map((entry, index) => {
     if (entry.pageNumber === null) return entry;
@@ -93,10 +90,7 @@ function inferAnchoredLayout(guesses: readonly MappedEntry[], anchors: Anchors):
 }
 
 /** Page 0 and the negative pages count back from page 1, so they follow the first anchor after them. */
-function anchorNegativePages<Entry extends MappedEntry>(
-  entries: Entry[],
-  layout: PageLayout,
-): Entry[] {
+function anchorNegativePages(entries: MappedEntry[], layout: PageLayout): MappedEntry[] {
   const anchorIndex = entries.findIndex(
     ({ basis, printedPage }) => basis === 'anchor' && typeof printedPage === 'number',
   );

@@ -5,7 +5,7 @@ import type { MappedEntry } from './types';
  * Takes the listed numbers as physical pages, because the user says that they are. An entry whose
  * title was found on another page becomes an estimate, so that it is flagged.
  */
-export function applyPhysicalPages<Entry extends MappedEntry>(guesses: readonly Entry[]): Entry[] {
+export function applyPhysicalPages(guesses: readonly MappedEntry[]): MappedEntry[] {
   return guesses.map((entry) => {
     const { printedPage } = entry;
     if (typeof printedPage !== 'number') return entry;

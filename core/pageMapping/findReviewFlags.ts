@@ -28,10 +28,10 @@ const FLAG_BY_BASIS: Partial<Record<PageBasis, ReviewFlag>> = {
 };
 
 /** Returns, by entry index, why the user should look at an included entry before adding it. */
-export function findReviewFlags<Entry extends MappedEntry>(
-  entries: readonly Entry[],
+export function findReviewFlags(
+  entries: readonly MappedEntry[],
   pageCount: number,
-  isIncluded: (entry: Entry, index: number) => boolean,
+  isIncluded: (entry: MappedEntry, index: number) => boolean,
 ): Map<number, ReviewFlag> {
   const flags = new Map<number, ReviewFlag>();
   const comparablePages: IndexedPage[] = [];

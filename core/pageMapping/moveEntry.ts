@@ -8,11 +8,7 @@ export function isFound({ basis }: MappedEntry): boolean {
 }
 
 /** A heading's position is valid only on the page where it was found. */
-export function moveEntry<Entry extends MappedEntry>(
-  entry: Entry,
-  pageNumber: number,
-  basis: PageBasis,
-): Entry {
+export function moveEntry(entry: MappedEntry, pageNumber: number, basis: PageBasis): MappedEntry {
   const destinationTop = pageNumber === entry.pageNumber ? entry.destinationTop : undefined;
   return { ...entry, pageNumber, destinationTop, basis };
 }
