@@ -83,7 +83,7 @@ export class TitleFinder {
     this.document.pages[pageNumber - 1]?.blocks.forEach(({ text, isHeading }, blockIndex) => {
       if (isHeading !== (kind === 'heading')) return;
       const title = toKeyedTitle(text);
-      if (title.key !== '') blocks.push({ ...title, pageNumber, blockIndex, isHeading });
+      if (title.key !== '') blocks.push({ ...title, pageNumber, blockIndex });
     });
     this.blocksByPage[kind].set(pageNumber, blocks);
     return blocks;

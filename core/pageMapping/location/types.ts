@@ -17,7 +17,6 @@ export interface KeyedBlock extends KeyedTitle {
   pageNumber: number;
   /** The index in `SearchablePage.blocks`. */
   blockIndex: number;
-  isHeading: boolean;
 }
 
 /** The block that has each entry's title, for the entries that are located so far. */
