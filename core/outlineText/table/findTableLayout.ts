@@ -7,7 +7,7 @@ import { readHeader, readPageHeader } from './readHeader';
 import { readRows } from './readRows';
 import { hasTotalLabel, isCommentRow, isTitleRow } from './rowKinds';
 import { getCell, hasPageAt, isTitleText } from './tableCells';
-import type { TableColumns, TableLayout, TableRow } from './types';
+import type { TableLayout, TableRow } from './types';
 
 const DELIMITERS = ['\t', ',', ';', '|'];
 const SAMPLE_LINE_COUNT = 30;
@@ -27,13 +27,12 @@ export function findTableLayout(lines: readonly SourceLine[]): TableLayout | nul
   for (const { delimiter, rows } of samples) {
     // With tabs, rows without one column of titles are still a readable list.
     const columns = readHeader(rows) ?? (delimiter === '\t' ? null : readPageHeader(rows));
-    if (columns && !isListWithHeader(rows, { ...columns, delimiter })) {
-      return { ...columns, delimiter };
-    }
+    const layout = columns && { ...columns, delimiter };
+    if (layout && !isListWithHeader(rows, layout)) return layout;
   }
   for (const { delimiter, rows } of samples) {
-    const columns = inferTableColumns(rows, delimiter);
-    if (columns) return { ...columns, delimiter };
+    const layout = inferTableLayout(rows, delimiter);
+    if (layout) return layout;
   }
   return null;
 }
@@ -49,11 +48,12 @@ function readSampleRows(lines: readonly SourceLine[], delimiter: string): TableR
   return rows.filter((row) => !hasTotalLabel(row) || row.cells.filter(isTitleText).length > 1);
 }
 
-function inferTableColumns(rows: readonly TableRow[], delimiter: string): TableColumns | null {
+function inferTableLayout(rows: readonly TableRow[], delimiter: string): TableLayout | null {
   const contentRows = rows.filter((row) => !isCommentRow(row) && !isHeadingRow(row));
   const dataRows = contentRows.filter((row, index) => index > 0 || !isTitleRow(row));
   const columns = inferLevelColumns(rows, dataRows) ?? inferColumns(dataRows);
-  return columns && !isList(contentRows, { ...columns, delimiter }) ? columns : null;
+  const layout = columns && { ...columns, delimiter };
+  return layout && !isList(contentRows, layout) ? layout : null;
 }
 
 /** One filled cell among empty ones is a title or a parent, as a spreadsheet saves it: "Seas,,". */
