@@ -35,7 +35,7 @@ export function joinLines(
 
 /** Whether the wording shows that the break between the two lines is inside a title. */
 export function isSentenceBreak(previous: ListLine, line: ListLine): boolean {
-  return hasOpenEnd(previous) || LOWER_CASE_START.test(line.title);
+  return hasOpenEnd(previous) || startsInLowerCase(line);
 }
 
 export function hasOpenEnd(line: ListLine): boolean {
