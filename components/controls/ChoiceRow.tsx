@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { MIN_TARGET_SIZE, SPACING } from '@/constants/theme';
 
-import { AppText } from '../display/AppText';
+import { RowText } from '../display/RowText';
 import { CheckMark } from './CheckMark';
 import { SpringPressable } from './SpringPressable';
 
@@ -34,14 +34,7 @@ export function ChoiceRow({
       style={styles.row}
     >
       <CheckMark role={role} isChecked={isChecked} />
-      <View style={styles.texts}>
-        <AppText>{label}</AppText>
-        {description !== undefined && (
-          <AppText variant="label" color="textSecondary">
-            {description}
-          </AppText>
-        )}
-      </View>
+      <RowText label={label} description={description} />
     </SpringPressable>
   );
 }
@@ -54,5 +47,4 @@ const styles = StyleSheet.create({
     minHeight: MIN_TARGET_SIZE,
     paddingVertical: SPACING.xs,
   },
-  texts: { flex: 1, gap: 2 },
 });

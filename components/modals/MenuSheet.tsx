@@ -6,6 +6,7 @@ import { SPACING } from '@/constants/theme';
 import { SpringPressable } from '../controls/SpringPressable';
 import { AppText } from '../display/AppText';
 import { Icon, type IconName } from '../display/Icon';
+import { RowText } from '../display/RowText';
 import { Sheet } from './Sheet';
 
 export interface MenuAction {
@@ -65,16 +66,12 @@ export function MenuSheet({ isVisible, title, actions, onClose }: MenuSheetProps
               style={styles.row}
             >
               <Icon name={action.icon} color={action.isDestructive ? 'error' : 'primary'} />
-              <View style={styles.texts}>
-                <AppText variant="bodyLarge" color={action.isDestructive ? 'error' : 'text'}>
-                  {action.label}
-                </AppText>
-                {action.description !== undefined && (
-                  <AppText variant="label" color="textSecondary">
-                    {action.description}
-                  </AppText>
-                )}
-              </View>
+              <RowText
+                label={action.label}
+                description={action.description}
+                variant="bodyLarge"
+                color={action.isDestructive ? 'error' : 'text'}
+              />
             </SpringPressable>
           </Fragment>
         ))}
@@ -92,5 +89,4 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   laterGroup: { marginTop: SPACING.md },
-  texts: { flex: 1, gap: 2 },
 });

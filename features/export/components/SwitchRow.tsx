@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 
 import { SpringPressable } from '@/components/controls/SpringPressable';
-import { AppText } from '@/components/display/AppText';
+import { RowText } from '@/components/display/RowText';
 import { BRAND, MIN_TARGET_SIZE, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -26,12 +26,7 @@ export function SwitchRow({ label, description, isOn, onChange }: SwitchRowProps
       onPress={() => onChange(!isOn)}
       style={styles.row}
     >
-      <View style={styles.texts}>
-        <AppText>{label}</AppText>
-        <AppText variant="label" color="textSecondary">
-          {description}
-        </AppText>
-      </View>
+      <RowText label={label} description={description} />
       <View aria-hidden style={styles.indicator}>
         <Switch
           value={isOn}
@@ -51,6 +46,5 @@ const styles = StyleSheet.create({
     minHeight: MIN_TARGET_SIZE,
     paddingVertical: SPACING.sm,
   },
-  texts: { flex: 1, gap: 2 },
   indicator: { pointerEvents: 'none' },
 });
