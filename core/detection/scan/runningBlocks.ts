@@ -27,19 +27,22 @@ const DIGITS_AND_SPACES = /[\d\s]+/g;
 const PAGE_WORDS =
   /(?<=^[-–—]?|[\s|/([•·第][-–—]?)(?:(?:[A-Za-z\d]{1,8}[-–‑])?\p{Nd}{1,6}|[A-Z]\d{1,3}|[ivxlc]+|[IVXLC]+)(?=[-–—页頁.]?(?:[\s|/)\]•·]|$))/gu;
 
-/** Sets each page's `printedOrdinal`, and moves its headers and footers to `runningBlocks`. */
+/**
+ * Sets each page's `printedOrdinal`, and moves its headers and footers to `runningBlocks`. `pages`
+ * are consecutive, and may start at any page of the document.
+ */
 export async function separateRunningBlocks(
   pages: readonly ScannedPage[],
   body: BodyStyle,
   task: Task,
 ): Promise<void> {
-  const marginBlocks: TextBlock[] = [];
+  const pageByMarginBlock = new Map<TextBlock, ScannedPage>();
   const blocksByText = new Map<string, TextBlock[]>();
   /** Page numbers keep their offset from the physical page. */
   const numbersByOffset = new Map<string, { block: TextBlock; ordinal: PageOrdinal }[]>();
   await forEachInSlices(pages, task, (page) => {
     for (const block of listMarginBlocks(page)) {
-      marginBlocks.push(block);
+      pageByMarginBlock.set(block, page);
       appendToGroup(blocksByText, getTextKey(block), block);
       for (const ordinal of findOrdinals(block)) {
         appendToGroup(numbersByOffset, `${ordinal.sequence} ${ordinal.value - block.pageNumber}`, {
@@ -76,19 +79,20 @@ export async function separateRunningBlocks(
     const blocks = numbers.map(({ block }) => block);
     await forEachInSlices(numbers, task, ({ block, ordinal }, index) => {
       const support = markRepetition(blocks, block, index);
-      const page = pages[block.pageNumber - 1];
+      const page = pageByMarginBlock.get(block);
       if (!page || support <= (supportByPage.get(page) ?? 0)) return;
       supportByPage.set(page, support);
       page.printedOrdinal = ordinal;
     });
   }
 
-  await forEachInSlices([...groupBy(marginBlocks, getPositionKey).values()], task, (blocks) => {
+  const blocksByPosition = groupBy([...pageByMarginBlock.keys()], getPositionKey);
+  await forEachInSlices([...blocksByPosition.values()], task, (blocks) => {
     // Larger text in one position may be the titles of slides, of which only some repeat.
     if (blocks[0]?.font.isLarger) return;
     const isRunning =
       getFraction(blocks, (block) => runningBlocks.has(block)) >= MIN_RUNNING_FRACTION;
-    if (isRunning || isChangingHeader(blocks, pages)) {
+    if (isRunning || isChangingHeader(blocks, pageByMarginBlock, pages.length)) {
       blocks.forEach((block) => runningBlocks.add(block));
     }
   });
@@ -139,15 +143,19 @@ function findOrdinals({ text, numbering }: TextBlock): PageOrdinal[] {
 }
 
 /** Example: the current section's title, in a manual with a section on every page. */
-function isChangingHeader(blocks: readonly TextBlock[], pages: readonly ScannedPage[]): boolean {
+function isChangingHeader(
+  blocks: readonly TextBlock[],
+  pageByBlock: ReadonlyMap<TextBlock, ScannedPage>,
+  pageCount: number,
+): boolean {
   const [block] = blocks;
   if (
     !block ||
-    blocks.length <= Math.max(MAX_PAGE_DISTANCE, MIN_CHANGING_HEADER_FRACTION * pages.length)
+    blocks.length <= Math.max(MAX_PAGE_DISTANCE, MIN_CHANGING_HEADER_FRACTION * pageCount)
   ) {
     return false;
   }
-  const height = pages[block.pageNumber - 1]?.height ?? 0;
+  const height = pageByBlock.get(block)?.height ?? 0;
   return block.font.sizeRatio < 0.96 && !block.font.isBold && block.baseline < height / 2;
 }
 

@@ -39,6 +39,16 @@ describe('suggestTitles', () => {
     expect(await suggestForPage(pages, 2)).toEqual(['Waves']);
   });
 
+  it.each([3, 8])('leaves out a small header that changes, on page %i', async (pageNumber) => {
+    const headers = ['Ebb', 'Flood', 'Slack', 'Neap', 'Bore'];
+    const pages = [...headers, ...headers].map((header) => [
+      { text: header, y: 40, size: 8 },
+      createSection('Tides'),
+    ]);
+
+    expect(await suggestForPage(pages, pageNumber)).toEqual(['Tides']);
+  });
+
   it('keeps the six most prominent headings', async () => {
     const smallSections = ['Ebb', 'Flood', 'Slack', 'Neap', 'Bore', 'Surge'].map((title) =>
       createSection(title, 10),
