@@ -46,7 +46,7 @@ export function parseRomanNumeral(text: string): number | null {
 export function parseCjkNumeral(text: string): number | null {
   let sum = 0;
   let pendingDigits = 0;
-  for (const character of text.replace('零', '〇').replace('两', '二')) {
+  for (const character of text.replaceAll('零', '〇').replaceAll('两', '二')) {
     const digit = CJK_DIGITS.indexOf(character);
     const exponent = CJK_POWERS_OF_TEN.indexOf(character) + 1;
     if (digit !== -1) {
