@@ -30,7 +30,7 @@ const OPEN_CLAUSE = /^[a-z].* |[,;，；、]$/;
 const NO_TITLE_START = /^(?:[a-z]|[\d.]+ \d)/;
 const UPPER_CASE_LABEL = /^[A-Z]{3}/;
 
-/** A standalone block that matches one of these is a fragment. */
+/** A standalone block that matches one of these is a fragment of other content, and no heading. */
 const FRAGMENT_TESTS = [
   isTableCell,
   isListItem,
@@ -40,7 +40,7 @@ const FRAGMENT_TESTS = [
   isTitleLine,
 ];
 
-/** Returns the role of the block at `index` of a page's `blocks`, or null for a plain paragraph. */
+/** Returns the role of the block at `index` of a page's `blocks`, or null if it cannot be a title. */
 export function getBlockRole(
   blocks: readonly TextBlock[],
   index: number,
@@ -49,7 +49,7 @@ export function getBlockRole(
   const block = blocks[index];
   if (block === undefined || block.shape === 'paragraph') return null;
   if (block.shape === 'runIn') {
-    if (hasDotLeader(block.text)) return 'fragment';
+    if (hasDotLeader(block.text)) return null;
     // A section number with a title, or in capitals, is no reference. Example: "SCENE I. A street."
     const isTitled =
       block.isHeading ||
@@ -57,7 +57,7 @@ export function getBlockRole(
     return isTitled && hasSectionNumber(block) ? 'heading' : 'runIn';
   }
   const context = { block, scan, getNeighbour: (offset: number) => blocks[index + offset] };
-  return FRAGMENT_TESTS.some((isFragment) => isFragment(context)) ? 'fragment' : 'heading';
+  return FRAGMENT_TESTS.some((isFragment) => isFragment(context)) ? null : 'heading';
 }
 
 /** Whether running text follows within the next few blocks. */

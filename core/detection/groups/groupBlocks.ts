@@ -31,7 +31,7 @@ export async function groupBlocks(scan: DocumentScan, task: Task): Promise<Headi
   await forEachInSlices(scan.pages, task, ({ blocks }) =>
     blocks.forEach((block, index) => {
       const role = getBlockRole(blocks, index, scan);
-      if (role === 'heading' || role === 'runIn') appendToGroup(blocksByRole, role, block);
+      if (role !== null) appendToGroup(blocksByRole, role, block);
     }),
   );
 

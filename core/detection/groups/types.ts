@@ -4,9 +4,8 @@ import type { Font, TextBlock } from '../scan/types';
 /**
  * - `heading`: set apart from the text around it.
  * - `runIn`: the start of a paragraph.
- * - `fragment`: a table cell, a list item, a line of a cover or a part of a sentence.
  */
-export type BlockRole = 'heading' | 'runIn' | 'fragment';
+export type BlockRole = 'heading' | 'runIn';
 
 /** Blocks that share a counter series, a style or a position. */
 export interface HeadingGroup {
