@@ -4,6 +4,7 @@ import type { DocumentText, PageText } from '../pdf/text/types';
 import type { Task } from '../Task';
 import { findBodyStyle } from './scan/bodyStyle';
 import { FontTable } from './scan/FontTable';
+import { compareFonts } from './scan/joinLabels';
 import { finishPages, scanPage } from './scan/scanPages';
 import { hasLetter, isCaption } from './titleText';
 
@@ -40,10 +41,7 @@ export async function suggestTitles(
     .filter((block) => block.isHeading && hasLetter(block.text) && !isCaption(block.text))
     .filter((block, index, all) => all.findIndex((other) => other.text === block.text) === index);
   return headings
-    .sort(
-      ({ font: first }, { font: second }) =>
-        second.sizeRatio - first.sizeRatio || Number(second.isBold) - Number(first.isBold),
-    )
+    .sort((first, second) => compareFonts(second, first))
     .slice(0, MAX_SUGGESTION_COUNT)
     .sort((first, second) => first.order - second.order)
     .map((block) => ({ title: normalizeTitle(block.text), destinationTop: block.destinationTop }));

@@ -26,6 +26,11 @@ export function isSectionOf(section: Numbering | null | undefined, chapter: Numb
     : section.counter === chapter.counter;
 }
 
+/** Whether the last counter is 1, as in "Chapter 1" and "2.1". */
+export function isFirstNumber({ counters }: Numbering): boolean {
+  return counters.at(-1) === 1;
+}
+
 /** Whether `later` is the next number after `earlier` under the same parent: "2.4" after "2.3". */
 export function isNextNumber(earlier: Numbering, later: Numbering): boolean {
   const lastIndex = later.counters.length - 1;

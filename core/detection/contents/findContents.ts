@@ -3,7 +3,7 @@ import { isContentsHeading } from '../../numbering/vocabulary';
 import { isPageInRange } from '../../outline/validateOutline';
 import { locateEntries } from '../../pageMapping/locateEntries';
 import type { Task } from '../../Task';
-import { toTitleKey } from '../../titles/titleMatching';
+import { isOnlyLabel, toTitleKey } from '../../titles/titleMatching';
 import type { BodyStyle } from '../scan/bodyStyle';
 import type { DocumentScan, ListedHeading, ScannedPage, TextBlock } from '../scan/types';
 import { isInCapitals } from '../titleText';
@@ -150,7 +150,7 @@ function isSection({ entry, block, basis }: LocatedEntry, body: BodyStyle): bool
 function chooseTitle({ entry, block }: LocatedEntry, body: BodyStyle): string {
   if (!block?.isHeading) return entry.title;
   if (block.numbering?.text === block.text) {
-    return entry.numbering?.text === entry.title ? block.text : entry.title;
+    return isOnlyLabel(entry) ? block.text : entry.title;
   }
   const headingKey = toTitleKey(block.text);
   if (headingKey === entry.key) return isInCapitals(entry.title) ? block.text : entry.title;

@@ -1,6 +1,11 @@
 import { getFraction, mapInSlices } from '../../collections';
 import type { Numbering } from '../../numbering/parseNumbering';
-import { getRelationByNumbering, isNextNumber, type Relation } from '../../numbering/relations';
+import {
+  getRelationByNumbering,
+  isFirstNumber,
+  isNextNumber,
+  type Relation,
+} from '../../numbering/relations';
 import { resolveNumberings } from '../../numbering/resolveNumberings';
 import { isBookMatterTitle } from '../../numbering/vocabulary';
 import type { Task } from '../../Task';
@@ -129,13 +134,7 @@ function getRelationByLayout(
   if (indentOrder !== 0) return indentOrder > 0 ? 'child' : 'outside';
   // At one indent, a new numbering style starts a level. Example: "Sec. 1." after "Article I".
   const [outer, inner] = [earlier.numbering, later.numbering];
-  if (
-    outer &&
-    inner &&
-    outer.style !== inner.style &&
-    inner.counters.at(-1) === 1 &&
-    fontOrder >= 0
-  ) {
+  if (outer && inner && outer.style !== inner.style && isFirstNumber(inner) && fontOrder >= 0) {
     return 'child';
   }
   if (isIndented) return fontOrder > 0 && (headingOrder ?? 0) >= 0 ? 'child' : 'outside';

@@ -1,3 +1,4 @@
+import { isFirstNumber } from '../../numbering/relations';
 import type { DocumentScan, TextBlock } from '../scan/types';
 import {
   getTitleWords,
@@ -98,7 +99,8 @@ function isPartOfText({ block }: BlockContext): boolean {
 
 /** On a cover, a line without text below it is the title or an author, unless it is "Contents". */
 function isCoverLine({ block, getNeighbour, scan }: BlockContext): boolean {
-  if (block.pageNumber > scan.lastCoverPage || block.numbering?.counters.at(-1) === 1) return false;
+  if (block.pageNumber > scan.lastCoverPage) return false;
+  if (block.numbering && isFirstNumber(block.numbering)) return false;
   const next = getNeighbour(1);
   const hasText = next !== undefined && next.shape !== 'standalone' && hasTextBelow(getNeighbour);
   return !hasText && !isFrontOrBackMatter(block.text);

@@ -1,7 +1,6 @@
-import { getRelationByNumbering, isSectionOf } from '../../numbering/relations';
+import { getRelationByNumbering, isFirstNumber, isSectionOf } from '../../numbering/relations';
 import type { TextBlock } from '../scan/types';
 import { MIN_GROUP_SIZE } from './createGroup';
-import { isFirstNumber } from './series';
 import type { HeadingGroup } from './types';
 
 /** A group contains another if at least this fraction of its members each open a run of the other. */

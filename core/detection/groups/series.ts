@@ -1,6 +1,6 @@
 import { getFraction, groupBy, isMajority } from '../../collections';
 import type { Numbering } from '../../numbering/parseNumbering';
-import { isNextNumber } from '../../numbering/relations';
+import { isFirstNumber, isNextNumber } from '../../numbering/relations';
 import { resolveLetters } from '../../numbering/resolveNumberings';
 import type { TextBlock } from '../scan/types';
 import { getTitleWords, isCaption, isInCapitals, isSectionNumber } from '../titleText';
@@ -133,10 +133,6 @@ export function getCompleteness(members: readonly TextBlock[]): number {
 
 export function hasSectionNumber({ numbering }: { numbering: Numbering | null }): boolean {
   return numbering !== null && isSectionNumber(numbering);
-}
-
-export function isFirstNumber({ counters }: Numbering): boolean {
-  return counters.at(-1) === 1;
 }
 
 /** In plain text, "1. SCOPE" and the list item "1. Open the lid" are different series. */

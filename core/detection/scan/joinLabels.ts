@@ -82,6 +82,7 @@ function isLabel({ text, numbering, font, isCentered }: TextBlock): boolean {
   );
 }
 
-function compareFonts({ font: first }: TextBlock, { font: second }: TextBlock): number {
+/** Returns a positive number if `first` is larger, or is the bold one of two in the same size. */
+export function compareFonts({ font: first }: TextBlock, { font: second }: TextBlock): number {
   return first.sizeRatio - second.sizeRatio || Number(first.isBold) - Number(second.isBold);
 }
