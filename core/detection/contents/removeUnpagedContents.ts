@@ -10,6 +10,8 @@ import { MIN_ENTRY_COUNT } from './rowTargets';
 /** The contents end after this many consecutive blocks that no later heading repeats. */
 const MAX_UNREPEATED_BLOCK_COUNT = 12;
 const MIN_REPEATED_FRACTION = 0.3;
+/** A paragraph with more lines is running text. */
+const MAX_ROW_LINE_COUNT = 3;
 /** A row may be cut off where it wraps, so only the start of a title is compared. */
 const KEY_LENGTH = 20;
 
@@ -50,7 +52,7 @@ export async function removeUnpagedContents(
   for (const [index, block] of blocks.entries()) {
     const keys = listKeys(block);
     const isFirstHeading = firstKey !== undefined && keys[0] === firstKey;
-    const isText = !heading && block.shape === 'paragraph' && block.lineCount > MIN_ENTRY_COUNT;
+    const isText = !heading && block.shape === 'paragraph' && block.lineCount > MAX_ROW_LINE_COUNT;
     if (
       isFirstHeading ||
       isText ||

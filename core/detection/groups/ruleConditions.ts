@@ -21,6 +21,8 @@ export const LIMITS = {
   headingsPerPage: 2.3,
   /** Smaller text is that of footnotes and tables. */
   smallPrintSizeRatio: 0.87,
+  /** From this size on, text counts as being of the body's size. */
+  bodySizeRatio: 0.9,
   /** From these sizes on, text is a section's title and a main title. */
   sectionSizeRatio: 1.18,
   mainTitleSizeRatio: 1.35,
