@@ -48,8 +48,7 @@ export function toKeyedTitle(title: string): KeyedTitle {
   if (numbering === null) return { title, numbering, key, wordsKey: key };
   const wordsKey = key.slice(toTitleKey(numbering.text).length);
   if (wordsKey !== '') return { title, numbering, key, wordsKey };
-  const isDivision = numbering.isNamed && numbering.kind !== 'decimal';
-  const labelKey = isDivision ? numbering.style + numbering.counters.join('.') : key;
+  const labelKey = numbering.isNamed ? numbering.style + numbering.counters.join('.') : key;
   return { title, numbering, key, wordsKey: labelKey };
 }
 
