@@ -4,10 +4,10 @@ import { Task } from '@/core/Task';
 import { detectWithActions } from '@/dev/cli/detectCommand';
 import { buildDocumentText } from '@/test/fixtures/documentText';
 
-/** `pageMembers` replace those of every `PageText`. */
 export const OCR_PAGE = { isOcr: true };
 export const SLIDE_PAGE = { height: 400 };
 
+/** `pageMembers` replace those of every `PageText`. */
 export function scanPages(pages, pageMembers = {}) {
   const text = buildDocumentText(pages);
   const readPageText = async (pageNumber) => ({

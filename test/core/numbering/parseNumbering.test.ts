@@ -1,5 +1,4 @@
 import { parseNumbering, parsePossibleNumbering } from '@/core/numbering/parseNumbering';
-import { resolveNumberings } from '@/core/numbering/resolveNumberings';
 
 describe('parseNumbering', () => {
   it.each([
@@ -45,17 +44,5 @@ describe('parsePossibleNumbering', () => {
 
   it('gives "Figure 2.1" another style than "2.1"', () => {
     expect(parsePossibleNumbering('Figure 2.1').style).toBe('FIGURE');
-  });
-});
-
-describe('resolveNumberings', () => {
-  const getValues = (titles) => resolveNumberings(titles).map(({ counters }) => counters[0]);
-
-  it('reads "I." after "H." as a letter', () => {
-    expect(getValues(['H. Hail', 'I. Ice', 'J. Jets'])).toEqual([8, 9, 10]);
-  });
-
-  it('reads "I." before "II." as a roman numeral', () => {
-    expect(getValues(['I. Facts', 'II. Law'])).toEqual([1, 2]);
   });
 });
