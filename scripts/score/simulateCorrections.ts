@@ -9,7 +9,7 @@ const NUMBERING = /^\D{0,14}\d+([.-]\d+)*/;
 
 /**
  * Returns the score after a user who knows `expected` has made at most `maxCount` corrections. For
- * each one, the user tries a few missing items, unwanted items and level limits, and keeps the best.
+ * each one, the user tries a few missing items, unexpected items and level limits, and keeps the best.
  */
 export async function simulateCorrections(
   detect: (actions: readonly UserAction[]) => Promise<ScoredItem[]>,
@@ -38,10 +38,10 @@ function listActions(actual: readonly ScoredItem[], expected: readonly ScoredIte
   const matches = matchItems(actual, expected);
   const foundItems = new Set(matches.values());
   const missingItems = expected.filter((item) => !foundItems.has(item));
-  const unwantedItems = actual.filter((item) => !matches.has(item));
+  const unexpectedItems = actual.filter((item) => !matches.has(item));
   return [
     ...selectExamples(missingItems).map((item) => ({ ...item, kind: 'include' as const })),
-    ...selectExamples(unwantedItems).map((item) => ({ ...item, kind: 'exclude' as const })),
+    ...selectExamples(unexpectedItems).map((item) => ({ ...item, kind: 'exclude' as const })),
     ...LEVEL_LIMITS.map((level) => ({ kind: 'maxLevel' as const, level })),
   ];
 }
