@@ -26,8 +26,22 @@ export function isContentUri(uri: string): boolean {
   return uri.startsWith('content://');
 }
 
+/**
+ * Moves a copy that iOS has made out of its inbox, which is a rename. The picker's inbox is emptied
+ * after about a minute, and that of "Open with" is in device backups.
+ */
+export function receiveIosFile(uri: string): ExternalFile {
+  const file = new File(uri);
+  const { name, size } = file;
+  if (!isInboxCopy(file)) return wrapOriginal({ uri: file.uri, name, size });
+
+  const copy = createCacheFile();
+  file.moveSync(copy);
+  return wrapOwnCopy(copy, name);
+}
+
 /** Tells whether iOS made `file` for this app, for the picker or for "Open with". */
-export function isInboxCopy(file: File): boolean {
+function isInboxCopy(file: File): boolean {
   // Compares the container's unique name, because iOS spells its path with and without /private.
   const containerName = Paths.document.parentDirectory.name;
   return file.uri.includes(`/${containerName}/`) && file.parentDirectory.name.endsWith('Inbox');

@@ -7,7 +7,7 @@ import type { ExternalFile, ExternalTextFile, FilePicker } from '@/services/type
 import {
   copyContentToCache,
   isContentUri,
-  isInboxCopy,
+  receiveIosFile,
   wrapOriginal,
   wrapOwnCopy,
 } from './cachedCopies';
@@ -53,6 +53,5 @@ async function wrapAsset({ uri, name, size }: DocumentPickerAsset): Promise<Exte
       ? wrapOriginal({ uri, name, size })
       : wrapOwnCopy(await copyContentToCache(uri), name);
   }
-  const file = new File(uri);
-  return isInboxCopy(file) ? wrapOwnCopy(file, name) : wrapOriginal({ uri, name, size: file.size });
+  return receiveIosFile(uri);
 }

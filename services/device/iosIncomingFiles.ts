@@ -1,10 +1,9 @@
-import { File } from 'expo-file-system';
 import { Linking } from 'react-native';
 
 import { toPendingFile } from '@/services/toPendingFile';
 import type { ExternalFile, IncomingFiles, PendingFile } from '@/services/types';
 
-import { createCacheFile, isInboxCopy, wrapOriginal, wrapOwnCopy } from './cachedCopies';
+import { receiveIosFile } from './cachedCopies';
 
 interface Subscriber {
   onFile: (file: PendingFile) => void;
@@ -28,7 +27,7 @@ export function createIosIncomingFiles(): IncomingFiles {
   function handleUrl(url: string | null): void {
     if (!url?.startsWith('file://')) return;
     try {
-      pendingResults.push({ file: takeOpenedFile(new File(url)) });
+      pendingResults.push({ file: receiveIosFile(url) });
     } catch (error) {
       pendingResults.push({ error });
     }
@@ -48,14 +47,4 @@ export function createIosIncomingFiles(): IncomingFiles {
       };
     },
   };
-}
-
-function takeOpenedFile(file: File): ExternalFile {
-  const { uri, name, size } = file;
-  if (!isInboxCopy(file)) return wrapOriginal({ uri, name, size });
-
-  // The inbox is in device backups, so its copy must not stay there. The move is a rename.
-  const copy = createCacheFile();
-  file.moveSync(copy);
-  return wrapOwnCopy(copy, name);
 }

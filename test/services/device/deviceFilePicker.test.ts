@@ -36,7 +36,15 @@ describe('the device file picker', () => {
   });
 
   it('returns the display name and the size of the copy', async () => {
-    expect(await picker.pickPdf()).toMatchObject({ uri: inboxCopy.uri, name: 'Book.pdf', size: 5 });
+    expect(await picker.pickPdf()).toMatchObject({ name: 'Book.pdf', size: 5 });
+  });
+
+  it('keeps the picked file after iOS has emptied its inbox', async () => {
+    const { uri } = await picker.pickPdf();
+
+    inboxCopy.parentDirectory.delete();
+
+    expect(new File(uri).textSync()).toBe('12345');
   });
 
   it('resolves to null if the user cancels', async () => {
@@ -46,9 +54,12 @@ describe('the device file picker', () => {
   });
 
   it('deletes iOS’s copy on release', async () => {
-    (await picker.pickPdf()).release();
+    const { uri, release } = await picker.pickPdf();
+
+    release();
 
     expect(inboxCopy.exists).toBe(false);
+    expect(new File(uri).exists).toBe(false);
   });
 
   it.each([5, null])('never deletes an Android original of the size %p', async (size) => {
