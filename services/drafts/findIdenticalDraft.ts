@@ -1,3 +1,4 @@
+import { CancelledError } from '@/core/errors';
 import type { ByteSource } from '@/core/pdf/ByteSource';
 import type { Task } from '@/core/Task';
 import type { FileStorage } from '@/services/types';
@@ -15,21 +16,33 @@ export async function findIdenticalDraft(
   task: Task,
 ): Promise<Draft | null> {
   for (const candidate of candidates) {
-    if (candidate.fileSize !== draft.fileSize) continue;
-    // The stored PDF can be missing or truncated.
-    if (storage.getFileSize(candidate.storedPdfPath) !== draft.fileSize) continue;
-
-    const isIdentical = await withFileReader(storage, draft.storedPdfPath, (first) =>
-      withFileReader(storage, candidate.storedPdfPath, (second) =>
-        haveEqualBytes(first, second, task),
-      ),
-    );
-    if (isIdentical) return candidate;
+    if (await hasSamePdf(storage, draft, candidate, task)) return candidate;
   }
   return null;
 }
 
+/** False if the PDF of `candidate` is missing, truncated or unreadable. */
+async function hasSamePdf(
+  storage: FileStorage,
+  draft: Draft,
+  candidate: Draft,
+  task: Task,
+): Promise<boolean> {
+  if (candidate.fileSize !== draft.fileSize) return false;
+  try {
+    return await withFileReader(storage, draft.storedPdfPath, (first) =>
+      withFileReader(storage, candidate.storedPdfPath, (second) =>
+        haveEqualBytes(first, second, task),
+      ),
+    );
+  } catch (error) {
+    if (error instanceof CancelledError) throw error;
+    return false;
+  }
+}
+
 async function haveEqualBytes(first: ByteSource, second: ByteSource, task: Task): Promise<boolean> {
+  if (first.size !== second.size) return false;
   for (let offset = 0; offset < first.size; offset += CHUNK_BYTES) {
     const firstWords = readWords(first, offset);
     const secondWords = readWords(second, offset);

@@ -69,6 +69,19 @@ describe('importing the same PDF again', () => {
 
     expect(await findEditor('Book (1)')).toBeOnTheScreen();
   });
+
+  it('does not fail because an existing draft’s PDF cannot be read', async () => {
+    const { storage, draft } = await renderLibrary(pdfBytes);
+    const { openReader } = storage;
+    storage.openReader = (path) => {
+      if (path === draft.storedPdfPath) throw new Error('EIO');
+      return openReader(path);
+    };
+
+    await pressControl('Import PDF');
+
+    expect(await findEditor('Book (1)')).toBeOnTheScreen();
+  });
 });
 
 describe('"Use this outline on a new version"', () => {
