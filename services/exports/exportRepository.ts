@@ -3,6 +3,7 @@
 
 import { z } from 'zod';
 
+import { groupBy } from '@/core/collections';
 import { DRAFTS_DIRECTORY } from '@/services/drafts/draftPaths';
 import { deleteJsonFile, readJsonFile, writeJsonFile } from '@/services/storage/jsonFile';
 import type { FileStorage } from '@/services/types';
@@ -91,7 +92,7 @@ export function deleteExportPair(storage: FileStorage, pairId: string): void {
 
 /** Keeps corrupt pairs, because their draft is unknown. */
 export function deleteExportsOfDraft(storage: FileStorage, draftId: string): void {
-  for (const pairId of listPairIdsOfDraft(storage, draftId)) deleteExportPair(storage, pairId);
+  for (const pairId of readPairsOfDraft(storage, draftId).keys()) deleteExportPair(storage, pairId);
 }
 
 export function setDocumentNameOfExports(
@@ -99,8 +100,7 @@ export function setDocumentNameOfExports(
   draftId: string,
   documentName: string,
 ): void {
-  for (const pairId of listPairIdsOfDraft(storage, draftId)) {
-    const storedRecords = readPairRecords(storage, pairId);
+  for (const [pairId, storedRecords] of readPairsOfDraft(storage, draftId)) {
     if (storedRecords.every((record) => record.documentName === documentName)) continue;
     const records = storedRecords.map((record) => ({ ...record, documentName }));
     writeJsonFile(storage, getRecordsPath(pairId), { records });
@@ -112,9 +112,10 @@ export function isExportDirectory(entryNames: readonly string[]): boolean {
   return entryNames.includes(RECORDS_FILE_NAME);
 }
 
-function listPairIdsOfDraft(storage: FileStorage, draftId: string): Set<string> {
+/** Returns the draft's records by pair ID. */
+function readPairsOfDraft(storage: FileStorage, draftId: string): Map<string, ExportRecord[]> {
   const records = readStoredRecords(storage).records.filter((record) => record.draftId === draftId);
-  return new Set(records.map((record) => record.pairId));
+  return groupBy(records, (record) => record.pairId);
 }
 
 function readStoredRecords(storage: FileStorage): ExportListing {
