@@ -1,5 +1,5 @@
 import type { ByteSource } from '@/core/pdf/ByteSource';
-import { inspectStoredPdf } from '@/core/pdf/PdfIndex';
+import { openPdf } from '@/core/pdf/openPdf';
 import { openDocumentText } from '@/core/pdf/text/openDocumentText';
 import type { DocumentText, PageText } from '@/core/pdf/text/types';
 import { Task } from '@/core/Task';
@@ -51,7 +51,8 @@ export function createPageTextSource(storage: FileStorage): PageTextSource {
 
 async function openDocument(storage: FileStorage, path: string): Promise<DocumentText> {
   const task = new Task();
-  const { reader, pageRefs } = await inspectStoredPdf(createByteSource(storage, path), task);
+  const source = createByteSource(storage, path);
+  const { reader, pageRefs } = await openPdf(source, { skipsOversizedStreams: true }, task);
   return openDocumentText(reader, pageRefs, task);
 }
 
