@@ -123,7 +123,9 @@ function findSoleStreamDict(
   const dataLength = lengthEntry[2] === undefined ? number : readLengthObject(reader, number);
   const tailLength = bodyLength - (keyword.index + keyword[0].length + dataLength);
   const fillsBody = tailLength >= 0 && tailLength <= MAX_STREAM_TAIL_BYTES;
-  return fillsBody ? head.slice(0, keyword.index) : undefined;
+  const dictText = head.slice(0, keyword.index);
+  // After a short object, the stream can be that of a replaced or freed object.
+  return fillsBody && !mayContainHeader(dictText, 0) ? dictText : undefined;
 }
 
 /** Returns NaN unless the object is an uncompressed integer. */

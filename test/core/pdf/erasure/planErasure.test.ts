@@ -11,6 +11,7 @@ import {
 import { exportFile, inflateStreams, readObjectTexts } from '@/test/support/pdfEngine';
 
 const CONTENT_OBJECT_NUMBERS = [2, 3, 4, 5, 6, 7, 8];
+const FREED_ITEM = '<</Title(Freed)/Parent 10 0 R>>';
 
 describe.each(['table', 'stream', 'hybrid'])('erasure with an xref %s', (xrefForm) => {
   const file = assembleBook({}, { xrefForm });
@@ -184,6 +185,22 @@ describe('erasure', () => {
     const file = `${assembleBook()}21 0 obj\n${objectStream}\nendobj\nstartxref\n0\n%%EOF`;
 
     expect(await readObjectTexts(await exportFile(file), [20, 14])).toEqual(['(Shared)', '()']);
+  });
+
+  it.each([
+    ['an item', { 21: FREED_ITEM, 22: formatStream('', ' '.repeat(1000)) }],
+    [
+      'an object stream',
+      { 21: formatStream('/Type/ObjStm/N 1/First 5', `30 0 ${FREED_ITEM}`.padEnd(1000)) },
+    ],
+  ])('erases %s in freed objects that end with a stream', async (_description, freedObjects) => {
+    const file = appendRevision(
+      assembleBook({ ...freedObjects, 23: 'null' }),
+      {},
+      { freedObjectNumbers: Object.keys(freedObjects).map(Number) },
+    );
+
+    expect(await exportFile(file)).not.toContain('(Freed)');
   });
 
   it('erases items that lack endobj', async () => {
