@@ -1,6 +1,6 @@
 import { PDFDict, PDFHexString, PDFRef, PDFString, type PDFObject } from 'pdf-lib';
 
-import { forEachInSlices } from '../../collections';
+import { forEachInSlices, mapInSlices } from '../../collections';
 import type { Task } from '../../Task';
 import { parseDefinition, type Definition } from '../inventory/Definition';
 import { findCurrentDefinition } from '../inventory/findCurrentDefinition';
@@ -78,7 +78,7 @@ export async function findOutlineDefinitions(
 
 async function findItems(
   reader: PdfReader,
-  { titledDefinitions }: Inventory,
+  inventory: Inventory,
   outline: PdfOutline,
   task: Task,
 ): Promise<FoundItems> {
@@ -88,7 +88,8 @@ async function findItems(
     titleNumbers: new Set(outline.titleObjectNumbers),
     actions: [...outline.actions],
   };
-  await forEachInSlices(titledDefinitions, task, (definition) => {
+  const candidates = await listItemCandidates(reader, inventory, outline, task);
+  await forEachInSlices(candidates, task, (definition) => {
     const { objectNumber, isCurrent } = definition;
     const linkedRange = isCurrent ? outline.itemRanges.get(objectNumber) : undefined;
     const body = linkedRange === undefined ? parseItem(reader, definition) : undefined;
@@ -103,6 +104,23 @@ async function findItems(
     if (action !== undefined) found.actions.push(action);
   });
   return found;
+}
+
+/** Adds the linked items that the inventory's text search misses, such as one with `/T#69tle`. */
+async function listItemCandidates(
+  reader: PdfReader,
+  { locations, titledDefinitions }: Inventory,
+  outline: PdfOutline,
+  task: Task,
+): Promise<Definition[]> {
+  const missedNumbers = new Set(outline.itemRanges.keys());
+  titledDefinitions.forEach(({ objectNumber, isCurrent }) => {
+    if (isCurrent) missedNumbers.delete(objectNumber);
+  });
+  const missedDefinitions = await mapInSlices([...missedNumbers], task, (objectNumber) =>
+    findCurrentDefinition(reader, locations, objectNumber),
+  );
+  return titledDefinitions.concat(missedDefinitions.filter((missed) => missed !== undefined));
 }
 
 function parseItem(reader: PdfReader, definition: Definition): ObjectBody | undefined {

@@ -203,6 +203,10 @@ describe('erasure', () => {
     expect(await exportFile(file)).not.toContain('(Freed)');
   });
 
+  it('erases an item whose /Title key has an escape', async () => {
+    expect(await exportFile(assembleBookWithItem('/T#69tle(Escaped)'))).not.toContain('(Escaped)');
+  });
+
   it('erases items that lack endobj', async () => {
     expect(await exportFile(assembleBook().replaceAll('endobj', '      '))).not.toContain('(Old ');
   });
