@@ -51,7 +51,7 @@ export async function inspectPdf(source: ByteSource, task: Task): Promise<Inspec
       throw isIncomplete ? new IncompletePdfError({ cause: error }) : error;
     },
   );
-  if (await hasLostPageContent(pdf.reader, pdf.pageRefs, task)) throw new IncompletePdfError();
+  if (await hasLostPageContent(pdf, task)) throw new IncompletePdfError();
   return indexPdf(pdf, task);
 }
 

@@ -3,9 +3,10 @@ import { PDFArray, PDFDict, PDFRef, type PDFObject } from 'pdf-lib';
 import type { Task } from '../Task';
 import { decodeLatin1 } from './bytes';
 import type { ByteSource } from './ByteSource';
-import { locateObjects } from './inventory/locateObjects';
+import type { ObjectLocations } from './inventory/locateObjects';
 import { LazyStream } from './objects/LazyStream';
 import { readObjectAt } from './objects/objectSyntax';
+import type { OpenedPdf } from './openPdf';
 import type { PdfReader } from './PdfReader';
 
 /** Viewers search this far for `%PDF` and for `%%EOF`. */
@@ -34,11 +35,12 @@ function hasMarker(source: ByteSource, offset: number, marker: string): boolean 
  * file, a reference to a missing object is its producer's fault, which viewers tolerate.
  */
 export async function hasLostPageContent(
-  reader: PdfReader,
-  pageRefs: readonly PDFRef[],
+  { reader, inventory, pageRefs }: OpenedPdf,
   task: Task,
 ): Promise<boolean> {
-  if (reader.xref.offset !== null || (await hasXrefAfterLastObject(reader, task))) return false;
+  if (reader.xref.offset !== null || hasXrefAfterLastObject(reader, inventory.locations)) {
+    return false;
+  }
 
   const visitedRefs = new Set<PDFRef>();
   const pendingValues: PDFObject[] = [...pageRefs];
@@ -55,8 +57,8 @@ export async function hasLostPageContent(
   return false;
 }
 
-async function hasXrefAfterLastObject(reader: PdfReader, task: Task): Promise<boolean> {
-  const lastOffset = (await locateObjects(reader.xref, task)).offsets.at(-1) ?? 0;
+function hasXrefAfterLastObject(reader: PdfReader, { offsets }: ObjectLocations): boolean {
+  const lastOffset = offsets.at(-1) ?? 0;
   const lastObject = readObjectAt(reader.source, lastOffset);
   const isStream = lastObject instanceof LazyStream;
   if (isStream && reader.getName(lastObject.dict, 'Type') === 'XRef') return true;
