@@ -80,10 +80,7 @@ describe('loadCompositeFont', () => {
     expect(lines).toMatchObject([{ text: '•' }]);
   });
 
-  it.each([['glyph indexes without /ToUnicode', '/Encoding/Identity-H']])(
-    'leaves out %s',
-    async (_description, entries) => {
-      expect(await showString(formatCompositeFont(entries), '<00010002>')).toEqual([]);
-    },
-  );
+  it('leaves out glyph indexes without /ToUnicode', async () => {
+    expect(await showString(formatCompositeFont('/Encoding/Identity-H'), '<00010002>')).toEqual([]);
+  });
 });
