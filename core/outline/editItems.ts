@@ -72,9 +72,14 @@ export function createItemLimitError(): UserFacingError {
   );
 }
 
+/** `relinkOutline` for a command that can add items. Throws if `nodes` exceeds the item limit. */
+export function relinkWithinItemLimit(nodes: Outline): Outline {
+  if (nodes.length > MAX_OUTLINE_ITEM_COUNT) throw createItemLimitError();
+  return relinkOutline(nodes);
+}
+
 export function insertNodes(outline: Outline, index: number, nodes: Outline): Outline {
-  if (outline.length + nodes.length > MAX_OUTLINE_ITEM_COUNT) throw createItemLimitError();
-  return relinkOutline(outline.slice(0, index).concat(nodes, outline.slice(index)));
+  return relinkWithinItemLimit(outline.slice(0, index).concat(nodes, outline.slice(index)));
 }
 
 /** Deletes the items with their descendants. */

@@ -2,7 +2,7 @@ import { appendToGroup } from '../collections';
 import { MAX_OUTLINE_LEVEL } from '../limits';
 import { toKeyedTitle } from '../titles/titleMatching';
 import { getPageNumber, getPagePosition } from './bookmark';
-import { appendItems } from './editItems';
+import { relinkWithinItemLimit } from './editItems';
 import { createPageKey, getPageAndTitleKey, matchItems } from './matchItems';
 import { findNode, getDepths, getNodeAt } from './outlineQueries';
 import { createPageEndFinder } from './pageOrder';
@@ -41,7 +41,7 @@ export function mergeItems(outline: Outline, newNodes: Outline, exampleId: strin
     const level = Math.min(depths[index] ?? 1, MAX_OUTLINE_LEVEL);
     return level === node.level ? node : { ...node, level };
   });
-  return appendItems([], nestedNodes);
+  return relinkWithinItemLimit(nestedNodes);
 }
 
 /** A duplicate is on the same page, with the same words or, if it was renamed, the same top. */

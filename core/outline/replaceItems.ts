@@ -1,5 +1,5 @@
 import { getPagePosition, setTargetPage, type Target } from './bookmark';
-import { appendItems } from './editItems';
+import { relinkWithinItemLimit } from './editItems';
 import { createPageKey, getPageAndTitleKey, matchItems } from './matchItems';
 import type { Outline, OutlineEntry, OutlineNode } from './types';
 
@@ -15,7 +15,7 @@ export function replaceItems(outline: Outline, newNodes: Outline): Outline {
     const { style, collapsed } = oldNode;
     return { ...node, target: chooseTarget(node, oldNode), style: node.style ?? style, collapsed };
   });
-  return appendItems([], nodes);
+  return relinkWithinItemLimit(nodes);
 }
 
 /**

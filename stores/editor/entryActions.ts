@@ -1,5 +1,5 @@
 import { buildUnlinkedItems } from '@/core/outline/buildItemsFromEntries';
-import { appendItems } from '@/core/outline/editItems';
+import { appendItems, relinkWithinItemLimit } from '@/core/outline/editItems';
 import { mergeItems } from '@/core/outline/mergeItems';
 import { replaceItems } from '@/core/outline/replaceItems';
 import type { Outline, OutlineEntry } from '@/core/outline/types';
@@ -62,7 +62,7 @@ export function createEntryActions({ store, applyEdit, createId }: CommandContex
 
     restoreEntries: (entries) =>
       applyOutline(
-        appendItems([], buildNodes(entries)),
+        relinkWithinItemLimit(buildNodes(entries)),
         `Restored ${formatCount(entries.length, 'bookmark')}`,
       ),
   };
