@@ -1,4 +1,4 @@
-import { getAncestorIds, getSubtreeIds } from '@/core/outline/outlineQueries';
+import { getAncestorIds, getSubtreeIds, getSubtreeRange } from '@/core/outline/outlineQueries';
 import type { VisibleRow } from '@/core/outline/visibleRows';
 
 import { CLOSED_DETAIL_STATE, type EditorStore } from './editorState';
@@ -61,11 +61,10 @@ export function createCheckActions({ getState, setState }: EditorStore): CheckAc
       const isEndpoint = ({ node }: VisibleRow): boolean =>
         node.id === itemId || node.id === state.rangeStartId;
       const lastIndex = rows.findLastIndex(isEndpoint);
-      const lastLevel = rows[lastIndex]?.node.level ?? 0;
+      const lastRow = rows[lastIndex];
+      if (lastRow === undefined) return;
       // A parent that continues after the range stays unchecked, because it would extend the range.
-      const nextNode = state.outline.find(
-        ({ level }, index) => index > (rows[lastIndex]?.outlineIndex ?? 0) && level <= lastLevel,
-      );
+      const nextNode = state.outline[getSubtreeRange(state.outline, lastRow.outlineIndex).end];
       const openParentIds = getAncestorIds(state.outline, new Set(nextNode && [nextNode.id]));
       const range = rows.slice(rows.findIndex(isEndpoint), lastIndex + 1);
       checkMatches(range.filter(({ node }) => !openParentIds.has(node.id)));
