@@ -1,4 +1,3 @@
-import { findNode } from '@/core/outline/outlineQueries';
 import type { Outline } from '@/core/outline/types';
 import { listMatchingRows, listVisibleRows, type VisibleRow } from '@/core/outline/visibleRows';
 
@@ -40,11 +39,12 @@ export function getDisplayedRows(
  */
 export function getTargetIds(state: SelectionState): ReadonlySet<string> {
   const { checkedIds, selectedId } = state;
-  const selectedNode = findNode(state.outline, selectedId);
   const rows = getDisplayedRows(state);
-  const targetRows = checkedIds
-    ? rows.filter(({ node }) => checkedIds.has(node.id))
-    : rows.filter(({ node }) => node === selectedNode);
-  if (targetRows.length === checkedIds?.size) return checkedIds;
-  return new Set(targetRows.map(({ node }) => node.id));
+  if (checkedIds === null) {
+    const isDisplayed = selectedId !== null && rows.some(({ node }) => node.id === selectedId);
+    return new Set(isDisplayed ? [selectedId] : []);
+  }
+  const checkedRows = rows.filter(({ node }) => checkedIds.has(node.id));
+  if (checkedRows.length === checkedIds.size) return checkedIds;
+  return new Set(checkedRows.map(({ node }) => node.id));
 }
