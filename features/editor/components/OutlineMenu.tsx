@@ -75,68 +75,55 @@ export function OutlineMenu(): ReactElement {
     };
   }
 
+  const editGroup = createGroup('Edit', [
+    select,
+    selectedNode !== undefined && {
+      icon: 'deselect',
+      label: 'Clear selection',
+      onPress: actions.clearSelection,
+    },
+    changeTitles,
+    {
+      icon: 'swap-vert',
+      label: 'Shift pages',
+      onPress: () => actions.setPrompt({ kind: 'shiftPages', offset: 0 }),
+    },
+    { icon: 'sort', label: 'Sort by page', onPress: actions.sortByPage },
+    { icon: 'unfold-more', label: 'Expand all', onPress: () => actions.setAllCollapsed(false) },
+    { icon: 'unfold-less', label: 'Collapse all', onPress: () => actions.setAllCollapsed(true) },
+  ]);
+  const addGroup = createGroup('Add', [
+    {
+      icon: 'auto-awesome',
+      label: 'Find chapters for me',
+      onPress: () => navigation.navigate('Detect'),
+    },
+    hasItems && createFindSimilarAction(selectedNode),
+    {
+      icon: 'content-paste',
+      label: 'Paste or import a list',
+      onPress: () => navigation.navigate('PasteList'),
+    },
+  ]);
+  const documentGroup = createGroup('Document', [
+    hasItems && { icon: 'content-copy', label: 'Copy outline as text', onPress: handleCopy },
+    draft.hadOriginalOutline && {
+      icon: 'settings-backup-restore',
+      label: 'Restore the PDF’s original outline',
+      onPress: () => void restoration.restoreOutline(),
+    },
+    {
+      icon: 'history',
+      label: 'Export History',
+      onPress: () => navigation.navigate('ExportHistory', { draftId: draft.id }),
+    },
+  ]);
+
   /** A selection or a search offers only the commands that keep to its rows. */
   function listActions(): MenuAction[] {
     if (checkedCount !== null) return [changeTitles, nestByNumbering];
     if (isFiltered) return [select, changeTitles];
-    return [
-      ...createGroup(
-        'Edit',
-        hasItems
-          ? [
-              select,
-              selectedNode !== undefined && {
-                icon: 'deselect',
-                label: 'Clear selection',
-                onPress: actions.clearSelection,
-              },
-              changeTitles,
-              {
-                icon: 'swap-vert',
-                label: 'Shift pages',
-                onPress: () => actions.setPrompt({ kind: 'shiftPages', offset: 0 }),
-              },
-              { icon: 'sort', label: 'Sort by page', onPress: actions.sortByPage },
-              {
-                icon: 'unfold-more',
-                label: 'Expand all',
-                onPress: () => actions.setAllCollapsed(false),
-              },
-              {
-                icon: 'unfold-less',
-                label: 'Collapse all',
-                onPress: () => actions.setAllCollapsed(true),
-              },
-            ]
-          : [],
-      ),
-      ...createGroup('Add', [
-        {
-          icon: 'auto-awesome',
-          label: 'Find chapters for me',
-          onPress: () => navigation.navigate('Detect'),
-        },
-        hasItems && createFindSimilarAction(selectedNode),
-        {
-          icon: 'content-paste',
-          label: 'Paste or import a list',
-          onPress: () => navigation.navigate('PasteList'),
-        },
-      ]),
-      ...createGroup('Document', [
-        hasItems && { icon: 'content-copy', label: 'Copy outline as text', onPress: handleCopy },
-        draft.hadOriginalOutline && {
-          icon: 'settings-backup-restore',
-          label: 'Restore the PDF’s original outline',
-          onPress: () => void restoration.restoreOutline(),
-        },
-        {
-          icon: 'history',
-          label: 'Export History',
-          onPress: () => navigation.navigate('ExportHistory', { draftId: draft.id }),
-        },
-      ]),
-    ];
+    return [...(hasItems ? editGroup : []), ...addGroup, ...documentGroup];
   }
 
   return (
