@@ -27,12 +27,6 @@ describe('formatCsvChunks', () => {
   it('escapes a formula in both the title and the path', () => {
     expect(formatRows(['=SUM(A1) @1', '  -b @2'])).toEqual(["1,'=SUM(A1),1,", "2,'-b,2,'=SUM(A1)"]);
   });
-});
-
-describe('unescapeFormula', () => {
-  it.each(['=1', "'=1", "''@a", "'Tis", 'plain', ''])('reverses escapeFormula(%j)', (cell) => {
-    expect(unescapeFormula(escapeFormula(cell))).toBe(cell);
-  });
 
   it('splits a long index between rows', () => {
     const entries = buildEntries(Array(1000).fill(`${'Д'.repeat(255)} @1`));
@@ -40,5 +34,11 @@ describe('unescapeFormula', () => {
     const chunks = [...formatCsvChunks(entries)];
 
     expect(chunks.map((chunk) => chunk.slice(-2))).toEqual(['\r\n', '\r\n']);
+  });
+});
+
+describe('unescapeFormula', () => {
+  it.each(['=1', "'=1", "''@a", "'Tis", 'plain', ''])('reverses escapeFormula(%j)', (cell) => {
+    expect(unescapeFormula(escapeFormula(cell))).toBe(cell);
   });
 });
