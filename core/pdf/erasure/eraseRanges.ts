@@ -45,7 +45,7 @@ export async function eraseRanges(
 
 function groupIntoBatches(ranges: readonly ByteRange[]): Batch[] {
   const batches: Batch[] = [];
-  for (const range of [...ranges].sort((first, second) => first.start - second.start)) {
+  for (const range of mergeOverlaps(ranges)) {
     const batch = batches.at(-1);
     if (batch !== undefined && range.start < batch.start + BATCH_BYTES) {
       batch.end = Math.max(batch.end, range.end);
@@ -55,4 +55,15 @@ function groupIntoBatches(ranges: readonly ByteRange[]): Batch[] {
     }
   }
   return batches;
+}
+
+/** Returns disjoint ranges in order. A batch inside another one would write erased bytes back. */
+function mergeOverlaps(ranges: readonly ByteRange[]): ByteRange[] {
+  const mergedRanges: ByteRange[] = [];
+  for (const { start, end } of [...ranges].sort((first, second) => first.start - second.start)) {
+    const previous = mergedRanges.at(-1);
+    if (previous !== undefined && start < previous.end) previous.end = Math.max(previous.end, end);
+    else mergedRanges.push({ start, end });
+  }
+  return mergedRanges;
 }
