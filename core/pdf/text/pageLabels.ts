@@ -30,7 +30,7 @@ export async function readLabelRanges(reader: PdfReader, task: Task): Promise<La
   for (const [firstPageIndex, value] of await readNumberTree(reader, root, task)) {
     if (task.isYieldDue()) await task.yieldToEventLoop();
     const label = reader.resolveDict(value);
-    if (label === undefined) continue;
+    if (label === undefined || !Number.isInteger(firstPageIndex) || firstPageIndex < 0) continue;
     ranges.push({
       firstPageIndex,
       style: reader.getName(label, 'S'),

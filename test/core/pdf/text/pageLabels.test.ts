@@ -25,6 +25,10 @@ describe('readPageLabels', () => {
     expect(labels).toEqual(['i', '1', '2']);
   });
 
+  it.each(['-1', '0.5'])('ignores a range whose key is %s', async (key) => {
+    expect(await readLabels(`<</Nums[${key}<</S/r>>]>>`)).toBeNull();
+  });
+
   it('returns null without /PageLabels', async () => {
     expect(await readLabels('null')).toBeNull();
   });
