@@ -64,7 +64,7 @@ function findChapterAppendices(numberings: readonly (Numbering | null)[]): numbe
   numberings.forEach((numbering, index) => {
     if (numbering?.kind === 'appendix') pendingIndexes.push(index);
     if (numbering?.kind !== 'chapter' && numbering?.kind !== 'other') return;
-    const counter = Number(numbering.counter);
+    const counter = numbering.counters[0] ?? NaN;
     if (lastCounters.get(numbering.style) === counter - 1) appendixGroups.push(pendingIndexes);
     lastCounters.set(numbering.style, counter);
     pendingIndexes = [];

@@ -109,4 +109,10 @@ describe('getLevelsFromNumbering', () => {
 
     expect(reindent(lines)).toEqual(lines);
   });
+
+  it('nests an appendix between two chapters with roman numerals', () => {
+    const titles = ['Chapter I Tides', 'Appendix A Tables', 'Chapter II Waves'];
+
+    expect(getLevelsFromNumbering(titles)).toEqual([1, 2, 1]);
+  });
 });
