@@ -35,7 +35,7 @@ export function createDraftActions(
       outline,
       issues: validateOutline(outline, draft.pageCount),
       currentPage: draft.lastViewedPage,
-      pageJump: { pageNumber: draft.lastViewedPage },
+      pageJump: {},
     });
   }
 

@@ -51,7 +51,7 @@ export interface EditorState {
 
   currentPage: number;
   /** Each new object makes the viewer jump, even to the same page. */
-  pageJump: { pageNumber: number };
+  pageJump: object;
   /** Each new object makes the list scroll the item's row into view. */
   rowReveal: { itemId: string } | null;
 }
@@ -83,6 +83,6 @@ export const INITIAL_EDITOR_STATE: EditorState = {
   pageOrderedItem: null,
   prompt: null,
   currentPage: 1,
-  pageJump: { pageNumber: 1 },
+  pageJump: {},
   rowReveal: null,
 };

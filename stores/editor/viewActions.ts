@@ -42,7 +42,7 @@ export function createViewActions(store: EditorStore): ViewActions {
   }
 
   function jumpToPage(pageNumber: number): void {
-    setState({ currentPage: pageNumber, pageJump: { pageNumber } });
+    setState({ currentPage: pageNumber, pageJump: {} });
   }
 
   function findValidPage(itemId: string): number | null {

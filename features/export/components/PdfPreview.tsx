@@ -21,11 +21,11 @@ export function PdfPreview({
   const { isSplit, isShort } = useLayout();
   const [pageCount, setPageCount] = useState<number | null>(null);
   const [currentPage, setCurrentPage] = useState(1);
-  const [pageJump, setPageJump] = useState({ pageNumber: 1 });
+  const [pageJump, setPageJump] = useState({});
 
   function handleJump(pageNumber: number): void {
     setCurrentPage(pageNumber);
-    setPageJump({ pageNumber });
+    setPageJump({});
   }
 
   return (
