@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { SpringPressable } from '@/components/controls/SpringPressable';
-import { AppText } from '@/components/display/AppText';
 import { Icon } from '@/components/display/Icon';
+import { RowText } from '@/components/display/RowText';
 import { IconTile } from '@/components/display/IconTile';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Card } from '@/components/layout/Card';
@@ -51,12 +51,7 @@ export function EmptyOutline(): ReactElement {
             style={styles.row}
           >
             <IconTile icon={icon} foreground={BRAND.paper} background={background} />
-            <View style={styles.texts}>
-              <AppText variant="bodyStrong">{label}</AppText>
-              <AppText variant="label" color="textSecondary">
-                {description}
-              </AppText>
-            </View>
+            <RowText variant="bodyStrong" label={label} description={description} />
             <Icon name="chevron-right" color="textSecondary" />
           </SpringPressable>
         ))}
@@ -68,5 +63,4 @@ export function EmptyOutline(): ReactElement {
 const styles = StyleSheet.create({
   card: { alignSelf: 'stretch' },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: 14 },
-  texts: { flex: 1, gap: 2 },
 });
